@@ -1,0 +1,25 @@
+import initSqlJs from 'sql.js';
+
+import {createDatabase} from '@/services/database/createDatabase';
+import type {SqlConnection} from '@/services/database/types';
+
+/** Real SQLite in memory. */
+export const openMemoryConnection = async (
+  contents?: Uint8Array,
+): Promise<SqlConnection> => {
+  const sqlite = new (await initSqlJs()).Database(contents);
+  return {
+    exec: async sql => void sqlite.exec(sql),
+    run: async (sql, values = []) => void sqlite.run(sql, values),
+    all: async <Row>(sql: string, values = []) => {
+      const statement = sqlite.prepare(sql, values);
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      statement.free();
+      return rows;
+    },
+  };
+};
+
+export const openMemoryDatabase = (migrations: string[]) =>
+  createDatabase(openMemoryConnection, migrations);

@@ -1,0 +1,3 @@
+// SEAM(account)
+/** Mounted once at the root. */
+export const UnlockSheet = () => null;

@@ -1,0 +1,2 @@
+// SEAM(tiles)
+export const CacheSettings = () => null;

@@ -1,0 +1,4 @@
+// SEAM(lead)
+import type {AppMapProps} from '@/components/map/types';
+
+export const AppMap = (_: AppMapProps) => null;

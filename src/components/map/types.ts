@@ -1,0 +1,37 @@
+import type {ReactNode, Ref} from 'react';
+
+import type {Bounds, LatLon} from '@/model/geo/types';
+import type {Camera, Scene, Viewport} from '@/model/scene/types';
+
+export type MapHandle = {
+  /** Ignores coordinates that are not finite. */
+  moveTo(camera: Partial<Camera>, durationMs?: number): void;
+  frame(bounds: Bounds): void;
+};
+
+export type MapPress = LatLon & {
+  /** Of the features within a finger's width, topmost first. */
+  features: {layerId: string; properties: Record<string, unknown>}[];
+};
+
+export type AppMapProps = {
+  ref?: Ref<MapHandle>;
+  /** A box to frame, or changes to the camera that the main map was left at. */
+  start?: {bounds: Bounds} | Partial<Camera>;
+  /** Drawn over the layers and the user's data, under the position. Memoise it. */
+  scene?: Scene;
+  /** Left out of the user's data, for a screen that draws it itself. */
+  hiddenItemId?: string;
+  is3d?: boolean;
+  hasCentreCross?: boolean;
+  /** The layers whose features a press reports. */
+  pressableLayerIds?: string[];
+  onPress?: (press: MapPress) => void;
+  onLongPress?: (place: LatLon) => void;
+  /** Once the map has loaded, and after each move. */
+  onSettle?: (viewport: Viewport) => void;
+  /** When the user starts to drag the map. */
+  onPan?: () => void;
+  /** Laid over the map; touches between them reach it. */
+  children?: ReactNode;
+};

@@ -1,0 +1,3 @@
+// SEAM(heights)
+/** A MapButton. */
+export const ContourToggle = () => null;

@@ -1,0 +1,7 @@
+// SEAM(formats)
+/** With no ids, exports everything. */
+export const ExportDialog = (_: {
+  ids?: string[];
+  isOpen: boolean;
+  onClose: () => void;
+}) => null;

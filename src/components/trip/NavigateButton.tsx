@@ -1,0 +1,2 @@
+// SEAM(trip)
+export const NavigateButton = (_: {itemId: string}) => null;

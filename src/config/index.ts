@@ -1,0 +1,7 @@
+/** Set at build time; `.env.sample` explains each. */
+export const config = {
+  mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || undefined,
+  backupUrl: process.env.EXPO_PUBLIC_BACKUP_URL || undefined,
+  naviconAppId: process.env.EXPO_PUBLIC_NAVICON_APP_ID || undefined,
+  hasLocalBilling: __DEV__ || process.env.EXPO_PUBLIC_BILLING === 'local',
+};

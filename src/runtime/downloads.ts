@@ -1,0 +1,3 @@
+// SEAM(tiles)
+/** Called once at start-up. */
+export const startDownloads = (): void => {};

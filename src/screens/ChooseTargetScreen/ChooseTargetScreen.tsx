@@ -1,0 +1,2 @@
+// SEAM(trip)
+export const ChooseTargetScreen = () => null;

@@ -1,0 +1,2 @@
+// SEAM(data)
+export const EditorScreen = (_: {id?: string}) => null;

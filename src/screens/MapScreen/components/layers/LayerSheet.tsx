@@ -1,0 +1,2 @@
+// SEAM(tiles)
+export const LayerSheet = (_: {isOpen: boolean; onClose: () => void}) => null;

@@ -1,0 +1,3 @@
+// SEAM(trip)
+/** Recording and guidance figures and controls, docked under the map. */
+export const TripPanel = () => null;

@@ -1,0 +1,3 @@
+// SEAM(trip)
+/** Record and Navigate, as ToolbarButtons. */
+export const TripTools = () => null;

@@ -1,0 +1,2 @@
+// SEAM(heights)
+export const PaletteEditorScreen = (_: {paletteId?: string}) => null;

@@ -1,0 +1,2 @@
+// SEAM(data)
+export const PlaybackScreen = (_: {id: string}) => null;

@@ -1,0 +1,2 @@
+// SEAM(data)
+export const PointDetailScreen = (_: {id: string}) => null;

@@ -1,0 +1,2 @@
+// SEAM(formats)
+export const PrintScreen = () => null;

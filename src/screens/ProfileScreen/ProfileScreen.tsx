@@ -1,0 +1,2 @@
+// SEAM(tools)
+export const ProfileScreen = () => null;

@@ -1,0 +1,2 @@
+// SEAM(account)
+export const SettingsScreen = () => null;

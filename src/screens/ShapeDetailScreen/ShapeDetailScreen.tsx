@@ -1,0 +1,2 @@
+// SEAM(data)
+export const ShapeDetailScreen = (_: {id: string}) => null;

@@ -1,0 +1,2 @@
+// SEAM(trip)
+export const TrackDetailScreen = (_: {id: string}) => null;

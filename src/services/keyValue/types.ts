@@ -1,0 +1,4 @@
+export interface KeyValue {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+}

@@ -1,0 +1,27 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+type Status = {
+  /** Unknown counts as offline. */
+  isOnline: boolean;
+  isForeground: boolean;
+  /** The snackbar's text. */
+  notice: string | null;
+};
+
+const initialState: Status = {
+  isOnline: false,
+  isForeground: true,
+  notice: null,
+};
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    changeStatus: (state, {payload}: PayloadAction<Partial<Status>>) => {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {changeStatus} = statusSlice.actions;

@@ -1,0 +1,29 @@
+import account from '@/translations/ja/account.json';
+import common from '@/translations/ja/common.json';
+import downloads from '@/translations/ja/downloads.json';
+import guidance from '@/translations/ja/guidance.json';
+import layers from '@/translations/ja/layers.json';
+import map from '@/translations/ja/map.json';
+import print from '@/translations/ja/print.json';
+import recording from '@/translations/ja/recording.json';
+import records from '@/translations/ja/records.json';
+import terrain from '@/translations/ja/terrain.json';
+import tools from '@/translations/ja/tools.json';
+import transfer from '@/translations/ja/transfer.json';
+import watch from '@/translations/ja/watch.json';
+
+export const ja = {
+  common,
+  map,
+  layers,
+  downloads,
+  terrain,
+  recording,
+  guidance,
+  records,
+  transfer,
+  tools,
+  print,
+  account,
+  watch,
+};
