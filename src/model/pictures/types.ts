@@ -13,7 +13,11 @@ export type EncodedPicture = {kind: 'encoded'; bytes: Uint8Array};
 
 export type ShaderInput = {picture: Picture; filter: 'nearest' | 'linear'};
 
-/** One SkSL pass. Inputs are its `uniform shader`s in order, edges clamped. */
+/**
+ * One SkSL pass. Inputs are its `uniform shader`s in order, edges clamped; it
+ * reads and returns premultiplied colour. Each distinct `sksl` is compiled once
+ * and kept, so values that vary belong in `uniforms`.
+ */
 export type ShadedPicture = {
   kind: 'shaded';
   width: number;
@@ -26,10 +30,12 @@ export type ShadedPicture = {
 /** Plain data that says how to draw, so that any thread can draw it. */
 export type Picture = Pixels | EncodedPicture | ShadedPicture;
 
+export type FileFormat = 'png' | 'jpeg';
+
 export interface Drawing {
   /** Rejects a file that is damaged or is no picture. */
   toPixels(picture: Picture): Promise<Pixels>;
-  toFile(picture: Picture, format: 'png' | 'jpeg'): Promise<Uint8Array>;
+  toFile(picture: Picture, format: FileFormat): Promise<Uint8Array>;
 }
 
 export type PaintedTile = {

@@ -1,0 +1,18 @@
+import type {Skia as RealSkia} from '@shopify/react-native-skia';
+
+import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
+
+/** Real Skia on the CPU, with the phone binding's own ways added. */
+export const Skia = {} as typeof RealSkia;
+
+/** The worklet runtime's fake waits for this; phones have Skia from the start. */
+export const whenSkiaIsReady = async () => {
+  const skia = await loadCpuSkia();
+  Object.assign(Skia, skia, {
+    Data: {
+      // The binding copies the whole buffer, whatever the view's range.
+      fromBytes: (bytes: Uint8Array) =>
+        skia.Data.fromBytes(new Uint8Array(bytes.buffer)),
+    },
+  });
+};
