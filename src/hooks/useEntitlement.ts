@@ -1,9 +1,10 @@
-// SEAM(account)
+import {useAppSelector} from '@/hooks/useStore';
 import type {LockedFeature} from '@/model/entitlement/features';
+import {gate} from '@/runtime/entitlement';
+import {selectIsLocked} from '@/store/entitlementSlice';
 
-export const useIsLocked = (_feature: LockedFeature): boolean => false;
+export const useIsLocked = (feature: LockedFeature): boolean =>
+  useAppSelector(state => selectIsLocked(state, feature));
+
 /** The result runs `action`, or opens the Unlock sheet. */
-export const useGate =
-  () =>
-  (_feature: LockedFeature, action: () => void): void =>
-    action();
+export const useGate = () => gate;

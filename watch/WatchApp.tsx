@@ -1,0 +1,2 @@
+// SEAM(account)
+export const WatchApp = () => null;

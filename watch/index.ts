@@ -1,0 +1,5 @@
+import {registerRootComponent} from 'expo';
+
+import {WatchApp} from '@watch/WatchApp';
+
+registerRootComponent(WatchApp);
