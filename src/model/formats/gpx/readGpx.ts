@@ -1,0 +1,208 @@
+import {UserError} from '@/model/errors/UserError';
+import type {Collector} from '@/model/formats/collector';
+import {
+  readFolderExtras,
+  readItemExtras,
+  type ItemExtras,
+} from '@/model/formats/extras';
+import {GARMIN_COLOURS} from '@/model/formats/garminColours';
+import {KASHMIR_DASHED, swapRedAndBlue} from '@/model/formats/gpx/kashmir';
+import type {Pace} from '@/model/formats/types';
+import {
+  checkLatitude,
+  checkLongitude,
+  parseMeasure,
+  parseNumber,
+  parseTime,
+} from '@/model/formats/values';
+import {readXml, type XmlRule} from '@/model/formats/xml';
+import type {LatLon} from '@/model/geo/types';
+import type {ItemStyle, RoutePoint, TrackPoint} from '@/model/records/types';
+
+type Rules = Record<string, XmlRule>;
+
+const readPlace = ({lat, lon}: Record<string, string | undefined>): LatLon => {
+  if (!lat || !lon) throw new UserError('transfer.errors.no_position');
+  return {
+    lat: checkLatitude(parseNumber(lat)),
+    lon: checkLongitude(parseNumber(lon)),
+  };
+};
+
+/** Rules that gather what points, routes and tracks have in common. */
+const describer = () => {
+  let name = '';
+  let notes: string[] = [];
+  let style: ItemStyle | undefined;
+  let extras: ItemExtras = {};
+
+  const restyle = (change: ItemStyle) => (style = {...style, ...change});
+  const recolour = (text = '') => {
+    // OsmAnd puts an alpha first.
+    const hex = /^#?(?:[0-9a-f]{2})?([0-9a-f]{6})$/i.exec(text)?.[1];
+    if (hex) restyle({color: `#${hex.toLowerCase()}`});
+  };
+  const note: XmlRule = {
+    text: text => text && !notes.includes(text) && notes.push(text),
+  };
+  const garmin: XmlRule = {
+    children: {
+      DisplayColor: {
+        text: text => recolour(GARMIN_COLOURS.find(c => c.name === text)?.hex),
+      },
+    },
+  };
+  const extensions: Rules = {
+    TrackExtension: garmin,
+    RouteExtension: garmin,
+    color: {text: recolour},
+    line: {
+      children: {
+        color: {text: recolour},
+        opacity: {
+          text: text => +text > 0 && +text <= 1 && restyle({opacity: +text}),
+        },
+      },
+    },
+    line_color: {text: text => recolour(swapRedAndBlue(text.padStart(6, '0')))},
+    line_size: {
+      text: text => /^[1-9]\d?$/.test(text) && restyle({width: +text}),
+    },
+    line_style: {text: text => restyle({isDashed: +text >= KASHMIR_DASHED})},
+    terrainMapItem: {text: text => (extras = readItemExtras(text))},
+  };
+
+  return {
+    rules: {
+      name: {text: text => (name = text)},
+      cmt: note,
+      desc: note,
+      extensions: {children: extensions},
+    } satisfies Rules,
+    take: () => {
+      const taken = {
+        common: {name, note: notes.join('\n'), style: extras.style ?? style},
+        extras,
+      };
+      [name, notes, style, extras] = ['', [], undefined, {}];
+      return taken;
+    },
+  };
+};
+
+/** Rules that fill the height and time of the point being read. */
+const measures = (current: () => {ele?: number; time?: number}): Rules => ({
+  ele: {text: text => (current().ele = parseMeasure(text))},
+  time: {text: text => (current().time = parseTime(text))},
+});
+
+const waypointRule = (collector: Collector): XmlRule => {
+  const {rules, take} = describer();
+  let point: LatLon & {ele?: number; time?: number; symbol?: string};
+  return {
+    open: attributes => (point = readPlace(attributes)),
+    children: {
+      ...rules,
+      ...measures(() => point),
+      sym: {text: text => (point.symbol = text || undefined)},
+    },
+    close: () => {
+      const {common, extras} = take();
+      collector.add({kind: 'point', ...common, ...point}, extras);
+    },
+  };
+};
+
+const routeRule = (collector: Collector): XmlRule => {
+  const {rules, take} = describer();
+  let points: RoutePoint[];
+  let point: RoutePoint;
+  const rpt: XmlRule = {
+    open: attributes => points.push({...readPlace(attributes), isShape: true}),
+  };
+  return {
+    open: () => (points = []),
+    children: {
+      ...rules,
+      rtept: {
+        open: attributes => points.push((point = readPlace(attributes))),
+        children: {
+          ...measures(() => point),
+          name: {text: text => (point.name = text || undefined)},
+          extensions: {children: {RoutePointExtension: {children: {rpt}}}},
+        },
+      },
+    },
+    close: () => {
+      const {common, extras} = take();
+      collector.add({kind: 'route', ...common, points}, extras);
+    },
+  };
+};
+
+const trackRule = (collector: Collector): XmlRule => {
+  const {rules, take} = describer();
+  let points: TrackPoint[];
+  let point: TrackPoint;
+  let segment: number;
+  const speed: XmlRule = {text: text => (point.speedMs = parseMeasure(text))};
+  const trkpt: XmlRule = {
+    open: attributes => {
+      const {lat, lon} = readPlace(attributes);
+      points.push((point = {lat, lon, segment}));
+    },
+    children: {
+      ...measures(() => point),
+      speed,
+      extensions: {
+        children: {
+          TrackPointExtension: {children: {speed}},
+          terrainMapAccuracy: {
+            text: text => (point.accuracyM = parseMeasure(text)),
+          },
+        },
+      },
+    },
+  };
+  const startSegment = () =>
+    (segment = points.length && points[points.length - 1].segment + 1);
+  return {
+    open: () => {
+      points = [];
+      startSegment();
+    },
+    children: {
+      ...rules,
+      trkseg: {open: startSegment, children: {trkpt}},
+      // The schema allows neither of these here, but programs write them.
+      trkpt,
+      wpt: waypointRule(collector),
+    },
+    close: () => {
+      const {common, extras} = take();
+      const {isSimulated} = extras;
+      collector.add(
+        {kind: 'track', state: 'done', isSimulated, ...common, points},
+        extras,
+      );
+    },
+  };
+};
+
+/** Elements are known by their parent, whatever the version or namespace. */
+export const readGpx = (
+  bytes: Uint8Array,
+  collector: Collector,
+  pace: Pace,
+) => {
+  const terrainMapFolders: XmlRule = {
+    text: text => collector.describeFolders(readFolderExtras(text)),
+  };
+  const children: Rules = {
+    wpt: waypointRule(collector),
+    rte: routeRule(collector),
+    trk: trackRule(collector),
+    extensions: {children: {terrainMapFolders}},
+  };
+  return readXml(bytes, {gpx: {children}}, pace);
+};

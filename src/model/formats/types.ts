@@ -1,0 +1,8 @@
+import type {createPacer} from '@/model/async/pacer';
+
+export type NamedFile = {name: string; bytes: Uint8Array};
+
+export type Pace = ReturnType<typeof createPacer>;
+
+export const FORMATS = ['gpx', 'gdb', 'geojson'] as const;
+export type Format = (typeof FORMATS)[number];
