@@ -1,14 +1,17 @@
-// SEAM(data)
-import type {RecordStore} from '@/model/records/RecordStore';
+import {createRecordStore} from '@/persistence/records/createRecordStore';
+import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
+import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
+import {showError} from '@/runtime/notices';
+import {openDatabase} from '@/services/database/openDatabase';
+import {openFileStore} from '@/services/files/openFileStore';
 
-export const records: RecordStore = {
-  list: async () => [],
-  get: async () => undefined,
-  getTrees: async () => [],
-  photos: async () => [],
-  palettes: async () => [],
-  apply: () => Promise.reject(new Error('not built')),
-  extendTrack: () => Promise.reject(new Error('not built')),
-  revision: async () => 0,
-  onChange: () => () => {},
-};
+const database = openDatabase('records.db', RECORD_MIGRATIONS);
+
+export const records = createRecordStore(database);
+
+/** Holds the file at each photo's `path`, for as long as the photo exists. */
+export const photoFiles = openFileStore('photos');
+
+records.onChange(
+  () => void removeDiscardedFiles(database, photoFiles).catch(showError),
+);

@@ -1,17 +1,30 @@
 import type {Job} from '@/model/async/pacer';
+import type {Bounds} from '@/model/geo/types';
 import type {
   Item,
   ItemKind,
   ItemSummary,
+  Outline,
   Photo,
   Track,
   TrackPoint,
 } from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';
 
+/** Changes a few fields without rewriting the item's geometry. */
+export type ItemEdit = Pick<Item, 'id'> &
+  Partial<
+    Pick<Track, 'name' | 'note' | 'folderId' | 'sort' | 'isVisible' | 'style'>
+  >;
+
+/**
+ * Removals come first. An open track cannot be replaced or removed (finish it
+ * with `extendTrack`), and moves to the top when its folder is removed.
+ */
 export type RecordChange = {
   /** Added or replaced whole. Folders come before their contents. */
   items?: Item[];
+  edits?: ItemEdit[];
   photos?: Photo[];
   palettes?: Palette[];
   /** Ids of items, photos or palettes. A folder takes its contents. */
@@ -24,21 +37,31 @@ export type RecordQuery = {
   nameContains?: string;
   /** Only tracks that are recording or paused. */
   isOpen?: boolean;
+  ids?: string[];
+  limit?: number;
 };
 
 export type TrackProgress = {state: Track['state']; distanceM: number};
 
 /** The user's own data. */
 export interface RecordStore {
+  /** In the order of `sort`, then of creation. */
   list(query?: RecordQuery): Promise<ItemSummary[]>;
   get(id: string): Promise<Item | undefined>;
   /** These items and all inside them, folders first; with no ids, everything. */
   getTrees(ids?: string[], job?: Job): Promise<Item[]>;
+  /** How many items the removal of this folder would take with it. */
+  countInside(folderId: string): Promise<number>;
+  /** What the map draws of the visible items in a box, open tracks aside. */
+  outlines(bounds: Bounds, zoom: number): Promise<Outline[]>;
   photos(pointId?: string): Promise<Photo[]>;
   palettes(): Promise<Palette[]>;
   /** All or nothing. */
   apply(change: RecordChange, job?: Job): Promise<void>;
-  /** Costs the same however long the track is; on disk once it resolves. */
+  /**
+   * On disk once it resolves. Costs the same however long the track is, until
+   * the state `done` finishes it.
+   */
   extendTrack(
     id: string,
     points: TrackPoint[],

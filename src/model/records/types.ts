@@ -81,12 +81,18 @@ export type ItemKind = Item['kind'];
 /** What a list needs, without the geometry. */
 export type ItemSummary = Omit<ItemBase, 'properties'> & {
   kind: ItemKind;
+  style?: ItemStyle;
   bounds?: Bounds;
   distanceM?: number;
   startedAt?: number;
   endedAt?: number;
   state?: Track['state'];
   isSimulated?: boolean;
+};
+
+/** A simplified part of an item, for the map. */
+export type Outline = Pick<ItemSummary, 'id' | 'kind' | 'name' | 'style'> & {
+  geometry: Geometry;
 };
 
 export type Photo = {

@@ -1,0 +1,86 @@
+import type {Geometry, Position} from 'geojson';
+
+import type {LatLon} from '@/model/geo/types';
+import type {Item, TrackPoint} from '@/model/records/types';
+
+export type PathRole = 'points' | 'line' | 'ring' | 'hole';
+export type Path = {role: PathRole; positions: Position[]};
+
+export const positionOf = ({lon, lat}: LatLon): Position => [lon, lat];
+export const placeOf = ([lon, lat]: Position): LatLon => ({lat, lon});
+
+/** Rebuilds a geometry from what `change` makes of each list of positions. */
+export const mapPaths = (
+  geometry: Geometry,
+  change: (path: Path) => Position[],
+): Geometry => {
+  const points = (positions: Position[]) => change({role: 'points', positions});
+  const line = (positions: Position[]) => change({role: 'line', positions});
+  const polygon = (rings: Position[][]) =>
+    rings.map((positions, at) =>
+      change({role: at === 0 ? 'ring' : 'hole', positions}),
+    );
+  switch (geometry.type) {
+    case 'Point': {
+      const {coordinates} = geometry;
+      const [position = []] = points(coordinates.length ? [coordinates] : []);
+      return {...geometry, coordinates: position};
+    }
+    case 'MultiPoint':
+      return {...geometry, coordinates: points(geometry.coordinates)};
+    case 'LineString':
+      return {...geometry, coordinates: line(geometry.coordinates)};
+    case 'MultiLineString':
+      return {...geometry, coordinates: geometry.coordinates.map(line)};
+    case 'Polygon':
+      return {...geometry, coordinates: polygon(geometry.coordinates)};
+    case 'MultiPolygon':
+      return {...geometry, coordinates: geometry.coordinates.map(polygon)};
+    case 'GeometryCollection':
+      return {
+        ...geometry,
+        geometries: geometry.geometries.map(part => mapPaths(part, change)),
+      };
+  }
+};
+
+/** A geometry's lists of positions, in the order that `mapPaths` visits them. */
+export const pathsOf = (geometry: Geometry | null) => {
+  const paths: Path[] = [];
+  if (!geometry) return paths;
+  mapPaths(geometry, path => {
+    paths.push(path);
+    return path.positions;
+  });
+  return paths;
+};
+
+export const segmentsOf = (points: readonly TrackPoint[]) => {
+  const segments: TrackPoint[][] = [];
+  let start = 0;
+  for (let end = 1; end <= points.length; end++) {
+    if (points[end]?.segment === points[start].segment) continue;
+    segments.push(points.slice(start, end));
+    start = end;
+  }
+  return segments;
+};
+
+/** Where an item lies, whatever its kind. */
+export const placesOf = (item: Item): {role: PathRole; places: LatLon[]}[] => {
+  switch (item.kind) {
+    case 'folder':
+      return [];
+    case 'point':
+      return [{role: 'points', places: [item]}];
+    case 'track':
+      return segmentsOf(item.points).map(places => ({role: 'line', places}));
+    case 'route':
+      return [{role: 'line', places: item.points}];
+    case 'shape':
+      return pathsOf(item.geometry).map(({role, positions}) => ({
+        role,
+        places: positions.map(placeOf),
+      }));
+  }
+};

@@ -1,0 +1,60 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {createPacer} from '@/model/async/pacer';
+import type {RecordStore} from '@/model/records/RecordStore';
+import type {Photo} from '@/model/records/types';
+import {applyChange} from '@/persistence/records/applyChange';
+import {extendTrack} from '@/persistence/records/extendTrack';
+import {
+  listItems,
+  readItems,
+  readRevision,
+  readTrees,
+} from '@/persistence/records/readItems';
+import {createOutlineReader} from '@/persistence/records/readOutlines';
+import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
+import type {Database} from '@/services/database/types';
+
+/** The database is opened with `RECORD_MIGRATIONS`. */
+export const createRecordStore = (database: Database): RecordStore => {
+  const events = createNanoEvents<{change: () => void}>();
+
+  return {
+    list: query => listItems(database, query),
+    get: async id => (await readItems(database, [id], createPacer()))[0],
+    getTrees: (ids, job) => readTrees(database, ids, job),
+    outlines: createOutlineReader(database),
+    countInside: async folderId => {
+      const [{count}] = await database.all<{count: number}>(
+        `${withTree('folderId = ?')}
+         SELECT count(*) AS count FROM tree JOIN items USING (id)
+         WHERE coalesce(state, 'done') = 'done'`,
+        [folderId],
+      );
+      return count;
+    },
+    photos: async pointId => {
+      const rows = await database.all<Row>(
+        `SELECT * FROM photos ${pointId ? 'WHERE pointId = ?' : ''} ORDER BY rowid`,
+        pointId ? [pointId] : [],
+      );
+      return rows.map(withoutNulls<Photo>);
+    },
+    palettes: async () => {
+      const rows = await database.all<{body: string}>(
+        'SELECT body FROM palettes ORDER BY rowid',
+      );
+      return rows.map(row => JSON.parse(row.body));
+    },
+    apply: async (change, job) => {
+      await applyChange(database, change, job);
+      events.emit('change');
+    },
+    extendTrack: async (id, points, progress) => {
+      const isCounted = await extendTrack(database, id, points, progress);
+      if (isCounted) events.emit('change');
+    },
+    revision: () => readRevision(database),
+    onChange: listener => events.on('change', listener),
+  };
+};
