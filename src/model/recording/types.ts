@@ -7,3 +7,7 @@ export type Fix = LatLon & {
   ele?: number;
   speedMs?: number;
 };
+
+const WORST_ACCURACY_M = 30;
+
+export const isAccurate = (fix: Fix) => fix.accuracyM <= WORST_ACCURACY_M;

@@ -1,0 +1,51 @@
+import {weightOf, type Motion} from '@/model/recording/motion';
+
+export type Climb = {ascentM: number; descentM: number};
+
+/** Heights are averaged over this long or this far, whichever passes first. */
+const MEMORY_S = 50;
+const MEMORY_M = 100;
+/** In accuracies: a smaller change of direction is taken for noise. */
+const REVERSAL = 1.6;
+
+type Tally = Climb & {extremeM: number; trend: -1 | 0 | 1};
+
+const tallied = (tally: Tally, eleM: number, reversalM: number): Tally => {
+  const change = eleM - tally.extremeM;
+  const trend = change > 0 ? 1 : -1;
+  if (trend !== tally.trend && Math.abs(change) < reversalM) return tally;
+  return {
+    ascentM: tally.ascentM + Math.max(change, 0),
+    descentM: tally.descentM + Math.max(-change, 0),
+    extremeM: eleM,
+    trend,
+  };
+};
+
+/** Sums the ups and downs of one unbroken line. Nothing is counted at rest. */
+export const createClimbMeter = () => {
+  let tally: Tally | undefined;
+  let mean = 0;
+  let meanOfMean = 0;
+  let reversalM = 0;
+  let headM = 0;
+
+  return {
+    add(eleM: number, {kind, stepM, stepS, accuracyM}: Motion) {
+      const weight =
+        !tally || (kind === 'leap' && (stepS === 0 || stepS > MEMORY_S / 5))
+          ? 1
+          : Math.max(weightOf(stepS, MEMORY_S), weightOf(stepM, MEMORY_M));
+      mean += (eleM - mean) * weight;
+      meanOfMean += (mean - meanOfMean) * weight;
+      tally ??= {ascentM: 0, descentM: 0, extremeM: mean, trend: 0};
+      if (kind === 'resting') return;
+      reversalM = REVERSAL * accuracyM;
+      tally = tallied(tally, mean, reversalM);
+      // A mean trails a steady climb by as much as its own mean trails it.
+      headM = 2 * mean - meanOfMean;
+    },
+    total: (): Climb =>
+      tally ? tallied(tally, headM, reversalM) : {ascentM: 0, descentM: 0},
+  };
+};
