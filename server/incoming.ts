@@ -1,0 +1,55 @@
+import {randomUUID} from 'node:crypto';
+import {createWriteStream} from 'node:fs';
+import {mkdir, readdir, rm, stat} from 'node:fs/promises';
+import type {IncomingMessage} from 'node:http';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+
+import {on, Refusal} from '@server/errors';
+import type {Upload} from '@server/storage/types';
+
+export const LONGEST_UPLOAD_MS = 3_600_000;
+
+/** Clears what a killed instance left, sparing uploads that others are receiving. */
+export const prepareIncoming = async (folder: string) => {
+  await mkdir(folder, {recursive: true, mode: 0o700});
+  for (const name of await readdir(folder)) {
+    const file = await stat(join(folder, name)).catch(on('ENOENT', undefined));
+    if (file && Date.now() - file.mtimeMs > LONGEST_UPLOAD_MS) {
+      await rm(join(folder, name), {force: true});
+    }
+  }
+};
+
+/** Streams the body to a file, and calls `store` only if all of it arrived. */
+export const receive = async <Result>(
+  request: IncomingMessage,
+  folder: string,
+  limitBytes: number,
+  store: (upload: Upload) => Promise<Result>,
+) => {
+  const checkSize = (bytes: number) => {
+    if (bytes > limitBytes) {
+      throw new Refusal('too_large', `The limit is ${limitBytes} bytes`);
+    }
+  };
+  checkSize(Number(request.headers['content-length']));
+
+  const upload = {path: join(folder, randomUUID()), size: 0};
+  try {
+    await pipeline(async function* () {
+      // The connection has to outlive a refusal in order to carry it.
+      for await (const chunk of request.iterator({destroyOnReturn: false})) {
+        upload.size += chunk.length;
+        checkSize(upload.size);
+        yield chunk;
+      }
+    }, createWriteStream(upload.path));
+    if (upload.size === 0)
+      throw new Refusal('bad_request', 'The body is empty');
+    return await store(upload);
+  } finally {
+    request.resume();
+    await rm(upload.path, {force: true});
+  }
+};

@@ -1,0 +1,83 @@
+import {createHash} from 'node:crypto';
+
+import {Refusal} from '@server/errors';
+import {generationsIn, nameOf, outdated} from '@server/generations';
+import type {Entry, Storage, Upload} from '@server/storage/types';
+
+/** The id is the user's only secret, so storage knows them by its hash. */
+const folderOf = (userId: string, part: 'archives' | 'photos') =>
+  `${createHash('sha256').update(userId.toLowerCase()).digest('hex')}/${part}`;
+
+/** Each user's archives and photos, on any storage. */
+export const createVault = (storage: Storage, userBytes: number) => {
+  const busy = new Map<string, Promise<unknown>>();
+
+  // Or uploads sent together would each find room for themselves alone.
+  const inTurn = <Result>(userId: string, work: () => Promise<Result>) => {
+    const user = userId.toLowerCase();
+    const result = (busy.get(user) ?? Promise.resolve()).then(work, work);
+    busy.set(user, result);
+    return result.finally(() => busy.get(user) === result && busy.delete(user));
+  };
+
+  const generations = async (userId: string) =>
+    generationsIn(await storage.list(folderOf(userId, 'archives')));
+
+  const checkRoom = (files: Pick<Entry, 'size'>[]) => {
+    if (files.reduce((sum, {size}) => sum + size, 0) > userBytes) {
+      throw new Refusal('storage_full', `A user may keep ${userBytes} bytes`);
+    }
+  };
+
+  return {
+    newest: async (userId: string) => (await generations(userId)).at(0),
+
+    openArchive: (userId: string, name: string) =>
+      storage.open(`${folderOf(userId, 'archives')}/${name}`),
+
+    /** `mayFollow` is asked about the newest generation, if there is one. */
+    addArchive: (
+      userId: string,
+      upload: Upload,
+      mayFollow: (newest: number | undefined) => boolean,
+    ) =>
+      inTurn(userId, async () => {
+        const folder = folderOf(userId, 'archives');
+        checkRoom([
+          upload,
+          ...(await storage.list(folderOf(userId, 'photos'))),
+        ]);
+        // Another instance may take the next number first.
+        for (let number = 0; ;) {
+          const held = await generations(userId);
+          const newest = held.at(0)?.number;
+          if (!mayFollow(newest)) {
+            throw new Refusal('changed', 'The server holds another archive');
+          }
+          number = Math.max(number, newest ?? 0) + 1;
+          const name = nameOf(number);
+          if (!(await storage.create(`${folder}/${name}`, upload))) continue;
+          const added = {name, number, size: upload.size, storedAt: Date.now()};
+          for (const old of outdated([added, ...held])) {
+            await storage.remove(`${folder}/${old.name}`);
+          }
+          return number;
+        }
+      }),
+
+    openPhoto: (userId: string, remoteKey: string) =>
+      storage.open(`${folderOf(userId, 'photos')}/${remoteKey}`),
+
+    putPhoto: (userId: string, remoteKey: string, upload: Upload) =>
+      inTurn(userId, async () => {
+        const folder = folderOf(userId, 'photos');
+        const photos = await storage.list(folder);
+        checkRoom([
+          upload,
+          ...(await generations(userId)).slice(0, 1),
+          ...photos.filter(({name}) => name !== remoteKey),
+        ]);
+        await storage.replace(`${folder}/${remoteKey}`, upload);
+      }),
+  };
+};

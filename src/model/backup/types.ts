@@ -1,0 +1,77 @@
+import {UserError} from '@/model/errors/UserError';
+
+/** Names one generation of a user's archive; null stands for none. */
+export type Version = string | null;
+
+export type Problem =
+  | 'unreachable'
+  | 'changed'
+  | 'too_large'
+  | 'storage_full'
+  | 'refused'
+  | 'insecure'
+  | 'not_found'
+  | 'damaged'
+  | 'newer';
+
+export class BackupError extends UserError {
+  constructor(readonly problem: Problem) {
+    super(`account.backup.problems.${problem}`);
+  }
+}
+
+/** Calls reject with a `BackupError`. Undefined and null are the server's 404. */
+export interface BackupServer {
+  version(userId: string, signal?: AbortSignal): Promise<Version>;
+  getArchive(
+    userId: string,
+    signal?: AbortSignal,
+  ): Promise<{bytes: Uint8Array; version: string} | undefined>;
+  /** Refused as `changed` unless the server's newest version is `after`. */
+  putArchive(
+    userId: string,
+    bytes: Uint8Array,
+    after: Version,
+    signal?: AbortSignal,
+  ): Promise<string>;
+  getPhoto(
+    userId: string,
+    remoteKey: string,
+    signal?: AbortSignal,
+  ): Promise<Uint8Array | undefined>;
+  putPhoto(
+    userId: string,
+    remoteKey: string,
+    bytes: Uint8Array,
+    signal?: AbortSignal,
+  ): Promise<void>;
+}
+
+/** What this install knows of the server. */
+export type Ledger = {
+  userId: string;
+  /** The archive that this install last wrote or restored. */
+  version: Version;
+  /** The records' revision that the server holds; null if it holds none. */
+  revision: number | null;
+  /** Of uploads that the server may have stored without its answer arriving. */
+  unansweredStamps: string[];
+  sentPhotoIds: string[];
+  lastBackupAt: number | null;
+};
+
+export type BackupState = {
+  /** Also the recovery code. Null until secure storage has been read. */
+  userId: string | null;
+  lastBackupAt: number | null;
+  state: 'idle' | 'uploading' | 'failed';
+  problem: Problem | null;
+  /** The device holds changes that the server does not. */
+  hasChanges: boolean;
+};
+
+export interface PhotoFiles {
+  read(path: string): Promise<Uint8Array | undefined>;
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  remove(path: string): Promise<void>;
+}
