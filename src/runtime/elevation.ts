@@ -1,8 +1,5 @@
-// SEAM(heights)
-import type {ElevationService} from '@/model/elevation/types';
+import {createElevationService} from '@/model/elevation/createElevationService';
+import {tileSource} from '@/runtime/tiles';
+import {drawing} from '@/services/drawing/drawing';
 
-export const elevation: ElevationService = {
-  grid: () => Promise.reject(new Error('not built')),
-  dataZoom: () => Promise.reject(new Error('not built')),
-  sample: () => Promise.reject(new Error('not built')),
-};
+export const elevation = createElevationService({tileSource, drawing});

@@ -56,11 +56,14 @@ export type HeightSample = {
 export interface ElevationService {
   /** Merged heights. The window may span tiles and the antimeridian. */
   grid(window: CellWindow, request?: TileRequest): Promise<HeightGrid>;
-  /** The finest zoom that has real data in this tile, at most the tile's own. */
+  /**
+   * The finest zoom that has real data in this tile, at most the tile's own. A
+   * zoom that could not be asked counts, so that its grid reports the stand-in.
+   */
   dataZoom(tile: TileId, request?: TileRequest): Promise<number>;
   /** From the finest mesh, or from none finer than `maxZoom`. */
   sample(
     places: readonly LatLon[],
-    options?: Job & {maxZoom?: number},
+    options?: Job & TileRequest & {maxZoom?: number},
   ): Promise<HeightSample[]>;
 }
