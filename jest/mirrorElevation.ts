@@ -1,8 +1,7 @@
-import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
-import {readMirror} from '@testing/mirror';
-
 import {createElevationService} from '@/model/elevation/createElevationService';
 import type {TileSource} from '@/model/tiles/types';
+import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
+import {readMirror} from '@testing/mirror';
 
 export const mirrorTileSource: TileSource = {
   get: async (set, tile) => {

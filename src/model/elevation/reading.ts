@@ -8,7 +8,7 @@ import {
   type SheetAnswer,
   type SheetReader,
 } from '@/model/elevation/sheets';
-import type {HeightSource} from '@/model/elevation/sources';
+import {zoomsToTry, type HeightSource} from '@/model/elevation/sources';
 import {
   blankSurface,
   hasGround,
@@ -59,13 +59,8 @@ export const startReading = (
   };
 
   const trace = async (source: HeightSource, tile: TileId): Promise<Trace> => {
-    const finest = Math.min(tile.z, source.maxZoom);
-    const coarsest = Math.max(
-      source.minZoom,
-      source.isPartial ? Math.min(finest, source.fullZoom) : 0,
-    );
     const unreachable: number[] = [];
-    for (let zoom = finest; zoom >= coarsest; zoom--) {
+    for (const zoom of zoomsToTry(source, tile.z)) {
       const sheet = await ask(source, ancestorAt(tile, zoom));
       if (typeof sheet === 'object') return {found: {zoom, sheet}, unreachable};
       if (sheet === 'unreachable') {

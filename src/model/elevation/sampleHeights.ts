@@ -40,7 +40,12 @@ const catmullRom = (a: number, b: number, c: number, d: number, t: number) =>
     (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
 
 /** Bicubic, in centimetres. Cells without ground take the nearest cell's height. */
-const interpolate = (words: Int32Array, width: number, x: number, y: number) => {
+const interpolate = (
+  words: Int32Array,
+  width: number,
+  x: number,
+  y: number,
+) => {
   const nearest = words[Math.floor(y) * width + Math.floor(x)];
   const [column, row] = [Math.floor(x - 0.5), Math.floor(y - 0.5)];
   const at = (i: number) =>

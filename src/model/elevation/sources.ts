@@ -97,3 +97,12 @@ export const sourcesIn = (box: Bounds): HeightSource[] => {
 
 export const sourcesOf = (window: CellWindow) =>
   sourcesIn(boundsOfWindow(window)).filter(({minZoom}) => minZoom <= window.z);
+
+/** The zooms that may answer for a tile of zoom `z`, finest first. */
+export const zoomsToTry = (source: HeightSource, z: number) => {
+  const finest = Math.min(z, source.maxZoom);
+  const coarsest = source.isPartial
+    ? Math.min(finest, source.fullZoom)
+    : source.minZoom;
+  return Array.from({length: finest - coarsest + 1}, (_, i) => finest - i);
+};

@@ -56,10 +56,10 @@ export const partsOf = (window: CellWindow): WindowPart[] => {
   const right = window.left + window.width;
   const bottom = Math.min(window.top + window.height, TILE_CELLS * 2 ** z);
   const parts: WindowPart[] = [];
-  for (let top = Math.max(0, window.top); top < bottom; ) {
+  for (let top = Math.max(0, window.top); top < bottom;) {
     const y = Math.floor(top / TILE_CELLS);
     const height = Math.min(bottom, (y + 1) * TILE_CELLS) - top;
-    for (let left = window.left; left < right; ) {
+    for (let left = window.left; left < right;) {
       const x = Math.floor(left / TILE_CELLS);
       const width = Math.min(right, (x + 1) * TILE_CELLS) - left;
       parts.push({

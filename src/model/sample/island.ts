@@ -9,7 +9,12 @@ export const SAMPLE_ISLAND = {
 };
 
 /** Open Pacific with no real ground, where no service is asked for heights. */
-export const SAMPLE_WATERS: Bounds = {west: 154.6, south: 25, east: 169, north: 37};
+export const SAMPLE_WATERS: Bounds = {
+  west: 154.6,
+  south: 25,
+  east: 169,
+  north: 37,
+};
 
 export const SAMPLE_TILES: TileSet = {
   id: 'sample',
