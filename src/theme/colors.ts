@@ -12,6 +12,7 @@ export const colors = {
   divider: '#E0E0E0',
   outline: '#6B777C',
   navy: '#00344D',
+  pressed: '#9EA8AB55',
   scrim: '#1A202C66',
   text: '#1A202C',
   textSecondary: '#33474F',

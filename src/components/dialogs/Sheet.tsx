@@ -1,0 +1,107 @@
+import {createContext, useContext, useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform, Pressable, StyleSheet, View} from 'react-native';
+import {Portal, Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+
+import {IconButton} from '@/components/buttons/IconButton';
+import type {Closable} from '@/components/dialogs/Dialog';
+import {colors, radii, spacing} from '@/theme';
+
+const SNAP_POINTS = {half: ['55%', '92%'], full: ['92%'], fitted: undefined};
+
+type Props = Closable & {
+  title: string;
+  /** A half sheet leaves the map above it undimmed, and can be dragged up. */
+  size: keyof typeof SNAP_POINTS;
+  /** Scrolls, in a padded and spaced column. */
+  children: ReactNode;
+};
+
+const useBackButton = (onPress: () => void) =>
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onPress]);
+
+// The library renders the handle itself, and passes it none of our props.
+const HeadProps = createContext({title: '', onClose: () => {}});
+
+const Head = () => {
+  const {t} = useTranslation();
+  const {title, onClose} = useContext(HeadProps);
+  return (
+    <View>
+      <View style={styles.grip} />
+      <View style={styles.head}>
+        <Text role="heading" variant="titleLarge" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+    </View>
+  );
+};
+
+const OpenSheet = ({title, size, onClose, children}: Props) => {
+  const {top, bottom} = useSafeAreaInsets();
+  useBackButton(onClose);
+  return (
+    <Portal>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, size !== 'half' && styles.scrim]}
+      />
+      <HeadProps value={{title, onClose}}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={SNAP_POINTS[size]}
+          enableDynamicSizing={size === 'fitted'}
+          enablePanDownToClose
+          // Sliders in the sheet would otherwise lose their drags to it.
+          enableContentPanningGesture={false}
+          topInset={top}
+          onClose={onClose}
+          backgroundStyle={styles.sheet}
+          handleComponent={Head}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              role="dialog"
+              aria-label={title}
+              style={[styles.content, {paddingBottom: bottom + spacing.md}]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </HeadProps>
+    </Portal>
+  );
+};
+
+export const Sheet = (props: Props) => props.isOpen && <OpenSheet {...props} />;
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {borderRadius: spacing.md, boxShadow: `0 0 6px ${colors.scrim}`},
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.textDisabled,
+  },
+  head: {flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md},
+  title: {flex: 1},
+  content: {paddingHorizontal: spacing.md, gap: spacing.sm},
+});
