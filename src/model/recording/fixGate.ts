@@ -35,7 +35,10 @@ export const createFixGate = (afterTime = -Infinity) => {
     const wasClockSetBack =
       latestTime > now + CLOCK_SLACK_MS &&
       Math.abs(fix.time - now) < CLOCK_SLACK_MS / 10;
-    if (wasClockSetBack) [latestTime, last, held] = [-Infinity];
+    if (wasClockSetBack) {
+      latestTime = -Infinity;
+      last = held = undefined;
+    }
     if (fix.time <= latestTime || fix.time === held?.time) return [];
     if (!isAccurate(fix)) {
       if (!held) latestTime = fix.time;
