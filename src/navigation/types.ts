@@ -3,8 +3,8 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {Bounds, LatLon} from '@/model/geo/types';
 
 export type TabParams = {
-  /** `frame` moves the map to show a box; the rest come from links. */
-  MAP: {frame?: Bounds; lat?: string; lon?: string; zoom?: string} | undefined;
+  /** `frame` moves the map to show a box. */
+  MAP: {frame?: Bounds} | undefined;
   DATA: undefined;
   DOWNLOADS: undefined;
   SETTINGS: undefined;

@@ -1,0 +1,73 @@
+import type {ExpoConfig} from 'expo/config';
+
+const APP_ID = 'org.offlineterrainmap.app';
+
+const LOCATION_REASON =
+  'Shows where you are, records your track and guides you along a plan.';
+const PHOTOS_REASON =
+  'Attaches photos to points, and shows them along a track in playback.';
+
+const app: ExpoConfig = {
+  name: 'Offline Terrain Map',
+  slug: 'offline-terrain-map',
+  scheme: 'terrainmap',
+  version: '1.0.0',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {LSApplicationQueriesSchemes: ['navicon']},
+  },
+  android: {
+    package: APP_ID,
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
+  },
+  web: {output: 'single'},
+  plugins: [
+    '@rnmapbox/maps',
+    'expo-asset',
+    'expo-build-properties',
+    'expo-font',
+    'expo-secure-store',
+    'expo-sqlite',
+    ['expo-localization', {supportedLocales: ['en', 'ja']}],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_REASON,
+        cameraPermission: 'Takes a photo for a point.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_REASON,
+        savePhotosPermission: false,
+        granularPermissions: ['photo'],
+      },
+    ],
+    ['expo-sensors', {motionPermission: 'Turns the panorama with the phone.'}],
+  ],
+};
+
+export default app;

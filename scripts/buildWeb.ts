@@ -1,0 +1,4 @@
+import {exportWeb} from '@scripts/lib/expo';
+
+exportWeb('dist');
+console.log('Built dist/');

@@ -1,0 +1,2 @@
+// SEAM(lead)
+export const MapScreen = (_: {frame?: unknown}) => null;

@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {TrialStatus} from '@/components/account/TrialStatus';
+import {Button} from '@/components/buttons/Button';
+import {useAppDispatch} from '@/hooks/useStore';
+import {showError} from '@/runtime/notices';
+import {askForLocation} from '@/runtime/position';
+import {Cautions} from '@/screens/OnboardingScreen/components/Cautions';
+import {Masthead} from '@/screens/OnboardingScreen/components/Masthead';
+import {store} from '@/store';
+import {changeSettings} from '@/store/settingsSlice';
+import {colors, spacing} from '@/theme';
+
+type Step = 'welcome' | 'location' | 'always';
+
+const stepAfter = async (step: Step): Promise<Step | undefined> => {
+  const position = () => store.getState().position;
+  if (step === 'welcome') return position().hasGps ? 'location' : undefined;
+  await askForLocation(step === 'location' ? 'whileInUse' : 'always');
+  const canAskMore = position().permission === 'whileInUse';
+  return step === 'location' && canAskMore ? 'always' : undefined;
+};
+
+export const OnboardingScreen = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {bottom} = useSafeAreaInsets();
+  const [step, setStep] = useState<Step>('welcome');
+  const [isAsking, setIsAsking] = useState(false);
+
+  const finish = () => dispatch(changeSettings({isOnboarded: true}));
+  const advance = async () => {
+    setIsAsking(true);
+    const next = await stepAfter(step).catch(showError);
+    setIsAsking(false);
+    if (next) setStep(next);
+    else finish();
+  };
+
+  return (
+    <View style={[styles.screen, {paddingBottom: bottom}]}>
+      <Masthead />
+      <ScrollView key={step} contentContainerStyle={styles.column}>
+        {step === 'welcome' ? (
+          <>
+            <Text variant="bodyLarge">{t('map.onboarding.tagline')}</Text>
+            <TrialStatus />
+            <Cautions />
+          </>
+        ) : (
+          <>
+            <Text role="heading" variant="headlineSmall">
+              {t(`map.onboarding.${step}.title`)}
+            </Text>
+            <Text variant="bodyLarge">{t(`map.onboarding.${step}.body`)}</Text>
+          </>
+        )}
+      </ScrollView>
+      <View style={styles.column}>
+        {step !== 'welcome' && (
+          <Button variant="text" label={t('map.onboarding.not_now')} onPress={finish} />
+        )}
+        <Button
+          label={t('common.continue')}
+          isBusy={isAsking}
+          onPress={advance}
+          testID="onboarding-continue"
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.surface},
+  column: {
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    gap: spacing.sm,
+  },
+});

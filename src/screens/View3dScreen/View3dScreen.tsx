@@ -1,0 +1,2 @@
+// SEAM(lead)
+export const View3dScreen = () => null;
