@@ -5,7 +5,9 @@ import {buildTestSite} from '@scripts/lib/testSite';
 
 // A bare name would also match the folders that the project sits in.
 const filterFor = (name: string) =>
-  name === 'acceptance' ? '--grep=@acceptance' : `/${name}[A-Za-z]*\\.e2e\\.ts$`;
+  name === 'acceptance'
+    ? '--grep=@acceptance'
+    : `/${name}[A-Za-z]*\\.e2e\\.ts$`;
 
 const args = process.argv
   .slice(2)
@@ -13,7 +15,11 @@ const args = process.argv
 
 ensureBrowser();
 if (!process.env.SKIP_BUILD) buildTestSite();
-const {status} = spawnSync(process.execPath, [PLAYWRIGHT_CLI, 'test', ...args], {
-  stdio: 'inherit',
-});
+const {status} = spawnSync(
+  process.execPath,
+  [PLAYWRIGHT_CLI, 'test', ...args],
+  {
+    stdio: 'inherit',
+  },
+);
 process.exitCode = status ?? 1;

@@ -21,7 +21,10 @@ export const openTab = (page: Page, name: string) =>
 /** Opens the Tools sheet and presses one of its tools. */
 export const openTool = async (page: Page, name: string) => {
   await page.getByTestId('open-tools').click();
-  await page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name, exact: true})
+    .click();
 };
 
 /** The map of the screen in front. */
@@ -49,14 +52,20 @@ export const mapIsDrawn = async (page: Page) => {
 
 export const moveMap = async (page: Page, {lat, lon, zoom}: View) => {
   await expect(mapOf(page)).toHaveAttribute('data-ready', 'true');
-  await withMap(page, (map, to) => void map.jumpTo(to), {center: [lon, lat], zoom});
+  await withMap(page, (map, to) => void map.jumpTo(to), {
+    center: [lon, lat],
+    zoom,
+  });
   await mapIsDrawn(page);
 };
 
 /** Presses the map at a place; a `delay` of 800 is a long press. */
 export const pressMap = async (page: Page, {lat, lon}: Place, delay = 0) => {
   await expect(mapOf(page)).toHaveAttribute('data-ready', 'true');
-  const position = await withMap(page, (map, at) => ({...map.project(at)}), [lon, lat]);
+  const position = await withMap(page, (map, at) => ({...map.project(at)}), [
+    lon,
+    lat,
+  ]);
   await mapOf(page).click({position, delay});
 };
 
@@ -68,7 +77,8 @@ export const hatchShare = async (page: Page) => {
   const {data} = await mapPixels(page);
   let lines = 0;
   for (let i = 0; i < data.length; i += 4) {
-    if (HATCH_RGB.every((level, c) => Math.abs(data[i + c] - level) <= 1)) lines++;
+    if (HATCH_RGB.every((level, c) => Math.abs(data[i + c] - level) <= 1))
+      lines++;
   }
   return lines / (data.length / 4);
 };

@@ -12,7 +12,7 @@ type Network = Awaited<ReturnType<typeof routeToMirror>>;
  */
 export const test = base.extend<{network: Network}, {site: string}>({
   site: [
-    async ({}, use) => {
+    async ({browserName: _}, use) => {
       const site = await serveFolder();
       await use(site.url);
       site.close();

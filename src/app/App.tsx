@@ -49,7 +49,9 @@ export const App = () => {
     <GestureHandlerRootView style={styles.root}>
       <Provider store={store}>
         <I18nextProvider i18n={i18n}>
-          <NavigationContainer theme={NAVIGATION_THEME} documentTitle={PAGE_TITLE}>
+          <NavigationContainer
+            theme={NAVIGATION_THEME}
+            documentTitle={PAGE_TITLE}>
             <ErrorBoundary>
               <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
                 <StatusBar barStyle="light-content" />

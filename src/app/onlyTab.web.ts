@@ -11,7 +11,10 @@ export const becomeOnlyTab = () =>
     notice.textContent = i18n.t('common.errors.second_tab', {
       lng: navigator.language,
     });
-    const timer = setTimeout(() => document.body.prepend(notice), RELOAD_GRACE_MS);
+    const timer = setTimeout(
+      () => document.body.prepend(notice),
+      RELOAD_GRACE_MS,
+    );
     void navigator.locks.request(LOCK, () => {
       clearTimeout(timer);
       notice.remove();

@@ -32,7 +32,9 @@ export const TabNavigator = () => {
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
-        tabBarIcon: ({color}) => <Icon name={ICONS[route.name]} color={color} />,
+        tabBarIcon: ({color}) => (
+          <Icon name={ICONS[route.name]} color={color} />
+        ),
         tabBarActiveTintColor: colors.surface,
         tabBarInactiveTintColor: colors.surface,
         tabBarActiveBackgroundColor: colors.primaryDark,

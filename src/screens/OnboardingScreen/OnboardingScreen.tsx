@@ -62,7 +62,11 @@ export const OnboardingScreen = () => {
       </ScrollView>
       <View style={styles.column}>
         {step !== 'welcome' && (
-          <Button variant="text" label={t('map.onboarding.not_now')} onPress={finish} />
+          <Button
+            variant="text"
+            label={t('map.onboarding.not_now')}
+            onPress={finish}
+          />
         )}
         <Button
           label={t('common.continue')}

@@ -13,7 +13,10 @@ const contour = (level: number) => {
       0.16 * Math.sin(3 * angle + level / 5) +
       0.07 * Math.sin(7 * angle - level / 3);
     const radius = 15 * level * (1 + spurs);
-    return [290 + 1.5 * radius * Math.cos(angle), 55 + radius * Math.sin(angle)];
+    return [
+      290 + 1.5 * radius * Math.cos(angle),
+      55 + radius * Math.sin(angle),
+    ];
   });
   return `M${points.join('L')}Z`;
 };
