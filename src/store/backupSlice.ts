@@ -1,9 +1,23 @@
-// SEAM(account)
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-const initialState: object = {};
+import type {BackupState} from '@/model/backup/types';
+
+const initialState: BackupState = {
+  userId: null,
+  lastBackupAt: null,
+  state: 'idle',
+  problem: null,
+  hasChanges: false,
+};
+
 export const backupSlice = createSlice({
   name: 'backup',
   initialState,
-  reducers: {},
+  reducers: {
+    changeBackup: (state, {payload}: PayloadAction<Partial<BackupState>>) => {
+      Object.assign(state, payload);
+    },
+  },
 });
+
+export const {changeBackup} = backupSlice.actions;

@@ -1,4 +1,6 @@
+import type {SecureStore} from '@/model/entitlement/types';
 import {UserError} from '@/model/errors/UserError';
+import type {RecordStore} from '@/model/records/RecordStore';
 
 /** Names one generation of a user's archive; null stands for none. */
 export type Version = string | null;
@@ -10,6 +12,7 @@ export type Problem =
   | 'storage_full'
   | 'refused'
   | 'insecure'
+  | 'device'
   | 'not_found'
   | 'damaged'
   | 'newer';
@@ -52,8 +55,8 @@ export type Ledger = {
   userId: string;
   /** The archive that this install last wrote or restored. */
   version: Version;
-  /** The records' revision that the server holds; null if it holds none. */
-  revision: number | null;
+  /** The records' revision up to which the server holds everything. */
+  revision: number;
   /** Of uploads that the server may have stored without its answer arriving. */
   unansweredStamps: string[];
   sentPhotoIds: string[];
@@ -70,8 +73,22 @@ export type BackupState = {
   hasChanges: boolean;
 };
 
-export interface PhotoFiles {
-  read(path: string): Promise<Uint8Array | undefined>;
-  write(path: string, bytes: Uint8Array): Promise<void>;
-  remove(path: string): Promise<void>;
-}
+export type BackupPorts = {
+  server: BackupServer;
+  records: RecordStore;
+  photoFiles: {
+    read(path: string): Promise<Uint8Array | undefined>;
+    write(path: string, bytes: Uint8Array): Promise<void>;
+    remove(path: string): Promise<void>;
+  };
+  secureStore: SecureStore;
+  savedLedger: {load(): Ledger | undefined; save(ledger: Ledger): void};
+  trial: {
+    firstLaunchAt(): number | undefined;
+    recallFirstLaunch(time: number): Promise<unknown>;
+  };
+  newId(): string;
+  /** The name for a backup's version of something that the device also has. */
+  nameCopy(name: string): string;
+  onState(changes: Partial<BackupState>): void;
+};

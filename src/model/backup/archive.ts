@@ -1,0 +1,137 @@
+import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {buf as crc32} from 'crc-32';
+import {Gunzip, Gzip, strToU8} from 'fflate';
+
+import {isCancellation} from '@/model/async/cancellation';
+import {createPacer, type Job} from '@/model/async/pacer';
+import {BackupError} from '@/model/backup/types';
+import type {Item, Photo, TrackPoint} from '@/model/records/types';
+import type {Palette} from '@/model/relief/types';
+
+const FORMAT = 'offline-terrain-map-backup';
+const FORMAT_VERSION = 1;
+const POINTS_A_LINE = 250;
+const PACKED_SLICE_BYTES = 4096;
+const PLAIN_SLICE_BYTES = 16_384;
+const GZIP_TRAILER_BYTES = 8;
+
+export type Archive = {
+  /** Tells this upload from every other. */
+  stamp: string;
+  savedAt: number;
+  firstLaunchAt?: number;
+  /** Folders come before their contents. */
+  items: Item[];
+  /** A photo's id is its remote key. */
+  photos: Photo[];
+  palettes: Palette[];
+};
+
+type Header = Pick<Archive, 'stamp' | 'savedAt' | 'firstLaunchAt'> & {
+  format: string;
+  version: number;
+};
+
+type Line =
+  | {item: Item}
+  /** More of the item before. */
+  | {points: TrackPoint[]}
+  | {photo: Photo}
+  | {palette: Palette};
+
+/** An item in pieces that are each quick to encode. */
+export function* linesOf(item: Item): Generator<Line> {
+  if (item.kind !== 'track' && item.kind !== 'route') return yield {item};
+  yield {item: {...item, points: []}};
+  for (let at = 0; at < item.points.length; at += POINTS_A_LINE) {
+    yield {points: item.points.slice(at, at + POINTS_A_LINE) as TrackPoint[]};
+  }
+}
+
+const joined = (parts: Uint8Array[]) => {
+  const whole = new Uint8Array(
+    parts.reduce((sum, {length}) => sum + length, 0),
+  );
+  parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0);
+  return whole;
+};
+
+/** Gzip of one JSON object a line, so that it is made and read in small steps. */
+export const packArchive = async (archive: Archive, job?: Job) => {
+  const {items, photos, palettes, ...identity} = archive;
+  const pace = createPacer(job);
+  const parts: Uint8Array[] = [];
+  const gzip = new Gzip({level: 3, mtime: 0}, part => parts.push(part));
+  const write = async (line: Header | Line) => {
+    const bytes = strToU8(`${JSON.stringify(line)}\n`);
+    for (let at = 0; at < bytes.length; at += PLAIN_SLICE_BYTES) {
+      gzip.push(bytes.subarray(at, at + PLAIN_SLICE_BYTES));
+      await pace();
+    }
+  };
+
+  await write({format: FORMAT, version: FORMAT_VERSION, ...identity});
+  for (const item of items) for (const line of linesOf(item)) await write(line);
+  for (const photo of photos) await write({photo});
+  for (const palette of palettes) await write({palette});
+  gzip.push(new Uint8Array(), true);
+  return joined(parts);
+};
+
+const readLines = async (
+  bytes: Uint8Array,
+  job: Job | undefined,
+  take: (line: string) => void,
+) => {
+  const pace = createPacer(job);
+  const decoder = new TextDecoder();
+  let checksum = 0;
+  let unfinished = '';
+  const gunzip = new Gunzip(part => {
+    checksum = crc32(part, checksum);
+    const lines = decoder.decode(part, {stream: true}).split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    lines.forEach(take);
+  });
+  for (let at = 0; at < bytes.length; at += PACKED_SLICE_BYTES) {
+    const end = at + PACKED_SLICE_BYTES;
+    gunzip.push(bytes.subarray(at, end), end >= bytes.length);
+    await pace(at / bytes.length);
+  }
+  // fflate does not check gzip's own checksum.
+  const trailer = new Uint8Array(bytes.subarray(-GZIP_TRAILER_BYTES));
+  if (checksum !== new DataView(trailer.buffer).getInt32(0, true)) {
+    throw new BackupError('damaged');
+  }
+};
+
+const startArchive = ({format, version, ...identity}: Header) => {
+  if (format !== FORMAT) throw new BackupError('damaged');
+  if (version > FORMAT_VERSION) throw new BackupError('newer');
+  return {...identity, items: [], photos: [], palettes: []};
+};
+
+const addLine = ({items, photos, palettes}: Archive, line: Line) => {
+  const last = items.at(-1);
+  if ('item' in line) items.push(line.item);
+  else if ('photo' in line) photos.push(line.photo);
+  else if ('palette' in line) palettes.push(line.palette);
+  else if (last && 'points' in last) last.points.push(...line.points);
+  else throw new BackupError('damaged');
+};
+
+export const unpackArchive = async (bytes: Uint8Array, job?: Job) => {
+  let archive: Archive | undefined;
+  try {
+    await readLines(bytes, job, line => {
+      if (archive) addLine(archive, JSON.parse(line));
+      else archive = startArchive(JSON.parse(line));
+    });
+  } catch (error) {
+    if (error instanceof BackupError || isCancellation(error)) throw error;
+    throw new BackupError('damaged');
+  }
+  if (!archive) throw new BackupError('damaged');
+  return archive;
+};

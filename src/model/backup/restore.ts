@@ -1,0 +1,76 @@
+import type {Job} from '@/model/async/pacer';
+import {unpackArchive} from '@/model/backup/archive';
+import {freshLedger, type LedgerBook} from '@/model/backup/ledger';
+import {planMerge} from '@/model/backup/merge';
+import {BackupError, type BackupPorts} from '@/model/backup/types';
+import type {Photo} from '@/model/records/types';
+
+export type Restored = {
+  items: number;
+  photos: number;
+  /** Named by the archive, but they never reached the server. */
+  missingPhotos: number;
+};
+
+const staysInsideStore = (path: string) =>
+  path.split(/[/\\]/).every(name => !/^(\.|%2e)*$/i.test(name));
+
+/** Adds a backup to the device, all or nothing, and takes on its identity. */
+export const restore = async (
+  ports: BackupPorts,
+  book: LedgerBook,
+  userId: string,
+  {signal, onProgress}: Job = {},
+): Promise<Restored> => {
+  const {server, records, photoFiles} = ports;
+  const download = await server.getArchive(userId, signal);
+  if (!download) throw new BackupError('not_found');
+  const archive = await unpackArchive(download.bytes, {signal});
+  if (!archive.photos.every(photo => staysInsideStore(photo.path))) {
+    throw new BackupError('damaged');
+  }
+
+  const revisionBefore = await records.revision();
+  const plan = await planMerge(archive, ports, {signal});
+  const photos: Photo[] = [];
+  const fetched: Photo[] = [];
+  try {
+    for (const [done, photo] of plan.photos.entries()) {
+      onProgress?.(done / plan.photos.length);
+      if (!plan.heldPaths.has(photo.path)) {
+        const bytes = await server.getPhoto(userId, photo.id, signal);
+        if (!bytes) continue;
+        await photoFiles.write(photo.path, bytes);
+        plan.heldPaths.add(photo.path);
+        fetched.push(photo);
+      }
+      photos.push(photo);
+    }
+    const {items, palettes} = plan;
+    await records.apply({items, palettes, photos}, {signal});
+  } catch (error) {
+    for (const {path} of fetched) await photoFiles.remove(path);
+    throw error;
+  }
+
+  const known = await book.read();
+  await book.write({
+    ...freshLedger(userId),
+    version: download.version,
+    // A device with data of its own is left one revision ahead, and uploads.
+    revision: revisionBefore + (plan.isDeviceEmpty ? 1 : 0),
+    sentPhotoIds: [
+      ...(known.userId === userId ? known.sentPhotoIds : []),
+      ...fetched.map(photo => photo.id),
+    ],
+    lastBackupAt: archive.savedAt,
+  });
+  if (archive.firstLaunchAt !== undefined) {
+    await ports.trial.recallFirstLaunch(archive.firstLaunchAt);
+  }
+  return {
+    items: plan.items.length + plan.palettes.length,
+    photos: photos.length,
+    missingPhotos: plan.photos.length - photos.length,
+  };
+};

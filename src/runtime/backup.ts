@@ -1,0 +1,51 @@
+import {createBackup, type Backup} from '@/model/backup/backup';
+import type {BackupServer, Ledger} from '@/model/backup/types';
+import {UserError} from '@/model/errors/UserError';
+import {loadState, saveState} from '@/persistence/savedState';
+import {entitlement} from '@/runtime/entitlement';
+import {showNotice} from '@/runtime/notices';
+import {photoFiles, records} from '@/runtime/records';
+import {newId} from '@/services/ids/newId';
+import {secureStore} from '@/services/secureStore/secureStore';
+import {store, watchState, type AppState} from '@/store';
+import {changeBackup} from '@/store/backupSlice';
+import {i18n} from '@/translations/i18n';
+
+let started: Backup | undefined;
+
+export const getBackup = () => {
+  if (!started) throw new UserError('account.backup.no_server');
+  return started;
+};
+
+// Onboarding is where the user learns that tracks leave the device.
+const selectMayUpload = ({settings, status}: AppState) =>
+  settings.isOnboarded && settings.isBackupOn && status.isOnline;
+
+export const startBackup = (server: BackupServer) => {
+  const backup = createBackup({
+    server,
+    records,
+    photoFiles,
+    secureStore,
+    savedLedger: {
+      load: () => loadState<{ledger?: Ledger}>('backup', {}).ledger,
+      save: ledger => saveState('backup', {ledger}),
+    },
+    trial: entitlement,
+    newId,
+    nameCopy: name => i18n.t('account.backup.copy_name', {name}),
+    onState: changes => store.dispatch(changeBackup(changes)),
+  });
+  started = backup;
+
+  backup.allow(selectMayUpload(store.getState()));
+  watchState(selectMayUpload, backup.allow);
+  // Nothing is backed up until the user acts, and they may never open Settings.
+  watchState(
+    state => state.backup.problem,
+    problem => {
+      if (problem === 'changed') showNotice(i18n.t('account.backup.found'));
+    },
+  );
+};
