@@ -1,6 +1,7 @@
+import {forEachPaced} from '@/model/async/forEachPaced';
 import {distanceM} from '@/model/geo/sphere';
 import {createFixGate} from '@/model/recording/fixGate';
-import {createOdometer, forEachPaced} from '@/model/recording/trackStats';
+import {createOdometer} from '@/model/recording/trackStats';
 import {isAccurate, type Fix} from '@/model/recording/types';
 import type {TrackPoint} from '@/model/records/types';
 

@@ -1,4 +1,5 @@
-import {createPacer, type Job} from '@/model/async/pacer';
+import {forEachPaced} from '@/model/async/forEachPaced';
+import type {Job} from '@/model/async/pacer';
 import {createClimbMeter, type Climb} from '@/model/recording/climb';
 import {createMotionSensor, type Reading} from '@/model/recording/motion';
 import {createStraightener} from '@/model/recording/straightener';
@@ -15,7 +16,6 @@ export type LinePoint = Reading & {segment?: number};
 
 /** Ground covered more slowly than this had a rest in it. */
 const SLOWEST_WALK_MS = 0.3;
-const POINTS_PER_PAUSE = 100;
 
 /**
  * The one source of a line's figures, live or saved. Each point costs the same.
@@ -72,19 +72,6 @@ export const createOdometer = (onCorner?: (corner: Reading) => void) => {
 };
 
 export type Odometer = ReturnType<typeof createOdometer>;
-
-/** Visits each of a long list without holding the thread. */
-export const forEachPaced = async <Value>(
-  values: readonly Value[],
-  visit: (value: Value, index: number) => void,
-  job?: Job,
-) => {
-  const pace = createPacer(job);
-  for (let index = 0; index < values.length; index++) {
-    visit(values[index], index);
-    if (index % POINTS_PER_PAUSE === POINTS_PER_PAUSE - 1) await pace();
-  }
-};
 
 export const trackStats = async (
   points: readonly LinePoint[],

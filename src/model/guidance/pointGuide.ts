@@ -1,0 +1,26 @@
+import {bearingDeg, distanceM} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import {ARRIVAL_M, type Guide} from '@/model/guidance/types';
+import {isAccurate} from '@/model/recording/types';
+
+export const createPointGuide = (target: LatLon): Guide => {
+  let hasArrived = false;
+  return {
+    step(fix) {
+      const remainingM = distanceM(fix, target);
+      const arrives = !hasArrived && isAccurate(fix) && remainingM <= ARRIVAL_M;
+      hasArrived ||= arrives;
+      return {
+        progress: {
+          phase: hasArrived ? 'arrived' : 'onCourse',
+          remainingM,
+          alongM: 0,
+          offM: 0,
+          bearingDeg: bearingDeg(fix, target),
+        },
+        events: arrives ? [{type: 'arrived'}] : [],
+      };
+    },
+    memory: () => ({alongM: 0, hasJoined: true, hasSetOff: true}),
+  };
+};
