@@ -6,3 +6,11 @@ export type Pace = ReturnType<typeof createPacer>;
 
 export const FORMATS = ['gpx', 'gdb', 'geojson'] as const;
 export type Format = (typeof FORMATS)[number];
+
+export type ExportChoice = {
+  /** Of the file, without its extension. */
+  name: string;
+  format: Format;
+  /** Folders become the directories of a zip. */
+  isZip: boolean;
+};

@@ -1,0 +1,165 @@
+import type {Geometry, Position} from 'geojson';
+
+import {UserError} from '@/model/errors/UserError';
+import type {Collector, Draft} from '@/model/formats/collector';
+import {readFolderExtras, readItemExtras} from '@/model/formats/extras';
+import {faultAt} from '@/model/formats/faults';
+import {
+  checkCrs,
+  isObject,
+  readGeometry,
+  type Members,
+} from '@/model/formats/geojson/geometry';
+import {parseJson} from '@/model/formats/geojson/parseJson';
+import {
+  EXTRAS_KEY,
+  FOLDER_KEY,
+  ID_KEY,
+  POINTS_KEY,
+  readMeaning,
+} from '@/model/formats/geojson/properties';
+import {inBatches} from '@/model/formats/output';
+import {stageOf} from '@/model/formats/stage';
+import {readText} from '@/model/formats/text';
+import type {Pace} from '@/model/formats/types';
+import {parseTime} from '@/model/formats/values';
+import {placeOfPosition} from '@/model/formats/withoutShapes';
+import type {RoutePoint, TrackPoint} from '@/model/records/types';
+
+const asNumber = (value: unknown) =>
+  typeof value === 'number' ? value : undefined;
+
+const asTime = (value: unknown) =>
+  typeof value === 'string' ? parseTime(value) : undefined;
+
+/** The lines of a geometry that can be a track or a route. */
+const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
+  if (!geometry) return [];
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  if (geometry.type === 'MultiLineString') return geometry.coordinates;
+  return undefined;
+};
+
+/** Builds a point from each position and its values in the per-point lists. */
+const readPoints = async <Built>(
+  lines: Position[][],
+  lists: Members,
+  pace: Pace,
+  build: (value: (list: string) => unknown, segment: number) => Built,
+) => {
+  const flat = new Map(
+    Object.entries(lists).map(([name, list]) => [name, [list].flat(2)]),
+  );
+  const points: (Built & ReturnType<typeof placeOfPosition>)[] = [];
+  const value = (list: string) => flat.get(list)?.[points.length];
+  for (const [segment, line] of lines.entries()) {
+    await inBatches(line, pace, batch => {
+      for (const position of batch) {
+        points.push({...build(value, segment), ...placeOfPosition(position)});
+      }
+    });
+  }
+  return points;
+};
+
+const readFeature = async (feature: Members, pace: Pace) => {
+  checkCrs(feature);
+  const geometry = readGeometry(feature.geometry);
+  const {
+    [FOLDER_KEY]: folder,
+    [EXTRAS_KEY]: given,
+    ...properties
+  } = isObject(feature.properties) ? feature.properties : ({} as Members);
+  if (feature.id !== undefined) properties[ID_KEY] = feature.id;
+  const extras = {
+    ...(given ? readItemExtras(given) : {}),
+    folder: typeof folder === 'string' ? folder : undefined,
+  };
+
+  const isSpot = geometry?.type === 'Point';
+  const meaning = readMeaning(properties, isSpot);
+  const {name = '', note = '', symbol, ...style} = meaning;
+  const common = {name, note, style, properties};
+
+  const lines = linesOf(geometry);
+  const lists = properties[POINTS_KEY];
+  const perPoint = isObject(lists) ? lists : {times: properties.coordTimes};
+  const isTimed = Array.isArray(perPoint.times);
+  const kind = extras.kind ?? (isTimed ? 'track' : undefined);
+
+  let draft: Draft;
+  if (isSpot && kind !== 'shape' && geometry.coordinates.length <= 3) {
+    const place = placeOfPosition(geometry.coordinates);
+    const time = kind === 'point' ? asTime(properties.time) : undefined;
+    draft = {kind: 'point', ...common, ...place, symbol, time};
+  } else if (lines && kind === 'track') {
+    const {isSimulated} = extras;
+    const points: TrackPoint[] = await readPoints(
+      lines,
+      perPoint,
+      pace,
+      (value, segment) => ({
+        segment,
+        ele: asNumber(value('elevations')),
+        time: asTime(value('times')),
+        speedMs: asNumber(value('speeds')),
+        accuracyM: asNumber(value('accuracies')),
+      }),
+    );
+    draft = {kind, ...common, state: 'done', isSimulated, points};
+  } else if (lines && kind === 'route') {
+    const points: RoutePoint[] = await readPoints(
+      lines,
+      perPoint,
+      pace,
+      value => ({
+        name: value('names')?.toString(),
+        ele: asNumber(value('elevations')),
+        time: asTime(value('times')),
+        isShape: value('bends') === true || undefined,
+      }),
+    );
+    draft = {kind, ...common, points};
+  } else {
+    const source = extras.isDrawn ? 'drawn' : 'imported';
+    draft = {kind: 'shape', ...common, geometry, source};
+  }
+  if ('points' in draft) {
+    // These are written afresh from the points, which the user may edit.
+    delete properties[POINTS_KEY];
+    delete properties.coordTimes;
+  }
+  return {draft, extras};
+};
+
+export const readGeoJson = async (
+  bytes: Uint8Array,
+  collector: Collector,
+  pace: Pace,
+) => {
+  const third = (index: number) => stageOf(pace, index, 3);
+  const pieces: string[] = [];
+  await readText(bytes, 'utf-8', third(0), piece => pieces.push(piece));
+  const root = await parseJson(pieces.splice(0).join(''), third(1));
+
+  const features = root?.type === 'FeatureCollection' ? root.features : [root];
+  if (typeof root?.type !== 'string' || !Array.isArray(features)) {
+    throw new UserError('transfer.errors.not_geojson');
+  }
+  if (root.terrainMapFolders) {
+    collector.describeFolders(readFolderExtras(root.terrainMapFolders));
+  }
+  for (const [index, member] of features.entries()) {
+    try {
+      checkCrs(root);
+      if (!isObject(member)) throw new UserError('transfer.errors.not_geojson');
+      const isFeature = member.type === 'Feature' || 'geometry' in member;
+      const feature = isFeature ? member : {geometry: member};
+      const {draft, extras} = await readFeature(feature, pace);
+      collector.add(draft, extras);
+    } catch (error) {
+      throw faultAt(error, {feature: index + 1});
+    }
+    await third(2)(index / features.length);
+  }
+};

@@ -1,0 +1,136 @@
+import type {Arrangement, Entry} from '@/model/formats/arrange';
+import type {ItemExtras} from '@/model/formats/extras';
+import {
+  EXTRAS_KEY,
+  FOLDER_KEY,
+  ID_KEY,
+  POINTS_KEY,
+  withMeaning,
+} from '@/model/formats/geojson/properties';
+import {createTextOutput, type TextOutput} from '@/model/formats/output';
+import {segmentsOf} from '@/model/formats/runs';
+import type {Pace} from '@/model/formats/types';
+import {formatTime} from '@/model/formats/values';
+import type {RoutePoint, TrackPoint} from '@/model/records/types';
+
+type LinePoint = RoutePoint & Partial<TrackPoint>;
+
+const positionOf = ({lon, lat, ele}: LinePoint, hasHeight = true) =>
+  hasHeight && ele !== undefined ? [lon, lat, ele] : [lon, lat];
+
+/** Writes a value for each point, nested as the geometry's coordinates are. */
+const writeAlong = async (
+  {write, writeEach}: TextOutput,
+  lines: LinePoint[][],
+  value: (point: LinePoint) => unknown,
+) => {
+  if (lines.length > 1) write('[');
+  for (const [index, line] of lines.entries()) {
+    write(index > 0 ? ',[' : '[');
+    await writeEach(
+      line,
+      (point, at) => (at ? ',' : '') + JSON.stringify(value(point) ?? null),
+    );
+    write(']');
+  }
+  if (lines.length > 1) write(']');
+};
+
+/** Ends a feature whose last property has been written. */
+const writeLine = async (out: TextOutput, lines: LinePoint[][]) => {
+  // Readers take a height that is missing from one position as 0 m.
+  const hasHeights = lines.every(line => line.every(p => p.ele !== undefined));
+  const lists = Object.entries<(point: LinePoint) => unknown>({
+    times: ({time}) => (time === undefined ? time : formatTime(time)),
+    elevations: point => (hasHeights ? undefined : point.ele),
+    speeds: point => point.speedMs,
+    accuracies: point => point.accuracyM,
+    names: point => point.name,
+    bends: point => point.isShape,
+  }).filter(([, value]) =>
+    lines.some(line => line.some(point => value(point) !== undefined)),
+  );
+  for (const [index, [name, value]] of lists.entries()) {
+    out.write(`${index ? ',' : `,"${POINTS_KEY}":{`}"${name}":`);
+    await writeAlong(out, lines, value);
+  }
+  if (lists.length > 0) out.write('}');
+
+  if (lines.length === 0) return out.write('},"geometry":null}');
+  const type = lines.length > 1 ? 'MultiLineString' : 'LineString';
+  out.write(`},"geometry":{"type":"${type}","coordinates":`);
+  await writeAlong(out, lines, point => positionOf(point, hasHeights));
+  out.write('}}');
+};
+
+const propertiesOf = ({item, extras}: Entry, hasFolders: boolean) => {
+  const {name, note, style, properties: imported = {}} = item;
+  const isSpot =
+    item.kind === 'point' ||
+    (item.kind === 'shape' && item.geometry?.type === 'Point');
+  const symbol = item.kind === 'point' ? item.symbol : undefined;
+  const time = item.kind === 'point' ? item.time : undefined;
+  const properties = withMeaning(
+    imported,
+    {name, note, symbol, ...style},
+    isSpot,
+  );
+  if (time !== undefined) properties.time = formatTime(time);
+
+  // Only what a reader could not tell is added to the user's properties.
+  const isKindPlain =
+    item.kind === 'shape' ? !isSpot : isSpot && time === undefined;
+  const own: ItemExtras = {
+    kind: isKindPlain ? undefined : item.kind,
+    order: hasFolders ? extras.order : undefined,
+    isHidden: extras.isHidden,
+    isSimulated: extras.isSimulated,
+    isDrawn: (item.kind === 'shape' && item.source === 'drawn') || undefined,
+  };
+  const hasOwn = Object.values(own).some(value => value !== undefined);
+  return {
+    ...properties,
+    [ID_KEY]: undefined,
+    [FOLDER_KEY]: extras.folder,
+    [EXTRAS_KEY]: hasOwn ? own : undefined,
+  };
+};
+
+export const writeGeoJson = async (
+  {folders, entries}: Arrangement,
+  pace: Pace,
+) => {
+  const out = createTextOutput(pace);
+  const hasFolders = folders.length > 0;
+  out.write('{"type":"FeatureCollection",');
+  if (hasFolders) out.write(`"terrainMapFolders":${JSON.stringify(folders)},`);
+  out.write('"features":[');
+
+  for (const [index, entry] of entries.entries()) {
+    const {item} = entry;
+    const feature = {
+      type: 'Feature',
+      id: item.properties?.[ID_KEY],
+      properties: propertiesOf(entry, hasFolders),
+    };
+    out.write(index > 0 ? ',\n' : '\n');
+    if (item.kind === 'point' || item.kind === 'shape') {
+      const geometry =
+        item.kind === 'shape'
+          ? item.geometry
+          : {type: 'Point', coordinates: positionOf(item)};
+      out.write(JSON.stringify({...feature, geometry}));
+    } else {
+      out.write(JSON.stringify(feature).slice(0, -'}}'.length));
+      await writeLine(
+        out,
+        item.kind === 'track'
+          ? segmentsOf(item.points)
+          : [item.points].filter(line => line.length > 0),
+      );
+    }
+    await pace(index / entries.length);
+  }
+  out.write('\n]}\n');
+  return out.bytes();
+};
