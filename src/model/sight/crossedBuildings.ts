@@ -1,0 +1,89 @@
+import {createPacer, type Job} from '@/model/async/pacer';
+import {mercatorX, mercatorY, wrapColumn} from '@/model/geo/mercator';
+import {
+  BUILDING_ZOOM,
+  buildingBasisOf,
+  createBuildingReader,
+  stretchesInside,
+  type BuildingBasis,
+  type BuildingTile,
+  type Corner,
+} from '@/model/landmarks/buildings';
+import {marksAlong, placeAlong, type Course} from '@/model/sight/course';
+import type {TileSource} from '@/model/tiles/types';
+
+/** Further than this from both ends, a line is checked against ground alone. */
+export const BUILDING_REACH_M = 15_000;
+/** Over this length a great circle is straight on the map to a few centimetres. */
+const PIECE_M = 1000;
+const WORLD = 2 ** BUILDING_ZOOM;
+
+export type Crossing = {fromM: number; toM: number; heightM: number};
+
+const cornerAt = (course: Course, alongM: number): Corner => {
+  const {lat, lon} = placeAlong(course, alongM);
+  return {x: mercatorX(lon) * WORLD, y: mercatorY(lat) * WORLD};
+};
+
+/** The shares of the way from `a` to `b` at which a whole number is passed. */
+const borders = (a: number, b: number) => {
+  const shares: number[] = [];
+  for (let at = Math.floor(Math.min(a, b)) + 1; at < Math.max(a, b); at++) {
+    shares.push((at - a) / (b - a));
+  }
+  return shares;
+};
+
+/** Cuts the course into straight pieces that each lie in one tile. */
+const piecesOf = (course: Course) => {
+  const marks = marksAlong(course, PIECE_M);
+  return marks.slice(1).flatMap((endM, at) => {
+    const startM = marks[at];
+    if (Math.min(startM, course.lengthM - endM) > BUILDING_REACH_M) return [];
+    const a = cornerAt(course, startM);
+    const b = cornerAt(course, endM);
+    b.x -= WORLD * Math.round((b.x - a.x) / WORLD);
+    const cuts = [0, ...borders(a.x, b.x), ...borders(a.y, b.y), 1]
+      .sort((first, second) => first - second)
+      .map(share => ({
+        x: a.x + (b.x - a.x) * share,
+        y: a.y + (b.y - a.y) * share,
+        alongM: startM + (endM - startM) * share,
+      }));
+    return cuts.slice(1).map((to, cut) => ({from: cuts[cut], to}));
+  });
+};
+
+/** Where the course runs through buildings, wall to wall, in order. */
+export const crossedBuildings = async (
+  tiles: TileSource,
+  course: Course,
+  job: Job,
+): Promise<{crossings: Crossing[]; basis: BuildingBasis}> => {
+  const pace = createPacer(job);
+  const readBuildings = createBuildingReader(tiles, job.signal);
+  const pieces = piecesOf(course);
+  const read: BuildingTile[] = [];
+  const crossings: Crossing[] = [];
+  for (const {from, to} of pieces) {
+    const held = await readBuildings({
+      z: BUILDING_ZOOM,
+      x: wrapColumn(Math.floor((from.x + to.x) / 2), BUILDING_ZOOM),
+      y: Math.floor((from.y + to.y) / 2),
+    });
+    read.push(held);
+    const lengthM = to.alongM - from.alongM;
+    for (const building of held.buildings) {
+      for (const [enters, leaves] of stretchesInside(building, from, to)) {
+        crossings.push({
+          fromM: from.alongM + enters * lengthM,
+          toM: from.alongM + leaves * lengthM,
+          heightM: building.heightM,
+        });
+      }
+    }
+    await pace(read.length / pieces.length);
+  }
+  crossings.sort((a, b) => a.fromM - b.fromM);
+  return {crossings, basis: buildingBasisOf(read)};
+};

@@ -1,0 +1,51 @@
+import {bulgeM} from '@/model/sight/curvature';
+import type {Profile} from '@/model/sight/profile';
+
+/** Heights are held in whole centimetres, so less than this blocks nothing. */
+const GRAZE_M = 0.01;
+
+export type EndHeights = {fromM: number; toM: number};
+
+export type Obstacle = {
+  kind: 'ground' | 'building';
+  alongM: number;
+  eleM: number;
+  /** How far it reaches above the sight line. */
+  excessM: number;
+};
+
+export type Sight =
+  {verdict: 'visible' | 'unknown'} | {verdict: 'blocked'; obstacle: Obstacle};
+
+/** The sight line's height above sea level, which sags by the earth's bulge. */
+export const sightLineOf = ({course, groundM}: Profile, ends: EndHeights) => {
+  const startM = groundM[0] + ends.fromM;
+  const gradient =
+    (groundM[groundM.length - 1] + ends.toM - startM) / course.lengthM;
+  return (alongM: number) =>
+    startM + gradient * alongM - bulgeM(alongM, course.lengthM - alongM);
+};
+
+/**
+ * Known ground can block a line that also crosses unknown ground, but such a
+ * line is never called visible. The obstacle is the one that intrudes most.
+ */
+export const judgeSight = (profile: Profile, ends: EndHeights): Sight => {
+  const lineM = sightLineOf(profile, ends);
+  let obstacle: Obstacle | undefined;
+  const consider = (kind: Obstacle['kind'], alongM: number, eleM: number) => {
+    const excessM = eleM - lineM(alongM);
+    if (excessM > (obstacle?.excessM ?? GRAZE_M)) {
+      obstacle = {kind, alongM, eleM, excessM};
+    }
+  };
+  profile.groundM.forEach((eleM, at) =>
+    consider('ground', profile.alongM[at], eleM),
+  );
+  for (const {fromM, toM, topM} of profile.roofs) {
+    consider('building', fromM, topM);
+    consider('building', toM, topM);
+  }
+  if (obstacle) return {verdict: 'blocked', obstacle};
+  return {verdict: profile.basis.hasGaps ? 'unknown' : 'visible'};
+};

@@ -1,0 +1,64 @@
+import {PACKING_SKSL} from '@/model/elevation/heightGrid';
+import type {ElevationService} from '@/model/elevation/types';
+import {TILE_CELLS} from '@/model/geo/mercator';
+import {skslColour} from '@/model/pictures/skslColour';
+import {highestOf, type Profile} from '@/model/sight/profile';
+import {heightPainter} from '@/model/simulation/heightPainter';
+
+/** Coarser cells average hilltops down by more than a clearance. */
+export const DRONE_MIN_ZOOM = 13;
+
+/** By the height needed over the take-off point. The last has no upper end. */
+export const DRONE_BANDS = [
+  {upToM: 0, color: '#2C7BB6A6'},
+  {upToM: 50, color: '#7FCDBBA6'},
+  {upToM: 100, color: '#FFF176A6'},
+  {upToM: 150, color: '#FDAE61A6'},
+  {upToM: 300, color: '#E53935A6'},
+  {upToM: Infinity, color: '#6A1B9AA6'},
+];
+
+const SKSL = `
+uniform shader heights;
+uniform float addedCm;
+${PACKING_SKSL}
+half4 main(float2 p) {
+  float cm = unpackCm(heights.eval(p));
+  float neededCm = (cm == NO_DATA ? 0.0 : cm) + addedCm;
+  ${DRONE_BANDS.map(({upToM, color}) =>
+    Number.isFinite(upToM)
+      ? `if (neededCm <= ${upToM * 100}.0) return ${skslColour(color)};`
+      : `return ${skslColour(color)};`,
+  ).join('\n  ')}
+}`;
+
+/** Colours the ground by the height over the take-off point that clears it. */
+export const dronePainter = (
+  elevation: ElevationService,
+  takeOffM: number,
+  clearanceM: number,
+) => {
+  const addedCm = Math.round((clearanceM - takeOffM) * 100);
+  return heightPainter(
+    elevation,
+    {id: `drone-${addedCm}`, minZoom: DRONE_MIN_ZOOM},
+    ({packed}) => ({
+      kind: 'shaded',
+      width: TILE_CELLS,
+      height: TILE_CELLS,
+      sksl: SKSL,
+      uniforms: {addedCm},
+      inputs: [{picture: packed, filter: 'nearest'}],
+    }),
+  );
+};
+
+/**
+ * The height over the line's start that clears all of it, and the place that
+ * sets it. There is none while any of the ground is unknown.
+ */
+export const flightCeiling = (profile: Profile, clearanceM: number) => {
+  if (profile.basis.hasGaps) return undefined;
+  const {alongM, eleM} = highestOf(profile);
+  return {alongM, neededM: eleM + clearanceM - profile.groundM[0]};
+};

@@ -1,0 +1,23 @@
+import type {ElevationService, HeightGrid} from '@/model/elevation/types';
+import {windowOfTile} from '@/model/elevation/windows';
+import type {Picture, TilePainter} from '@/model/pictures/types';
+
+/** The finest survey's zoom; the map enlarges it beyond. */
+const LAST_ZOOM = 17;
+
+/** An overlay drawn from each tile's heights. It leaves unknown ground to the hatch. */
+export const heightPainter = (
+  elevation: ElevationService,
+  {id, minZoom}: {id: string; minZoom: number},
+  pictureOf: (grid: HeightGrid) => Picture,
+): TilePainter => ({
+  id,
+  minZoom,
+  maxZoom: LAST_ZOOM,
+  isOpaque: false,
+  paint: async (tile, {signal}) => {
+    const grid = await elevation.grid(windowOfTile(tile), {signal});
+    const {state} = grid;
+    return {picture: state === 'missing' ? null : pictureOf(grid), state};
+  },
+});
