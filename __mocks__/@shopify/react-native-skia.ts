@@ -1,5 +1,6 @@
 import type {Skia as RealSkia} from '@shopify/react-native-skia';
 
+import {TextDecoder} from 'node:util';
 import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
 
 /** Real Skia on the CPU, with the phone binding's own ways added. */
@@ -7,7 +8,13 @@ export const Skia = {} as typeof RealSkia;
 
 /** The worklet runtime's fake waits for this; phones have Skia from the start. */
 export const whenSkiaIsReady = async () => {
-  const skia = await loadCpuSkia();
+  // CanvasKit starts by asking for UTF-16, which Expo's TextDecoder lacks.
+  const phones = globalThis.TextDecoder;
+  Object.assign(globalThis, {TextDecoder});
+  const loading = loadCpuSkia();
+  Object.assign(globalThis, {TextDecoder: phones});
+
+  const skia = await loading;
   Object.assign(Skia, skia, {
     Data: {
       // The binding copies the whole buffer, whatever the view's range.
