@@ -9,7 +9,7 @@ type EntitlementState = {
   /** The recording or navigation under way began during the trial. */
   tripKeepsMap: boolean;
   /** What the Unlock sheet was opened for; null while it is closed. */
-  offer: LockedFeature | 'everything' | null;
+  offer: LockedFeature | null;
 };
 
 const initialState: EntitlementState = {

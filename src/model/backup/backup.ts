@@ -51,8 +51,6 @@ export const createBackup = (ports: BackupPorts) => {
     retryMs = Math.min(2 * retryMs, LAST_RETRY_MS);
   };
 
-  const refresh = () => turns.add(() => report().catch(fail));
-
   const backUpNow = async () => {
     clearTimeout(timer);
     await turns.add(async () => {
@@ -92,7 +90,7 @@ export const createBackup = (ports: BackupPorts) => {
     ports.onState({hasChanges: true});
     schedule(SETTLE_MS);
   });
-  void refresh();
+  void turns.add(() => report().catch(fail));
 
   return {
     backUpNow,

@@ -54,15 +54,15 @@ export const restore = async (
   }
 
   const known = await book.read();
+  const sent = new Set(known.userId === userId ? known.sentPhotoIds : []);
+  for (const {id} of fetched) sent.add(id);
   await book.write({
     ...freshLedger(userId),
     version: download.version,
     // A device with data of its own is left one revision ahead, and uploads.
     revision: revisionBefore + (plan.isDeviceEmpty ? 1 : 0),
-    sentPhotoIds: [
-      ...(known.userId === userId ? known.sentPhotoIds : []),
-      ...fetched.map(photo => photo.id),
-    ],
+    // A server put back to an earlier day has lost the photos sent since.
+    sentPhotoIds: archive.photos.map(({id}) => id).filter(id => sent.has(id)),
     lastBackupAt: archive.savedAt,
   });
   if (archive.firstLaunchAt !== undefined) {

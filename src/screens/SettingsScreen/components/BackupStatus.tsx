@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+
+import {format} from 'date-fns/format';
+
+import {Banner} from '@/components/messages/Banner';
+import {useAppSelector} from '@/hooks/useStore';
+import {getBackup} from '@/runtime/backup';
+import type {AppState} from '@/store';
+
+const LOOKS = {
+  off: {tone: 'warning', icon: 'cloud-off'},
+  uploading: {tone: 'info', icon: 'cloud-upload'},
+  halted: {tone: 'warning', icon: 'cloud-download'},
+  failed: {tone: 'error', icon: 'error-outline'},
+  waiting: {tone: 'info', icon: 'cloud-off'},
+  soon: {tone: 'info', icon: 'cloud-queue'},
+  done: {tone: 'success', icon: 'cloud-done'},
+  empty: {tone: 'info', icon: 'cloud-queue'},
+} as const;
+
+const selectStatus = ({backup, settings, status}: AppState) => {
+  if (!settings.isBackupOn) return 'off';
+  if (backup.problem === 'changed' && backup.state === 'failed')
+    return 'halted';
+  if (backup.state !== 'idle') return backup.state;
+  if (backup.hasChanges) return status.isOnline ? 'soon' : 'waiting';
+  return backup.lastBackupAt === null ? 'empty' : 'done';
+};
+
+export const BackupStatus = () => {
+  const {t} = useTranslation();
+  const status = useAppSelector(selectStatus);
+  const {problem, lastBackupAt} = useAppSelector(state => state.backup);
+  const isOnline = useAppSelector(state => state.status.isOnline);
+  const lines = [
+    (status === 'failed' || status === 'halted') &&
+      problem &&
+      t(`account.backup.problems.${problem}`),
+    lastBackupAt !== null &&
+      t('account.backup.last', {
+        time: format(lastBackupAt, 'yyyy-MM-dd HH:mm'),
+      }),
+  ];
+  const retry = {
+    label: t('common.retry'),
+    onPress: () => getBackup().backUpNow(),
+  };
+  return (
+    <Banner
+      {...LOOKS[status]}
+      testID="backup-status"
+      title={t(`account.backup.${status}`)}
+      message={lines.filter(Boolean).join('\n')}
+      action={status === 'failed' && isOnline ? retry : undefined}
+    />
+  );
+};
