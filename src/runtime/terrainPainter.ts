@@ -1,15 +1,7 @@
-// SEAM(relief)
 import type {TilePainter} from '@/model/pictures/types';
+import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
 import type {TerrainLook} from '@/model/relief/types';
+import {elevation} from '@/runtime/elevation';
 
-/** `map` is multiplied over the relief; where it has no tile the terrain draws alone. */
-export const terrainPainter = (
-  _look: TerrainLook,
-  _map: TilePainter | null,
-): TilePainter => ({
-  id: 'terrain',
-  minZoom: 0,
-  maxZoom: 20,
-  isOpaque: true,
-  paint: async () => ({picture: null, state: 'missing'}),
-});
+export const terrainPainter = (look: TerrainLook, map: TilePainter | null) =>
+  createTerrainPainter(elevation, look, map);

@@ -7,7 +7,7 @@ import type {
 } from '@/model/pictures/types';
 
 export type ShadedStep = Omit<ShadedPicture, 'inputs'> & {
-  inputs: {step: number; filter: ShaderInput['filter']}[];
+  inputs: (Omit<ShaderInput, 'picture'> & {step: number})[];
 };
 export type Step = Pixels | EncodedPicture | ShadedStep;
 
@@ -25,9 +25,9 @@ export const stepsOf = (picture: Picture): Step[] => {
       part.kind === 'shaded'
         ? {
             ...part,
-            inputs: part.inputs.map(input => ({
-              step: place(input.picture),
-              filter: input.filter,
+            inputs: part.inputs.map(({picture: source, ...reading}) => ({
+              ...reading,
+              step: place(source),
             })),
           }
         : {...part};

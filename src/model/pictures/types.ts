@@ -11,7 +11,12 @@ export type Pixels = {
 /** A PNG, JPEG or WebP file. */
 export type EncodedPicture = {kind: 'encoded'; bytes: Uint8Array};
 
-export type ShaderInput = {picture: Picture; filter: 'nearest' | 'linear'};
+export type ShaderInput = {
+  picture: Picture;
+  filter: 'nearest' | 'linear';
+  /** Read from 0 to 1 instead of by pixel, for a file of unknown size. */
+  isUnitSquare?: boolean;
+};
 
 /**
  * One SkSL pass. Inputs are its `uniform shader`s in order, edges clamped; it

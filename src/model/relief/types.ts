@@ -25,3 +25,9 @@ export type TerrainLook = {
   /** Replaces the style's height tint. */
   palette: Palette | null;
 };
+
+export const DEFAULT_LOOK: TerrainLook = {
+  style: 'standard',
+  detail: 0.5,
+  palette: null,
+};

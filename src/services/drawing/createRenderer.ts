@@ -104,16 +104,16 @@ export const createRenderer = (skia: typeof Skia): Renderer => {
       const name = effect.getUniformName(at);
       return need(step.uniforms[name], `no uniform ${name}`);
     }).flat();
-    const inputs = step.inputs.map(input =>
-      own(
-        images[input.step].makeShaderOptions(
-          CLAMP,
-          CLAMP,
-          FILTERS[input.filter],
-          NO_MIPMAP,
-        ),
-      ),
-    );
+    const inputs = step.inputs.map(({step: source, filter, isUnitSquare}) => {
+      const image = images[source];
+      const matrix = isUnitSquare
+        ? own(skia.Matrix()).scale(1 / image.width(), 1 / image.height())
+        : undefined;
+      const mode = FILTERS[filter];
+      return own(
+        image.makeShaderOptions(CLAMP, CLAMP, mode, NO_MIPMAP, matrix),
+      );
+    });
     const paint = own(skia.Paint());
     paint.setAntiAlias(false);
     paint.setBlendMode(REPLACE);

@@ -1,0 +1,137 @@
+import {
+  Mesh,
+  type CellWindow,
+  type ElevationService,
+} from '@/model/elevation/types';
+import {
+  growWindow,
+  windowAtZoom,
+  windowOfTile,
+} from '@/model/elevation/windows';
+import {overlaps} from '@/model/geo/bounds';
+import {
+  ancestorAt,
+  cellSizeM,
+  TILE_CELLS,
+  tileBounds,
+} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import type {PaintOptions, TilePainter} from '@/model/pictures/types';
+import {BLOCK_CELLS, MARGIN_CELLS, type Ground} from '@/model/relief/ground';
+import {reliefPicture, type MapPart} from '@/model/relief/reliefPicture';
+import type {TerrainLook} from '@/model/relief/types';
+
+const MAX_ZOOM = 20;
+
+/** The whole blocks of zoom `z` that hold a tile, with their margin. */
+const groundWindow = (tile: TileId, z: number): CellWindow => {
+  const blocks = windowAtZoom(windowOfTile(tile), z - Math.log2(BLOCK_CELLS));
+  return growWindow(windowAtZoom(blocks, z), MARGIN_CELLS);
+};
+
+/** Heights at one cell a pixel, or at the data's own zoom where that is coarser. */
+const readHeights = async (
+  elevation: ElevationService,
+  tile: TileId,
+  {scale, signal}: PaintOptions,
+) => {
+  const {z, x, y} = tile;
+  const parts =
+    scale === 1
+      ? [tile]
+      : [0, 1, 2, 3].map(i => ({
+          z: z + 1,
+          x: 2 * x + (i & 1),
+          y: 2 * y + (i >> 1),
+        }));
+  const zooms = await Promise.all(
+    parts.map(part => elevation.dataZoom(part, {signal})),
+  );
+  const read = (zoom: number) =>
+    elevation.grid(groundWindow(tile, zoom), {signal});
+  const grid = await read(Math.max(...zooms));
+  // Shading a stand-in after it is enlarged would bring out its cells.
+  return grid.dataZoom < grid.window.z
+    ? {...(await read(grid.dataZoom)), state: grid.state}
+    : grid;
+};
+
+const readMap = async (
+  map: TilePainter | null,
+  tile: TileId,
+  options: PaintOptions,
+): Promise<{part?: MapPart; isComplete: boolean}> => {
+  if (
+    !map ||
+    tile.z < map.minZoom ||
+    (map.bounds && !overlaps(map.bounds, tileBounds(tile)))
+  ) {
+    return {isComplete: true};
+  }
+  const source = ancestorAt(tile, Math.min(tile.z, map.maxZoom));
+  const {picture, state} = await map.paint(source, options);
+  const size = 2 ** (source.z - tile.z);
+  const place = {
+    left: tile.x * size - source.x,
+    top: tile.y * size - source.y,
+    size,
+  };
+  return {
+    part: picture && state !== 'missing' ? {picture, ...place} : undefined,
+    isComplete: state === 'complete',
+  };
+};
+
+/** `map` is multiplied over the relief; where it has no tile the terrain draws alone. */
+export const createTerrainPainter = (
+  elevation: ElevationService,
+  look: TerrainLook,
+  map: TilePainter | null,
+): TilePainter => ({
+  id: JSON.stringify([
+    'terrain',
+    look.style,
+    look.detail,
+    look.palette?.stops,
+    look.palette?.isBanded,
+    map?.id,
+  ]),
+  minZoom: 0,
+  maxZoom: MAX_ZOOM,
+  isOpaque: true,
+  paint: async (tile, options) => {
+    const [grid, over] = await Promise.all([
+      readHeights(elevation, tile, options),
+      readMap(map, tile, options),
+    ]);
+    const {z, left, top} = grid.window;
+    const rowRad = (2 * Math.PI) / (TILE_CELLS * 2 ** z);
+    const ground: Ground = {
+      packed: grid.packed,
+      cellM: cellSizeM(0, z),
+      northingRad: Math.PI - top * rowRad,
+      rowRad,
+    };
+    const cells = TILE_CELLS * 2 ** (z - tile.z);
+    const sidePx = TILE_CELLS * options.scale;
+    const view = {
+      left: tile.x * cells - left,
+      top: tile.y * cells - top,
+      cellsPerPx: cells / sidePx,
+      widthPx: sidePx,
+      heightPx: sidePx,
+    };
+    const isSeaKnown =
+      grid.state !== 'missing' || !grid.meshes.includes(Mesh.unknown);
+    const picture = reliefPicture(ground, view, look, {
+      map: over.part,
+      isSeaKnown,
+    });
+
+    // A stored map is never hatched for want of the heights under it.
+    if (grid.state === 'missing' && !over.part)
+      return {picture, state: 'missing'};
+    const isComplete = grid.state === 'complete' && over.isComplete;
+    return {picture, state: isComplete ? 'complete' : 'standIn'};
+  },
+});

@@ -1,0 +1,82 @@
+import type {TerrainLook} from '@/model/relief/types';
+
+/** Each stop is two vectors of uniforms, and old phones have room for 224. */
+export const MAX_PALETTE_STOPS = 64;
+
+/** What the colours of a look mean, for its shader and its legend. */
+export type Ramp = {
+  /** Values are metres or degrees. */
+  quantity: 'height' | 'slope';
+  /** Ascending. The first colour also serves below its value. */
+  stops: {value: number; color: string}[];
+  /** A stop's colour holds up to the next stop. */
+  isBanded: boolean;
+};
+
+const stopsOf = (...pairs: [number, string][]) =>
+  pairs.map(([value, color]) => ({value, color}));
+
+const tint = (...pairs: [number, string][]): Ramp => ({
+  quantity: 'height',
+  stops: stopsOf(...pairs),
+  isBanded: false,
+});
+
+const RAMPS: Record<TerrainLook['style'], Ramp> = {
+  standard: tint(
+    [-5, '#94c4b0'],
+    [3, '#a8d2ac'],
+    [15, '#c6dfb0'],
+    [40, '#e0e6c0'],
+    [120, '#d6e3c0'],
+    [400, '#dfe2c0'],
+    [900, '#eadfbe'],
+    [1600, '#e9d0b0'],
+    [2400, '#e0cab8'],
+    [3200, '#e2dad8'],
+    [4000, '#f2f2f4'],
+  ),
+  plains: tint(
+    [-3, '#7fb0a8'],
+    [1, '#96c6a8'],
+    [5, '#b4d8a6'],
+    [12, '#d6e6a8'],
+    [22, '#f0e8b0'],
+    [40, '#f2d6a4'],
+    [80, '#e8c4a0'],
+    [200, '#dcc0b0'],
+    [600, '#e0d6d0'],
+  ),
+  mountains: tint(
+    [0, '#b2d0ac'],
+    [600, '#c6dab0'],
+    [1200, '#e0e2b6'],
+    [1800, '#ead8b0'],
+    [2400, '#dec6b0'],
+    [3000, '#dcd6d6'],
+    [3800, '#f2f4f8'],
+  ),
+  grey: tint([0, '#e2e2e2']),
+  hillshade: tint([0, '#e2e2e2']),
+  // Each class is darker than the last, so they differ without their hues.
+  slope: {
+    quantity: 'slope',
+    stops: stopsOf(
+      [0, '#eef0f2'],
+      [30, '#f8e25c'],
+      [35, '#f59a42'],
+      [40, '#b866c4'],
+    ),
+    isBanded: true,
+  },
+};
+
+/** A palette replaces any height tint, but never the slope classes. */
+export const rampOf = ({style, palette}: TerrainLook): Ramp =>
+  palette && palette.stops.length > 0 && style !== 'slope'
+    ? {
+        quantity: 'height',
+        stops: palette.stops.map(({eleM, color}) => ({value: eleM, color})),
+        isBanded: palette.isBanded,
+      }
+    : RAMPS[style];

@@ -1,0 +1,64 @@
+import type {TerrainLook} from '@/model/relief/types';
+
+/** How much of each ingredient a style takes. These are the shaders' uniforms. */
+export type Recipe = {
+  /** North-west light, darkness of slopes and darkness of gullies, by cell. */
+  shade: [light: number, slope: number, hollow: number];
+  /** The same for whole hills and valleys. */
+  broadShade: [light: number, slope: number, hollow: number];
+  /** The strength of ditches, banks and edges. */
+  detail: number;
+  /** How far gentle ground is exaggerated towards the look of hills. */
+  flatBoost: number;
+  /** How far rises turn warm and hollows cool. */
+  broadWarmth: number;
+  fineWarmth: number;
+};
+
+const STANDARD: Recipe = {
+  shade: [0.5, 0.32, 0.05],
+  broadShade: [0.22, 0.08, 0.16],
+  detail: 1,
+  flatBoost: 1,
+  broadWarmth: 0.7,
+  fineWarmth: 2,
+};
+
+const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};
+
+const RECIPES: Record<TerrainLook['style'], Recipe> = {
+  standard: STANDARD,
+  plains: {...STANDARD, shade: [0.6, 0.5, 0.15], detail: 1.2, flatBoost: 1.15},
+  mountains: {
+    ...STANDARD,
+    shade: [0.7, 0.4, 0.05],
+    broadShade: [0.3, 0.06, 0.16],
+    detail: 0.8,
+    flatBoost: 0.5,
+    broadWarmth: 0.4,
+  },
+  grey: {...STANDARD, ...COLOURLESS},
+  // Lightly shaded, so that a class keeps its colour on every aspect.
+  slope: {
+    ...COLOURLESS,
+    shade: [0.3, 0.08, 0.04],
+    broadShade: [0.1, 0, 0.1],
+    detail: 0.6,
+    flatBoost: 0.5,
+  },
+  hillshade: {
+    ...COLOURLESS,
+    shade: [0.8, 0.25, 0],
+    broadShade: [0, 0, 0],
+    detail: 0,
+    flatBoost: 0,
+  },
+};
+
+export const recipeOf = ({style, detail, palette}: TerrainLook): Recipe => ({
+  ...RECIPES[style],
+  // A palette's colours mean heights, so nothing may shift their hue.
+  ...(palette && {...COLOURLESS, broadShade: [0, 0, 0]}),
+  detail: RECIPES[style].detail * 2 * detail,
+  fineWarmth: palette ? 0 : RECIPES[style].fineWarmth * Math.min(1, 2 * detail),
+});
