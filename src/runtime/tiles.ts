@@ -1,11 +1,54 @@
-// SEAM(tiles)
+import {customMapId} from '@/model/layers/customLayer';
+import {createArrivals} from '@/model/tiles/arrivals';
+import {createTileSource} from '@/model/tiles/createTileSource';
+import {createHosts} from '@/model/tiles/hosts';
+import {createTileServices} from '@/model/tiles/tileServices';
 import type {TileSource} from '@/model/tiles/types';
+import {createTileStore} from '@/persistence/tiles/createTileStore';
+import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
+import {customMaps} from '@/runtime/customMaps';
+import {openDatabase} from '@/services/database/openDatabase';
+import {openFileStore} from '@/services/files/openFileStore';
+import {httpGet} from '@/services/network/httpGet';
+import {store, watchState} from '@/store';
+import {markUnavailable} from '@/store/layersSlice';
+
+const files = openFileStore('tiles');
+
+/** Beside the tiles, so that the phone's backup leaves out both or neither. */
+export const tileDatabase = openDatabase(
+  'tiles.db',
+  TILE_MIGRATIONS,
+  files.directory,
+);
+export const tileStore = createTileStore(files, tileDatabase);
+export const arrivals = createArrivals();
+
+export const tiles = createTileSource({
+  store: tileStore,
+  services: createTileServices(createHosts(httpGet)),
+  arrivals,
+  isOnline: () => store.getState().status.isOnline,
+  unavailable: {
+    has: id => store.getState().layers.unavailableIds.includes(id),
+    mark: (id, isUnavailable) => {
+      store.dispatch(markUnavailable({id, isUnavailable}));
+    },
+  },
+});
 
 export const tileSource: TileSource = {
-  get: async () => ({status: 'unreachable'}),
-  discard: async () => {},
+  get: (set, tile, request) => {
+    const mapId = customMapId(set.id);
+    return mapId ? customMaps.tile(mapId, tile) : tiles.get(set, tile, request);
+  },
+  discard: tiles.discard,
 };
+
 /** Called when tiles that were unreachable may now be had; returns the way to stop. */
-export const onTilesMayHaveArrived =
-  (_listener: () => void): (() => void) =>
-  () => {};
+export const onTilesMayHaveArrived = arrivals.listen;
+
+watchState(
+  ({status}) => status.isOnline && status.isForeground,
+  isActive => isActive && arrivals.announce(),
+);

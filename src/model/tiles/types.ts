@@ -9,6 +9,8 @@ export type TileSet = {
   minZoom: number;
   maxZoom: number;
   bounds?: Bounds;
+  /** Coarser zooms cover the world, whatever `bounds` says. */
+  boundedFromZoom?: number;
   /** The address counts rows from the south. */
   isTms?: boolean;
   /** A TileJSON document that holds the current template. */
@@ -16,6 +18,8 @@ export type TileSet = {
   /** What the provider's terms allow. */
   keeping: 'download' | 'cache' | 'view';
   attribution: string;
+  /** A tile known to exist. */
+  probe?: TileId;
 };
 
 export type TileResult =
@@ -29,9 +33,14 @@ export type TileRequest = {
   signal?: AbortSignal;
   /** Never waits on the network. */
   storedOnly?: boolean;
+  /** Answers `unreachable` after this long, and lets the tile arrive later. */
+  patienceMs?: number;
 };
 
-/** Reads the download store, then the cache, then the network. */
+/**
+ * Reads the download store, then the cache, then the network. A tile outside
+ * its set's zooms or bounds is absent. Rejects only when cancelled.
+ */
 export interface TileSource {
   get(set: TileSet, tile: TileId, request?: TileRequest): Promise<TileResult>;
   /** For stored bytes that would not decode: the next `get` fetches again. */
@@ -40,3 +49,16 @@ export interface TileSource {
 
 /** Tiles that a download must hold. */
 export type TileNeed = {set: TileSet; tile: TileId};
+
+/** Stores a tile, or only looks for it, and says what the service holds. */
+export type NeedHandler = (need: TileNeed) => Promise<TileResult['status']>;
+
+export type HttpRequest = {
+  signal: AbortSignal;
+  /** Of the copy that is already stored. */
+  etag?: string | null;
+  /** Neither read from the system's HTTP cache nor left in it. */
+  isUncached?: boolean;
+};
+
+export type HttpGet = (url: string, request: HttpRequest) => Promise<Response>;

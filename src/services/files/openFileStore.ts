@@ -1,9 +1,38 @@
-// SEAM(tiles)
+import {Directory, File, Paths} from 'expo-file-system';
+
 import type {FileArea, FileStore} from '@/services/files/types';
 
-export const openFileStore = (_: FileArea): FileStore => ({
-  read: () => Promise.reject(new Error('not built')),
-  write: () => Promise.reject(new Error('not built')),
-  remove: () => Promise.reject(new Error('not built')),
-  uri: () => Promise.reject(new Error('not built')),
-});
+const DISPOSABLE_AREAS: FileArea[] = ['staging', 'exports'];
+
+export const openFileStore = (area: FileArea): FileStore => {
+  const home = DISPOSABLE_AREAS.includes(area) ? Paths.cache : Paths.document;
+  const directory = Paths.join(home, area);
+  const uriOf = (path: string) =>
+    Paths.join(directory, path).replace(/\/$/, '');
+
+  return {
+    directory,
+    read: async path => {
+      const file = new File(uriOf(path));
+      return file.exists ? file.bytes() : undefined;
+    },
+    write: async (path, bytes) => {
+      const draft = new File(uriOf(`${path}.part`));
+      draft.create({intermediates: true, overwrite: true});
+      try {
+        draft.write(bytes);
+      } catch (error) {
+        draft.delete();
+        throw error;
+      }
+      draft.moveSync(new File(uriOf(path)), {overwrite: true});
+    },
+    remove: async path => {
+      const uri = uriOf(path);
+      const {exists, isDirectory} = Paths.info(uri);
+      if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+    },
+    uri: async path => uriOf(path),
+    freeBytes: async () => Paths.availableDiskSpace,
+  };
+};

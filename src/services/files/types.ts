@@ -5,9 +5,17 @@ export interface FileStore {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Removes a file or a folder, if it is there; '' empties the store. */
   remove(path: string): Promise<void>;
-  /** An address that an image view can show. */
+  /**
+   * An address that an image view can show. On phones it is `file://`, and a
+   * folder has one too, without a closing slash.
+   */
   uri(path: string): Promise<string>;
+  /** The room left on the disk that holds the store. */
+  freeBytes(): Promise<number>;
+  /** Where a database that belongs with these files goes; none in a browser. */
+  directory?: string;
 }
 
+/** The system may empty `staging` and `exports` when it needs room. */
 export type FileArea =
   'photos' | 'customMaps' | 'tiles' | 'staging' | 'exports';

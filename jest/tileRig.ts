@@ -1,0 +1,105 @@
+import {crc32, deflateSync} from 'node:zlib';
+
+import type {TileId} from '@/model/geo/types';
+import {createTileSource} from '@/model/tiles/createTileSource';
+import {createHosts} from '@/model/tiles/hosts';
+import {createTileServices} from '@/model/tiles/tileServices';
+import type {HttpRequest, TileSet} from '@/model/tiles/types';
+import {createTileStore} from '@/persistence/tiles/createTileStore';
+import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
+import type {FileStore} from '@/services/files/types';
+import {openMemoryDatabase} from '@testing/memoryDatabase';
+
+export const aSet = (fields?: Partial<TileSet>): TileSet => ({
+  id: 'map',
+  tileUrlTemplate: 'https://map.test/{z}/{x}/{y}.png',
+  kind: 'raster',
+  minZoom: 0,
+  maxZoom: 15,
+  keeping: 'download',
+  attribution: '',
+  ...fields,
+});
+
+export const aTile = (x = 0, z = 13): TileId => ({z, x, y: 0});
+
+const pngChunk = (type: string, data: Uint8Array) => {
+  const chunk = Buffer.alloc(data.length + 12);
+  chunk.writeUInt32BE(data.length);
+  chunk.write(type, 4);
+  chunk.set(data, 8);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+};
+
+/** A real one-pixel PNG whose bytes differ with its label. */
+export const pngOf = (label: string) =>
+  new Uint8Array(
+    Buffer.concat([
+      Buffer.from('89504e470d0a1a0a', 'hex'),
+      pngChunk('IHDR', Buffer.from('00000001000000010802000000', 'hex')),
+      pngChunk('tEXt', Buffer.from(`Title\0${label}`)),
+      pngChunk('IDAT', deflateSync(Buffer.from([0, 230, 240, 220]))),
+      pngChunk('IEND', Buffer.alloc(0)),
+    ]),
+  );
+
+export const createMemoryFiles = () => {
+  const disk = {files: new Map<string, Uint8Array>(), freeBytes: 1e10};
+  const fileStore: FileStore = {
+    read: async path => disk.files.get(path),
+    write: async (path, bytes) => void disk.files.set(path, bytes),
+    remove: async path => void disk.files.delete(path),
+    uri: async path => path,
+    freeBytes: async () => disk.freeBytes,
+  };
+  return {disk, fileStore};
+};
+
+type Serve = (
+  url: string,
+  request: HttpRequest,
+) => Response | Promise<Response>;
+
+export const servePng: Serve = url => new Response(pngOf(url));
+
+/**
+ * The real tile source and store over a disk in memory. `net.serve` stands for
+ * the network, and `restart` loses all that is not on the disk.
+ */
+export const createTileRig = (options?: {
+  capBytes?: number;
+  stallMs?: number;
+}) => {
+  const {disk, fileStore} = createMemoryFiles();
+  const database = openMemoryDatabase(TILE_MIGRATIONS);
+  const net = {serve: servePng, isOnline: true, requests: [] as string[]};
+  const unavailable = new Set<string>();
+  const heard = {arrivals: 0, misses: 0};
+
+  const restart = () => {
+    const store = createTileStore(fileStore, database, options?.capBytes);
+    const hosts = createHosts(async (url, request) => {
+      net.requests.push(url);
+      return net.serve(url, request);
+    }, options?.stallMs);
+    const tiles = createTileSource({
+      store,
+      services: createTileServices(hosts),
+      arrivals: {
+        announce: () => void heard.arrivals++,
+        noteMiss: () => void heard.misses++,
+      },
+      isOnline: () => net.isOnline,
+      unavailable: {
+        has: id => unavailable.has(id),
+        mark: (id, isOut) => void unavailable[isOut ? 'add' : 'delete'](id),
+      },
+    });
+    return {store, tiles};
+  };
+  return {...restart(), restart, disk, database, net, unavailable, heard};
+};
+
+/** Lets writes behind a reply, and checks behind them, finish. */
+export const settle = () => new Promise(resolve => setTimeout(resolve, 15));

@@ -1,0 +1,100 @@
+import type {Bounds} from '@/model/geo/types';
+import layerData from '@/model/layers/data/layers.json';
+import providerData from '@/model/layers/data/providers.json';
+import {
+  LAYER_CATEGORIES,
+  type Credit,
+  type LayerCategory,
+  type MapLayer,
+} from '@/model/layers/types';
+
+/** The app's own relief. It is drawn from heights, so it has no catalogue entry. */
+export const TERRAIN_ID = 'terrain';
+export const STANDARD_MAP_ID = 'gsi-std';
+
+const JAPAN: Bounds = {west: 122.9, south: 20.4, east: 154, north: 45.6};
+const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+/** GSI's national maps cover the world up to here. */
+const WORLD_OVERVIEW_ZOOM = 8;
+
+const TERMS = {
+  allowed: {keeping: 'download'},
+  unknown: {keeping: 'cache', restriction: 'unknown'},
+  forbidden: {keeping: 'cache', restriction: 'forbidden'},
+  noCopies: {keeping: 'view', restriction: 'forbidden'},
+} as const;
+
+type Provider = {
+  address: string;
+  credits: Credit[];
+  bulk: string;
+  isTms?: boolean;
+};
+
+/** docs/offline.md explains each field. */
+type Entry = {
+  en: string;
+  ja: string;
+  provider?: string;
+  path?: string;
+  format?: string;
+  address?: string;
+  credit?: string;
+  bulk?: string;
+  zooms: number[];
+  box?: number[];
+  traits?: string[];
+  probe?: number[];
+  legend?: string;
+};
+
+const PROVIDERS: Record<string, Provider | undefined> = providerData;
+const ENTRIES: Partial<Record<LayerCategory, Record<string, Entry>>> =
+  layerData;
+
+const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
+  const {en, ja, path, format = 'png', box, probe, credit} = entry;
+  const provider = PROVIDERS[entry.provider ?? ''];
+  const has = (trait: string) => entry.traits?.includes(trait) ?? false;
+  const credits = [...(provider?.credits ?? [])];
+  if (credit) {
+    credits.push({text: credit, ...(has('osm') && {url: OSM_COPYRIGHT_URL})});
+  }
+  const region = has('world') ? undefined : JAPAN;
+  const bulk = entry.bulk ?? provider?.bulk ?? 'unknown';
+  return {
+    id,
+    name: {en, ja},
+    category,
+    kind: 'raster',
+    tileUrlTemplate:
+      entry.address ?? `${provider?.address}${path}/{z}/{x}/{y}.${format}`,
+    isTms: provider?.isTms,
+    minZoom: entry.zooms[0],
+    maxZoom: entry.zooms[1],
+    bounds: box
+      ? {west: box[0], south: box[1], east: box[2], north: box[3]}
+      : region,
+    boundedFromZoom: has('worldOverview') ? WORLD_OVERVIEW_ZOOM + 1 : undefined,
+    probe: probe && {z: probe[0], x: probe[1], y: probe[2]},
+    ...TERMS[bulk as keyof typeof TERMS],
+    requiresUnlock: false,
+    supports3d: !has('flatOnly'),
+    isOverlay: !has('opaque'),
+    hasTrails: has('trails'),
+    attribution: credits.map(({text}) => text).join('; '),
+    credits,
+    legendUrl: entry.legend,
+  } satisfies MapLayer;
+};
+
+export const CATALOGUE: readonly MapLayer[] = LAYER_CATEGORIES.flatMap(
+  category =>
+    Object.entries(ENTRIES[category] ?? {}).map(([id, entry]) =>
+      layerOf(id, category, entry),
+    ),
+);
+
+const BY_ID = new Map(CATALOGUE.map(layer => [layer.id, layer]));
+
+export const catalogueLayer = (id: string) => BY_ID.get(id);

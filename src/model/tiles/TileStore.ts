@@ -1,0 +1,37 @@
+import type {Freshness} from '@/model/tiles/cacheHeaders';
+
+export type StoredTile = Omit<Freshness, 'isStorable'> & {
+  /** Undefined where the service is known to have no tile. */
+  bytes: Uint8Array | undefined;
+};
+
+export type StoreUsage = {cacheBytes: number; downloadBytes: number};
+
+/**
+ * One copy of each tile, by `storeKey`. A tile that a download holds is in the
+ * download store and is never evicted; any other is in the cache.
+ */
+export interface TileStore {
+  /** A damaged tile is dropped, and reads as one that was never stored. */
+  read(key: string): Promise<(StoredTile & {isHeld: boolean}) | undefined>;
+  /** Whether the index lists a tile with contents. Reads no file. */
+  lists(key: string): Promise<boolean>;
+  /** Rejects with `DiskFullError` rather than use the room kept for recording. */
+  write(key: string, tile: StoredTile): Promise<void>;
+  drop(key: string): Promise<void>;
+  /** May come before the tile does. */
+  hold(downloadId: string, key: string): Promise<void>;
+  /** Deletes the download's tiles, except those that another one holds. */
+  release(downloadId: string): Promise<void>;
+  heldBytes(downloadId: string): Promise<number>;
+  /** The keys of a few tiles that the set has served. */
+  served(setId: string): Promise<string[]>;
+  /** Drops each "no tile" noted since the set last served one. */
+  forgetAbsences(setId: string): Promise<void>;
+  usage(): Promise<StoreUsage>;
+  /** What tiles may still take. */
+  roomBytes(): Promise<number>;
+  clearCache(): Promise<void>;
+}
+
+export class DiskFullError extends Error {}

@@ -1,0 +1,144 @@
+import PQueue from 'p-queue';
+import QuickLRU from 'quick-lru';
+
+import {createBatcher} from '@/model/async/batcher';
+import type {Database} from '@/services/database/types';
+
+const ROWS_IN_MEMORY = 4096;
+const KEYS_IN = 'key IN (SELECT value FROM json_each(?))';
+/** Every key that starts with the set's id and a slash; '0' follows '/'. */
+const IN_SET = `key > ?1 || '/' AND key < ?1 || '0'`;
+
+export type TileEntry = {
+  key: string;
+  size: number;
+  checksum: number;
+  etag: string | null;
+  expiresAt: number;
+};
+export type TileRow = TileEntry & {usedAt: number; holds: number};
+export type Hold = {downloadId: string; key: string};
+
+/** The SQL of the tile store. A statement takes a whole batch, as JSON. */
+export const createTileIndex = (database: Database) => {
+  const recent = new QuickLRU<string, TileRow | undefined>({
+    maxSize: ROWS_IN_MEMORY,
+  });
+  const forget = (keys: string[]) => keys.forEach(key => recent.delete(key));
+  const keysOf = (rows: {key: string}[]) => rows.map(row => row.key);
+
+  const load = createBatcher(
+    new PQueue({concurrency: 1}),
+    async (keys: string[]) => {
+      const rows = await database.all<TileRow>(
+        `SELECT key, size, checksum, etag, expiresAt, usedAt, holds
+         FROM tiles WHERE ${KEYS_IN}`,
+        [JSON.stringify(keys)],
+      );
+      const byKey = new Map(rows.map(row => [row.key, row]));
+      for (const key of keys) recent.set(key, byKey.get(key));
+      return byKey;
+    },
+  );
+
+  return {
+    find: async (key: string) =>
+      recent.has(key) ? recent.get(key) : (await load(key)).get(key),
+
+    put: async (entries: TileEntry[]) => {
+      await database.run(
+        `INSERT INTO tiles
+           (key, size, checksum, etag, expiresAt, storedAt, usedAt, holds)
+         SELECT value ->> 'key', value ->> 'size', value ->> 'checksum',
+           value ->> 'etag', value ->> 'expiresAt', ?2, ?2,
+           (SELECT count(*) FROM holds WHERE holds.key = entry.value ->> 'key')
+         FROM json_each(?1) AS entry WHERE true
+         ON CONFLICT (key) DO UPDATE SET size = excluded.size,
+           checksum = excluded.checksum, etag = excluded.etag,
+           expiresAt = excluded.expiresAt, storedAt = ?2, usedAt = ?2`,
+        [JSON.stringify(entries), Date.now()],
+      );
+      forget(keysOf(entries));
+    },
+
+    touch: (keys: string[]) =>
+      database.run(`UPDATE tiles SET usedAt = ? WHERE ${KEYS_IN}`, [
+        Date.now(),
+        JSON.stringify(keys),
+      ]),
+
+    remove: async (keys: string[]) => {
+      await database.run(`DELETE FROM tiles WHERE ${KEYS_IN}`, [
+        JSON.stringify(keys),
+      ]);
+      forget(keys);
+    },
+
+    hold: async (holds: Hold[]) => {
+      await database.run(
+        `INSERT OR IGNORE INTO holds
+         SELECT value ->> 'key', value ->> 'downloadId' FROM json_each(?)`,
+        [JSON.stringify(holds)],
+      );
+      forget(keysOf(holds));
+    },
+
+    unhold: async (downloadId: string, keys: string[]) => {
+      await database.run(
+        `DELETE FROM holds WHERE downloadId = ? AND ${KEYS_IN}`,
+        [downloadId, JSON.stringify(keys)],
+      );
+      forget(keys);
+    },
+
+    heldBy: (downloadId: string, limit: number) =>
+      database.all<{key: string; size: number | null; holds: number | null}>(
+        `SELECT key, size, holds FROM holds LEFT JOIN tiles USING (key)
+         WHERE downloadId = ? LIMIT ?`,
+        [downloadId, limit],
+      ),
+
+    heldBytes: async (downloadId: string) => {
+      const [{bytes}] = await database.all<{bytes: number}>(
+        `SELECT total(size) AS bytes FROM holds JOIN tiles USING (key)
+         WHERE downloadId = ?`,
+        [downloadId],
+      );
+      return bytes;
+    },
+
+    leastRecentlyUsed: (limit: number) =>
+      database.all<{key: string; size: number; cost: number}>(
+        'SELECT key, size, cost FROM tiles WHERE holds = 0 ORDER BY usedAt LIMIT ?',
+        [limit],
+      ),
+
+    served: async (setId: string) =>
+      keysOf(
+        await database.all(
+          `SELECT key FROM tiles WHERE ${IN_SET} AND size > 0 LIMIT 2`,
+          [setId],
+        ),
+      ),
+
+    forgetAbsences: async (setId: string) => {
+      await database.run(
+        `DELETE FROM tiles WHERE ${IN_SET} AND size = 0 AND storedAt >=
+           (SELECT ifnull(max(storedAt), 0) FROM tiles
+            WHERE ${IN_SET} AND size > 0)`,
+        [setId],
+      );
+      recent.clear();
+    },
+
+    usage: async () => {
+      const [usage] = await database.all<{
+        cacheBytes: number;
+        downloadBytes: number;
+      }>(
+        'SELECT cacheBytes, totalBytes - cacheBytes AS downloadBytes FROM usage',
+      );
+      return usage;
+    },
+  };
+};
