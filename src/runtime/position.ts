@@ -1,6 +1,135 @@
-// SEAM(trip)
+import PQueue from 'p-queue';
+
+import {declinationDeg} from '@/model/geo/declination';
+import {distanceM, wrapDegrees} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import type {Fix} from '@/model/recording/types';
+import {guidance} from '@/runtime/guidance';
+import {showError} from '@/runtime/notices';
+import {recording} from '@/runtime/recording';
+import {
+  isNavigating,
+  judgeSignal,
+  needsFixes,
+  resetSignal,
+  warnOfNoPosition,
+} from '@/runtime/signal';
+import {location} from '@/services/location/location';
+import type {LocationUse} from '@/services/location/types';
+import {store, watchState, type AppState} from '@/store';
+import {changePosition} from '@/store/positionSlice';
+import {i18n} from '@/translations/i18n';
+
+/** A compass trembles, and each new heading redraws the map. */
+const HEADING_STEP_DEG = 3;
+const DECLINATION_REACH_M = 50_000;
+
+const receiverCalls = new PQueue({concurrency: 1});
+let declination: {at: LatLon; degrees: number} | undefined;
+
+/** Neither a full disk nor a fault in guidance stops the other. */
+export const deliverFixes = async (fixes: Fix[], areSimulated: boolean) => {
+  if (fixes.length === 0) return;
+  await Promise.all([
+    recording.addFixes(fixes, areSimulated).catch(showError),
+    guidance.addFixes(fixes, areSimulated).catch(showError),
+  ]);
+  if (areSimulated !== !!store.getState().position.simulation) return;
+  const fix = fixes.reduce((a, b) => (b.time >= a.time ? b : a));
+  store.dispatch(changePosition({fix}));
+  judgeSignal(fixes);
+};
+
+const showHeading = (magneticDeg: number) => {
+  const {fix, headingDeg: shownDeg} = store.getState().position;
+  if (!fix) return;
+  if (!declination || distanceM(declination.at, fix) > DECLINATION_REACH_M) {
+    declination = {at: fix, degrees: declinationDeg(fix)};
+  }
+  const headingDeg = (magneticDeg + declination.degrees + 720) % 360;
+  const turnDeg = shownDeg === null ? 180 : wrapDegrees(headingDeg - shownDeg);
+  if (Math.abs(turnDeg) >= HEADING_STEP_DEG) {
+    store.dispatch(changePosition({headingDeg}));
+  }
+};
+
+const checkAccess = async () => {
+  const access = await location.readAccess();
+  const isDenied = access.permission === 'denied';
+  const hasFix = !isDenied || store.getState().position.simulation;
+  store.dispatch(changePosition(hasFix ? access : {...access, fix: null}));
+  if (isDenied) warnOfNoPosition();
+  return access.permission;
+};
+
+const wantedUse = (state: AppState): LocationUse => {
+  const {permission, simulation} = state.position;
+  const {isForeground} = state.status;
+  if (simulation || permission === 'unknown') return {kind: 'off'};
+  // A paused recording holds on, as Android cannot start again from a pocket.
+  if (state.recording.current || isNavigating(state)) {
+    const doing = state.recording.current?.state ?? 'navigating';
+    return {
+      kind: 'trip',
+      title: i18n.t(`recording.notification.${doing}`),
+      body: i18n.t('recording.notification.body'),
+      isForeground,
+    };
+  }
+  return {kind: isForeground ? 'map' : 'off'};
+};
+
+const driveReceiver = () =>
+  receiverCalls
+    .add(async () => {
+      const state = store.getState();
+      const use = wantedUse(state);
+      if (state.position.permission !== 'denied') await location.use(use);
+      // A trip's task stays, so that fixes come again once location is back on.
+      else if (use.kind !== 'trip') await location.use({kind: 'off'});
+    })
+    .catch(showError);
+
+/** Changes whenever the receiver is wanted for something new. */
+const demandOf = (state: AppState) =>
+  [
+    state.position.permission,
+    !!state.position.simulation,
+    state.status.isForeground,
+    state.recording.current?.state,
+    isNavigating(state) && state.guidance.current?.targetId,
+    state.guidance.current?.isReversed,
+  ].join();
+
 /** Called once at start-up, with or without a screen; resumes an open recording or navigation. */
-export const startPosition = (): void => {};
-export const askForLocation = async (
-  _level: 'whileInUse' | 'always',
-): Promise<boolean> => false;
+export const startPosition = (): void => {
+  const recheck = () => void checkAccess().catch(showError);
+  location.listen({
+    onFixes: fixes => deliverFixes(fixes, false),
+    onTrouble: recheck,
+    onHeading: showHeading,
+  });
+  watchState(needsFixes, resetSignal);
+  watchState(state => state.position.signal === 'lost', recheck);
+  watchState(state => state.status.isForeground, recheck);
+
+  // Until these are known, a task left running must not be stopped.
+  void Promise.all(
+    [checkAccess(), recording.restore(), guidance.restore()].map(step =>
+      step.catch(showError),
+    ),
+  ).then(() => {
+    watchState(demandOf, driveReceiver);
+    return driveReceiver();
+  });
+};
+
+/** Tells whether that level is now granted. */
+export const askForLocation = async (level: 'whileInUse' | 'always') => {
+  await location.ask(level);
+  const permission = await checkAccess();
+  return permission === 'always' || permission === level;
+};
+
+export const openLocationSettings = () =>
+  location.openSettings().catch(showError);

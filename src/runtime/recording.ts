@@ -1,7 +1,167 @@
-// SEAM(trip)
+import {format} from 'date-fns/format';
+import PQueue from 'p-queue';
+
+import {UserError} from '@/model/errors/UserError';
+import {
+  createLiveLine,
+  type LinePiece,
+  type LiveLine,
+} from '@/model/recording/liveLine';
+import {createRecorder, type Recorder} from '@/model/recording/recorder';
+import type {Fix} from '@/model/recording/types';
+import {newItemBase} from '@/model/records/newItem';
+import type {Track, TrackPoint} from '@/model/records/types';
+import {records} from '@/runtime/records';
+import {newId} from '@/services/ids/newId';
+import {store} from '@/store';
+import {showRecording, type Recording} from '@/store/recordingSlice';
+import {describeError} from '@/translations/describeError';
+import {i18n} from '@/translations/i18n';
+
+type Open = Pick<
+  Recording,
+  'trackId' | 'state' | 'isSimulated' | 'keptAt' | 'saveError'
+> & {
+  recorder: Recorder;
+  line: LiveLine;
+  /** Kept through a failed write, and written with the next. */
+  unsaved: TrackPoint[];
+};
+
+let open: Open | undefined;
+let hasLooked = false;
+const queue = new PQueue({concurrency: 1});
+
+const show = () => {
+  if (!open) return void store.dispatch(showRecording(null));
+  const {recorder, line, unsaved: _, ...shown} = open;
+  const {distanceM, ascentM, durationMs} = recorder.stats();
+  const pointCount = line.count();
+  store.dispatch(
+    showRecording({...shown, distanceM, ascentM, durationMs, pointCount}),
+  );
+};
+
+const take = async (track: Track) => {
+  open = {
+    trackId: track.id,
+    state: track.state === 'paused' ? 'paused' : 'recording',
+    isSimulated: !!track.isSimulated,
+    keptAt: null,
+    saveError: null,
+    recorder: await createRecorder(track.points),
+    line: createLiveLine(track.points),
+    unsaved: [],
+  };
+};
+
+const save = async (it: Open, state: Track['state']) => {
+  const {distanceM} = it.recorder.stats();
+  // Finishing is a second write, and its failure must not store these twice.
+  const next = state === 'done' ? it.state : state;
+  await records.extendTrack(it.trackId, it.unsaved, {state: next, distanceM});
+  it.line.add(it.unsaved.splice(0));
+  it.state = next;
+  it.saveError = null;
+  if (state === 'done') {
+    await records.extendTrack(it.trackId, [], {state, distanceM});
+  }
+};
+
+const finish = async () => {
+  if (!open) return undefined;
+  await save(open, 'done');
+  const {trackId, line} = open;
+  open = undefined;
+  show();
+  if (line.count() > 0) return trackId;
+  await records.apply({remove: [trackId]});
+  return undefined;
+};
+
+/** Goes on with the newest open track. A simulation does not outlive the app. */
+const findOpenTrack = async () => {
+  const summaries = await records.list({kinds: ['track'], isOpen: true});
+  for (const {id} of summaries) {
+    const track = await records.get(id);
+    if (track?.kind !== 'track') continue;
+    await finish();
+    await take(track);
+    if (track.isSimulated) await finish();
+  }
+  hasLooked = true;
+  show();
+};
+
+/** One at a time, and never before an open track has been looked for. */
+const inTurn = <Result>(work: () => Promise<Result>) =>
+  queue.add(
+    async () => {
+      if (!hasLooked) await findOpenTrack();
+      return work();
+    },
+    {throwOnTimeout: true},
+  );
+
+const changeState = (state: Open['state']) =>
+  inTurn(async () => {
+    if (!open || open.state === state) return;
+    await save(open, state);
+    open.recorder.breakLine();
+    open.keptAt = null;
+    show();
+  });
+
 export const recording = {
-  start: async (): Promise<void> => {},
-  pause: async (): Promise<void> => {},
-  resume: async (): Promise<void> => {},
-  stop: async (): Promise<string | undefined> => undefined,
+  restore: () => inTurn(async () => {}),
+
+  start: () =>
+    inTurn(async () => {
+      if (open) return;
+      const {simulation, permission} = store.getState().position;
+      if (!simulation && permission === 'denied') {
+        throw new UserError('recording.position.off_message');
+      }
+      const now = Date.now();
+      const name = i18n.t(
+        simulation ? 'recording.simulation.track_name' : 'recording.track_name',
+        {when: format(now, 'yyyy-MM-dd HH:mm')},
+      );
+      const track: Track = {
+        ...newItemBase(newId(), name, now),
+        ...(simulation && {isSimulated: true}),
+        kind: 'track',
+        state: 'recording',
+        points: [],
+      };
+      await records.apply({items: [track]});
+      await take(track);
+      show();
+    }),
+
+  pause: () => changeState('paused'),
+  resume: () => changeState('recording'),
+
+  /** Gives the saved track's id. One with no points is dropped. */
+  stop: () => inTurn(finish),
+
+  /** The kept fixes are on disk before they are shown. */
+  addFixes: (fixes: readonly Fix[], areSimulated: boolean) =>
+    inTurn(async () => {
+      if (open?.state !== 'recording' || open.isSimulated !== areSimulated) {
+        return;
+      }
+      const kept = open.recorder.take(fixes, Date.now());
+      if (kept.length === 0) return;
+      for (const point of kept) open.unsaved.push(point);
+      open.keptAt = Date.now();
+      try {
+        await save(open, 'recording');
+      } catch (error) {
+        open.saveError = describeError(error);
+      }
+      show();
+    }),
+
+  linePieces: (): LinePiece[] => open?.line.pieces() ?? [],
 };

@@ -1,17 +1,29 @@
-// SEAM(trip)
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-const initialState: {
-  current: {
-    trackId: string;
-    state: 'recording' | 'paused';
-    distanceM: number;
-    ascentM: number;
-    durationMs: number;
-  } | null;
-} = {current: null};
+export type Recording = {
+  trackId: string;
+  state: 'recording' | 'paused';
+  isSimulated: boolean;
+  distanceM: number;
+  ascentM: number;
+  /** Up to the last kept fix, which came at `keptAt` by the phone's clock. */
+  durationMs: number;
+  keptAt: number | null;
+  pointCount: number;
+  /** Why the latest points are not on disk yet. */
+  saveError: string | null;
+};
+
+const initialState: {current: Recording | null} = {current: null};
+
 export const recordingSlice = createSlice({
   name: 'recording',
   initialState,
-  reducers: {},
+  reducers: {
+    showRecording: (_, {payload}: PayloadAction<Recording | null>) => ({
+      current: payload,
+    }),
+  },
 });
+
+export const {showRecording} = recordingSlice.actions;

@@ -9,6 +9,7 @@ import {
   vectorOf,
   type Vector,
 } from '@/model/guidance/space';
+import {firstBeyond} from '@/model/recording/firstBeyond';
 
 export type Station = Vector & {alongM: number};
 
@@ -154,7 +155,7 @@ export const createCourse = async (corners: readonly LatLon[]) => {
 
   const placeAt = (alongM: number): LatLon => {
     const next = Math.min(
-      Math.max(firstBeyond(stations, alongM), 1),
+      Math.max(firstBeyond(stations, 'alongM', alongM), 1),
       stations.length - 1,
     );
     const from = stations[next - 1];
@@ -176,18 +177,3 @@ export const createCourse = async (corners: readonly LatLon[]) => {
 };
 
 export type Course = Awaited<ReturnType<typeof createCourse>>;
-
-/** The index of the first of these sorted marks that lies beyond `alongM`. */
-export const firstBeyond = (
-  marks: readonly {alongM: number}[],
-  alongM: number,
-) => {
-  let low = 0;
-  let high = marks.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (marks[middle].alongM > alongM) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-};

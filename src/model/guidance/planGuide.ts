@@ -1,5 +1,4 @@
 import {bearingDeg, distanceM} from '@/model/geo/sphere';
-import {firstBeyond} from '@/model/guidance/course';
 import {createMatcher} from '@/model/guidance/matcher';
 import type {Plan} from '@/model/guidance/plan';
 import {vectorOf} from '@/model/guidance/space';
@@ -11,6 +10,7 @@ import {
   type GuideMemory,
   type Phase,
 } from '@/model/guidance/types';
+import {firstBeyond} from '@/model/recording/firstBeyond';
 import {createMotionSensor} from '@/model/recording/motion';
 import {isAccurate} from '@/model/recording/types';
 
@@ -51,13 +51,13 @@ const createAnnouncer = ({turns, waypoints}: Plan) => {
     const isDue = (cueM: number, saidM: number, spacingM: number) =>
       cueM - alongM <= CUE_AHEAD_M &&
       (cueM > saidM + spacingM || cueM < saidM - 2 * WAYPOINT_SPACING_M);
-    const waypoint = waypoints[firstBeyond(waypoints, alongM + 1)];
+    const waypoint = waypoints[firstBeyond(waypoints, 'alongM', alongM + 1)];
     if (waypoint && isDue(waypoint.alongM, waypointM, WAYPOINT_SPACING_M)) {
       waypointM = waypoint.alongM;
       const {name} = waypoint;
       events.push({type: 'waypoint', name, distanceM: waypointM - alongM});
     }
-    const turn = turns[firstBeyond(turns, alongM)];
+    const turn = turns[firstBeyond(turns, 'alongM', alongM)];
     if (turn && isDue(turn.alongM, turnM, 0)) {
       turnM = turn.alongM;
       events.push({type: 'turn', side: turn.side, distanceM: turnM - alongM});
@@ -131,7 +131,7 @@ export const createPlanGuide = (plan: Plan, memory = FRESH): Guide => {
     }
     if (phase === 'onCourse') events.push(...announce(alongM));
 
-    const next = waypoints[firstBeyond(waypoints, alongM + 1)];
+    const next = waypoints[firstBeyond(waypoints, 'alongM', alongM + 1)];
     return {
       events,
       progress: {
@@ -139,6 +139,7 @@ export const createPlanGuide = (plan: Plan, memory = FRESH): Guide => {
         alongM,
         remainingM: phase === 'arrived' ? 0 : lengthM - alongM,
         offM: nearest.offM,
+        aim,
         bearingDeg: way.bearingDeg,
         next: next && {name: next.name, distanceM: next.alongM - alongM},
       },

@@ -16,6 +16,7 @@ export const createPointGuide = (target: LatLon): Guide => {
           remainingM,
           alongM: 0,
           offM: 0,
+          aim: {lat: target.lat, lon: target.lon},
           bearingDeg: bearingDeg(fix, target),
         },
         events: arrives ? [{type: 'arrived'}] : [],

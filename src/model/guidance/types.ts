@@ -1,3 +1,4 @@
+import type {LatLon} from '@/model/geo/types';
 import type {Turn} from '@/model/guidance/cues';
 import type {Fix} from '@/model/recording/types';
 
@@ -20,6 +21,7 @@ export type Progress = {
   /** From the nearest part of the plan. */
   offM: number;
   /** Where to walk now: along the plan, or back to it. */
+  aim: LatLon;
   bearingDeg: number;
   next?: {name: string; distanceM: number};
 };

@@ -1,10 +1,10 @@
-import {weightOf, type Motion} from '@/model/recording/motion';
+import type {Motion} from '@/model/recording/motion';
 
 export type Climb = {ascentM: number; descentM: number};
 
 /** Heights are averaged over this long or this far, whichever passes first. */
-const MEMORY_S = 50;
-const MEMORY_M = 100;
+const MEMORY_S = 55;
+const MEMORY_M = 60;
 /** In accuracies: a smaller change of direction is taken for noise. */
 const REVERSAL = 1.6;
 
@@ -33,9 +33,9 @@ export const createClimbMeter = () => {
   return {
     add(eleM: number, {kind, stepM, stepS, accuracyM}: Motion) {
       const weight =
-        !tally || (kind === 'leap' && (stepS === 0 || stepS > MEMORY_S / 5))
+        !tally || stepS === 0
           ? 1
-          : Math.max(weightOf(stepS, MEMORY_S), weightOf(stepM, MEMORY_M));
+          : Math.min(Math.max(stepS / MEMORY_S, stepM / MEMORY_M), 1);
       mean += (eleM - mean) * weight;
       meanOfMean += (mean - meanOfMean) * weight;
       tally ??= {ascentM: 0, descentM: 0, extremeM: mean, trend: 0};

@@ -35,9 +35,18 @@ const WANDER_WHEN_SPEED_SAYS_REST = 2;
 /** …and from any one earlier fix. */
 const FARTHEST_WANDER = 4;
 
+/** A step between places that no receiver measured. */
+export const EXACT_STEP: Motion = {
+  kind: 'leap',
+  x: 0,
+  y: 0,
+  stepM: 0,
+  stepS: 0,
+  accuracyM: BEST_ACCURACY_M,
+};
+
 /** The weight of a new value in a mean that forgets over `memory`. */
-export const weightOf = (step: number, memory: number) =>
-  step / (step + memory);
+const weightOf = (step: number, memory: number) => step / (step + memory);
 
 const restingSpeedMs = (accuracyM: number) => 0.25 + accuracyM / 56;
 
