@@ -6,7 +6,7 @@ import {exportItems} from '@/model/formats/exportItems';
 import {formatOfName} from '@/model/formats/fileKind';
 import {importItems} from '@/model/formats/importItems';
 import {checkSize} from '@/model/formats/limits';
-import {lossesOf} from '@/model/formats/losses';
+import {findLosses} from '@/model/formats/losses';
 import {extensionOf, withoutExtension} from '@/model/formats/names';
 import {describeFault} from '@/translations/describeFault';
 import {i18n} from '@/translations/i18n';
@@ -38,7 +38,7 @@ const convert = async (paths: string[]) => {
   );
   const choice = {name: withoutExtension(name), format, isZip};
   await writeFile(to, (await exportItems(items, choice)).bytes);
-  for (const loss of lossesOf(items, choice)) {
+  for (const loss of (await findLosses(items, []))(choice)) {
     console.error(i18n.t(`transfer.losses.${loss}`));
   }
 };

@@ -1,21 +1,11 @@
-// SEAM(formats)
-import type {Bounds, TileId} from '@/model/geo/types';
-import type {TileResult} from '@/model/tiles/types';
+import {
+  createCustomMapStore,
+  CUSTOM_MAP_MIGRATIONS,
+} from '@/persistence/customMaps/createCustomMapStore';
+import {openDatabase} from '@/services/database/openDatabase';
 
-export type CustomMap = {
-  id: string;
-  name: string;
-  bounds: Bounds;
-  minZoom: number;
-  maxZoom: number;
-};
-export const customMaps = {
-  list: async (): Promise<CustomMap[]> => [],
-  tile: async (_id: string, _tile: TileId): Promise<TileResult> => ({
-    status: 'absent',
-  }),
-  remove: async (_id: string): Promise<void> => {},
-  onChange:
-    (_listener: () => void): (() => void) =>
-    () => {},
-};
+export type {CustomMap} from '@/model/customMaps/types';
+
+export const customMaps = createCustomMapStore(
+  openDatabase('customMaps.db', CUSTOM_MAP_MIGRATIONS),
+);

@@ -1,38 +1,16 @@
-import type {Geometry, Position} from 'geojson';
+import type {Position} from 'geojson';
 
 import type {Entry} from '@/model/formats/arrange';
+import {pathsOf} from '@/model/records/geometry';
 import type {Point, Route, Shape, Track} from '@/model/records/types';
 
 export const placeOfPosition = ([lon, lat, ele]: Position) =>
   ele === undefined ? {lat, lon} : {lat, lon, ele};
 
-type Parts = {spots: Position[]; lines: Position[][]};
-
-const partsOf = (geometry: Geometry | null): Parts => {
-  switch (geometry?.type) {
-    case 'Point':
-      return {spots: [geometry.coordinates], lines: []};
-    case 'MultiPoint':
-      return {spots: geometry.coordinates, lines: []};
-    case 'LineString':
-      return {spots: [], lines: [geometry.coordinates]};
-    case 'MultiLineString':
-    case 'Polygon':
-      return {spots: [], lines: geometry.coordinates};
-    case 'MultiPolygon':
-      return {spots: [], lines: geometry.coordinates.flat()};
-    default: {
-      const members = geometry?.geometries.map(partsOf) ?? [];
-      return {
-        spots: members.flatMap(member => member.spots),
-        lines: members.flatMap(member => member.lines),
-      };
-    }
-  }
-};
-
 const splitShape = (shape: Shape): (Point | Track)[] => {
-  const {spots, lines} = partsOf(shape.geometry);
+  const paths = pathsOf(shape.geometry);
+  const spots = paths.flatMap(p => (p.role === 'points' ? p.positions : []));
+  const lines = paths.flatMap(p => (p.role === 'points' ? [] : [p.positions]));
   const points = lines.flatMap((line, segment) =>
     line.map(position => ({...placeOfPosition(position), segment})),
   );

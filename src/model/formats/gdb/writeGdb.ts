@@ -11,12 +11,13 @@ import {
   USER_CLASS,
   VERSION_3,
 } from '@/model/formats/gdb/layout';
+import {legsOf} from '@/model/formats/legs';
 import {uniqueNamer} from '@/model/formats/names';
 import {CONTROL_CHARACTERS, inBatches} from '@/model/formats/output';
-import {legsOf, segmentsOf} from '@/model/formats/runs';
 import type {Pace} from '@/model/formats/types';
 import {withoutShapes} from '@/model/formats/withoutShapes';
 import {boundsOf} from '@/model/geo/bounds';
+import {segmentsOf} from '@/model/records/geometry';
 import type {
   ItemStyle,
   Route,

@@ -8,9 +8,9 @@ import {
   withMeaning,
 } from '@/model/formats/geojson/properties';
 import {createTextOutput, type TextOutput} from '@/model/formats/output';
-import {segmentsOf} from '@/model/formats/runs';
 import type {Pace} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
+import {segmentsOf} from '@/model/records/geometry';
 import type {RoutePoint, TrackPoint} from '@/model/records/types';
 
 type LinePoint = RoutePoint & Partial<TrackPoint>;

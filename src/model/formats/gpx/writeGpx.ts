@@ -8,12 +8,13 @@ import {
   KASHMIR_SOLID,
   swapRedAndBlue,
 } from '@/model/formats/gpx/kashmir';
+import {legsOf} from '@/model/formats/legs';
 import {CONTROL_CHARACTERS, createTextOutput} from '@/model/formats/output';
-import {legsOf, segmentsOf} from '@/model/formats/runs';
 import type {Pace} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
 import {withoutShapes} from '@/model/formats/withoutShapes';
 import type {LatLon} from '@/model/geo/types';
+import {segmentsOf} from '@/model/records/geometry';
 import type {
   ItemStyle,
   Point,

@@ -1,0 +1,111 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {Button} from '@/components/buttons/Button';
+import {Dialog} from '@/components/dialogs/Dialog';
+import {Banner} from '@/components/messages/Banner';
+import {Progress} from '@/components/messages/Progress';
+import {useAppDispatch} from '@/hooks/useStore';
+import {useTask} from '@/hooks/useTask';
+import type {ItemKind} from '@/model/records/types';
+import {
+  importDocument,
+  onImportRequest,
+  type Imported,
+} from '@/runtime/transfer';
+import {changeMap} from '@/store/mapSlice';
+import {describeFault} from '@/translations/describeFault';
+
+const KINDS: ItemKind[] = ['track', 'route', 'point', 'shape', 'folder'];
+
+const Outcome = ({counts, map}: Imported) => {
+  const {t} = useTranslation();
+  const found = KINDS.filter(kind => counts[kind]).map(kind =>
+    t(`transfer.import.${kind}`, {count: counts[kind]}),
+  );
+  if (map) found.push(t('transfer.import.map', {name: map.name}));
+  return found.length > 0 ? (
+    <Banner
+      tone="success"
+      title={t('transfer.import.done')}
+      message={found.join('\n')}
+      testID="import-outcome"
+    />
+  ) : (
+    <Banner
+      tone="warning"
+      message={t('transfer.import.nothing')}
+      testID="import-outcome"
+    />
+  );
+};
+
+/** Runs each import and shows how it ended. Mounted once, above every screen. */
+export const ImportDialog = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [fileName, setFileName] = useState('');
+  const task = useTask<Imported>();
+  const {start, dismiss} = task;
+
+  useEffect(
+    () =>
+      onImportRequest(request => {
+        setFileName(request.document.name);
+        void start(job => importDocument(request, job));
+      }),
+    [start],
+  );
+
+  const frame = task.status === 'done' ? task.result.bounds : undefined;
+  const showOnMap = () => {
+    dismiss();
+    dispatch(changeMap({isFollowing: false}));
+    navigation.navigate('TABS', {screen: 'MAP', params: {frame}}, {pop: true});
+  };
+
+  return (
+    <Dialog
+      isOpen={task.status !== 'idle'}
+      isSticky={task.status === 'running'}
+      onClose={dismiss}
+      title={t('transfer.import.action')}
+      actions={
+        <>
+          <Button
+            variant="text"
+            label={t(
+              task.status === 'running' ? 'common.cancel' : 'common.close',
+            )}
+            testID="import-close"
+            onPress={dismiss}
+          />
+          {frame && (
+            <Button
+              label={t('transfer.import.show')}
+              testID="import-show"
+              onPress={showOnMap}
+            />
+          )}
+        </>
+      }>
+      <Text variant="titleSmall">{fileName}</Text>
+      {task.status === 'running' && (
+        <Progress label={t('transfer.import.running')} share={task.progress} />
+      )}
+      {task.status === 'done' && <Outcome {...task.result} />}
+      {task.status === 'failed' && (
+        <Banner
+          tone="error"
+          title={t('transfer.import.failed')}
+          message={describeFault(task.error)}
+          testID="import-outcome"
+        />
+      )}
+    </Dialog>
+  );
+};

@@ -1,0 +1,105 @@
+import {pictureSize} from '@/model/customMaps/pictureSize';
+import {
+  MAX_MAP_ZOOM,
+  type MapReader,
+  type MapTile,
+  type SqliteFile,
+} from '@/model/customMaps/types';
+import {UserError} from '@/model/errors/UserError';
+import {withoutExtension} from '@/model/formats/names';
+import type {NamedFile, Pace} from '@/model/formats/types';
+import {tileBounds, tileKey} from '@/model/geo/mercator';
+import type {Bounds} from '@/model/geo/types';
+import {unionOf} from '@/model/geo/union';
+
+const TILES_PER_STEP = 100;
+/** Header bytes that are 2 in a file saved with a write-ahead log. */
+const JOURNAL_MODE_AT = [18, 19];
+
+type Extent = Record<'z' | 'count' | 'x0' | 'x1' | 'y0' | 'y1', number>;
+
+const isOnGrid = ({z, x0, x1, y0, y1}: Extent) =>
+  [z, x0, x1, y0, y1].every(value => Number.isInteger(value) && value >= 0) &&
+  z <= 30 &&
+  Math.max(x1, y1) < 2 ** z;
+
+/** A coarse tile reaches far beyond what the map is of, so finer ones lead. */
+const boundsOfTiles = (coarseFirst: Extent[]) =>
+  coarseFirst.reduceRight<Bounds | undefined>((finer, {z, x0, x1, y0, y1}) => {
+    const first = tileBounds({z, x: x0, y: y0});
+    const last = tileBounds({z, x: x1, y: y1});
+    const whole = {...first, east: last.east, south: last.south};
+    if (!finer) return whole;
+    const coversMore =
+      first.east <= finer.west ||
+      first.south >= finer.north ||
+      last.west >= finer.east ||
+      last.north <= finer.south;
+    return coversMore ? unionOf([finer, whole]) : finer;
+  }, undefined)!;
+
+/** The tiles say what the map is, since its metadata may be absent or wrong. */
+export const readMbtiles =
+  (
+    file: NamedFile,
+    open: (bytes: Uint8Array) => Promise<SqliteFile>,
+    pace: Pace,
+  ): MapReader =>
+  async keep => {
+    // SQLite will not open such a file from memory.
+    for (const at of JOURNAL_MODE_AT) file.bytes[at] = 1;
+    const sqlite = await open(file.bytes);
+    const ask = <Row>(sql: string) =>
+      sqlite.all<Row>(sql).catch(() => {
+        throw new UserError('transfer.errors.mbtiles');
+      });
+
+    try {
+      const [scheme, name] = await Promise.all(
+        ['scheme', 'name'].map(key =>
+          ask<{value: unknown}>(
+            `SELECT value FROM metadata WHERE name = '${key}'`,
+          ).then(
+            ([row]) => String(row?.value ?? ''),
+            () => '',
+          ),
+        ),
+      );
+      const y =
+        scheme === 'xyz' ? 'tile_row' : '(1 << zoom_level) - 1 - tile_row';
+      const tiles = `(SELECT zoom_level AS z, tile_column AS x, ${y} AS y,
+        tile_data AS bytes FROM tiles
+        WHERE length(tile_data) > 0 AND zoom_level <= ${MAX_MAP_ZOOM})`;
+      const extents = await ask<Extent>(
+        `SELECT z, count(*) AS count, min(x) AS x0, max(x) AS x1,
+         min(y) AS y0, max(y) AS y1 FROM ${tiles} GROUP BY z ORDER BY z`,
+      );
+      if (extents.length === 0 || !extents.every(isOnGrid)) {
+        throw new UserError('transfer.errors.mbtiles');
+      }
+
+      const total = extents.reduce((sum, {count}) => sum + count, 0);
+      for (let done = 0; done < total; done += TILES_PER_STEP) {
+        const batch = await ask<MapTile>(
+          `SELECT * FROM ${tiles} LIMIT ${TILES_PER_STEP} OFFSET ${done}`,
+        );
+        const bad = batch.find(({bytes}) => !pictureSize(bytes));
+        if (bad) {
+          throw new UserError('transfer.errors.mbtiles_tile', {
+            value: tileKey(bad),
+          });
+        }
+        await keep(batch);
+        await pace(done / total);
+      }
+
+      return {
+        name: name || withoutExtension(file.name),
+        bounds: boundsOfTiles(extents),
+        minZoom: extents[0].z,
+        maxZoom: extents[extents.length - 1].z,
+      };
+    } finally {
+      await sqlite.close();
+    }
+  };

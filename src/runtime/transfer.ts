@@ -1,0 +1,108 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {createPacer, type Job} from '@/model/async/pacer';
+import {readKmz} from '@/model/customMaps/readKmz';
+import {readMbtiles} from '@/model/customMaps/readMbtiles';
+import type {CustomMap} from '@/model/customMaps/types';
+import {exportItems} from '@/model/formats/exportItems';
+import {kindOfFile} from '@/model/formats/fileKind';
+import {importItems} from '@/model/formats/importItems';
+import {checkSize} from '@/model/formats/limits';
+import {findLosses} from '@/model/formats/losses';
+import type {ExportChoice, NamedFile} from '@/model/formats/types';
+import type {Bounds} from '@/model/geo/types';
+import {unionOf} from '@/model/geo/union';
+import type {Item, ItemKind} from '@/model/records/types';
+import {customMaps} from '@/runtime/customMaps';
+import {records} from '@/runtime/records';
+import {openSqliteFile} from '@/services/documents/openSqliteFile';
+import {pickDocument} from '@/services/documents/pickDocument';
+import type {PickedDocument} from '@/services/documents/types';
+import {drawing} from '@/services/drawing/drawing';
+import {newId} from '@/services/ids/newId';
+import {sharing} from '@/services/sharing/sharing';
+
+export type ImportRequest = {document: PickedDocument; folderId: string | null};
+
+export type Imported = {
+  counts: Partial<Record<ItemKind, number>>;
+  map?: CustomMap;
+  bounds?: Bounds;
+};
+
+const events = createNanoEvents<{request: (request: ImportRequest) => void}>();
+
+/** The one import dialog listens, since a result can replace the button. */
+export const onImportRequest = (listener: (request: ImportRequest) => void) =>
+  events.on('request', listener);
+
+export const chooseFileToImport = async (folderId: string | null) => {
+  const document = await pickDocument();
+  if (document) events.emit('request', {document, folderId});
+};
+
+const half = ({signal, onProgress}: Job, index: 0 | 1): Job => ({
+  signal,
+  onProgress: share => onProgress?.((index + share) / 2),
+});
+
+const importRecords = async (
+  file: NamedFile,
+  folderId: string | null,
+  job: Job,
+): Promise<Imported> => {
+  const destination = {folderId, newId, now: Date.now()};
+  const items = await importItems(file, destination, half(job, 0));
+  if (items.length === 0) return {counts: {}};
+  await records.apply({items}, half(job, 1));
+
+  const counts: Imported['counts'] = {};
+  for (const {kind} of items) counts[kind] = (counts[kind] ?? 0) + 1;
+  const saved = await records.list({ids: items.map(item => item.id)});
+  const boxes = saved.flatMap(item => item.bounds ?? []);
+  return {counts, bounds: boxes.length > 0 ? unionOf(boxes) : undefined};
+};
+
+/** Saves all of the file or none of it. */
+export const importDocument = async (
+  {document, folderId}: ImportRequest,
+  job: Job,
+): Promise<Imported> => {
+  try {
+    checkSize(document.size);
+    const file = {name: document.name, bytes: await document.read()};
+    const kind = kindOfFile(file);
+    if (kind !== 'kmz' && kind !== 'mbtiles') {
+      return await importRecords(file, folderId, job);
+    }
+    const pace = createPacer(job);
+    const map = await customMaps.add(
+      newId(),
+      kind === 'kmz'
+        ? readKmz(file, drawing, pace)
+        : readMbtiles(file, openSqliteFile, pace),
+    );
+    return {counts: {}, map, bounds: map.bounds};
+  } finally {
+    document.release();
+  }
+};
+
+export const loadForExport = async (ids: string[] | undefined, job: Job) => {
+  const items = await records.getTrees(ids, half(job, 0));
+  const lossesIn = await findLosses(
+    items,
+    await records.photos(),
+    half(job, 1),
+  );
+  return {items, lossesIn};
+};
+
+export const shareItems = async (
+  items: Item[],
+  choice: ExportChoice,
+  job: Job,
+) => {
+  const {name, mimeType, bytes} = await exportItems(items, choice, job);
+  await sharing.shareFile(name, mimeType, bytes);
+};
