@@ -130,7 +130,12 @@ export const createBuildingReader = (
 };
 
 /** What a result knows of buildings. */
-export type BuildingBasis = {credits: string[]; hasGaps: boolean};
+export type BuildingBasis = {
+  credits: string[];
+  hasGaps: boolean;
+  /** Set where only the buildings this near to an end were read. */
+  withinM?: number;
+};
 
 export const buildingBasisOf = (read: BuildingTile[]): BuildingBasis => ({
   credits: [...new Set(read.flatMap(({credit}) => credit ?? []))],

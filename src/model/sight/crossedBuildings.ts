@@ -13,7 +13,7 @@ import {marksAlong, placeAlong, type Course} from '@/model/sight/course';
 import type {TileSource} from '@/model/tiles/types';
 
 /** Further than this from both ends, a line is checked against ground alone. */
-export const BUILDING_REACH_M = 15_000;
+const BUILDING_REACH_M = 15_000;
 /** Over this length a great circle is straight on the map to a few centimetres. */
 const PIECE_M = 1000;
 const WORLD = 2 ** BUILDING_ZOOM;
@@ -85,5 +85,7 @@ export const crossedBuildings = async (
     await pace(read.length / pieces.length);
   }
   crossings.sort((a, b) => a.fromM - b.fromM);
-  return {crossings, basis: buildingBasisOf(read)};
+  const withinM =
+    course.lengthM > 2 * BUILDING_REACH_M ? BUILDING_REACH_M : undefined;
+  return {crossings, basis: {...buildingBasisOf(read), withinM}};
 };

@@ -4,6 +4,10 @@ import type {Profile} from '@/model/sight/profile';
 /** Heights are held in whole centimetres, so less than this blocks nothing. */
 const GRAZE_M = 0.01;
 
+/** The height that each end starts at. */
+export const EYE_HEIGHT_M = 2;
+
+/** Above the ground at each end. */
 export type EndHeights = {fromM: number; toM: number};
 
 export type Obstacle = {

@@ -125,3 +125,18 @@ export const highestOf = ({alongM, groundM, roofs}: Profile) => {
   roofs.forEach(roof => consider((roof.fromM + roof.toM) / 2, roof.topM));
   return highest;
 };
+
+/** The ground, and any roof, at a distance; by default at the highest place. */
+export const readProfileAt = (
+  profile: Profile,
+  alongM = highestOf(profile).alongM,
+) => {
+  const tops = profile.roofs
+    .filter(({fromM, toM}) => fromM <= alongM && alongM <= toM)
+    .map(({topM}) => topM);
+  return {
+    alongM,
+    groundM: profile.groundM[sampleAt(profile.alongM, alongM)],
+    roofM: tops.length > 0 ? Math.max(...tops) : undefined,
+  };
+};

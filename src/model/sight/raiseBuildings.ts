@@ -15,7 +15,7 @@ import {tilesAround} from '@/model/sight/tilesAround';
 import type {TileSource} from '@/model/tiles/types';
 
 /** A visibility map takes in the buildings this near to its spot. */
-export const BUILDING_RADIUS_M = 1500;
+const BUILDING_RADIUS_M = 1500;
 
 /** Notes the building's roof in each cell whose centre it covers. */
 const noteRoof = (
@@ -69,5 +69,5 @@ export const raiseBuildings = async (
     }
   }
   roofs.forEach((roofM, at) => (heights.metres[at] = roofM));
-  return buildingBasisOf(read);
+  return {...buildingBasisOf(read), withinM: BUILDING_RADIUS_M};
 };

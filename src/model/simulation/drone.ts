@@ -1,12 +1,17 @@
+import type {Job} from '@/model/async/pacer';
 import {PACKING_SKSL} from '@/model/elevation/heightGrid';
 import type {ElevationService} from '@/model/elevation/types';
-import {TILE_CELLS} from '@/model/geo/mercator';
+import {UserError} from '@/model/errors/UserError';
+import {cellSizeM, TILE_CELLS} from '@/model/geo/mercator';
+import type {LatLon} from '@/model/geo/types';
 import {skslColour} from '@/model/pictures/skslColour';
+import type {Camera} from '@/model/scene/types';
+import {createBasisLog} from '@/model/sight/basis';
 import {highestOf, type Profile} from '@/model/sight/profile';
 import {heightPainter} from '@/model/simulation/heightPainter';
 
 /** Coarser cells average hilltops down by more than a clearance. */
-export const DRONE_MIN_ZOOM = 13;
+const DRONE_MIN_ZOOM = 13;
 
 /** By the height needed over the take-off point. The last has no upper end. */
 export const DRONE_BANDS = [
@@ -61,4 +66,22 @@ export const flightCeiling = (profile: Profile, clearanceM: number) => {
   if (profile.basis.hasGaps) return undefined;
   const {alongM, eleM} = highestOf(profile);
   return {alongM, neededM: eleM + clearanceM - profile.groundM[0]};
+};
+
+/** The width of the map's cells in this view; none where it is not drawn. */
+export const droneCellM = ({lat, zoom}: Camera) => {
+  const z = Math.round(zoom + 1);
+  return z < DRONE_MIN_ZOOM ? undefined : cellSizeM(lat, z);
+};
+
+export const readTakeOff = async (
+  elevation: ElevationService,
+  place: LatLon,
+  job: Job,
+) => {
+  const [{eleM, mesh, spacingM}] = await elevation.sample([place], job);
+  if (Number.isNaN(eleM)) throw new UserError('common.elevation_offline');
+  const log = createBasisLog();
+  log.add(mesh, spacingM);
+  return {eleM, basis: log.basis()};
 };

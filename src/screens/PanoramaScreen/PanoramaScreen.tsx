@@ -1,4 +1,120 @@
-// SEAM(tools)
-import type {LatLon} from '@/model/geo/types';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
-export const PanoramaScreen = (_: {from?: LatLon}) => null;
+import {IconButton} from '@/components/buttons/IconButton';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {Banner} from '@/components/messages/Banner';
+import {BasisNote} from '@/components/tools/BasisNote';
+import {WorkStatus} from '@/components/tools/WorkStatus';
+import {useAppSelector} from '@/hooks/useStore';
+import {useUnits} from '@/hooks/useUnits';
+import type {LatLon} from '@/model/geo/types';
+import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
+import {EYE_HEIGHT_M} from '@/model/sight/lineOfSight';
+import {formatHeight} from '@/model/units/format';
+import {Outlook} from '@/screens/PanoramaScreen/components/Outlook';
+import {SpotPicker} from '@/screens/PanoramaScreen/components/SpotPicker';
+import {TimeControls} from '@/screens/PanoramaScreen/components/TimeControls';
+import {useGaze} from '@/screens/PanoramaScreen/hooks/useGaze';
+import {useName} from '@/screens/PanoramaScreen/hooks/useName';
+import {
+  usePanorama,
+  type Spot,
+} from '@/screens/PanoramaScreen/hooks/usePanorama';
+import {useSky} from '@/screens/PanoramaScreen/hooks/useSky';
+import {spacing} from '@/theme';
+
+const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const nameOf = useName();
+  const [time, setTime] = useState(() => new Date());
+  const work = usePanorama(spot);
+  const panorama = work.value;
+  const sky = useSky(spot.centre, time);
+  const gaze = useGaze(spot.centre, panorama);
+
+  return (
+    <Screen
+      title={
+        panorama?.underfoot
+          ? nameOf(panorama.underfoot)
+          : t('tools.panorama.title')
+      }
+      actions={
+        <>
+          <IconButton
+            icon="explore"
+            label={t('tools.panorama.follow')}
+            isOn={gaze.isFollowing}
+            onPress={gaze.toggleFollowing}
+          />
+          <IconButton
+            icon="edit-location-alt"
+            label={t('tools.panorama.choose_spot')}
+            onPress={onMove}
+          />
+        </>
+      }>
+      {panorama ? (
+        <Outlook panorama={panorama} sky={sky} gaze={gaze} />
+      ) : (
+        <View style={styles.waiting}>
+          <WorkStatus work={work} />
+        </View>
+      )}
+      <MapPanel>
+        {panorama?.basis.hasGaps && (
+          <Banner tone="warning" message={t('tools.panorama.gaps')} />
+        )}
+        <TimeControls
+          time={time}
+          onChange={setTime}
+          sky={sky}
+          onLook={gaze.lookAt}
+        />
+        {panorama && (
+          <BasisNote
+            basis={panorama.basis}
+            more={[
+              t('tools.panorama.eye', {
+                height: formatHeight(panorama.eyeM, units),
+              }),
+              panorama.lacksNames ? t('tools.panorama.lacks_names') : '',
+              t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
+            ].join(' ')}
+          />
+        )}
+      </MapPanel>
+    </Screen>
+  );
+};
+
+/** Opens from the given place, or else from the map's centre. */
+export const PanoramaScreen = ({from}: {from?: LatLon}) => {
+  const camera = useAppSelector(state => state.map.camera);
+  const [spot, setSpot] = useState((): Spot | undefined => {
+    const centre = from ?? camera;
+    if (!centre) return undefined;
+    return {centre: {lat: centre.lat, lon: centre.lon}, heightM: EYE_HEIGHT_M};
+  });
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  return spot && !isChoosing ? (
+    <Lookout spot={spot} onMove={() => setIsChoosing(true)} />
+  ) : (
+    <SpotPicker
+      spot={spot}
+      onChoose={chosen => {
+        setSpot(chosen);
+        setIsChoosing(false);
+      }}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  waiting: {flex: 1, justifyContent: 'center', padding: spacing.lg},
+});

@@ -1,2 +1,106 @@
-// SEAM(tools)
-export const ProfileScreen = () => null;
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {Figure} from '@/components/layout/Figure';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {Banner} from '@/components/messages/Banner';
+import {BasisNote} from '@/components/tools/BasisNote';
+import {PathActions} from '@/components/tools/PathActions';
+import {PathMap} from '@/components/tools/PathMap';
+import {ProfileChart} from '@/components/tools/ProfileChart';
+import {ResultArea} from '@/components/tools/ResultArea';
+import {useProfile} from '@/hooks/tools/useProfile';
+import {useUnits} from '@/hooks/useUnits';
+import type {LatLon} from '@/model/geo/types';
+import {placeAlong} from '@/model/sight/course';
+import {readProfileAt, type Profile} from '@/model/sight/profile';
+import {formatDistance, formatHeight} from '@/model/units/format';
+import {colors} from '@/theme';
+
+export const ProfileScreen = () => {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const [path, setPath] = useState<LatLon[]>([]);
+  const work = useProfile(path);
+  const profile = work.value;
+  const [cursor, setCursor] = useState<{profile: Profile; atM: number}>();
+  const atM = cursor?.profile === profile ? cursor?.atM : undefined;
+  const reading = useMemo(
+    () => profile && readProfileAt(profile, atM),
+    [profile, atM],
+  );
+  const mark = useMemo(
+    () =>
+      profile &&
+      reading && {
+        ...placeAlong(profile.course, reading.alongM),
+        label: '',
+        color: colors.secondary,
+      },
+    [profile, reading],
+  );
+  const heightText = (metres: number) =>
+    Number.isNaN(metres) ? t('tools.unknown') : formatHeight(metres, units, 1);
+
+  return (
+    <Screen
+      title={t('tools.profile.title')}
+      actions={<PathActions path={path} onChange={setPath} />}>
+      <PathMap
+        path={path}
+        mark={mark}
+        onTap={place => setPath([...path, place])}
+      />
+      <MapPanel>
+        {path.length < 2 ? (
+          <Banner
+            tone="info"
+            icon="touch-app"
+            message={t(path[0] ? 'tools.profile.next' : 'tools.profile.first')}
+          />
+        ) : (
+          <ResultArea work={work} height={236}>
+            {profile && reading && (
+              <>
+                {profile.basis.hasGaps && (
+                  <Banner
+                    tone="warning"
+                    message={t('common.elevation_offline')}
+                  />
+                )}
+                <ButtonRow>
+                  <Figure
+                    label={t('tools.profile.length')}
+                    value={formatDistance(profile.course.lengthM, units)}
+                  />
+                  <Figure
+                    testID="profile-ground"
+                    label={t('tools.profile.ground_at', {
+                      distance: formatDistance(reading.alongM, units),
+                    })}
+                    value={heightText(reading.groundM)}
+                  />
+                  {reading.roofM !== undefined && (
+                    <Figure
+                      testID="profile-roof"
+                      label={t('tools.profile.roof')}
+                      value={heightText(reading.roofM)}
+                    />
+                  )}
+                </ButtonRow>
+                <ProfileChart
+                  profile={profile}
+                  cursorX={reading.alongM}
+                  onCursor={x => setCursor({profile, atM: x})}
+                />
+                <BasisNote {...profile} />
+              </>
+            )}
+          </ResultArea>
+        )}
+      </MapPanel>
+    </Screen>
+  );
+};

@@ -1,2 +1,107 @@
-// SEAM(tools)
-export const SightScreen = () => null;
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Choice} from '@/components/inputs/Choice';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {Banner} from '@/components/messages/Banner';
+import {BasisNote} from '@/components/tools/BasisNote';
+import {HeightField} from '@/components/tools/HeightField';
+import {PathActions} from '@/components/tools/PathActions';
+import {PathMap} from '@/components/tools/PathMap';
+import {ResultArea} from '@/components/tools/ResultArea';
+import {useProfile} from '@/hooks/tools/useProfile';
+import type {LatLon} from '@/model/geo/types';
+import {placeAlong} from '@/model/sight/course';
+import {EYE_HEIGHT_M, judgeSight} from '@/model/sight/lineOfSight';
+import {SightResult} from '@/screens/SightScreen/components/SightResult';
+import {VisibilityControls} from '@/screens/SightScreen/components/VisibilityControls';
+import {useVisibility} from '@/screens/SightScreen/hooks/useVisibility';
+import {colors, spacing} from '@/theme';
+
+const MODES = ['line', 'map'] as const;
+
+export const SightScreen = () => {
+  const {t} = useTranslation();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('line');
+  const [tapped, setTapped] = useState<LatLon[]>([]);
+  const [ends, setEnds] = useState({fromM: EYE_HEIGHT_M, toM: EYE_HEIGHT_M});
+  const isLine = mode === 'line';
+  const path = useMemo(() => tapped.slice(0, isLine ? 2 : 1), [tapped, isLine]);
+
+  const line = useProfile(path);
+  const profile = line.value;
+  const sight = useMemo(
+    () => profile && judgeSight(profile, ends),
+    [profile, ends],
+  );
+  const mark = useMemo(() => {
+    if (!profile || sight?.verdict !== 'blocked') return undefined;
+    const place = placeAlong(profile.course, sight.obstacle.alongM);
+    return {...place, label: '!', color: colors.error};
+  }, [profile, sight]);
+  const visibility = useVisibility(isLine ? undefined : path[0], ends);
+  const result = profile ?? visibility.work.value;
+  const hint = !isLine ? 'spot' : path[0] ? 'target' : 'observer';
+
+  return (
+    <Screen
+      title={t('tools.sight.title')}
+      actions={<PathActions path={path} onChange={setTapped} />}>
+      <PathMap
+        path={path}
+        mark={mark}
+        overlay={visibility.overlay}
+        area={visibility.area}
+        onTap={place =>
+          setTapped(isLine && path[0] ? [path[0], place] : [place])
+        }
+      />
+      <MapPanel>
+        <Choice
+          hidesLabel
+          label={t('tools.mode')}
+          value={mode}
+          onChange={setMode}
+          options={MODES.map(value => ({
+            value,
+            label: t(`tools.sight.modes.${value}`),
+          }))}
+        />
+        {path.length < (isLine ? 2 : 1) ? (
+          <Banner
+            tone="info"
+            icon="touch-app"
+            message={t(`tools.sight.tap_${hint}`)}
+          />
+        ) : isLine ? (
+          <ResultArea work={line} height={172}>
+            {profile && sight && (
+              <SightResult profile={profile} ends={ends} sight={sight} />
+            )}
+          </ResultArea>
+        ) : (
+          <VisibilityControls {...visibility} />
+        )}
+        <View style={styles.heights}>
+          <HeightField
+            label={t('tools.sight.from_height')}
+            metres={ends.fromM}
+            onChange={fromM => setEnds({...ends, fromM})}
+          />
+          <HeightField
+            label={t('tools.sight.to_height')}
+            metres={ends.toM}
+            onChange={toM => setEnds({...ends, toM})}
+          />
+        </View>
+        {result && <BasisNote {...result} more={t('tools.sight.rule')} />}
+      </MapPanel>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  heights: {flexDirection: 'row', gap: spacing.sm},
+});

@@ -1,2 +1,62 @@
-// SEAM(tools)
-export const SimulationScreen = () => null;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Choice} from '@/components/inputs/Choice';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {PathActions} from '@/components/tools/PathActions';
+import {PathMap} from '@/components/tools/PathMap';
+import {ShaderView} from '@/components/tools/ShaderView';
+import type {LatLon} from '@/model/geo/types';
+import type {Viewport} from '@/model/scene/types';
+import {DroneControls} from '@/screens/SimulationScreen/components/DroneControls';
+import {SeaLevelControls} from '@/screens/SimulationScreen/components/SeaLevelControls';
+import {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
+import {useSeaLevel} from '@/screens/SimulationScreen/hooks/useSeaLevel';
+
+const MODES = ['sea', 'drone'] as const;
+const NO_PATH: LatLon[] = [];
+
+export const SimulationScreen = () => {
+  const {t} = useTranslation();
+  const [mode, setMode] = useState<(typeof MODES)[number]>('sea');
+  const [viewport, setViewport] = useState<Viewport>();
+  const [tapped, setTapped] = useState(NO_PATH);
+  const isSea = mode === 'sea';
+  const path = isSea ? NO_PATH : tapped;
+  const sea = useSeaLevel(isSea ? viewport : undefined);
+  const drone = useDrone(path, viewport);
+
+  return (
+    <Screen
+      title={t('tools.simulation.title')}
+      actions={!isSea && <PathActions path={path} onChange={setTapped} />}>
+      <PathMap
+        path={path}
+        mark={drone.mark}
+        overlay={isSea ? sea.overlay : drone.overlay}
+        onTap={isSea ? undefined : place => setTapped([...path, place])}
+        onSettle={setViewport}
+        onPan={sea.endPreview}>
+        <ShaderView picture={sea.preview} />
+      </PathMap>
+      <MapPanel>
+        <Choice
+          hidesLabel
+          label={t('tools.mode')}
+          value={mode}
+          onChange={setMode}
+          options={MODES.map(value => ({
+            value,
+            label: t(`tools.simulation.modes.${value}`),
+          }))}
+        />
+        {isSea ? (
+          <SeaLevelControls {...sea} />
+        ) : (
+          <DroneControls {...drone} pointCount={path.length} />
+        )}
+      </MapPanel>
+    </Screen>
+  );
+};

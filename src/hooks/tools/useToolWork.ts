@@ -1,0 +1,57 @@
+import {useCallback, useEffect, useState} from 'react';
+
+import {useAsync} from '@/hooks/useAsync';
+import type {Job} from '@/model/async/pacer';
+import type {Basis} from '@/model/sight/types';
+import {onTilesMayHaveArrived} from '@/runtime/tiles';
+
+export type ToolWork<Value> = {
+  /** Never that of an earlier question. */
+  value?: Value;
+  error?: unknown;
+  isLoading: boolean;
+  isCancelled: boolean;
+  progress: number;
+  cancel: () => void;
+  retry: () => void;
+};
+
+/**
+ * Runs memoised `work`, unless it is null. A result that lacked heights is
+ * worked out again when they may have arrived.
+ */
+export const useToolWork = <Value extends {basis: Basis}>(
+  work: ((job: Job) => Promise<Value>) | null,
+): ToolWork<Value> => {
+  const [attempt, setAttempt] = useState(0);
+  const [cancelled, setCancelled] = useState<{work?: unknown}>({});
+  const isCancelled = cancelled.work === work;
+  const run = isCancelled ? null : work;
+  const {value, error, isLoading, progress} = useAsync(
+    useCallback(
+      async (job: Job) => ({attempt, result: await run?.(job)}),
+      [run, attempt],
+    ),
+  );
+  const result = isLoading ? undefined : value?.result;
+  const retry = useCallback(() => {
+    setCancelled({});
+    setAttempt(count => count + 1);
+  }, []);
+
+  const isLacking = !!error || !!result?.basis.hasGaps;
+  useEffect(
+    () => (isLacking ? onTilesMayHaveArrived(retry) : undefined),
+    [isLacking, retry],
+  );
+
+  return {
+    value: result,
+    error,
+    isLoading: isLoading && !!run,
+    isCancelled,
+    progress,
+    cancel: () => setCancelled({work}),
+    retry,
+  };
+};

@@ -1,0 +1,106 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Figure} from '@/components/layout/Figure';
+import {Banner} from '@/components/messages/Banner';
+import {BasisNote} from '@/components/tools/BasisNote';
+import {HeightField} from '@/components/tools/HeightField';
+import {Legend} from '@/components/tools/Legend';
+import {Note} from '@/components/tools/Note';
+import {ProfileChart} from '@/components/tools/ProfileChart';
+import {ResultArea} from '@/components/tools/ResultArea';
+import {WorkStatus} from '@/components/tools/WorkStatus';
+import {useUnits} from '@/hooks/useUnits';
+import {surfaceOf} from '@/model/sight/surface';
+import {DRONE_BANDS} from '@/model/simulation/drone';
+import {formatHeight} from '@/model/units/format';
+import type {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
+import {colors, spacing} from '@/theme';
+
+type Props = ReturnType<typeof useDrone> & {pointCount: number};
+
+export const DroneControls = (props: Props) => {
+  const {takeOff, flight, ceiling, clearanceM, cellM, pointCount} = props;
+  const {t} = useTranslation();
+  const units = useUnits();
+  const height = (metres: number) => formatHeight(metres, units);
+  const profile = flight.value;
+  const lines = useMemo(() => {
+    if (!profile) return [];
+    const {xs, ys} = surfaceOf(profile);
+    const lowest = ys.map(eleM => eleM + clearanceM);
+    return [{xs, ys: lowest, color: colors.secondary}];
+  }, [profile, clearanceM]);
+  const legend = DRONE_BANDS.map(({upToM, color}, at) => ({
+    color,
+    label: Number.isFinite(upToM)
+      ? `≤ ${height(upToM)}`
+      : `> ${height(DRONE_BANDS[at - 1].upToM)}`,
+  }));
+  const basis = profile ?? takeOff.value;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <HeightField
+          label={t('tools.drone.clearance')}
+          metres={clearanceM}
+          onChange={props.setClearanceM}
+        />
+        {profile && (
+          <Figure
+            testID="drone-ceiling"
+            label={t('tools.drone.ceiling')}
+            value={
+              // Rounded up, since a height that is too low is no clearance.
+              ceiling ? height(Math.ceil(ceiling.neededM)) : t('tools.unknown')
+            }
+          />
+        )}
+      </View>
+      {pointCount < 2 ? (
+        <Banner
+          tone="info"
+          icon="touch-app"
+          message={t(pointCount ? 'tools.drone.next' : 'tools.drone.first')}
+        />
+      ) : (
+        <ResultArea work={flight} height={108}>
+          {profile?.basis.hasGaps && (
+            <Banner tone="warning" message={t('common.elevation_offline')} />
+          )}
+          {profile && (
+            <ProfileChart
+              profile={profile}
+              lines={lines}
+              height={108}
+              cursorX={ceiling?.alongM}
+            />
+          )}
+        </ResultArea>
+      )}
+      {pointCount === 1 && <WorkStatus work={takeOff} />}
+      {takeOff.value && (
+        <View>
+          <Legend entries={legend} />
+          <Note>
+            {cellM === undefined
+              ? t('tools.drone.zoom_in')
+              : t('tools.drone.map_note', {
+                  height: height(takeOff.value.eleM),
+                  cell: height(
+                    Math.max(cellM, takeOff.value.basis.spacingM[0]),
+                  ),
+                })}
+          </Note>
+        </View>
+      )}
+      {basis && <BasisNote {...basis} more={t('tools.drone.caution')} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+});
