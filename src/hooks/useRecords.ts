@@ -1,42 +1,26 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useReducer} from 'react';
 
+import {useAsync} from '@/hooks/useAsync';
 import type {RecordQuery} from '@/model/records/RecordStore';
 import {records} from '@/runtime/records';
 
 export type Stored<Value> = {
+  /** The latest answer, which stays while the next one is read. */
   value?: Value;
   error?: unknown;
-  /** Until `read` first answers. `value` is meanwhile the last one's. */
+  /** Only while there is nothing to show. */
   isLoading: boolean;
 };
 
 /** Runs `read`, which must be memoised, now and after each change of records. */
 export const useStored = <Value>(read: () => Promise<Value>): Stored<Value> => {
-  const [answer, setAnswer] = useState<{
-    read?: unknown;
-    value?: Value;
-    error?: unknown;
-  }>({});
-
-  useEffect(() => {
-    let latest = 0;
-    const refresh = () => {
-      const turn = ++latest;
-      read().then(
-        value => turn === latest && setAnswer({read, value}),
-        error => turn === latest && setAnswer({read, error}),
-      );
-    };
-    refresh();
-    const stop = records.onChange(refresh);
-    return () => {
-      latest++;
-      stop();
-    };
-  }, [read]);
-
-  const {value, error} = answer;
-  return {value, error, isLoading: answer.read !== read};
+  const [changes, countChange] = useReducer(count => count + 1, 0);
+  useEffect(() => records.onChange(countChange), []);
+  const {value, error, isLoading} = useAsync(
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a change makes the answer stale
+    useCallback(() => read(), [read, changes]),
+  );
+  return {value, error, isLoading: isLoading && value === undefined};
 };
 
 /** Once loaded, no value means that the item has been deleted. */

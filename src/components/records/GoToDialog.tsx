@@ -1,8 +1,19 @@
-// SEAM(data)
+import {useTranslation} from 'react-i18next';
+
+import type {Closable} from '@/components/dialogs/Dialog';
+import {CoordinatesDialog} from '@/components/records/CoordinatesDialog';
 import type {LatLon} from '@/model/geo/types';
 
-export const GoToDialog = (_: {
-  isOpen: boolean;
-  onClose: () => void;
-  onGo: (place: LatLon) => void;
-}) => null;
+type Props = Closable & {onGo: (place: LatLon) => void};
+
+export const GoToDialog = ({onGo, ...dialog}: Props) => {
+  const {t} = useTranslation();
+  return (
+    <CoordinatesDialog
+      {...dialog}
+      title={t('records.coordinates.go_to')}
+      submitLabel={t('records.coordinates.go')}
+      onSubmit={onGo}
+    />
+  );
+};

@@ -52,8 +52,8 @@ export interface RecordStore {
   getTrees(ids?: string[], job?: Job): Promise<Item[]>;
   /** How many items the removal of this folder would take with it. */
   countInside(folderId: string): Promise<number>;
-  /** What the map draws of the visible items in a box, open tracks aside. */
-  outlines(bounds: Bounds, zoom: number): Promise<Outline[]>;
+  /** What the map draws in a box: the visible items, or one even if hidden. */
+  outlines(bounds: Bounds, zoom: number, onlyId?: string): Promise<Outline[]>;
   photos(pointId?: string): Promise<Photo[]>;
   palettes(): Promise<Palette[]>;
   /** All or nothing. */

@@ -1,7 +1,6 @@
 import type {Geometry} from 'geojson';
 import simplify from 'simplify-js';
 
-import {boundsOf} from '@/model/geo/bounds';
 import {mercatorX, mercatorY} from '@/model/geo/mercator';
 import type {Bounds, LatLon} from '@/model/geo/types';
 import {batchesOf} from '@/model/records/batches';
@@ -50,12 +49,11 @@ const runsOf = <Entry>(entries: Entry[]) => {
   return runs;
 };
 
-const project = async (places: LatLon[], isLine: boolean, pace: Pace) => {
+const project = async (places: LatLon[], unwraps: boolean, pace: Pace) => {
   const vertices: Vertex[] = [];
   let lon = places[0].lon;
   for (const place of places) {
-    // A line takes the short way over the antimeridian.
-    const turns = isLine ? Math.round((place.lon - lon) / 360) : 0;
+    const turns = unwraps ? Math.round((place.lon - lon) / 360) : 0;
     lon = place.lon - 360 * turns;
     const {lat} = place;
     vertices.push({lat, lon, x: mercatorX(lon), y: mercatorY(lat)});
@@ -90,6 +88,42 @@ const positionsOf = (vertices: Vertex[]) =>
 const sizeOf = (paths: Vertex[][]) =>
   paths.reduce((sum, path) => sum + path.length, 0);
 
+const turned = (box: Bounds, turns: number): Bounds => ({
+  ...box,
+  west: box.west + 360 * turns,
+  east: box.east + 360 * turns,
+});
+
+const fromWest = (box: Bounds) =>
+  turned(box, -Math.floor((box.west + 180) / 360));
+
+/** Takes longitudes as they stand, as the map will. */
+const boxOf = (vertices: Vertex[]) => {
+  const box = {west: Infinity, south: 90, east: -Infinity, north: -90};
+  for (const {lat, lon} of vertices) {
+    if (lon < box.west) box.west = lon;
+    if (lon > box.east) box.east = lon;
+    if (lat < box.south) box.south = lat;
+    if (lat > box.north) box.north = lat;
+  }
+  return fromWest(box);
+};
+
+/** The box around other boxes, of which there is at least one. */
+export const boundsAround = (boxes: Bounds[]) =>
+  fromWest(
+    boxes.reduce((all, next) => {
+      const apart = (all.west + all.east - next.west - next.east) / 2;
+      const box = turned(next, Math.round(apart / 360));
+      return {
+        west: Math.min(all.west, box.west),
+        south: Math.min(all.south, box.south),
+        east: Math.max(all.east, box.east),
+        north: Math.max(all.north, box.north),
+      };
+    }),
+  );
+
 /** Groups strokes into geometries small enough to load one by one. */
 function* pack(strokes: Stroke[]): Generator<[Geometry, Vertex[]]> {
   const points: Vertex[] = [];
@@ -116,12 +150,14 @@ function* pack(strokes: Stroke[]): Generator<[Geometry, Vertex[]]> {
 
 /** An item's drawing at every level of detail. */
 export const piecesOf = async (item: Item, pace: Pace) => {
+  // Lines take the short way over the antimeridian, but not GeoJSON's.
+  const isLiteral = item.kind === 'shape' && item.source === 'imported';
   let strokes: Stroke[] = [];
   for (const {role, places} of placesOf(item)) {
     if (places.length === 0) continue;
     strokes.push({
       role: places.length === 1 ? 'points' : role,
-      vertices: await project(places, role === 'line', pace),
+      vertices: await project(places, !isLiteral, pace),
     });
   }
 
@@ -146,7 +182,7 @@ export const piecesOf = async (item: Item, pace: Pace) => {
       const piece = {
         coarsest: level,
         finest: level,
-        bounds: boundsOf(vertices),
+        bounds: boxOf(vertices),
         vertices: vertices.length,
         geometry,
       };
@@ -157,14 +193,3 @@ export const piecesOf = async (item: Item, pace: Pace) => {
   }
   return pieces;
 };
-
-/** The box around other boxes, of which there is at least one. */
-export const boundsAround = (boxes: Bounds[]) =>
-  boundsOf(
-    boxes.flatMap(({west, south, east, north}) => [
-      {lon: west, lat: south},
-      // By way of the middle, so that a wide box is not taken the short way.
-      {lon: (west + east) / 2, lat: south},
-      {lon: east, lat: north},
-    ]),
-  );

@@ -7,7 +7,7 @@ import {batchesOf} from '@/model/records/batches';
 import {levelAt, pointWidthAt} from '@/model/records/outlines';
 import type {Outline} from '@/model/records/types';
 import {IS_OPEN, LIST, withTree} from '@/persistence/records/sql';
-import type {Sql} from '@/services/database/types';
+import type {Sql, SqlValue} from '@/services/database/types';
 
 /** What the map can take at once without a stutter, in vertices. */
 const VIEW_BUDGET = 60_000;
@@ -24,45 +24,57 @@ const IN_VIEW = `
     AND (west <= ?3 AND east >= ?1
       OR west <= ?3 - 360 AND east >= ?1 - 360
       OR west <= ?3 + 360 AND east >= ?1 + 360)
-    AND itemId NOT IN (SELECT id FROM tree)`;
+    AND coalesce(itemId = ?6, itemId NOT IN (SELECT id FROM tree))`;
 
 type Entry = {pieceId: number; weight: number};
 
 /** The pieces in a box, at the most detail that the budget allows. */
-const choosePieces = async (sql: Sql, box: Bounds, zoom: number) => {
-  const view = [box.west, box.south, box.east, box.north];
-  const fits = async (query: string, values: number[]) => {
+const choosePieces = async (
+  sql: Sql,
+  box: Bounds,
+  zoom: number,
+  onlyId: string | null,
+) => {
+  const viewAt = (level: number) => [
+    box.west,
+    box.south,
+    box.east,
+    box.north,
+    level,
+    onlyId,
+  ];
+  const fits = async (query: string, values: SqlValue[]) => {
     const [{total}] = await sql.all<{total: number}>(
       `SELECT total(weight) AS total FROM (${query})`,
       values,
     );
     return total <= VIEW_BUDGET;
   };
-  const select = (query: string, values: number[]) =>
+  const select = (query: string, values: SqlValue[]) =>
     sql.all<Entry>(
       `SELECT pieceId, weight FROM (${query}) ORDER BY pieceId`,
       values,
     );
 
   for (let level = levelAt(zoom); level >= 0; level--) {
-    if (await fits(IN_VIEW, [...view, level])) {
-      return select(IN_VIEW, [...view, level]);
+    if (await fits(IN_VIEW, viewAt(level))) {
+      return select(IN_VIEW, viewAt(level));
     }
   }
   // There are too many items: one stands for all that share its box on a grid.
   const onGrid = `SELECT min(pieceId) AS pieceId, weight FROM (${IN_VIEW})
-    GROUP BY ${['west', 'south', 'east', 'north'].map(side => `round(${side} / ?6)`)}`;
+    GROUP BY ${['west', 'south', 'east', 'north'].map(side => `round(${side} / ?7)`)}`;
   let cellDeg = 360 * pointWidthAt(levelAt(zoom)) * 4;
-  while (!(await fits(onGrid, [...view, 0, cellDeg]))) cellDeg *= 2;
-  return select(onGrid, [...view, 0, cellDeg]);
+  while (!(await fits(onGrid, [...viewAt(0), cellDeg]))) cellDeg *= 2;
+  return select(onGrid, [...viewAt(0), cellDeg]);
 };
 
 export const createOutlineReader = (sql: Sql) => {
   // A piece never changes, and its id is never used again.
   const geometries = new QuickLRU<number, Geometry>({maxSize: CACHED_PIECES});
 
-  return async (bounds: Bounds, zoom: number) => {
-    const entries = await choosePieces(sql, bounds, zoom);
+  return async (bounds: Bounds, zoom: number, onlyId?: string) => {
+    const entries = await choosePieces(sql, bounds, zoom, onlyId ?? null);
     const pace = createPacer();
     const outlines: Outline[] = [];
     for (const batch of batchesOf(entries, VERTICES_A_QUERY, e => e.weight)) {

@@ -1,2 +1,126 @@
-// SEAM(data)
-export const PointDetailScreen = (_: {id: string}) => null;
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {IconButton} from '@/components/buttons/IconButton';
+import {Card} from '@/components/layout/Card';
+import {Figure} from '@/components/layout/Figure';
+import {Screen} from '@/components/layout/Screen';
+import {CoordinatesDialog} from '@/components/records/CoordinatesDialog';
+import {DetailActions} from '@/components/records/DetailActions';
+import {itemName} from '@/components/records/itemName';
+import {ItemScreen} from '@/components/records/ItemScreen';
+import {NavigateButton} from '@/components/trip/NavigateButton';
+import {useAsync} from '@/hooks/useAsync';
+import {useItemNavigation} from '@/hooks/useItemNavigation';
+import {useUnits} from '@/hooks/useUnits';
+import {formatLatLon, formatMgrs} from '@/model/geo/coordinates';
+import type {LatLon} from '@/model/geo/types';
+import {addVertex, draftOf} from '@/model/records/draft';
+import type {Point} from '@/model/records/types';
+import {formatHeight} from '@/model/units/format';
+import {elevation} from '@/runtime/elevation';
+import {saveDraft} from '@/runtime/recordEdits';
+import {PhotoGrid} from '@/screens/PointDetailScreen/components/PhotoGrid';
+import {colors, spacing} from '@/theme';
+
+/** The point's own height, or else the ground's. */
+const Height = ({point: {lat, lon, ele}}: {point: Point}) => {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const {value: heightM = NaN, isLoading} = useAsync(
+    useCallback(
+      async job => ele ?? (await elevation.sample([{lat, lon}], job))[0].eleM,
+      [lat, lon, ele],
+    ),
+  );
+  const known = Number.isNaN(heightM)
+    ? t('common.elevation_offline')
+    : formatHeight(heightM, units, 1);
+  return (
+    <Figure
+      testID="point-height"
+      label={t(
+        ele === undefined
+          ? 'records.point.ground_height'
+          : 'records.point.height',
+      )}
+      value={isLoading ? '…' : known}
+    />
+  );
+};
+
+const PointDetail = ({point}: {point: Point}) => {
+  const {t} = useTranslation();
+  const {edit} = useItemNavigation();
+  const [isTyping, setIsTyping] = useState(false);
+  const mgrs = formatMgrs(point);
+  const moveTo = (place: LatLon) =>
+    formatLatLon(place) === formatLatLon(point) ||
+    saveDraft(addVertex(draftOf(point), place));
+
+  return (
+    <Screen title={itemName(point)} actions={<DetailActions item={point} />}>
+      <ScrollView style={styles.page} contentContainerStyle={styles.cards}>
+        <Card
+          title={t('records.point.position')}
+          action={
+            <IconButton
+              icon="edit-location-alt"
+              label={t('records.point.type_position')}
+              onPress={() => setIsTyping(true)}
+            />
+          }>
+          <Figure
+            testID="point-lat-lon"
+            label={t('records.point.lat_lon')}
+            value={formatLatLon(point)}
+          />
+          {mgrs && <Figure testID="point-mgrs" label="MGRS" value={mgrs} />}
+          <Height point={point} />
+          <ButtonRow>
+            <NavigateButton itemId={point.id} />
+            <Button
+              grows
+              variant="outlined"
+              icon="open-with"
+              label={t('records.editor.move')}
+              onPress={() => edit(point.id)}
+            />
+          </ButtonRow>
+        </Card>
+        {!!point.note && (
+          <Card title={t('records.note')}>
+            <Text selectable variant="bodyLarge">
+              {point.note}
+            </Text>
+          </Card>
+        )}
+        <Card title={t('records.photos.title')}>
+          <PhotoGrid pointId={point.id} />
+        </Card>
+      </ScrollView>
+      <CoordinatesDialog
+        isOpen={isTyping}
+        onClose={() => setIsTyping(false)}
+        title={t('records.point.type_position')}
+        initialText={formatLatLon(point)}
+        onSubmit={moveTo}
+      />
+    </Screen>
+  );
+};
+
+export const PointDetailScreen = ({id}: {id: string}) => (
+  <ItemScreen id={id} kinds={['point']}>
+    {point => <PointDetail point={point} />}
+  </ItemScreen>
+);
+
+const styles = StyleSheet.create({
+  page: {backgroundColor: colors.ground},
+  cards: {gap: spacing.sm},
+});

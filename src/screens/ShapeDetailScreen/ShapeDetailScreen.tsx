@@ -1,2 +1,65 @@
-// SEAM(data)
-export const ShapeDetailScreen = (_: {id: string}) => null;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+
+import {Button} from '@/components/buttons/Button';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {DetailActions} from '@/components/records/DetailActions';
+import {FramedMap} from '@/components/records/FramedMap';
+import {itemName} from '@/components/records/itemName';
+import {ItemScreen} from '@/components/records/ItemScreen';
+import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
+import {useItemNavigation} from '@/hooks/useItemNavigation';
+import type {Shape} from '@/model/records/types';
+import type {Viewport} from '@/model/scene/types';
+import {StyleControls} from '@/screens/ShapeDetailScreen/components/StyleControls';
+
+const propertyLines = ({properties = {}}: Shape) =>
+  Object.entries(properties).map(
+    ([key, value]) =>
+      `${key}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
+  );
+
+const ShapeDetail = ({shape}: {shape: Shape}) => {
+  const {t} = useTranslation();
+  const {edit} = useItemNavigation();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const scene = useItemFeatures(viewport, shape.id);
+  const properties = propertyLines(shape).join('\n');
+  return (
+    <Screen title={itemName(shape)} actions={<DetailActions item={shape} />}>
+      <FramedMap itemId={shape.id} scene={scene} onSettle={setViewport} />
+      <MapPanel>
+        {!!shape.note && (
+          <Text selectable variant="bodyLarge">
+            {shape.note}
+          </Text>
+        )}
+        {shape.geometry && (
+          <>
+            <Button
+              variant="outlined"
+              icon="polyline"
+              label={t('records.edit_on_map')}
+              onPress={() => edit(shape.id)}
+            />
+            <StyleControls shape={shape} />
+          </>
+        )}
+        {!!properties && (
+          <>
+            <Text variant="titleSmall">{t('records.properties')}</Text>
+            <Text selectable>{properties}</Text>
+          </>
+        )}
+      </MapPanel>
+    </Screen>
+  );
+};
+
+export const ShapeDetailScreen = ({id}: {id: string}) => (
+  <ItemScreen id={id} kinds={['shape']}>
+    {shape => <ShapeDetail shape={shape} />}
+  </ItemScreen>
+);

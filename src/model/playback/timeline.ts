@@ -1,0 +1,112 @@
+import {createPacer, type Job} from '@/model/async/pacer';
+import {distanceM, wrapDegrees} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import type {TrackPoint} from '@/model/records/types';
+
+/** 4 km/h, for a plan that has no times of its own. */
+const WALKING_MS_A_METRE = 900;
+const PHOTO_REACH_MS = 60_000;
+
+type Place = LatLon & Partial<TrackPoint>;
+
+/** At least two places, with times that never fall. */
+export type Timeline = {
+  places: Place[];
+  times: number[];
+  /** False where the times are those of an imagined walk, from 0. */
+  isTimed: boolean;
+};
+
+export type TimedPhoto = {uri: string; takenAt?: number};
+export type MatchedPhoto = Required<TimedPhoto> & {place: LatLon};
+
+export const timelineOf = async (
+  points: readonly Place[],
+  job?: Job,
+): Promise<Timeline | undefined> => {
+  if (points.length < 2) return;
+  const pace = createPacer(job);
+  const timed = points.filter(point => point.time !== undefined);
+  const timeOf = (point: Place) => point.time ?? 0;
+  if (timed.some((point, at) => at && timeOf(point) < timeOf(timed[at - 1]))) {
+    timed.sort((a, b) => timeOf(a) - timeOf(b));
+  }
+  const stamps = timed.map(timeOf);
+  if (stamps[stamps.length - 1] > stamps[0]) {
+    return {places: timed, times: stamps, isTimed: true};
+  }
+
+  const times = [0];
+  for (let at = 1; at < points.length; at++) {
+    const [from, to] = [points[at - 1], points[at]];
+    const stepM = from.segment === to.segment ? distanceM(from, to) : 0;
+    times.push(times[at - 1] + stepM * WALKING_MS_A_METRE);
+    if (at % 1000 === 0) await pace();
+  }
+  return {places: points.slice(), times, isTimed: false};
+};
+
+export const spanOf = ({times}: Timeline) => ({
+  from: times[0],
+  to: times[times.length - 1],
+});
+
+/** The index of the first place of the step that `time` falls in. */
+const stepAt = ({times}: Timeline, time: number) => {
+  let [low, high] = [0, times.length - 2];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (times[middle] <= time) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+};
+
+/** Between two segments it waits at the end of the first. */
+export const placeAt = (timeline: Timeline, time: number) => {
+  const step = stepAt(timeline, time);
+  const [from, to] = timeline.places.slice(step, step + 2);
+  const [start, end] = timeline.times.slice(step, step + 2);
+  const isMoving = from.segment === to.segment && time > start;
+  const share = time >= end ? 1 : isMoving ? (time - start) / (end - start) : 0;
+  return {
+    lat: from.lat + share * (to.lat - from.lat),
+    lon: wrapDegrees(from.lon + share * wrapDegrees(to.lon - from.lon)),
+    ele:
+      from.ele === undefined || to.ele === undefined
+        ? undefined
+        : from.ele + share * (to.ele - from.ele),
+  };
+};
+
+/** Those taken during the track, at most 60 s from one of its points. */
+export const matchPhotos = (timeline: Timeline, photos: TimedPhoto[]) => {
+  const {from, to} = spanOf(timeline);
+  return photos
+    .flatMap(({uri, takenAt}): MatchedPhoto[] => {
+      if (!timeline.isTimed || takenAt === undefined) return [];
+      if (takenAt < from || takenAt > to) return [];
+      const step = stepAt(timeline, takenAt);
+      const isNear = timeline.times
+        .slice(step, step + 2)
+        .some(time => Math.abs(time - takenAt) <= PHOTO_REACH_MS);
+      return isNear ? [{uri, takenAt, place: placeAt(timeline, takenAt)}] : [];
+    })
+    .sort((a, b) => a.takenAt - b.takenAt);
+};
+
+const SHOWN_ON_SCREEN_MS = 4000;
+const SHOWN_ON_TRACK_MS = 60_000;
+const SHOWN_AT_ONCE = 3;
+
+/** A photo appears at its time, and stays long enough to be seen at any speed. */
+export const photosAt = (
+  photos: MatchedPhoto[],
+  time: number,
+  speed: number,
+) => {
+  const stayMs = Math.max(SHOWN_ON_TRACK_MS, SHOWN_ON_SCREEN_MS * speed);
+  return photos
+    .filter(({takenAt}) => takenAt <= time && time - takenAt <= stayMs)
+    .slice(-SHOWN_AT_ONCE);
+};

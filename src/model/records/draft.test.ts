@@ -1,0 +1,210 @@
+import fc from 'fast-check';
+import type {Geometry} from 'geojson';
+
+import {
+  addVertex,
+  canRemoveVertex,
+  canSplit,
+  draftOf,
+  DRAWINGS,
+  isComplete,
+  itemOf,
+  joinDraft,
+  moveVertex,
+  removeVertex,
+  splitDraft,
+  startDrawing,
+  type Draft,
+} from '@/model/records/draft';
+import {draftFeatures} from '@/model/records/draftFeatures';
+import {pathsOf} from '@/model/records/geometry';
+import {newItemBase} from '@/model/records/newItem';
+import {changeOfDraft} from '@/model/records/saveDraft';
+import {joinLines, splitLine} from '@/model/records/splitJoin';
+import type {Shape, Track} from '@/model/records/types';
+import {
+  aPoint,
+  aRoute,
+  aShape,
+  aTrack,
+  openMemoryRecords,
+  walkOf,
+} from '@testing/items';
+
+const BASE = newItemBase('new', 'New', 0);
+const at = (lon: number, lat = 0) => ({lat, lon});
+const select = (draft: Draft, index: number, path = 0): Draft => ({
+  ...draft,
+  selected: {path, index},
+});
+const lonsOf = (draft: Draft) => draft.paths[0].vertices.map(({lon}) => lon);
+const routeOf = (id: string, ...lons: number[]) =>
+  aRoute(id, {points: lons.map(lon => at(lon))});
+
+const places = fc.record({
+  lat: fc.integer({min: -80, max: 80}),
+  lon: fc.integer({min: -179, max: 179}),
+});
+const optional = fc.option(fc.nat(), {nil: undefined});
+const tracks = fc
+  .array(fc.tuple(places, optional, optional, fc.boolean()), {minLength: 3})
+  .map(entries => {
+    let segment = 0;
+    return aTrack('t', {
+      note: 'A note',
+      points: entries.map(([place, ele, time, isBreak], index) => ({
+        ...place,
+        ele,
+        time,
+        segment: index > 0 && isBreak ? ++segment : segment,
+      })),
+    });
+  });
+const routes = fc
+  .array(places, {minLength: 3})
+  .map(points => aRoute('r', {points}));
+
+describe('splitting and joining', () => {
+  it('joins the halves of a split into the line that it was', () => {
+    fc.assert(
+      fc.property(fc.oneof(tracks, routes), fc.nat(), (line, cut) => {
+        const index = 1 + (cut % (line.points.length - 2));
+        const [head, tail] = splitLine(line, index);
+        expect(head.points.length + tail.points.length).toBe(
+          line.points.length + 1,
+        );
+        expect(joinLines(head, tail)).toEqual(line);
+      }),
+    );
+  });
+
+  it('joins recordings in the order of time, with no line over the gap', () => {
+    const points = walkOf(6);
+    const late = aTrack('late', {points: points.slice(3), note: 'b'});
+    const early = aTrack('early', {points: points.slice(0, 3), note: 'a'});
+    expect(joinLines(late, {...early, isSimulated: true})).toMatchObject({
+      id: 'late',
+      note: 'b\na',
+      isSimulated: true,
+      points: points.map((point, n) => ({...point, segment: n < 3 ? 0 : 1})),
+    });
+  });
+
+  it.each([[[3, 4]], [[4, 3]]])('joins a plan %p at its nearest end', lons => {
+    const draft = joinDraft(draftOf(routeOf('a', 1, 2)), routeOf('b', ...lons));
+    expect(lonsOf(draft)).toEqual([1, 2, 3, 4]);
+  });
+
+  it('saves a join and a split as one change', async () => {
+    const records = openMemoryRecords();
+    const items = [routeOf('a', 1, 2), routeOf('b', 3, 4)];
+    await records.apply({items});
+    const joined = joinDraft(draftOf(items[0]), items[1]);
+    expect(canSplit(select(joined, 3))).toBe(false);
+    const draft = splitDraft(select(joined, 2), {id: 'c', name: 'c'});
+    await records.apply(await changeOfDraft(draft, async () => []));
+    expect(await records.getTrees()).toEqual([
+      routeOf('a', 1, 2, 3),
+      routeOf('c', 3, 4),
+    ]);
+    expect(await records.revision()).toBe(2);
+  });
+});
+
+describe('vertices', () => {
+  it('adds after the selected one, or before the first when beyond it', () => {
+    const draft = select(draftOf(routeOf('r', 1, 3)), 0);
+    expect(lonsOf(addVertex(draft, at(2)))).toEqual([1, 2, 3]);
+    expect(lonsOf(addVertex(addVertex(draft, at(0)), at(-1)))).toEqual([
+      -1, 0, 1, 3,
+    ]);
+  });
+
+  it('gives what the user placed a time between its neighbours and the ground height', async () => {
+    const points = [0, 4, 8].map(lon => ({
+      ...at(lon),
+      segment: 2,
+      ele: 9,
+      time: lon * 1000,
+    }));
+    const added = addVertex(select(draftOf(aTrack('t', {points})), 0), at(1));
+    const moved = moveVertex(select(added, 3), at(7));
+    const {items} = await changeOfDraft(moved, async asked =>
+      asked.map(({lon}) => (lon === 1 ? 100 : undefined)),
+    );
+    expect((items![0] as Track).points).toEqual([
+      points[0],
+      {...at(1), segment: 2, ele: 100, time: 1000},
+      points[1],
+      {...at(7), segment: 2, time: 8000},
+    ]);
+  });
+
+  it('moves a point without carrying its old height along', async () => {
+    const point = aPoint('p', {ele: 5, symbol: 'Flag'});
+    const draft = addVertex(draftOf(point), at(3, 4));
+    expect((await changeOfDraft(draft, async () => [])).items).toEqual([
+      aPoint('p', {...at(3, 4), symbol: 'Flag'}),
+    ]);
+  });
+
+  it.each(DRAWINGS)('needs enough of them to draw a %s', drawing => {
+    const needed = {point: 1, route: 2, track: 2, line: 2, polygon: 3}[drawing];
+    let draft = startDrawing(drawing, BASE);
+    for (let count = 0; count < needed; count++) {
+      expect(isComplete(draft)).toBe(false);
+      draft = addVertex(draft, at(count, count % 2));
+    }
+    expect(isComplete(draft)).toBe(true);
+    expect(canRemoveVertex(draft)).toBe(false);
+  });
+
+  it('keeps the rings of an imported shape closed and whole under any edits', () => {
+    const ring = (size: number) =>
+      [0, 1, 3, 2, 0].map(n => [(n & 1) * size, (n >> 1) * size, 7]);
+    const geometry: Geometry = {
+      type: 'MultiPolygon',
+      coordinates: [[ring(9), ring(1)], [ring(5)]],
+    };
+    const shape = {...aShape('s', geometry), properties: {owner: '山田'}};
+    expect(itemOf(draftOf(shape))).toEqual(shape);
+
+    const edits = fc.constantFrom(addVertex, moveVertex, removeVertex);
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(edits, fc.nat(2), fc.nat(), places)),
+        all => {
+          const draft = all.reduce((old, [edit, path, n, place]) => {
+            const index = n % old.paths[path].vertices.length;
+            return edit(select(old, index, path), place);
+          }, draftOf(shape));
+          const paths = pathsOf((itemOf(draft) as Shape).geometry);
+          expect(paths.map(path => path.role)).toEqual([
+            'ring',
+            'hole',
+            'ring',
+          ]);
+          for (const {positions} of paths) {
+            expect(positions.length).toBeGreaterThan(3);
+            expect(positions.at(-1)).toEqual(positions[0]);
+            expect(positions.every(position => position[2] === 7)).toBe(true);
+          }
+        },
+      ),
+    );
+  });
+
+  it('has a bounded number of handles, and every vertex up close', async () => {
+    const points = walkOf(30_000);
+    const draft = draftOf(aTrack('t', {points}));
+    const handlesAt = async (zoom: number) => {
+      const view = {...points[9000], zoom, width: 400, height: 600};
+      const features = await draftFeatures(draft, view as any, {});
+      return features.flatMap(({properties}) => properties!.index ?? []);
+    };
+    expect((await handlesAt(10)).length).toBeLessThan(200);
+    expect(await handlesAt(20)).toEqual(
+      expect.arrayContaining([8999, 9000, 9001]),
+    );
+  });
+});

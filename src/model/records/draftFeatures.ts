@@ -1,0 +1,98 @@
+import type {Feature, Geometry, Position} from 'geojson';
+
+import {createPacer, type Job} from '@/model/async/pacer';
+import {RADIANS, wrapDegrees} from '@/model/geo/sphere';
+import {isClosed, type Draft, type DraftPath} from '@/model/records/draft';
+import {placesOf, positionOf} from '@/model/records/geometry';
+import type {Viewport} from '@/model/scene/types';
+
+/** In screen points. */
+const HANDLE_SPACING = 28;
+const SPACING_IN_VIEW = 2;
+const SPACING_OUT_OF_VIEW = 30;
+/** Up to this many vertices, each has a handle however close they are. */
+const FEW_VERTICES = 50;
+
+export type DraftPart = 'line' | 'fill' | 'split' | 'handle' | 'selected';
+
+const feature = (
+  part: DraftPart,
+  geometry: Geometry,
+  properties?: object,
+): Feature => ({type: 'Feature', geometry, properties: {part, ...properties}});
+
+/** A draft's lines and handles, no denser than this view can show. */
+export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
+  const pace = createPacer(job);
+  const pointsALon = (512 * 2 ** view.zoom) / 360;
+  const pointsALat = pointsALon / Math.cos(view.lat * RADIANS);
+  const reach = Math.hypot(view.width, view.height) * 0.7;
+  const lines: Feature[] = [];
+  const handles: Feature[] = [];
+  const taken = new Set<number>();
+  const isFew =
+    draft.paths.reduce((sum, path) => sum + path.vertices.length, 0) <=
+    FEW_VERTICES;
+
+  const trace = async ({vertices}: DraftPath, path?: number) => {
+    const kept: Position[] = [];
+    let [keptX, keptY] = [Infinity, Infinity];
+    let east = wrapDegrees((vertices[0]?.lon ?? 0) - view.lon);
+    for (let index = 0; index < vertices.length; index++) {
+      if (index % 1000 === 0) await pace();
+      const {lat, lon} = vertices[index];
+      east += wrapDegrees(lon - view.lon - east);
+      const x = east * pointsALon;
+      const y = (lat - view.lat) * pointsALat;
+      const isInView = Math.abs(x) < reach && Math.abs(y) < reach;
+      const spacing = isInView ? SPACING_IN_VIEW : SPACING_OUT_OF_VIEW;
+      const isEnd = index === 0 || index === vertices.length - 1;
+      const isWanted = isEnd || isFew;
+      if (!isWanted && Math.abs(x - keptX) + Math.abs(y - keptY) < spacing) {
+        continue;
+      }
+      const coordinates = [view.lon + east, lat];
+      kept.push(coordinates);
+      keptX = x;
+      keptY = y;
+
+      const cell =
+        Math.round(x / HANDLE_SPACING) * 1000 + Math.round(y / HANDLE_SPACING);
+      if (path === undefined || !isInView) continue;
+      if (taken.has(cell) && !isFew && !(isEnd && path === 0)) continue;
+      taken.add(cell);
+      handles.push(
+        feature('handle', {type: 'Point', coordinates}, {path, index}),
+      );
+    }
+    return kept;
+  };
+
+  for (const {role, places} of draft.splitOff.flatMap(placesOf)) {
+    const coordinates = await trace({role, vertices: places});
+    if (coordinates.length < 2) continue;
+    lines.push(feature('split', {type: 'LineString', coordinates}));
+  }
+  let rings: Position[][] = [];
+  for (const [at, path] of draft.paths.entries()) {
+    const coordinates = await trace(path, at);
+    if (path.role === 'ring') rings = [];
+    if (path.role === 'points' || coordinates.length < 2) continue;
+    if (isClosed(path.role) && coordinates.length > 2) {
+      coordinates.push(coordinates[0]);
+      rings.push(coordinates);
+      if (path.role === 'ring') {
+        lines.push(feature('fill', {type: 'Polygon', coordinates: rings}));
+      }
+    }
+    lines.push(feature('line', {type: 'LineString', coordinates}));
+  }
+
+  const {selected} = draft;
+  if (selected) {
+    const vertex = draft.paths[selected.path].vertices[selected.index];
+    const coordinates = positionOf(vertex);
+    handles.push(feature('selected', {type: 'Point', coordinates}));
+  }
+  return lines.concat(handles);
+};

@@ -1,0 +1,197 @@
+import type {
+  ExpressionSpecification,
+  LineLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type {Feature} from 'geojson';
+
+import type {Bounds} from '@/model/geo/types';
+import type {ItemKind, ItemStyle, Outline} from '@/model/records/types';
+import {
+  LABEL_FONT,
+  type Scene,
+  type SceneLayer,
+  type Viewport,
+} from '@/model/scene/types';
+
+/** Strong hues that no relief or agency map uses for ground. */
+export const ITEM_COLORS = {
+  rust: '#C05621',
+  magenta: '#D6187A',
+  violet: '#6A2FD0',
+  blue: '#0B5FD0',
+  green: '#028843',
+  black: '#1A202C',
+} as const;
+
+const KIND_COLORS: Record<ItemKind, string> = {
+  folder: ITEM_COLORS.green,
+  point: ITEM_COLORS.rust,
+  track: ITEM_COLORS.magenta,
+  route: ITEM_COLORS.violet,
+  shape: ITEM_COLORS.blue,
+};
+
+const HALO = '#FFFFFF';
+const MAX_LINE_WIDTH = 20;
+const MAX_LABEL_LENGTH = 40;
+
+export const styleOf = ({
+  kind,
+  style = {},
+}: Pick<Outline, 'kind' | 'style'>): Required<ItemStyle> => {
+  const color = style.color ?? KIND_COLORS[kind];
+  return {
+    color,
+    opacity: style.opacity ?? 1,
+    width: Math.min(style.width ?? 3, MAX_LINE_WIDTH),
+    isDashed: style.isDashed ?? false,
+    fillColor: style.fillColor ?? color,
+    fillOpacity: style.fillOpacity ?? 0.2,
+  };
+};
+
+/** The view and a margin, on a grid so that a small pan asks for the same box. */
+export const boxToLoad = ({bounds, zoom}: Viewport): Bounds => {
+  const cellDeg = 180 / 2 ** Math.floor(zoom);
+  const below = (degrees: number) =>
+    Math.floor(degrees / cellDeg - 1) * cellDeg;
+  const above = (degrees: number) => Math.ceil(degrees / cellDeg + 1) * cellDeg;
+  return {
+    west: below(bounds.west),
+    south: below(bounds.south),
+    east: above(bounds.east),
+    north: above(bounds.north),
+  };
+};
+
+export const featureOfOutline = (outline: Outline): Feature => ({
+  type: 'Feature',
+  geometry: outline.geometry,
+  properties: {
+    id: outline.id,
+    kind: outline.kind,
+    label: outline.name.slice(0, MAX_LABEL_LENGTH),
+    form: outline.geometry.type,
+    ...styleOf(outline),
+  },
+});
+
+const IS_PIN: ExpressionSpecification = ['==', ['get', 'form'], 'MultiPoint'];
+const IS_AREA: ExpressionSpecification = [
+  '==',
+  ['get', 'form'],
+  'MultiPolygon',
+];
+const IS_DASHED: ExpressionSpecification = ['==', ['get', 'isDashed'], true];
+
+const LABEL_LAYOUT = {
+  'text-field': ['get', 'label'] as ExpressionSpecification,
+  'text-font': LABEL_FONT,
+  'text-size': 13,
+};
+const LABEL_PAINT = {
+  'text-color': ITEM_COLORS.black,
+  'text-halo-color': HALO,
+  'text-halo-width': 1.6,
+};
+
+export const ROUND_LINE = {'line-join': 'round', 'line-cap': 'round'} as const;
+
+export const recordLayers = (source: string): SceneLayer[] => {
+  const stroke = {
+    'line-color': ['get', 'color'],
+    'line-width': ['get', 'width'],
+    'line-opacity': ['get', 'opacity'],
+  } satisfies LineLayerSpecification['paint'];
+  return [
+    {
+      id: `${source}-fill`,
+      type: 'fill',
+      source,
+      filter: IS_AREA,
+      paint: {
+        'fill-color': ['get', 'fillColor'],
+        'fill-opacity': ['get', 'fillOpacity'],
+      },
+    },
+    {
+      id: `${source}-casing`,
+      type: 'line',
+      source,
+      filter: ['!', IS_PIN],
+      layout: ROUND_LINE,
+      paint: {
+        'line-color': HALO,
+        'line-width': ['+', ['get', 'width'], 3],
+        'line-opacity': ['*', ['get', 'opacity'], 0.9],
+      },
+    },
+    {
+      id: `${source}-line`,
+      type: 'line',
+      source,
+      filter: ['all', ['!', IS_PIN], ['!', IS_DASHED]],
+      layout: ROUND_LINE,
+      paint: stroke,
+    },
+    {
+      id: `${source}-dashes`,
+      type: 'line',
+      source,
+      filter: ['all', ['!', IS_PIN], IS_DASHED],
+      paint: {...stroke, 'line-dasharray': [2, 1.5]},
+    },
+    {
+      id: `${source}-line-label`,
+      type: 'symbol',
+      source,
+      minzoom: 12,
+      filter: ['!', IS_PIN],
+      layout: {
+        ...LABEL_LAYOUT,
+        'symbol-placement': 'line',
+        'symbol-spacing': 500,
+        'text-offset': [0, -1],
+      },
+      paint: LABEL_PAINT,
+    },
+    {
+      id: `${source}-pin`,
+      type: 'circle',
+      source,
+      filter: IS_PIN,
+      paint: {
+        'circle-color': ['get', 'color'],
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 4, 13, 7],
+        'circle-stroke-color': HALO,
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      id: `${source}-pin-label`,
+      type: 'symbol',
+      source,
+      minzoom: 9,
+      filter: IS_PIN,
+      layout: {...LABEL_LAYOUT, 'text-anchor': 'top', 'text-offset': [0, 0.8]},
+      paint: LABEL_PAINT,
+    },
+  ];
+};
+
+export const RECORD_SOURCE = 'records';
+
+export const PRESSABLE_RECORD_LAYERS = ['pin', 'casing', 'fill'].map(
+  layer => `${RECORD_SOURCE}-${layer}`,
+);
+
+export const sceneOfFeatures = (
+  source: string,
+  features: Feature[],
+  layers: SceneLayer[],
+): Scene => ({
+  sources: {
+    [source]: {type: 'geojson', data: {type: 'FeatureCollection', features}},
+  },
+  layers,
+});

@@ -1,0 +1,77 @@
+import {useCallback, useMemo} from 'react';
+
+import type {FilterSpecification} from '@maplibre/maplibre-gl-style-spec';
+
+import {useAsync} from '@/hooks/useAsync';
+import type {Draft} from '@/model/records/draft';
+import {draftFeatures, type DraftPart} from '@/model/records/draftFeatures';
+import {
+  ROUND_LINE,
+  sceneOfFeatures,
+  styleOf,
+} from '@/model/records/recordScene';
+import type {SceneLayer, Viewport} from '@/model/scene/types';
+import {colors} from '@/theme';
+
+const source = 'draft';
+export const HANDLE_LAYER_IDS = ['draft-handle'];
+
+const only = (part: DraftPart): FilterSpecification => [
+  '==',
+  ['get', 'part'],
+  part,
+];
+
+const line = (id: string, part: DraftPart, color: string, width: number) =>
+  ({
+    id,
+    type: 'line',
+    source,
+    filter: only(part),
+    layout: ROUND_LINE,
+    paint: {'line-color': color, 'line-width': width},
+  }) satisfies SceneLayer;
+
+const dot = (part: DraftPart, fill: string, ring: string, radius: number) =>
+  ({
+    id: `draft-${part}`,
+    type: 'circle',
+    source,
+    filter: only(part),
+    paint: {
+      'circle-color': fill,
+      'circle-radius': radius,
+      'circle-stroke-color': ring,
+      'circle-stroke-width': 2.5,
+    },
+  }) satisfies SceneLayer;
+
+const layersIn = (color: string): SceneLayer[] => [
+  {
+    id: 'draft-fill',
+    type: 'fill',
+    source,
+    filter: only('fill'),
+    paint: {'fill-color': color, 'fill-opacity': 0.2},
+  },
+  line('draft-split-casing', 'split', colors.surface, 6),
+  line('draft-split', 'split', colors.navy, 3),
+  line('draft-casing', 'line', colors.surface, 6),
+  line('draft-line', 'line', color, 3),
+  dot('handle', colors.surface, color, 4.5),
+  dot('selected', colors.warning, colors.surface, 8),
+];
+
+export const useDraftScene = (draft: Draft, viewport: Viewport | null) => {
+  const {value: features} = useAsync(
+    useCallback(
+      async job => (viewport ? draftFeatures(draft, viewport, job) : []),
+      [draft, viewport],
+    ),
+  );
+  const {color} = styleOf(draft.item);
+  return useMemo(
+    () => sceneOfFeatures(source, features ?? [], layersIn(color)),
+    [features, color],
+  );
+};

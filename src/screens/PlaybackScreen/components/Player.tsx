@@ -1,0 +1,153 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {IconButton} from '@/components/buttons/IconButton';
+import {Choice} from '@/components/inputs/Choice';
+import {Slider} from '@/components/inputs/Slider';
+import {MapPanel} from '@/components/layout/MapPanel';
+import type {MapHandle} from '@/components/map/types';
+import {FramedMap} from '@/components/records/FramedMap';
+import {formatMoment} from '@/components/records/itemName';
+import {useGate} from '@/hooks/useEntitlement';
+import {useKeepAwake} from '@/hooks/useKeepAwake';
+import {useUnits} from '@/hooks/useUnits';
+import {cellSizeM} from '@/model/geo/mercator';
+import {distanceM} from '@/model/geo/sphere';
+import {
+  photosAt,
+  placeAt,
+  spanOf,
+  type Timeline,
+} from '@/model/playback/timeline';
+import type {Viewport} from '@/model/scene/types';
+import {formatDuration, formatHeight} from '@/model/units/format';
+import {PhotoPopUps} from '@/screens/PlaybackScreen/components/PhotoPopUps';
+import {PhotoStatus} from '@/screens/PlaybackScreen/components/PhotoStatus';
+import {SPEEDS, useClock} from '@/screens/PlaybackScreen/hooks/useClock';
+import {usePlaybackScene} from '@/screens/PlaybackScreen/hooks/usePlaybackScene';
+import {useTrackPhotos} from '@/screens/PlaybackScreen/hooks/useTrackPhotos';
+import {colors} from '@/theme';
+
+const PITCH_3D_DEG = 60;
+const GLIDE_MS = 400;
+
+/** The map moves only once the walker is this far from its centre. */
+const leashM = ({lat, zoom, width, height}: Viewport) =>
+  0.45 * Math.min(width, height) * cellSizeM(lat, zoom + 1);
+
+export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const gate = useGate();
+  const map = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [is3d, setIs3d] = useState(false);
+  const {from, to} = spanOf(timeline);
+  const clock = useClock(to - from);
+  const time = from + clock.elapsedMs;
+  const {lat, lon, ele} = placeAt(timeline, time);
+  const library = useTrackPhotos(timeline);
+  const scene = usePlaybackScene(id, viewport, library.photos, {lat, lon});
+  useKeepAwake(clock.isPlaying);
+
+  const followed = useRef<{time: number; leaving?: Viewport}>({time});
+  useEffect(() => {
+    const last = followed.current;
+    // While the walker stands still, the user is free to look around.
+    if (!viewport || last.time === time || last.leaving === viewport) return;
+    last.time = time;
+    if (distanceM(viewport, {lat, lon}) < leashM(viewport)) return;
+    last.leaving = viewport;
+    map.current?.moveTo({lat, lon}, GLIDE_MS);
+  }, [viewport, time, lat, lon]);
+
+  const showIn3d = (isWanted: boolean) => {
+    setIs3d(isWanted);
+    map.current?.moveTo({lat, lon, pitch: isWanted ? PITCH_3D_DEG : 0});
+  };
+  const changeSpeed = (step: number) => ({
+    disabled: !SPEEDS[SPEEDS.indexOf(clock.speed) + step],
+    onPress: () => clock.setSpeed(SPEEDS[SPEEDS.indexOf(clock.speed) + step]),
+  });
+  const facts = [
+    timeline.isTimed && formatMoment(time),
+    ele !== undefined && formatHeight(ele, units),
+  ];
+
+  return (
+    <>
+      <FramedMap
+        ref={map}
+        itemId={id}
+        scene={scene}
+        is3d={is3d}
+        onSettle={setViewport}>
+        <PhotoPopUps photos={photosAt(library.photos, time, clock.speed)} />
+      </FramedMap>
+      <MapPanel>
+        <Slider
+          testID="playback-position"
+          label={`${formatDuration(clock.elapsedMs)} / ${formatDuration(to - from)}`}
+          valueText={facts.filter(Boolean).join(' · ')}
+          value={clock.elapsedMs / (to - from || 1)}
+          min={0}
+          max={1}
+          onChange={share => clock.seek(share * (to - from))}
+        />
+        <View style={styles.controls}>
+          <IconButton
+            icon={clock.isPlaying ? 'pause' : 'play-arrow'}
+            label={t(`records.playback.${clock.isPlaying ? 'pause' : 'play'}`)}
+            color={colors.primaryDark}
+            onPress={clock.toggle}
+          />
+          <View style={styles.speed}>
+            <IconButton
+              icon="remove"
+              label={t('records.playback.slower')}
+              {...changeSpeed(-1)}
+            />
+            <Text variant="titleMedium" style={styles.times}>
+              {clock.speed}×
+            </Text>
+            <IconButton
+              icon="add"
+              label={t('records.playback.faster')}
+              {...changeSpeed(1)}
+            />
+          </View>
+          <Choice
+            hidesLabel
+            label={t('records.playback.view')}
+            options={[
+              {value: false, label: '2D'},
+              {value: true, label: '3D'},
+            ]}
+            value={is3d}
+            onChange={isWanted =>
+              isWanted ? gate('view3d', () => showIn3d(true)) : showIn3d(false)
+            }
+          />
+        </View>
+        {timeline.isTimed ? (
+          <PhotoStatus {...library} />
+        ) : (
+          <Text>{t('records.playback.untimed')}</Text>
+        )}
+      </MapPanel>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  speed: {flexDirection: 'row', alignItems: 'center'},
+  times: {minWidth: 36, textAlign: 'center'},
+});
