@@ -21,6 +21,7 @@ const app: ExpoConfig = {
   android: {
     package: APP_ID,
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },
   web: {output: 'single'},
   plugins: [

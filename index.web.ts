@@ -8,7 +8,8 @@ const startApp = async () => {
     becomeOnlyTab(),
   ]);
   // Skia's modules read CanvasKit as they load.
-  await import('@/app/main');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('@/app/main');
 };
 
 void startApp();

@@ -13,3 +13,7 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+declare module '*.pbf' {
+  const asset: number;
+  export default asset;
+}

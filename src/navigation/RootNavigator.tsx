@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentProps, ComponentType} from 'react';
 
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
@@ -15,11 +15,32 @@ const SCREENS = Object.entries(STACK_SCREENS) as [
   ComponentType<object>,
 ][];
 
+type Router = ComponentProps<typeof Stack.Navigator>['UNSTABLE_router'];
+
+/** Going to a tab returns to the tabs, where the default would stack a second map. */
+const returnToTabs: Router = router => ({
+  getStateForAction: (state, action, options) => {
+    const payload = action.payload as {name?: string} | undefined;
+    const isToTabs = action.type === 'NAVIGATE' && payload?.name === 'TABS';
+    const popping = {
+      ...action,
+      payload: {...payload, pop: true},
+    } as typeof action;
+    return router.getStateForAction(
+      state,
+      isToTabs ? popping : action,
+      options,
+    );
+  },
+});
+
 export const RootNavigator = () => {
   const isOnboarded = useAppSelector(state => state.settings.isOnboarded);
   if (!isOnboarded) return <OnboardingScreen />;
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false}}
+      UNSTABLE_router={returnToTabs}>
       {SCREENS.map(([name, Content]) => (
         <Stack.Screen key={name} name={name}>
           {({route, navigation}) => (

@@ -1,6 +1,7 @@
 import type {ReactNode, Ref} from 'react';
 
 import type {Bounds, LatLon} from '@/model/geo/types';
+import type {Size} from '@/model/scene/camera';
 import type {Camera, Scene, Viewport} from '@/model/scene/types';
 
 export type MapHandle = {
@@ -23,6 +24,8 @@ export type AppMapProps = {
   /** Left out of the user's data, for a screen that draws it itself. */
   hiddenItemId?: string;
   is3d?: boolean;
+  /** Stretches heights in 3D. */
+  exaggeration?: number;
   hasCentreCross?: boolean;
   /** The layers whose features a press reports. */
   pressableLayerIds?: string[];
@@ -30,8 +33,31 @@ export type AppMapProps = {
   onLongPress?: (place: LatLon) => void;
   /** Once the map has loaded, and after each move. */
   onSettle?: (viewport: Viewport) => void;
+  /** Throughout each move. */
+  onMove?: (camera: Camera) => void;
   /** When the user starts to drag the map. */
   onPan?: () => void;
   /** Laid over the map; touches between them reach it. */
   children?: ReactNode;
 };
+
+export type CameraHandle = Pick<MapHandle, 'moveTo'>;
+
+/** What the phone's and the browser's engines both offer. */
+export type MapViewProps = Pick<
+  AppMapProps,
+  'pressableLayerIds' | 'onPress' | 'onLongPress' | 'onPan'
+> & {
+  ref: Ref<CameraHandle>;
+  scene: Scene;
+  /** Read once. */
+  initialCamera: Camera;
+  size: Size;
+  /** False behind another screen and in the background. */
+  isShown: boolean;
+  onMove: (camera: Camera) => void;
+  onRest: (camera: Camera) => void;
+};
+
+/** Half the width of the square in which a press finds features. */
+export const PRESS_REACH = 16;

@@ -114,3 +114,9 @@ export const FUJI: Camera = {
   bearing: 0,
   pitch: 0,
 };
+
+/** A pinch or twist moves the centre a little too, but is no wish to leave. */
+export const isPan = (from: Camera, to: Camera) =>
+  Math.abs(from.zoom - to.zoom) < 1e-3 &&
+  Math.abs(from.bearing - to.bearing) < 1e-3 &&
+  (from.lat !== to.lat || from.lon !== to.lon);

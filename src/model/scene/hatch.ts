@@ -2,7 +2,7 @@ import type {PaintedTile, Picture} from '@/model/pictures/types';
 
 export const HATCH_RGB = [158, 163, 172];
 
-export const CLEAR: Picture = {
+const CLEAR: Picture = {
   kind: 'pixels',
   width: 1,
   height: 1,

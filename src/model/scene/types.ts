@@ -18,6 +18,8 @@ export type FeatureSource = {type: 'geojson'; data: FeatureCollection};
 export type PaintedSource = {
   type: 'raster' | 'raster-dem';
   painter: TilePainter;
+  /** The provider forbids prefetch, so phones stage no margin. */
+  isViewOnly?: boolean;
 };
 
 export type SceneSource = FeatureSource | PaintedSource;
@@ -35,6 +37,8 @@ export type Scene = {
   sources: Record<string, SceneSource>;
   layers: SceneLayer[];
   terrain?: {source: string; exaggeration: number};
+  /** Owed for data beyond the layer stack's. */
+  credits?: string[];
 };
 
 /** `zoom` is the engines': at zoom z the map shows painted tiles of z + 1. */
@@ -45,5 +49,5 @@ export type Viewport = Camera & {bounds: Bounds; width: number; height: number};
 
 export const EMPTY_SCENE: Scene = {sources: {}, layers: []};
 
-/** The `text-font` of every label; the app bundles no other. */
-export const LABEL_FONT = ['Noto Sans Regular'];
+/** The `text-font` of every label. It names a folder on phones, so has no space. */
+export const LABEL_FONT = ['NotoSans'];

@@ -1,2 +1,104 @@
-// SEAM(lead)
-export const MapScreen = (_: {frame?: unknown}) => null;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {TerrainLockedNotice} from '@/components/account/TerrainLockedNotice';
+import {MapButton} from '@/components/buttons/MapButton';
+import {AppMap} from '@/components/map/AppMap';
+import {MapCorner} from '@/components/map/overlays/MapCorner';
+import {NorthButton} from '@/components/map/overlays/NorthButton';
+import type {MapHandle} from '@/components/map/types';
+import {Loading} from '@/components/messages/Loading';
+import {CentreReadout} from '@/components/terrain/CentreReadout';
+import {ContourToggle} from '@/components/terrain/ContourToggle';
+import {TerrainLegend} from '@/components/terrain/TerrainLegend';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import type {Bounds} from '@/model/geo/types';
+import {FollowButton} from '@/screens/MapScreen/components/FollowButton';
+import {LayerSheet} from '@/screens/MapScreen/components/layers/LayerSheet';
+import {Toolbar} from '@/screens/MapScreen/components/Toolbar';
+import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
+import {TripPanel} from '@/screens/MapScreen/components/trip/TripPanel';
+import {useCameraRequests} from '@/screens/MapScreen/hooks/useCameraRequests';
+import {useItemPresses} from '@/screens/MapScreen/hooks/useItemPresses';
+import {changeMap} from '@/store/mapSlice';
+import {colors, spacing, TOUCH_TARGET} from '@/theme';
+
+export const MapScreen = ({frame}: {frame?: Bounds}) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {top, left, right} = useSafeAreaInsets();
+  const {camera, showsGrid} = useAppSelector(state => state.map);
+  const [map, setMap] = useState<MapHandle | null>(null);
+  const [showsLayers, setShowsLayers] = useState(false);
+  const presses = useItemPresses();
+  const goTo = useCameraRequests(map, frame);
+
+  return (
+    <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
+      <View style={[styles.statusBar, {height: top}]} />
+      {camera ? (
+        <AppMap
+          ref={setMap}
+          hasCentreCross
+          {...presses}
+          onPan={() => dispatch(changeMap({isFollowing: false}))}
+          onSettle={({lat, lon, zoom, bearing}) =>
+            dispatch(changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}))
+          }>
+          <View style={styles.notices}>
+            <CentreReadout place={camera} />
+            <TripBanners />
+            <TerrainLockedNotice />
+          </View>
+          <View style={styles.legend}>
+            <TerrainLegend />
+          </View>
+          <MapCorner>
+            <MapButton
+              icon="layers"
+              label={t('map.layers')}
+              onPress={() => setShowsLayers(true)}
+            />
+            <FollowButton map={map} />
+            <ContourToggle />
+            <MapButton
+              icon="grid-on"
+              label={t('map.grid')}
+              isOn={showsGrid}
+              onPress={() => dispatch(changeMap({showsGrid: !showsGrid}))}
+            />
+            <NorthButton
+              bearing={camera.bearing}
+              onPress={() => map?.moveTo({bearing: 0}, 300)}
+            />
+          </MapCorner>
+        </AppMap>
+      ) : (
+        <Loading />
+      )}
+      <TripPanel />
+      <Toolbar onGoTo={goTo} />
+      <LayerSheet isOpen={showsLayers} onClose={() => setShowsLayers(false)} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.surface},
+  statusBar: {backgroundColor: colors.primaryDark},
+  notices: {
+    maxWidth: 420,
+    margin: spacing.sm,
+    marginRight: TOUCH_TARGET + 2 * spacing.sm,
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  legend: {
+    position: 'absolute',
+    left: spacing.xs,
+    bottom: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+});

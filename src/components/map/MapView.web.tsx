@@ -1,0 +1,115 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  Map as Engine,
+  setMaxParallelImageRequests,
+  setWorkerUrl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+
+import type {MapViewProps} from '@/components/map/types';
+import {applyScene} from '@/components/map/web/applyScene';
+import {
+  createPaintedTiles,
+  type PaintedTiles,
+} from '@/components/map/web/paintedTiles';
+import {watchGestures} from '@/components/map/web/watchGestures';
+import {EmptyState} from '@/components/messages/EmptyState';
+import {useLatest} from '@/hooks/useLatest';
+import {MAX_PITCH, MAX_ZOOM, MIN_ZOOM} from '@/model/scene/camera';
+import {BLANK_STYLE} from '@/model/scene/style';
+import {EMPTY_SCENE, type Camera, type Scene} from '@/model/scene/types';
+import {onTilesMayHaveArrived} from '@/runtime/tiles';
+
+setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+// The paint queue orders the work; tiles that wait on the network must not
+// use up the engine's own limit.
+setMaxParallelImageRequests(1024);
+
+const optionsOf = ({lat, lon, ...angles}: Partial<Camera>) => ({
+  ...angles,
+  ...(lat !== undefined && lon !== undefined && {center: {lat, lon}}),
+});
+
+const openEngine = (container: HTMLElement, camera: Camera) =>
+  new Engine({
+    container,
+    // With no `glyphs`, the engine draws labels from the browser's own fonts.
+    style: BLANK_STYLE as StyleSpecification,
+    ...optionsOf(camera),
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: MAX_PITCH,
+    attributionControl: false,
+    // A screen behind another has no size, and would lose its tiles.
+    trackResize: false,
+    fadeDuration: 0,
+  });
+
+export const MapView = (props: MapViewProps) => {
+  const {ref, scene, size, isShown} = props;
+  const {t} = useTranslation();
+  const latest = useLatest(props);
+  const container = useRef<HTMLDivElement>(null);
+  const engine = useRef<Engine>(null);
+  const applied = useRef<Scene>(EMPTY_SCENE);
+  const [tiles, setTiles] = useState<PaintedTiles | 'noWebGl'>();
+  const is3d = !!scene.terrain;
+
+  useEffect(() => {
+    let map: Engine;
+    try {
+      map = openEngine(container.current!, latest.current.initialCamera);
+    } catch {
+      return void queueMicrotask(() => setTiles('noWebGl'));
+    }
+    engine.current = map;
+    applied.current = EMPTY_SCENE;
+    // Browser tests find the engine here.
+    Object.assign(container.current!, {map});
+    const painted = createPaintedTiles(map);
+    const stopHealing = onTilesMayHaveArrived(painted.heal);
+    watchGestures(map, () => latest.current);
+    map.once('style.load', () => setTiles(painted));
+    return () => {
+      stopHealing();
+      painted.close();
+      map.remove();
+      engine.current = null;
+    };
+  }, [latest]);
+
+  useEffect(() => {
+    if (!engine.current || typeof tiles !== 'object' || !isShown) return;
+    applyScene(engine.current, tiles, applied.current, scene);
+    applied.current = scene;
+  }, [tiles, scene, isShown]);
+
+  useEffect(() => {
+    if (isShown) engine.current?.resize();
+  }, [size, isShown]);
+
+  useEffect(() => {
+    engine.current?.setMaxPitch(is3d ? MAX_PITCH : 0);
+  }, [is3d]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo: (camera, duration = 0) => {
+      if (camera.pitch) engine.current?.setMaxPitch(MAX_PITCH);
+      if (duration === 0) engine.current?.jumpTo(optionsOf(camera));
+      else engine.current?.easeTo({...optionsOf(camera), duration});
+    },
+  }));
+
+  if (tiles === 'noWebGl') {
+    return <EmptyState icon="error-outline" message={t('map.no_webgl')} />;
+  }
+  return (
+    <div ref={container} data-testid="map" data-ready={!!tiles} style={FILL} />
+  );
+};
+
+const FILL = {position: 'absolute', inset: 0} as const;

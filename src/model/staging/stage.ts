@@ -1,0 +1,118 @@
+import {tileKey} from '@/model/geo/mercator';
+import type {Drawing} from '@/model/pictures/types';
+import {drawTile} from '@/model/scene/drawTile';
+import type {PaintQueue} from '@/model/scene/paintQueue';
+import type {PaintedSource} from '@/model/scene/types';
+import type {StagedTile} from '@/model/staging/cover';
+
+/** Files kept beyond those that the view wants, for panning back. */
+export const SPARE_FILES = 200;
+
+/** The engines tell PNG from JPEG by content, so one template serves both. */
+export const STAGED_PATH = '{z}/{x}/{y}.png';
+
+export type StagePorts = {
+  files: {
+    write(path: string, bytes: Uint8Array): Promise<void>;
+    remove(path: string): Promise<void>;
+  };
+  drawing: Drawing;
+  queue: PaintQueue;
+  scale: 1 | 2;
+  onError: (error: unknown) => void;
+};
+
+/** Keeps one painter's tiles as files in `folder`; `onWrite` follows each. */
+export const createStage = (
+  {files, drawing, queue, scale, onError}: StagePorts,
+  source: PaintedSource,
+  folder: string,
+  onWrite: (isLast: boolean) => void,
+) => {
+  /** Least recently wanted first. `stale` files are drawn again when wanted. */
+  const written = new Map<string, 'complete' | 'partial' | 'stale'>();
+  const underWay = new Map<string, AbortController>();
+  const writes = new Set<Promise<unknown>>();
+  let wanted: StagedTile[] = [];
+  let arrivals = 0;
+
+  const pathOf = (key: string) => `${folder}/${key}.png`;
+
+  const write = async ({tile}: StagedTile, signal: AbortSignal) => {
+    const arrivalsBefore = arrivals;
+    const {drawn, isComplete} = await drawTile(
+      source,
+      tile,
+      {scale, signal},
+      async (picture, isOpaque) =>
+        picture.kind === 'encoded'
+          ? picture.bytes
+          : drawing.toFile(picture, isOpaque ? 'jpeg' : 'png'),
+    );
+    await files.write(pathOf(tileKey(tile)), drawn);
+    const unfinished = arrivals === arrivalsBefore ? 'partial' : 'stale';
+    written.set(tileKey(tile), isComplete ? 'complete' : unfinished);
+    return true;
+  };
+
+  const begin = async (staged: StagedTile) => {
+    const key = tileKey(staged.tile);
+    const job = new AbortController();
+    const {signal} = job;
+    underWay.set(key, job);
+    const writing = queue
+      .run({...staged, signal}, () => write(staged, signal))
+      .catch(error => void (signal.aborted || onError(error)));
+    writes.add(writing);
+    const isWritten = await writing;
+    writes.delete(writing);
+    if (underWay.get(key) === job) underWay.delete(key);
+    if (!isWritten) return;
+    if (written.get(key) === 'stale') want(wanted);
+    onWrite(underWay.size === 0);
+  };
+
+  const want = (tiles: StagedTile[]) => {
+    wanted = tiles;
+    const keys = new Set(tiles.map(({tile}) => tileKey(tile)));
+    for (const [key, job] of underWay) {
+      if (keys.has(key)) continue;
+      job.abort();
+      underWay.delete(key);
+    }
+    for (const staged of tiles) {
+      const key = tileKey(staged.tile);
+      const state = written.get(key);
+      if (state && written.delete(key)) written.set(key, state);
+      if ((!state || state === 'stale') && !underWay.has(key))
+        void begin(staged);
+    }
+    for (const key of written.keys()) {
+      if (written.size + underWay.size <= keys.size + SPARE_FILES) break;
+      if (keys.has(key)) continue;
+      written.delete(key);
+      files.remove(pathOf(key)).catch(onError);
+    }
+  };
+
+  return {
+    folder,
+    source,
+    want,
+    /** Draws hatched and enlarged tiles again, now that better may be had. */
+    heal: () => {
+      arrivals++;
+      for (const [key, state] of written) {
+        if (state === 'partial') written.set(key, 'stale');
+      }
+      want(wanted);
+    },
+    discard: async () => {
+      want([]);
+      await Promise.all(writes);
+      await files.remove(folder).catch(onError);
+    },
+  };
+};
+
+export type Stage = ReturnType<typeof createStage>;

@@ -1,0 +1,51 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {MapButton} from '@/components/buttons/MapButton';
+import type {MapHandle} from '@/components/map/types';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {contains} from '@/model/geo/bounds';
+import {viewportOf} from '@/model/scene/camera';
+import {showError} from '@/runtime/notices';
+import {askForLocation} from '@/runtime/position';
+import {store} from '@/store';
+import {changeMap} from '@/store/mapSlice';
+
+const GLIDE_MS = 300;
+const WALKING_ZOOM = 14;
+const NEAR = {width: 600, height: 600};
+
+/** Keeps the position in the middle until the user drags the map. */
+export const FollowButton = ({map}: {map: MapHandle | null}) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const isFollowing = useAppSelector(state => state.map.isFollowing);
+  const hasFix = useAppSelector(state => state.position.fix !== null);
+  const fix = useAppSelector(({map, status, position}) =>
+    map.isFollowing && status.isForeground ? position.fix : null,
+  );
+
+  useEffect(() => {
+    const {camera} = store.getState().map;
+    if (!fix || !camera) return;
+    const {lat, lon} = fix;
+    // A glide from afar would draw every tile on the way.
+    if (contains(viewportOf(camera, NEAR).bounds, fix))
+      map?.moveTo({lat, lon}, GLIDE_MS);
+    else map?.moveTo({lat, lon, zoom: Math.max(camera.zoom, WALKING_ZOOM)});
+  }, [map, fix]);
+
+  const toggle = () => {
+    dispatch(changeMap({isFollowing: !(isFollowing && hasFix)}));
+    if (!hasFix) askForLocation('whileInUse').catch(showError);
+  };
+
+  return (
+    <MapButton
+      icon={hasFix ? 'my-location' : 'location-searching'}
+      label={t('map.follow')}
+      isOn={isFollowing && hasFix}
+      onPress={toggle}
+    />
+  );
+};

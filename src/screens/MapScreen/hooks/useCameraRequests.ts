@@ -1,0 +1,42 @@
+import {useCallback, useEffect} from 'react';
+
+import {useLinkingURL} from 'expo-linking';
+
+import {useNavigation} from '@react-navigation/native';
+
+import type {MapHandle} from '@/components/map/types';
+import {useAppDispatch} from '@/hooks/useStore';
+import type {Bounds} from '@/model/geo/types';
+import type {Camera} from '@/model/scene/types';
+import {linkedCamera} from '@/runtime/firstView';
+import {changeMap} from '@/store/mapSlice';
+
+/** Moves the map for links and other screens; the result moves it on demand. */
+export const useCameraRequests = (map: MapHandle | null, frame?: Bounds) => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const url = useLinkingURL();
+
+  const goTo = useCallback(
+    (camera: Partial<Camera>) => {
+      dispatch(changeMap({isFollowing: false}));
+      map?.moveTo(camera);
+    },
+    [dispatch, map],
+  );
+
+  useEffect(() => {
+    const camera = linkedCamera(url);
+    if (!map || !camera) return;
+    navigation.navigate('TABS', {screen: 'MAP'});
+    goTo(camera);
+  }, [url, map, goTo, navigation]);
+
+  useEffect(() => {
+    if (!map || !frame) return;
+    dispatch(changeMap({isFollowing: false}));
+    map.frame(frame);
+  }, [frame, map, dispatch]);
+
+  return goTo;
+};
