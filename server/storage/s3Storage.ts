@@ -32,6 +32,8 @@ export const connectToS3 = (settings: S3Settings) =>
       secretAccessKey: settings.secretAccessKey,
     },
     forcePathStyle: true,
+    // A call left hanging would hold up all of that user's later ones.
+    requestHandler: {connectionTimeout: 10_000, socketTimeout: 120_000},
     // Self-hosted stores differ over trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
   });
@@ -44,11 +46,18 @@ export const createS3Storage = (settings: S3Settings): Storage => {
   const put = async (Key: string, upload: Upload, IfNoneMatch?: '*') => {
     const Body = createReadStream(upload.path);
     const ContentLength = upload.size;
-    await client
-      .send(
+    const call = new AbortController();
+    try {
+      await client.send(
         new PutObjectCommand({Bucket, Key, Body, ContentLength, IfNoneMatch}),
-      )
-      .finally(() => Body.destroy());
+        {abortSignal: call.signal},
+      );
+    } catch (error) {
+      // A store may refuse before it has read the body, which the SDK leaves open.
+      call.abort();
+      Body.destroy();
+      throw error;
+    }
   };
 
   return {

@@ -7,13 +7,14 @@ import type {Palette} from '@/model/relief/types';
 type Ports = Pick<BackupPorts, 'records' | 'newId' | 'nameCopy'>;
 type Pace = ReturnType<typeof createPacer>;
 
-/** Fields that say where an item is filed, and not what it holds. */
-const FILING = {id: '', name: '', folderId: null, sort: 0, createdAt: 0};
+/** Without the fields that say where it is filed. */
+const contentOf = (item: Item) => {
+  const {id, name, folderId, sort, isVisible, createdAt, ...content} = item;
+  return content as Item;
+};
 
 const haveSameContent = async (a: Item, b: Item, pace: Pace) => {
-  const [ours, theirs] = [a, b].map(item => [
-    ...linesOf({...item, ...FILING, isVisible: true}),
-  ]);
+  const [ours, theirs] = [a, b].map(item => [...linesOf(contentOf(item))]);
   if (ours.length !== theirs.length) return false;
   for (const [at, line] of ours.entries()) {
     if (JSON.stringify(line) !== JSON.stringify(theirs[at])) return false;
