@@ -15,6 +15,7 @@ const ES_MODULES = [
   'pbf',
   'quick-lru',
   'react-redux',
+  'smp-noto-glyphs',
 ];
 
 module.exports = platform => ({
@@ -28,6 +29,7 @@ module.exports = platform => ({
     ...require('./aliases'),
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
+  transform: {'\\.(pbf|zip)$': '<rootDir>/jest/assetTransform.js'},
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')}))`],
   setupFiles: ['<rootDir>/jest/seedProperties.js'],
   setupFilesAfterEnv: ['<rootDir>/jest/setUpPhone.js'],

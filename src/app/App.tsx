@@ -12,10 +12,11 @@ import {UnlockSheet} from '@/components/account/UnlockSheet';
 import {Icon, type IconName} from '@/components/icons/Icon';
 import {ErrorBoundary} from '@/components/messages/ErrorBoundary';
 import {NoticeBar} from '@/components/messages/NoticeBar';
+import {ImportDialog} from '@/components/transfer/ImportDialog';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {startDownloads} from '@/runtime/downloads';
 import {startFirstView} from '@/runtime/firstView';
-import {store} from '@/store';
+import {screenStore} from '@/store/screenStore';
 import {colors, paperTheme} from '@/theme';
 import {i18n} from '@/translations/i18n';
 
@@ -47,7 +48,7 @@ export const App = () => {
   useEffect(startWithScreen, []);
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Provider store={store}>
+      <Provider store={screenStore}>
         <I18nextProvider i18n={i18n}>
           <NavigationContainer
             theme={NAVIGATION_THEME}
@@ -57,6 +58,7 @@ export const App = () => {
                 <StatusBar barStyle="light-content" />
                 <RootNavigator />
                 <UnlockSheet />
+                <ImportDialog />
                 <NoticeBar />
               </PaperProvider>
             </ErrorBoundary>

@@ -11,7 +11,7 @@ import {DataScreen} from '@/screens/DataScreen/DataScreen';
 import {DownloadsScreen} from '@/screens/DownloadsScreen/DownloadsScreen';
 import {MapScreen} from '@/screens/MapScreen/MapScreen';
 import {SettingsScreen} from '@/screens/SettingsScreen/SettingsScreen';
-import {colors} from '@/theme';
+import {colors, paperTheme} from '@/theme';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -53,5 +53,5 @@ export const TabNavigator = () => {
 
 const styles = StyleSheet.create({
   bar: {backgroundColor: colors.primary, borderTopWidth: 0},
-  label: {fontSize: 12, lineHeight: 16},
+  label: {...paperTheme.fonts.labelMedium, letterSpacing: 0},
 });

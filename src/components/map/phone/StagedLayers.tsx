@@ -65,7 +65,11 @@ export const StagedLayers = (props: Props) => {
       <Fragment key={mount.id}>
         <RasterDemSource {...tiles} />
         {index === mounts.length - 1 && (
-          <Terrain sourceID={mount.id} style={{exaggeration}} />
+          <Terrain
+            key={exaggeration}
+            sourceID={mount.id}
+            style={{exaggeration}}
+          />
         )}
       </Fragment>
     );

@@ -7,8 +7,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {MapHandle} from '@/components/map/types';
 import {useAppDispatch} from '@/hooks/useStore';
 import type {Bounds} from '@/model/geo/types';
+import {TERRAIN_ID} from '@/model/layers/catalogue';
 import type {Camera} from '@/model/scene/types';
 import {linkedCamera} from '@/runtime/firstView';
+import {chooseBase} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
 
 /** Moves the map for links and other screens; the result moves it on demand. */
@@ -29,8 +31,9 @@ export const useCameraRequests = (map: MapHandle | null, frame?: Bounds) => {
     const camera = linkedCamera(url);
     if (!map || !camera) return;
     navigation.navigate('TABS', {screen: 'MAP'});
+    dispatch(chooseBase(TERRAIN_ID));
     goTo(camera);
-  }, [url, map, goTo, navigation]);
+  }, [url, map, goTo, navigation, dispatch]);
 
   useEffect(() => {
     if (!map || !frame) return;
