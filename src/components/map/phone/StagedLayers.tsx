@@ -66,7 +66,7 @@ export const StagedLayers = (props: Props) => {
         <RasterDemSource {...tiles} />
         {index === mounts.length - 1 && (
           <Terrain
-            key={exaggeration}
+            key={String(exaggeration)}
             sourceID={mount.id}
             style={{exaggeration}}
           />
