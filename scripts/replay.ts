@@ -1,7 +1,7 @@
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
-import {describeError} from '@/translations/describeError';
+import {describeFault} from '@/translations/describeFault';
 import {readFixes, readPlan, replayWalk} from '@scripts/lib/replayWalk';
 
 const USAGE = 'Usage: npm run -s replay -- FIXES.csv [--follow PLAN.gpx]';
@@ -22,6 +22,6 @@ const replay = async () => {
 };
 
 replay().catch((error: unknown) => {
-  console.error(describeError(error));
+  console.error(describeFault(error));
   process.exitCode = 1;
 });

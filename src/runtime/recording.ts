@@ -28,17 +28,27 @@ type Open = Pick<
   unsaved: TrackPoint[];
 };
 
+const NO_PIECES: LinePiece[] = [];
+
 let open: Open | undefined;
 let hasLooked = false;
 const queue = new PQueue({concurrency: 1});
 
 const show = () => {
   if (!open) return void store.dispatch(showRecording(null));
-  const {recorder, line, unsaved: _, ...shown} = open;
+  const {recorder, trackId, state, isSimulated, keptAt, saveError} = open;
   const {distanceM, ascentM, durationMs} = recorder.stats();
-  const pointCount = line.count();
   store.dispatch(
-    showRecording({...shown, distanceM, ascentM, durationMs, pointCount}),
+    showRecording({
+      trackId,
+      state,
+      isSimulated,
+      keptAt,
+      saveError,
+      distanceM,
+      ascentM,
+      durationMs,
+    }),
   );
 };
 
@@ -163,5 +173,5 @@ export const recording = {
       show();
     }),
 
-  linePieces: (): LinePiece[] => open?.line.pieces() ?? [],
+  linePieces: (): LinePiece[] => open?.line.pieces() ?? NO_PIECES,
 };

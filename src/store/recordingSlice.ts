@@ -9,7 +9,6 @@ export type Recording = {
   /** Up to the last kept fix, which came at `keptAt` by the phone's clock. */
   durationMs: number;
   keptAt: number | null;
-  pointCount: number;
   /** Why the latest points are not on disk yet. */
   saveError: string | null;
 };

@@ -1,5 +1,35 @@
-// SEAM(trip)
-import {EMPTY_SCENE, type Scene, type Viewport} from '@/model/scene/types';
+import {useMemo} from 'react';
+
+import {useAppSelector} from '@/hooks/useStore';
+import {tripScene} from '@/model/guidance/tripScene';
+import {linesOf} from '@/model/recording/lineFeatures';
+import type {Scene, Viewport} from '@/model/scene/types';
+import {guidance} from '@/runtime/guidance';
+import {recording} from '@/runtime/recording';
+import type {AppState} from '@/store';
+
+const aimOffPlan = ({guidance: {current}}: AppState) => {
+  const phase = current?.progress?.phase;
+  const isOffPlan = current?.isLine
+    ? phase === 'approaching' || phase === 'offTrack'
+    : phase === 'onCourse';
+  return isOffPlan ? current?.progress?.aim : undefined;
+};
 
 /** The plan being followed and the live track. */
-export const useTripLines = (_viewport: Viewport | null): Scene => EMPTY_SCENE;
+export const useTripLines = (_viewport?: Viewport | null): Scene => {
+  const corners = useAppSelector(() => guidance.plan()?.corners);
+  const walked = useAppSelector(recording.linePieces);
+  const aim = useAppSelector(aimOffPlan);
+  const fix = useAppSelector(state => aimOffPlan(state) && state.position.fix);
+
+  const plan = useMemo(() => corners && linesOf([corners]), [corners]);
+  const beeline = useMemo(
+    () => (fix && aim ? linesOf([[fix, aim]]) : undefined),
+    [fix, aim],
+  );
+  return useMemo(
+    () => tripScene({plan, beeline, walked}),
+    [plan, beeline, walked],
+  );
+};

@@ -27,20 +27,27 @@ export const createLiveLine = (stored: readonly TrackPoint[] = []) => {
     return fresh;
   };
 
+  const cut = () => {
+    const blocks = Math.floor(points.length / BLOCK_POINTS);
+    const tipFrom = points.length - (points.length % TIP_POINTS);
+    return [
+      ...Array.from({length: blocks}, (_, block) =>
+        piece(`${block}`, block * BLOCK_POINTS, (block + 1) * BLOCK_POINTS),
+      ),
+      piece('recent', blocks * BLOCK_POINTS, tipFrom),
+      piece('tip', tipFrom, points.length),
+    ];
+  };
+  let pieces: LinePiece[] | undefined;
+
   return {
-    add: (added: readonly TrackPoint[]) => added.forEach(at => points.push(at)),
-    count: () => points.length,
-    pieces: () => {
-      const blocks = Math.floor(points.length / BLOCK_POINTS);
-      const tipFrom = points.length - (points.length % TIP_POINTS);
-      return [
-        ...Array.from({length: blocks}, (_, block) =>
-          piece(`${block}`, block * BLOCK_POINTS, (block + 1) * BLOCK_POINTS),
-        ),
-        piece('recent', blocks * BLOCK_POINTS, tipFrom),
-        piece('tip', tipFrom, points.length),
-      ];
+    add(added: readonly TrackPoint[]) {
+      for (const point of added) points.push(point);
+      pieces = undefined;
     },
+    count: () => points.length,
+    /** Built only when asked for, so never in the background. */
+    pieces: () => (pieces ??= cut()),
   };
 };
 

@@ -1,2 +1,118 @@
-// SEAM(trip)
-export const TrackDetailScreen = (_: {id: string}) => null;
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {ReadyOffline} from '@/components/downloads/ReadyOffline';
+import {MapPanel} from '@/components/layout/MapPanel';
+import {Screen} from '@/components/layout/Screen';
+import {Banner} from '@/components/messages/Banner';
+import {Loading} from '@/components/messages/Loading';
+import {DetailActions} from '@/components/records/DetailActions';
+import {FramedMap} from '@/components/records/FramedMap';
+import {itemName} from '@/components/records/itemName';
+import {ItemScreen} from '@/components/records/ItemScreen';
+import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
+import type {LatLon} from '@/model/geo/types';
+import type {ProfileSample} from '@/model/recording/lineProfile';
+import {positionOf} from '@/model/records/geometry';
+import type {Route, Track} from '@/model/records/types';
+import type {Scene, Viewport} from '@/model/scene/types';
+import {LineActions} from '@/screens/TrackDetailScreen/components/LineActions';
+import {LineFigures} from '@/screens/TrackDetailScreen/components/LineFigures';
+import {LineGraphs} from '@/screens/TrackDetailScreen/components/LineGraphs';
+import {useLineProfile} from '@/screens/TrackDetailScreen/useLineProfile';
+import {colors} from '@/theme';
+import {describeError} from '@/translations/describeError';
+
+const withMarker = ({sources, layers}: Scene, place: LatLon): Scene => ({
+  sources: {
+    ...sources,
+    cursor: {
+      type: 'geojson',
+      data: {
+        type: 'FeatureCollection',
+        features: [
+          {
+            type: 'Feature',
+            properties: {},
+            geometry: {type: 'Point', coordinates: positionOf(place)},
+          },
+        ],
+      },
+    },
+  },
+  layers: [
+    ...layers,
+    {
+      id: 'cursor',
+      source: 'cursor',
+      type: 'circle',
+      paint: {
+        'circle-radius': 7,
+        'circle-color': colors.navy,
+        'circle-stroke-width': 2,
+        'circle-stroke-color': colors.surface,
+      },
+    },
+  ],
+});
+
+const LineDetail = ({line}: {line: Track | Route}) => {
+  const {t} = useTranslation();
+  const {profile, isLoading, error} = useLineProfile(line.points);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [cursor, setCursor] = useState<ProfileSample>();
+  const drawn = useItemFeatures(viewport, line.id);
+  const scene = useMemo(
+    () => (cursor ? withMarker(drawn, cursor) : drawn),
+    [drawn, cursor],
+  );
+  const track = line.kind === 'track' ? line : undefined;
+  const isOpen = !!track && track.state !== 'done';
+  const hasPoints = line.points.length > 0;
+
+  return (
+    <Screen title={itemName(line)} actions={<DetailActions item={line} />}>
+      <View style={styles.body}>
+        <FramedMap itemId={line.id} scene={scene} onSettle={setViewport} />
+        <MapPanel>
+          {track?.isSimulated && (
+            <Banner
+              tone="info"
+              icon="science"
+              message={t('recording.simulation.label')}
+            />
+          )}
+          {isOpen && (
+            <Banner tone="info" message={t('recording.detail.still_open')} />
+          )}
+          {!!error && <Banner tone="error" message={describeError(error)} />}
+          {!profile && !error && <Loading />}
+          {profile && hasPoints && (
+            <>
+              <LineFigures profile={profile} />
+              <LineGraphs
+                profile={profile}
+                isLoading={isLoading}
+                cursor={cursor}
+                onCursor={setCursor}
+              />
+            </>
+          )}
+          {hasPoints && <ReadyOffline itemId={line.id} />}
+          {!!line.note && <Text selectable>{line.note}</Text>}
+        </MapPanel>
+      </View>
+      {hasPoints && !isOpen && <LineActions line={line} />}
+    </Screen>
+  );
+};
+
+export const TrackDetailScreen = ({id}: {id: string}) => (
+  <ItemScreen id={id} kinds={['track', 'route']}>
+    {line => <LineDetail line={line} />}
+  </ItemScreen>
+);
+
+const styles = StyleSheet.create({body: {flex: 1}});

@@ -1,3 +1,75 @@
-// SEAM(trip)
-/** Record and Navigate, as ToolbarButtons. */
-export const TripTools = () => null;
+import {useTranslation} from 'react-i18next';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {ToolbarButton} from '@/components/buttons/ToolbarButton';
+import {useLocationGate} from '@/components/trip/useLocationGate';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {showError, showNotice} from '@/runtime/notices';
+import {recording} from '@/runtime/recording';
+import {changeMap} from '@/store/mapSlice';
+import {colors} from '@/theme';
+
+/** Record and Navigate, as ToolbarButtons. Pause and Stop take Record's place. */
+export const TripTools = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {withLocation, dialog} = useLocationGate();
+  const hasGps = useAppSelector(state => state.position.hasGps);
+  const state = useAppSelector(({recording: {current}}) => current?.state);
+
+  const start = async () => {
+    await recording.start();
+    dispatch(changeMap({isFollowing: true}));
+    showNotice(t('recording.battery_warning'));
+  };
+
+  const stop = async () => {
+    const id = await recording.stop();
+    if (id) navigation.navigate('TRACK_DETAIL', {id});
+    else showNotice(t('recording.nothing_recorded'));
+  };
+
+  return (
+    <>
+      {!state && hasGps && (
+        <ToolbarButton
+          icon="fiber-manual-record"
+          color={colors.error}
+          label={t('recording.record')}
+          onPress={() => withLocation(start)}
+        />
+      )}
+      {state && (
+        <>
+          <ToolbarButton
+            icon={state === 'paused' ? 'play-arrow' : 'pause'}
+            label={t(
+              state === 'paused' ? 'recording.resume' : 'recording.pause',
+            )}
+            onPress={() =>
+              recording[state === 'paused' ? 'resume' : 'pause']().catch(
+                showError,
+              )
+            }
+          />
+          <ToolbarButton
+            icon="stop"
+            color={colors.error}
+            label={t('recording.stop')}
+            onPress={() => stop().catch(showError)}
+          />
+        </>
+      )}
+      {hasGps && (
+        <ToolbarButton
+          icon="navigation"
+          label={t('guidance.navigate')}
+          onPress={() => navigation.navigate('CHOOSE_TARGET')}
+        />
+      )}
+      {dialog}
+    </>
+  );
+};

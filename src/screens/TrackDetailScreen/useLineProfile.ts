@@ -1,0 +1,29 @@
+import {useCallback} from 'react';
+
+import {useAsync} from '@/hooks/useAsync';
+import {useAppSelector} from '@/hooks/useStore';
+import type {Job} from '@/model/async/pacer';
+import {measureLine, withTerrainHeights} from '@/model/recording/lineProfile';
+import type {LinePoint} from '@/model/recording/trackStats';
+import {elevation} from '@/runtime/elevation';
+
+/** The line's own figures come first; heights from the terrain may need the network. */
+export const useLineProfile = (points: readonly LinePoint[]) => {
+  const isOnline = useAppSelector(state => state.status.isOnline);
+  const own = useAsync(
+    useCallback((job: Job) => measureLine(points, job), [points]),
+  );
+  const full = useAsync(
+    useCallback(
+      async (job: Job) =>
+        own.value && withTerrainHeights(own.value, elevation, job),
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- missing heights may be there once online
+      [own.value, isOnline],
+    ),
+  );
+  return {
+    profile: (full.isLoading ? undefined : full.value) ?? own.value,
+    isLoading: own.isLoading || full.isLoading,
+    error: own.error ?? full.error,
+  };
+};
