@@ -1,12 +1,15 @@
-import type {Bounds, LatLon} from '@/model/geo/types';
+import places from '@/assets/sample/places.json';
+import {centreOf} from '@/model/geo/bounds';
+import {tileBounds} from '@/model/geo/mercator';
+import type {Bounds, TileId} from '@/model/geo/types';
 import type {TileSet} from '@/model/tiles/types';
 
-export const SAMPLE_ISLAND = {
-  lat: 30,
-  lon: 160,
-  zoom: 13,
-  bounds: {west: 159.97, south: 29.97, east: 160.03, north: 30.03},
-};
+/** The generated island fills this one tile. */
+export const SAMPLE_BLOCK: TileId = {z: 13, x: 7736, y: 3379};
+
+const bounds = tileBounds(SAMPLE_BLOCK);
+
+export const SAMPLE_ISLAND = {...centreOf(bounds), zoom: 13, bounds};
 
 /** Open Pacific with no real ground, where no service is asked for heights. */
 export const SAMPLE_WATERS: Bounds = {
@@ -22,12 +25,10 @@ export const SAMPLE_TILES: TileSet = {
   kind: 'dem',
   minZoom: 0,
   maxZoom: 16,
-  bounds: SAMPLE_ISLAND.bounds,
+  bounds,
   keeping: 'view',
   attribution: '',
 };
 
-export const SAMPLE_PEAKS: (LatLon & {
-  eleM: number;
-  name: {en: string; ja: string};
-})[] = [];
+export const SAMPLE_PEAKS = places.peaks;
+export const SAMPLE_POINTS = places.points;
