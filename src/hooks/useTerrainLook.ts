@@ -1,6 +1,4 @@
-// SEAM(heights)
-import type {TerrainLook} from '@/model/relief/types';
+import {useAppSelector} from '@/hooks/useStore';
+import {selectTerrainLook} from '@/store/terrainSlice';
 
-const LOOK: TerrainLook = {style: 'standard', detail: 0.5, palette: null};
-/** The user's choice, or the plain hillshade while the terrain map is locked. */
-export const useTerrainLook = (): TerrainLook => LOOK;
+export const useTerrainLook = () => useAppSelector(selectTerrainLook);

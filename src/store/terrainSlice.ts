@@ -1,9 +1,54 @@
-// SEAM(heights)
-import {createSlice} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
-const initialState: {showsContours: boolean} = {showsContours: false};
+import type {Palette, TerrainLook, TerrainStyle} from '@/model/relief/types';
+import type {AppState} from '@/store';
+import {selectIsLocked} from '@/store/entitlementSlice';
+
+type TerrainState = {
+  style: TerrainStyle;
+  detail: number;
+  /** A copy of the saved one, so that the map need not wait for the database. */
+  palette: Palette | null;
+  showsContours: boolean;
+  showsMeshes: boolean;
+};
+
+const initialState: TerrainState = {
+  style: 'standard',
+  detail: 0.5,
+  palette: null,
+  showsContours: false,
+  showsMeshes: false,
+};
+
+const LOCKED_LOOK: TerrainLook = {
+  style: 'hillshade',
+  detail: 0.5,
+  palette: null,
+};
+
 export const terrainSlice = createSlice({
   name: 'terrain',
   initialState,
-  reducers: {},
+  reducers: {
+    changeTerrain: (state, {payload}: PayloadAction<Partial<TerrainState>>) => {
+      Object.assign(state, payload);
+    },
+  },
 });
+
+export const {changeTerrain} = terrainSlice.actions;
+
+/** The user's choice, or the plain hillshade while the terrain map is locked. */
+export const selectTerrainLook = createSelector(
+  (state: AppState) => selectIsLocked(state, 'terrain'),
+  (state: AppState) => state.terrain.style,
+  (state: AppState) => state.terrain.detail,
+  (state: AppState) => state.terrain.palette,
+  (isLocked, style, detail, palette): TerrainLook =>
+    isLocked ? LOCKED_LOOK : {style, detail, palette},
+);

@@ -1,3 +1,19 @@
-// SEAM(heights)
-/** A MapButton. */
-export const ContourToggle = () => null;
+import {useTranslation} from 'react-i18next';
+
+import {MapButton} from '@/components/buttons/MapButton';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {changeTerrain} from '@/store/terrainSlice';
+
+export const ContourToggle = () => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector(state => state.terrain.showsContours);
+  return (
+    <MapButton
+      icon="waves"
+      label={t('terrain.contours')}
+      isOn={isOn}
+      onPress={() => dispatch(changeTerrain({showsContours: !isOn}))}
+    />
+  );
+};

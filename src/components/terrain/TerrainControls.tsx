@@ -1,3 +1,69 @@
-// SEAM(heights)
-/** Style, detail, palette, contours and mesh coverage; sits in the layer sheet. */
-export const TerrainControls = () => null;
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Choice} from '@/components/inputs/Choice';
+import {Slider} from '@/components/inputs/Slider';
+import {SwitchRow} from '@/components/inputs/SwitchRow';
+import {PaletteChoice} from '@/components/terrain/PaletteChoice';
+import {useGate} from '@/hooks/useEntitlement';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {TERRAIN_STYLES} from '@/model/relief/types';
+import {changeTerrain} from '@/store/terrainSlice';
+
+/** `onLeave` is called before another screen opens, so that a sheet can close. */
+export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const gate = useGate();
+  const {style, detail, showsContours, showsMeshes} = useAppSelector(
+    state => state.terrain,
+  );
+  const change = (changes: Parameters<typeof changeTerrain>[0]) =>
+    void dispatch(changeTerrain(changes));
+  return (
+    <>
+      <View>
+        <Choice
+          label={t('terrain.style')}
+          options={TERRAIN_STYLES.map(value => ({
+            value,
+            label: t(`terrain.styles.${value}`),
+          }))}
+          value={style}
+          onChange={value => gate('terrain', () => change({style: value}))}
+        />
+        <Text variant="bodySmall">{t(`terrain.style_hints.${style}`)}</Text>
+      </View>
+      <Slider
+        label={t('terrain.detail')}
+        valueText={`${Math.round(detail * 100)}%`}
+        value={Math.round(detail * 100)}
+        min={0}
+        max={100}
+        step={5}
+        onRelease={value =>
+          gate('terrain', () => change({detail: value / 100}))
+        }
+        testID="terrain-detail"
+      />
+      {style !== 'slope' && <PaletteChoice onLeave={onLeave} />}
+      <View>
+        <SwitchRow
+          isFlush
+          title={t('terrain.contours')}
+          description={t('terrain.contours_hint')}
+          value={showsContours}
+          onChange={value => change({showsContours: value})}
+        />
+        <SwitchRow
+          isFlush
+          title={t('terrain.mesh_coverage')}
+          description={t('terrain.mesh_coverage_hint')}
+          value={showsMeshes}
+          onChange={value => change({showsMeshes: value})}
+        />
+      </View>
+    </>
+  );
+};

@@ -93,5 +93,6 @@ export const readDataZoom = async (reading: Reading, tile: TileId) => {
     finest = Math.max(finest, found?.zoom ?? -1, ...unreachable);
   }
   if (finest >= 0) return finest;
-  return Math.min(tile.z, ...sources.map(source => source.fullZoom));
+  // Open sea is read at the zoom of the coast beside it.
+  return Math.min(tile.z, sources.find(each => !each.isPartial)?.fullZoom ?? 0);
 };

@@ -2,6 +2,7 @@ import {throwIfCancelled} from '@/model/async/cancellation';
 import {createPacer} from '@/model/async/pacer';
 import {fillHoles} from '@/model/elevation/blend';
 import {enlarge} from '@/model/elevation/enlarge';
+import {NO_DATA} from '@/model/elevation/heightGrid';
 import {
   sheetKey,
   type Sheet,
@@ -16,7 +17,14 @@ import {
   type SurfaceReader,
 } from '@/model/elevation/surface';
 import type {CellWindow} from '@/model/elevation/types';
-import {copyArea, partsOf, type WindowPart} from '@/model/elevation/windows';
+import {
+  copyArea,
+  offsetOf,
+  partsOf,
+  windowAtZoom,
+  windowOfTile,
+  type WindowPart,
+} from '@/model/elevation/windows';
 import {ancestorAt} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Drawing} from '@/model/pictures/types';
@@ -24,20 +32,34 @@ import type {TileRequest} from '@/model/tiles/types';
 
 /** What one source has for a tile, at that zoom or the nearest coarser one. */
 type Trace = {
+  /** Left out where a coarser file has no ground in the tile. */
   found?: {zoom: number; sheet: Sheet};
   /** Zooms that could not be asked on the way there, finest first. */
   unreachable: number[];
 };
 
-const pasteSheet = (to: Surface, area: CellWindow, {size, words}: Sheet) => {
-  const sheetWindow = {
-    z: area.z,
-    left: Math.floor(area.left / size) * size,
-    top: Math.floor(area.top / size) * size,
-    width: size,
-    height: size,
-  };
-  copyArea(area, words, sheetWindow, to.words, to.window);
+/** The cells of the sheet that holds an area. */
+const windowOfSheet = ({size}: Sheet, area: CellWindow) => ({
+  z: area.z,
+  left: Math.floor(area.left / size) * size,
+  top: Math.floor(area.top / size) * size,
+  width: size,
+  height: size,
+});
+
+const pasteSheet = (to: Surface, area: CellWindow, sheet: Sheet) =>
+  copyArea(area, sheet.words, windowOfSheet(sheet, area), to.words, to.window);
+
+const hasGroundIn = (sheet: Sheet, area: CellWindow) => {
+  if (!sheet.hasHoles) return true;
+  const {size, words} = sheet;
+  const start = offsetOf(area, windowOfSheet(sheet, area));
+  for (let row = start; row < start + area.height * size; row += size) {
+    for (let i = row; i < row + area.width; i++) {
+      if (words[i] !== NO_DATA) return true;
+    }
+  }
+  return false;
 };
 
 /** One request's view of the sources. It asks for no file twice. */
@@ -62,7 +84,12 @@ export const startReading = (
     const unreachable: number[] = [];
     for (const zoom of zoomsToTry(source, tile.z)) {
       const sheet = await ask(source, ancestorAt(tile, zoom));
-      if (typeof sheet === 'object') return {found: {zoom, sheet}, unreachable};
+      if (typeof sheet === 'object') {
+        const area = windowAtZoom(windowOfTile(tile), zoom);
+        return zoom === tile.z || hasGroundIn(sheet, area)
+          ? {found: {zoom, sheet}, unreachable}
+          : {unreachable};
+      }
       if (sheet === 'unreachable') {
         unreachable.push(zoom);
         isDegraded = true;

@@ -1,7 +1,11 @@
 import {Mesh, type CellWindow, type MeshCode} from '@/model/elevation/types';
-import {boundsOfWindow} from '@/model/elevation/windows';
+import {
+  boundsOfWindow,
+  windowAtZoom,
+  windowOfTile,
+} from '@/model/elevation/windows';
 import {contains, overlaps} from '@/model/geo/bounds';
-import type {Bounds} from '@/model/geo/types';
+import type {Bounds, TileId} from '@/model/geo/types';
 import {SAMPLE_TILES, SAMPLE_WATERS} from '@/model/sample/island';
 import type {TileSet} from '@/model/tiles/types';
 
@@ -44,10 +48,12 @@ const wholeSurvey = (set: TileSet, mesh: MeshCode): HeightSource => ({
   isPartial: false,
 });
 
-/** Below zoom 11 a cell is over 100 m wide, and a fine survey adds nothing. */
+/** Below it a cell is over 100 m wide, and a fine survey adds nothing. */
+export const FINE_SURVEY_MIN_ZOOM = 11;
+
 const partialSurvey = (set: TileSet, mesh: MeshCode, fullZoom: number) => ({
   ...wholeSurvey(set, mesh),
-  minZoom: 11,
+  minZoom: FINE_SURVEY_MIN_ZOOM,
   fullZoom,
   isPartial: true,
 });
@@ -105,4 +111,11 @@ export const zoomsToTry = (source: HeightSource, z: number) => {
     ? Math.min(finest, source.fullZoom)
     : source.minZoom;
   return Array.from({length: finest - coarsest + 1}, (_, i) => finest - i);
+};
+
+/** A tile's cells, or those of the last zoom that any source has there. */
+export const cellsOfTile = (tile: TileId): CellWindow => {
+  const window = windowOfTile(tile);
+  const [finest] = sourcesIn(boundsOfWindow(window));
+  return windowAtZoom(window, Math.min(tile.z, finest.maxZoom));
 };

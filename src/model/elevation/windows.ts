@@ -2,10 +2,12 @@ import type {CellWindow} from '@/model/elevation/types';
 import {
   latOfMercator,
   lonOfMercator,
+  mercatorX,
+  mercatorY,
   TILE_CELLS,
   wrapColumn,
 } from '@/model/geo/mercator';
-import type {Bounds, TileId} from '@/model/geo/types';
+import type {Bounds, LatLon, TileId} from '@/model/geo/types';
 
 export const growWindow = (window: CellWindow, cells: number): CellWindow => ({
   z: window.z,
@@ -93,3 +95,17 @@ export const copyArea = <Cells extends Int32Array | Uint8Array>(
     target += toWindow.width;
   }
 };
+
+/** Cells of zoom `z` centred on a place. */
+export const windowAround = (
+  {lat, lon}: LatLon,
+  z: number,
+  width: number,
+  height: number,
+): CellWindow => ({
+  z,
+  left: Math.round(mercatorX(lon) * TILE_CELLS * 2 ** z - width / 2),
+  top: Math.round(mercatorY(lat) * TILE_CELLS * 2 ** z - height / 2),
+  width: Math.ceil(width),
+  height: Math.ceil(height),
+});

@@ -1,0 +1,23 @@
+import {Legend} from '@/components/terrain/Legend';
+import {useUnits} from '@/hooks/useUnits';
+import type {Palette} from '@/model/relief/types';
+import {formatHeight} from '@/model/units/format';
+
+export const PaletteLegend = ({palette}: {palette: Palette}) => {
+  const units = useUnits();
+  const {stops, isBanded} = palette;
+  const isWhole = (perMetre: number) =>
+    stops.every(({eleM}) => Math.round(eleM * 100) % (100 / perMetre) === 0);
+  const decimals = isWhole(1) ? 0 : isWhole(10) ? 1 : 2;
+  const entries = stops.map(({eleM, color}) => ({
+    color,
+    label: formatHeight(eleM, units, decimals) + (isBanded ? ' –' : ''),
+  }));
+  return (
+    <Legend
+      entries={entries.reverse()}
+      isBanded={isBanded}
+      testID="palette-legend"
+    />
+  );
+};

@@ -1,0 +1,95 @@
+import {
+  CONTOUR_COLOR,
+  contourIntervalM,
+  INDEX_EVERY,
+} from '@/model/contours/levels';
+import {PACKING_SKSL} from '@/model/elevation/heightGrid';
+import type {HeightGrid} from '@/model/elevation/types';
+import {TILE_CELLS} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import {skslColour} from '@/model/pictures/skslColour';
+import type {Picture} from '@/model/pictures/types';
+
+// A pixel is as far from a line as its height is from the level, over the slope.
+const CONTOUR_SKSL = `
+uniform shader heights;
+uniform float2 origin;
+uniform float cellsPerPx;
+uniform float pxPerPoint;
+uniform float intervalCm;
+${PACKING_SKSL}
+const float INDEX_EVERY = ${INDEX_EVERY}.0;
+
+float4 row(float2 at) {
+  return float4(
+    unpackCm(heights.eval(at - float2(1.0, 0.0))),
+    unpackCm(heights.eval(at)),
+    unpackCm(heights.eval(at + float2(1.0, 0.0))),
+    unpackCm(heights.eval(at + float2(2.0, 0.0))));
+}
+
+// Catmull-Rom weights, and their rates of change.
+float4 weights(float t) {
+  return float4(0.0, 1.0, 0.0, 0.0) + t * (float4(-0.5, 0.0, 0.5, 0.0)
+    + t * (float4(1.0, -2.5, 2.0, -0.5) + t * float4(-0.5, 1.5, -1.5, 0.5)));
+}
+float4 rates(float t) {
+  return float4(-0.5, 0.0, 0.5, 0.0)
+    + t * (float4(2.0, -5.0, 4.0, -1.0) + t * float4(-1.5, 4.5, -4.5, 1.5));
+}
+
+float line(float cm, float cmPerPx, float everyCm, float widthPoints) {
+  float offCm = abs(cm - everyCm * floor(cm / everyCm + 0.5));
+  return saturate(0.5 + 0.5 * widthPoints * pxPerPoint - offCm / cmPerPx);
+}
+
+half4 main(float2 xy) {
+  float2 place = origin + xy * cellsPerPx - 0.5;
+  float2 t = fract(place);
+  float2 at = floor(place) + 0.5;
+  float2 down = float2(0.0, 1.0);
+  float4x4 cells = float4x4(
+    row(at - down), row(at), row(at + down), row(at + 2.0 * down));
+  float4 lowest = min(min(cells[0], cells[1]), min(cells[2], cells[3]));
+  if (any(equal(lowest, float4(NO_DATA)))) return half4(0.0);
+
+  // Small numbers keep a float exact on a summit.
+  float indexCm = intervalCm * INDEX_EVERY;
+  cells -= indexCm * floor(cells[1].y / indexCm);
+  float4 across = cells * weights(t.y);
+  // Ground exactly at a level counts as above it, so a flat has one outline.
+  float cm = dot(weights(t.x), across) + 0.5;
+  float2 slope = float2(
+    dot(rates(t.x), across), dot(weights(t.x), cells * rates(t.y)));
+  float cmPerPx = max(length(slope) * cellsPerPx, 0.001);
+
+  // Lines thin out where they would merge, as on a printed map.
+  float gapPoints = intervalCm / (cmPerPx * pxPerPoint);
+  float plain = line(cm, cmPerPx, intervalCm, 0.7) * smoothstep(1.2, 3.0, gapPoints);
+  float index = line(cm, cmPerPx, indexCm, 1.3);
+  return ${skslColour(CONTOUR_COLOR)} * half(max(0.62 * plain, 0.82 * index));
+}`;
+
+/** `grid` holds the tile with two cells to spare, at its zoom or a coarser one. */
+export const contourPicture = (
+  grid: HeightGrid,
+  tile: TileId,
+  scale: number,
+): Picture => {
+  const {z, left, top} = grid.window;
+  const cells = TILE_CELLS * 2 ** (z - tile.z);
+  const side = TILE_CELLS * scale;
+  return {
+    kind: 'shaded',
+    width: side,
+    height: side,
+    sksl: CONTOUR_SKSL,
+    uniforms: {
+      origin: [tile.x * cells - left, tile.y * cells - top],
+      cellsPerPx: cells / side,
+      pxPerPoint: scale,
+      intervalCm: contourIntervalM(tile.z) * 100,
+    },
+    inputs: [{picture: grid.packed, filter: 'nearest'}],
+  };
+};

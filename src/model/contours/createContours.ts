@@ -1,0 +1,74 @@
+import QuickLRU from 'quick-lru';
+
+import {createPacer, type Job} from '@/model/async/pacer';
+import {contourPicture} from '@/model/contours/contourPicture';
+import {CONTOUR_MIN_ZOOM} from '@/model/contours/levels';
+import {placeLabels, type ContourLabel} from '@/model/contours/placeLabels';
+import {cellsOfTile} from '@/model/elevation/sources';
+import type {ElevationService, HeightGrid} from '@/model/elevation/types';
+import {growWindow, partsOf, windowAround} from '@/model/elevation/windows';
+import {overlaps} from '@/model/geo/bounds';
+import {tileBounds, tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import type {TilePainter} from '@/model/pictures/types';
+import type {Viewport} from '@/model/scene/types';
+
+const MAX_ZOOM = 20;
+const GRIDS_KEPT = 16;
+const LABELLED_TILES_KEPT = 256;
+
+export const createContours = (elevation: ElevationService) => {
+  const grids = new QuickLRU<string, HeightGrid>({maxSize: GRIDS_KEPT});
+  const labels = new QuickLRU<string, ContourLabel[]>({
+    maxSize: LABELLED_TILES_KEPT,
+  });
+
+  // Neighbours read one zoom whatever data each has, so their lines always meet.
+  const gridOf = async (tile: TileId, signal?: AbortSignal) => {
+    const grid =
+      grids.get(tileKey(tile)) ??
+      (await elevation.grid(growWindow(cellsOfTile(tile), 2), {signal}));
+    if (grid.state === 'complete') grids.set(tileKey(tile), grid);
+    return grid;
+  };
+
+  const labelsOf = async (tile: TileId, signal?: AbortSignal) => {
+    const known = labels.get(tileKey(tile));
+    if (known) return known;
+    const grid = await gridOf(tile, signal);
+    const placed = grid.state === 'missing' ? [] : placeLabels(grid, tile);
+    if (grid.state === 'complete') labels.set(tileKey(tile), placed);
+    return placed;
+  };
+
+  const painter: TilePainter = {
+    id: 'contours',
+    minZoom: CONTOUR_MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    isOpaque: false,
+    paint: async (tile, {scale, signal}) => {
+      const grid = await gridOf(tile, signal);
+      // Lines from an overview would mislead, and a hatch would hide the map.
+      return grid.state === 'missing'
+        ? {picture: null, state: 'standIn'}
+        : {picture: contourPicture(grid, tile, scale), state: grid.state};
+    },
+  };
+
+  const labelsIn = async (view: Viewport, job: Job = {}) => {
+    const z = Math.min(MAX_ZOOM, Math.round(view.zoom + 1));
+    if (z < CONTOUR_MIN_ZOOM) return [];
+    // A tilted view reaches the horizon; only the ground nearby is labelled.
+    const side = Math.hypot(view.width, view.height) * 2 ** (z - view.zoom - 1);
+    const pace = createPacer(job);
+    const found: ContourLabel[] = [];
+    for (const {tile} of partsOf(windowAround(view, z, side, side))) {
+      if (!overlaps(view.bounds, tileBounds(tile))) continue;
+      found.push(...(await labelsOf(tile, job.signal)));
+      await pace();
+    }
+    return found;
+  };
+
+  return {painter, labelsIn};
+};

@@ -1,0 +1,87 @@
+import {unpackHeights} from '@/model/elevation/heightGrid';
+import {Mesh, type ElevationService} from '@/model/elevation/types';
+import {windowAround} from '@/model/elevation/windows';
+import {colorAlong} from '@/model/palette/colors';
+import type {PaletteStop} from '@/model/relief/types';
+import type {Viewport} from '@/model/scene/types';
+import type {TileRequest} from '@/model/tiles/types';
+
+/** Blue to red, and in order of height even without red and green. */
+export const SPECTRUM = [
+  '#5b8fd1',
+  '#74c4d4',
+  '#a8dcb4',
+  '#f3f0a8',
+  '#f8c977',
+  '#ef9560',
+  '#cf5f5a',
+];
+
+/** Too few to show at the ends of a ramp: a pit or a mast. */
+const OUTLIER_SHARE = 0.005;
+const MOST_CELLS_READ = 20_000;
+const FINEST_ZOOM = 18;
+
+export type HeightRange = {lowM: number; highM: number};
+export type View = Omit<Viewport, 'bounds' | 'bearing' | 'pitch'>;
+
+/** `count` stops that take their colours from along `colors`. */
+export const evenStops = (
+  colors: string[],
+  fromM: number,
+  stepM: number,
+  count: number,
+): PaletteStop[] =>
+  Array.from({length: count}, (_, n) => ({
+    eleM: (Math.round(fromM * 100) + n * Math.round(stepM * 100)) / 100,
+    color: colorAlong(colors, n / (count - 1)),
+  }));
+
+/** Spreads colours over a range in round steps of at least a centimetre. */
+export const fitStops = (
+  colors: string[],
+  {lowM, highM}: HeightRange,
+  isBanded: boolean,
+) => {
+  // The last band needs room above its stop.
+  const steps = colors.length - (isBanded ? 0 : 1);
+  const spanCm = Math.max(steps, (highM - lowM) * 100);
+  const unitCm = 10 ** Math.max(0, Math.floor(Math.log10(spanCm / steps)) - 1);
+  const fromCm = Math.floor(Math.round(lowM * 100) / unitCm) * unitCm;
+  const stepCm = Math.ceil(Math.round(spanCm) / steps / unitCm) * unitCm;
+  return evenStops(colors, fromCm / 100, stepCm / 100, colors.length);
+};
+
+/** The heights of the land in a view; null where none is stored or all is sea. */
+export const heightRangeIn = async (
+  elevation: ElevationService,
+  view: View,
+  request?: TileRequest,
+): Promise<HeightRange | null> => {
+  // The zoom whose tiles the map has just drawn, and so has at hand.
+  const z = Math.max(1, Math.min(FINEST_ZOOM, Math.round(view.zoom + 1)));
+  const scale = 2 ** (z - view.zoom - 1);
+  const grid = await elevation.grid(
+    windowAround(view, z, view.width * scale, view.height * scale),
+    request,
+  );
+  const heights = unpackHeights(grid);
+  const stride = Math.ceil(heights.length / MOST_CELLS_READ);
+  const land: number[] = [];
+  for (let i = 0; i < heights.length; i += stride) {
+    if (grid.meshes[i] > Mesh.sea) land.push(heights[i]);
+  }
+  if (land.length === 0) return null;
+  const sorted = Float32Array.from(land).sort();
+  const skipped = Math.floor(sorted.length * OUTLIER_SHARE);
+  return {lowM: sorted[skipped], highM: sorted[sorted.length - 1 - skipped]};
+};
+
+/** One more stop above the last, as far on as the last was from its neighbour. */
+export const nextStop = (stops: PaletteStop[]): PaletteStop => {
+  const [top = 0, below = top] = stops.map(({eleM}) => eleM).reverse();
+  return {
+    eleM: Math.round((top + (top - below || 1)) * 100) / 100,
+    color: SPECTRUM[stops.length % SPECTRUM.length],
+  };
+};

@@ -1,0 +1,123 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider, useFormik} from 'formik';
+
+import {IconButton} from '@/components/buttons/IconButton';
+import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
+import {LeaveGuard} from '@/components/dialogs/LeaveGuard';
+import {Choice} from '@/components/inputs/Choice';
+import {FormTextField} from '@/components/inputs/FormTextField';
+import {Screen} from '@/components/layout/Screen';
+import {Banner} from '@/components/messages/Banner';
+import type {View} from '@/model/palette/stops';
+import type {Palette} from '@/model/relief/types';
+import {showError} from '@/runtime/notices';
+import {deletePalette, savePalette} from '@/runtime/palettes';
+import {
+  fieldsOfStops,
+  paletteOfFields,
+  paletteSchema,
+  type PaletteFields,
+} from '@/schemas/palette';
+import {PalettePreview} from '@/screens/PaletteEditorScreen/components/PalettePreview';
+import {SpreadButtons} from '@/screens/PaletteEditorScreen/components/SpreadButtons';
+import {StopList} from '@/screens/PaletteEditorScreen/components/StopList';
+import {spacing} from '@/theme';
+
+type Props = {palette: Palette; isNew: boolean; firstView: View};
+
+export const PaletteForm = ({palette, isNew, firstView}: Props) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [view, setView] = useState(firstView);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDone, setIsDone] = useState(false);
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  const finish = (work: Promise<void>) =>
+    work.then(() => setIsDone(true), showError);
+  const form = useFormik<PaletteFields>({
+    initialValues: {...palette, stops: fieldsOfStops(palette.stops)},
+    validationSchema: paletteSchema(t),
+    onSubmit: fields =>
+      finish(savePalette(paletteOfFields(palette.id, fields))),
+  });
+  const draft = useMemo(
+    () => paletteOfFields(palette.id, form.values),
+    [palette.id, form.values],
+  );
+
+  return (
+    <Screen
+      title={t('terrain.palette.title')}
+      actions={
+        <>
+          {!isNew && (
+            <IconButton
+              icon="delete"
+              label={t('common.delete')}
+              onPress={() => setIsDeleting(true)}
+            />
+          )}
+          <IconButton
+            icon="check"
+            label={t('common.save')}
+            disabled={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }>
+      <PalettePreview
+        palette={draft}
+        onSettle={({lat, lon, zoom}) => setView({...view, lat, lon, zoom})}
+      />
+      {form.submitCount > 0 && !form.isValid && (
+        <Banner tone="error" message={t('terrain.palette.mend')} />
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}>
+        <FormikProvider value={form}>
+          <SpreadButtons view={view} />
+          <Choice
+            hidesLabel
+            label={t('terrain.palette.blending')}
+            options={[
+              {value: false, label: t('terrain.palette.smooth')},
+              {value: true, label: t('terrain.palette.banded')},
+            ]}
+            value={form.values.isBanded}
+            onChange={value => form.setFieldValue('isBanded', value)}
+          />
+          <FormTextField name="name" label={t('common.name')} />
+          <StopList />
+        </FormikProvider>
+      </ScrollView>
+      <ConfirmDialog
+        isDangerous
+        isOpen={isDeleting}
+        onClose={() => setIsDeleting(false)}
+        title={t('terrain.palette.delete_title')}
+        message={t('terrain.palette.delete_message', {name: palette.name})}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => finish(deletePalette(palette.id))}
+      />
+      <LeaveGuard isUnsaved={form.dirty && !isDone} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    padding: spacing.md,
+    gap: spacing.sm,
+  },
+});
