@@ -1,1 +1,25 @@
 require('react-native-gesture-handler/jestSetup');
+
+process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+
+// Tests reach no real host.
+globalThis.fetch = () =>
+  Promise.reject(new TypeError('Network request failed'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList's own set-up file is broken.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = height => () => ({x: 0, y: 0, width: 360, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: sized(640),
+    measureFirstChildLayout: sized(640),
+    measureItemLayout: sized(56),
+  };
+});

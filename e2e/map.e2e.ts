@@ -1,0 +1,176 @@
+import {tileKey} from '@/model/geo/mercator';
+import {coverOf} from '@/model/staging/cover';
+import {
+  button,
+  FUJI,
+  hatchShare,
+  linkTo,
+  mapIsDrawn,
+  mapOf,
+  moveMap,
+  onboard,
+  openApp,
+  openTool,
+  TAKAO,
+  withMap,
+} from '@e2e/support/app';
+import {expect, needsSharedData, test} from '@e2e/support/test';
+
+const cameraOf = page =>
+  withMap(page, map => ({...map.getCenter(), zoom: map.getZoom()}));
+
+test('a link opens its place, and the map reopens where it was left', async ({
+  page,
+  network,
+}) => {
+  network.isCut = true;
+  await page.goto(linkTo(FUJI));
+  await onboard(page);
+  await mapIsDrawn(page);
+  expect(await cameraOf(page)).toEqual({
+    lat: FUJI.lat,
+    lng: FUJI.lon,
+    zoom: 13,
+  });
+  expect(await hatchShare(page)).toBeGreaterThan(0.05);
+
+  await moveMap(page, {lat: 47.25, lon: 11.5, zoom: 9});
+  await expect(page.getByRole('img', {name: 'Scale: 10 km'})).toBeVisible();
+  await page.goto('/');
+  await mapIsDrawn(page);
+  expect(await cameraOf(page)).toEqual({lat: 47.25, lng: 11.5, zoom: 9});
+});
+
+test('the map follows the position until it is dragged', async ({
+  page,
+  context,
+  network,
+}) => {
+  network.isCut = true;
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({
+    latitude: 35.6,
+    longitude: 139.2,
+    accuracy: 20,
+  });
+  await openApp(page, FUJI);
+  const follow = page.getByRole('switch', {name: 'Follow my position'});
+  await follow.click();
+  await expect
+    .poll(async () => (await cameraOf(page)).lat)
+    .toBeCloseTo(35.6, 5);
+  await context.setGeolocation({
+    latitude: 35.6001,
+    longitude: 139.2,
+    accuracy: 20,
+  });
+  await expect
+    .poll(async () => (await cameraOf(page)).lat)
+    .toBeCloseTo(35.6001, 5);
+  await mapIsDrawn(page);
+  expect(
+    await withMap(page, map =>
+      map
+        .queryRenderedFeatures(map.project(map.getCenter()))
+        .map(({layer}) => layer.id),
+    ),
+  ).toEqual(expect.arrayContaining(['position-dot', 'position-accuracy']));
+
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(160, 340, {steps: 4});
+  await page.mouse.up();
+  await expect(follow).not.toBeChecked();
+});
+
+test('staging would have written every tile that the engine asks for', async ({
+  page,
+  network,
+}) => {
+  network.isCut = true;
+  await openApp(page, TAKAO);
+  await mapIsDrawn(page);
+  const asked = await withMap(page, async map => {
+    const requests: any[] = [];
+    map.on('sourcedataloading', ({tile, source}) => {
+      if (!tile || source.type !== 'raster') return;
+      const {z, x, y} = tile.tileID.canonical;
+      const {lat, lng} = map.getCenter().wrap();
+      const view = {
+        lat,
+        lon: lng,
+        zoom: map.getZoom(),
+        bearing: map.getBearing(),
+        pitch: 0,
+      };
+      const painter = {minZoom: source.minzoom, maxZoom: source.maxzoom};
+      requests.push({tile: {z, x, y}, view, painter});
+    });
+    for (let step = 0; step < 60; step++) {
+      map.jumpTo({
+        center: [
+          step < 50 ? 139.2 + step / 300 : 179.99 + (step - 55) / 100,
+          35.6 + Math.sin(step) / 99,
+        ],
+        zoom: 13 + 4 * Math.sin(step / 5),
+        bearing: step * 23,
+      });
+      map.redraw();
+    }
+    return requests;
+  });
+  const size = (await mapOf(page).boundingBox())!;
+  const unstaged = asked.filter(({tile, view, painter}) => {
+    const cover = coverOf({...size, ...view}, {type: 'raster', painter});
+    return !cover.some(staged => tileKey(staged.tile) === tileKey(tile));
+  });
+  expect(asked.length).toBeGreaterThan(200);
+  expect(unstaged).toEqual([]);
+});
+
+test('a second tab waits for the first, and says so', async ({
+  page,
+  context,
+  network,
+}) => {
+  network.isCut = true;
+  await openApp(page, FUJI);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('open in another tab')).toBeVisible();
+  await page.close();
+  await mapIsDrawn(second);
+});
+
+test.describe('on real ground', () => {
+  needsSharedData();
+
+  test('the grid is labelled, and 3D lifts the map to its real height', async ({
+    page,
+  }) => {
+    await openApp(page, {...FUJI, zoom: 12});
+    await page.getByRole('switch', {name: 'MGRS grid'}).click();
+    await expect
+      .poll(() =>
+        withMap(page, map =>
+          map
+            .queryRenderedFeatures({layers: ['grid-labels']})
+            .map(({properties}) => properties.label),
+        ),
+      )
+      // Fuji's summit is 54S TE 935 154.
+      .toEqual(expect.arrayContaining(['54S TE', '93', '15']));
+
+    await openTool(page, '3D');
+    await expect(button(page, 'Turn left')).toBeVisible();
+    await mapIsDrawn(page);
+    await expect
+      .poll(() =>
+        withMap(page, (map, at) => map.queryTerrainElevation(at), [
+          FUJI.lon,
+          FUJI.lat,
+        ]),
+      )
+      .toBeGreaterThan(3650);
+  });
+});

@@ -1,0 +1,98 @@
+import {File} from 'expo-file-system';
+
+import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
+
+import {tileKey, tilesIn} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import {viewportOf} from '@/model/scene/camera';
+import type {Camera} from '@/model/scene/types';
+
+export const SCREEN = {width: 200, height: 200};
+
+type Source = {props: any; answers: Map<string, Uint8Array | null>};
+type Layer = {id: string; source?: string; type: string};
+
+const demand = (holds: unknown, message: string) => {
+  if (!holds) throw new Error(`Mapbox: ${message}`);
+};
+
+/**
+ * Mapbox's rules: a source's props are read once, a tile's file is asked for
+ * once, ids are unique, and a layer goes where it is told when it is added.
+ */
+export class FakeMapEngine {
+  static open: FakeMapEngine[] = [];
+
+  sources = new Map<string, Source>();
+  layers: Layer[];
+  terrain?: string;
+  glyphs: string;
+  camera: Camera = {lat: 0, lon: 0, zoom: 0, bearing: 0, pitch: 0};
+  private timer?: ReturnType<typeof setTimeout>;
+
+  constructor(public props: any) {
+    const style = JSON.parse(props.styleJSON);
+    demand(validateStyleMin(style).length === 0, 'invalid style');
+    this.layers = style.layers;
+    this.glyphs = style.glyphs;
+  }
+
+  /** What the screen has for a tile: the topmost raster source's file. */
+  shown = (tile: TileId) =>
+    this.layers
+      .map(({source}) => this.sources.get(source!)?.answers.get(tileKey(tile)))
+      .findLast(Boolean);
+
+  tilesInView = (maxZoom = 22) =>
+    tilesIn(
+      viewportOf({...this.camera, pitch: 0}, SCREEN).bounds,
+      Math.min(maxZoom, Math.round(this.camera.zoom + 1)),
+    );
+
+  move(change: Partial<Camera>, isGestureActive = true) {
+    demand(Object.values(change).every(Number.isFinite), 'camera not finite');
+    const {lat, lon, zoom, bearing, pitch} = Object.assign(this.camera, change);
+    this.render();
+    this.props.onCameraChanged({
+      properties: {center: [lon, lat], zoom, heading: bearing, pitch},
+      gestures: {isGestureActive},
+    });
+  }
+
+  addSource(props: any) {
+    demand(!this.sources.has(props.id), `source ${props.id} exists`);
+    this.sources.set(props.id, {props, answers: new Map()});
+    this.render();
+    return () => void this.sources.delete(props.id);
+  }
+
+  addLayer(layer: Layer, belowId: string) {
+    const indexOf = (id: string) => this.layers.findIndex(one => one.id === id);
+    demand(indexOf(layer.id) < 0, `layer ${layer.id} exists`);
+    demand(indexOf(belowId) >= 0, `no layer ${belowId}`);
+    this.layers.splice(indexOf(belowId), 0, layer);
+    return () => void this.layers.splice(indexOf(layer.id), 1);
+  }
+
+  close() {
+    clearTimeout(this.timer);
+    FakeMapEngine.open = FakeMapEngine.open.filter(one => one !== this);
+  }
+
+  private render() {
+    for (const {props, answers} of this.sources.values()) {
+      if (!props.tileUrlTemplates) continue;
+      demand(props.tileSize === 256, 'tiles are 512 points unless told');
+      for (const tile of this.tilesInView(props.maxZoomLevel)) {
+        const key = tileKey(tile);
+        if (answers.has(key)) continue;
+        const file = new File(
+          props.tileUrlTemplates[0].replace('{z}/{x}/{y}', key),
+        );
+        answers.set(key, file.exists ? file.bytesSync() : null);
+      }
+    }
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.props.onMapIdle(), 20);
+  }
+}

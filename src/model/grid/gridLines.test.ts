@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import {forward} from 'mgrs';
+
+import {gridLines} from '@/model/grid/gridLines';
+
+const boxAt = (lat: number, lon: number, reach = 0.03) => ({
+  west: lon - reach,
+  east: lon + reach,
+  south: lat - reach,
+  north: lat + reach,
+});
+
+/** How far a place is from the labelled line, by the MGRS library's own reading. */
+const metresOff = (place: number[], kind: string, label: string) => {
+  const digits = forward(place as [number, number], 5).slice(-10);
+  const read = Number(
+    kind === 'easting' ? digits.slice(0, 5) : digits.slice(5),
+  );
+  return Math.abs(((read - Number(label) * 1000 + 150_000) % 100_000) - 50_000);
+};
+
+test('lines lie on their labels on both sides of any zone border', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: -78, max: 82}),
+      fc.integer({min: -29, max: 30}),
+      (lat, zone) => {
+        const lines = gridLines(boxAt(lat, 6 * zone), 1000).filter(
+          ({kind}) => kind !== 'zone',
+        );
+        expect(lines.length).toBeGreaterThan(6);
+        for (const {kind, label, path} of lines) {
+          const middle = path[0].map(
+            (value, axis) => (value + path[1][axis]) / 2,
+          );
+          expect(metresOff(middle, kind, label)).toBeLessThanOrEqual(2);
+        }
+      },
+    ),
+    {numRuns: 40},
+  );
+});
+
+test('no line crosses a zone border, and each side reaches it', () => {
+  const spans = gridLines(boxAt(35.5, 138), 1000)
+    .filter(({kind}) => kind === 'northing')
+    .map(({path}) => [path[0][0], path.at(-1)![0]]);
+  expect(spans.filter(([west, east]) => west < 138 && east > 138)).toEqual([]);
+  expect(spans.some(([west]) => west === 138)).toBe(true);
+  expect(spans.some(([, east]) => east === 138)).toBe(true);
+});
+
+test("Bergen lies in Norway's widened zone", () => {
+  expect(gridLines(boxAt(60.39, 5.32)).map(({label}) => label)).toEqual([
+    '32V',
+  ]);
+});

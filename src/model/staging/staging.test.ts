@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+
+import {
+  latOfMercator,
+  lonOfMercator,
+  tileAt,
+  tileKey,
+} from '@/model/geo/mercator';
+import {groundAt} from '@/model/scene/camera';
+import {createPaintQueue} from '@/model/scene/paintQueue';
+import {coverOf} from '@/model/staging/cover';
+import {createStage, SPARE_FILES} from '@/model/staging/stage';
+
+const VIEW = {
+  lat: 35.6,
+  lon: 139.2,
+  zoom: 13,
+  bearing: 0,
+  pitch: 0,
+  width: 390,
+  height: 700,
+};
+
+const rig = (paint = async (_tile): Promise<unknown> => {}) => {
+  const disk = new Set<string>();
+  const painted: string[] = [];
+  const queue = createPaintQueue();
+  const source: any = {
+    type: 'raster',
+    painter: {
+      minZoom: 0,
+      maxZoom: 20,
+      paint: async tile => {
+        painted.push(tileKey(tile));
+        await paint(tile);
+        return {state: 'complete', picture: {kind: 'encoded'}};
+      },
+    },
+  };
+  const files = {
+    write: async path => void disk.add(path),
+    remove: async path => void disk.delete(path),
+  };
+  const stage = createStage({files, queue} as any, source, 'a', () => {});
+  const show = view => {
+    queue.centreOn(view);
+    stage.want(coverOf(view, source));
+  };
+  return {disk, painted, source, show};
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+test('every point of a turned view lies on a staged tile of the shown zoom', () => {
+  const share = fc.integer({min: -499, max: 499}).map(n => n / 1000);
+  fc.assert(
+    fc.property(
+      share,
+      share,
+      share,
+      share,
+      share,
+      share,
+      (lat, lon, zoom, turn, right, ahead) => {
+        const view = {
+          ...VIEW,
+          lat: lat * 140,
+          lon: lon * 360.7,
+          zoom: 11 + zoom * 14,
+          bearing: turn * 360,
+        };
+        const [x, y] = groundAt(view, right * view.width, ahead * view.height);
+        const place = {lon: lonOfMercator(x), lat: latOfMercator(y)};
+        const cover = coverOf(view, {...rig().source, isViewOnly: true});
+        expect(cover.map(({tile}) => tile)).toContainEqual(
+          tileAt(place, Math.round(view.zoom + 1)),
+        );
+        expect(cover.length).toBeLessThanOrEqual(30);
+      },
+    ),
+  );
+});
+
+test('the overview and then the centre come first', async () => {
+  const {painted, show} = rig();
+  show(VIEW);
+  await jest.runAllTimersAsync();
+  expect(painted[0]).toBe(tileKey(tileAt(VIEW, 11)));
+  expect(painted.find(key => key.startsWith('14/'))).toBe(
+    tileKey(tileAt(VIEW, 14)),
+  );
+});
+
+test('tiles that left the view before their turn are never painted', async () => {
+  const {painted, source, show} = rig();
+  const elsewhere = {...VIEW, lon: 11};
+  show(VIEW);
+  show(elsewhere);
+  await jest.runAllTimersAsync();
+  expect(painted).toHaveLength(coverOf(elsewhere, source).length);
+});
+
+test('tiles that wait on the network hold up no stored tile', async () => {
+  const {disk, show} = rig(({z}) =>
+    z === 14 ? Promise.resolve() : new Promise(() => {}),
+  );
+  show(VIEW);
+  await jest.runAllTimersAsync();
+  expect(disk).toContain(`a/${tileKey(tileAt(VIEW, 14))}.png`);
+});
+
+test('the folder stays bounded over a pan of 1,000 tiles', async () => {
+  const {disk, painted, source, show} = rig();
+  for (let lon = 100; painted.length < 1000; lon += 0.1) {
+    show({...VIEW, lon});
+    await jest.runAllTimersAsync();
+    expect(disk.size).toBeLessThanOrEqual(
+      coverOf({...VIEW, lon}, source).length + SPARE_FILES,
+    );
+  }
+});
