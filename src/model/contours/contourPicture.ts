@@ -38,9 +38,16 @@ float4 rates(float t) {
     + t * (float4(2.0, -5.0, 4.0, -1.0) + t * float4(-1.5, 4.5, -4.5, 1.5));
 }
 
-float line(float cm, float cmPerPx, float everyCm, float widthPoints) {
-  float offCm = abs(cm - everyCm * floor(cm / everyCm + 0.5));
-  return saturate(0.5 + 0.5 * widthPoints * pxPerPoint - offCm / cmPerPx);
+float least(float4x4 cells) {
+  float4 low = min(min(cells[0], cells[1]), min(cells[2], cells[3]));
+  return min(min(low.x, low.y), min(low.z, low.w));
+}
+
+// A level that the cells come near but never cross has no line.
+float line(float cm, float cmPerPx, float2 range, float everyCm, float points) {
+  float level = everyCm * floor(cm / everyCm + 0.5);
+  if (level <= range.x || level > range.y) return 0.0;
+  return saturate(0.5 + 0.5 * points * pxPerPoint - abs(cm - level) / cmPerPx);
 }
 
 half4 main(float2 xy) {
@@ -50,12 +57,14 @@ half4 main(float2 xy) {
   float2 down = float2(0.0, 1.0);
   float4x4 cells = float4x4(
     row(at - down), row(at), row(at + down), row(at + 2.0 * down));
-  float4 lowest = min(min(cells[0], cells[1]), min(cells[2], cells[3]));
-  if (any(equal(lowest, float4(NO_DATA)))) return half4(0.0);
+  float2 range = float2(least(cells), -least(cells * -1.0));
+  if (range.x == NO_DATA) return half4(0.0);
 
   // Small numbers keep a float exact on a summit.
   float indexCm = intervalCm * INDEX_EVERY;
-  cells -= indexCm * floor(cells[1].y / indexCm);
+  float baseCm = indexCm * floor(cells[1].y / indexCm);
+  cells -= baseCm;
+  range -= baseCm;
   float4 across = cells * weights(t.y);
   // Ground exactly at a level counts as above it, so a flat has one outline.
   float cm = dot(weights(t.x), across) + 0.5;
@@ -65,8 +74,9 @@ half4 main(float2 xy) {
 
   // Lines thin out where they would merge, as on a printed map.
   float gapPoints = intervalCm / (cmPerPx * pxPerPoint);
-  float plain = line(cm, cmPerPx, intervalCm, 0.7) * smoothstep(1.2, 3.0, gapPoints);
-  float index = line(cm, cmPerPx, indexCm, 1.3);
+  float plain = line(cm, cmPerPx, range, intervalCm, 0.7)
+    * smoothstep(1.2, 3.0, gapPoints);
+  float index = line(cm, cmPerPx, range, indexCm, 1.3);
   return ${skslColour(CONTOUR_COLOR)} * half(max(0.62 * plain, 0.82 * index));
 }`;
 

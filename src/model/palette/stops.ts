@@ -45,10 +45,12 @@ export const fitStops = (
 ) => {
   // The last band needs room above its stop.
   const steps = colors.length - (isBanded ? 0 : 1);
-  const spanCm = Math.max(steps, (highM - lowM) * 100);
-  const unitCm = 10 ** Math.max(0, Math.floor(Math.log10(spanCm / steps)) - 1);
-  const fromCm = Math.floor(Math.round(lowM * 100) / unitCm) * unitCm;
-  const stepCm = Math.ceil(Math.round(spanCm) / steps / unitCm) * unitCm;
+  const [lowCm, highCm] = [lowM, highM].map(eleM => Math.round(eleM * 100));
+  const digits = Math.floor(Math.log10((highCm - lowCm) / steps));
+  const unitCm = 10 ** Math.max(0, digits - 1);
+  const fromCm = Math.floor(lowCm / unitCm) * unitCm;
+  const stepCm =
+    Math.max(1, Math.ceil((highCm - fromCm) / steps / unitCm)) * unitCm;
   return evenStops(colors, fromCm / 100, stepCm / 100, colors.length);
 };
 
