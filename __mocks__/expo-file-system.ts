@@ -61,6 +61,15 @@ export class Directory {
   get exists() {
     return fakeDisk.folders.has(bare(this.uri));
   }
+  list() {
+    demand(this.exists, `No such folder: ${this.uri}`);
+    const inside = (uris: Iterable<string>) =>
+      [...uris].filter(uri => `${parentOf(uri)}/` === this.uri);
+    return [
+      ...inside(fakeDisk.folders).map(uri => new Directory(uri)),
+      ...inside(fakeDisk.files.keys()).map(uri => new File(uri)),
+    ];
+  }
   create(options: CreateOptions = {}) {
     demand(!this.exists || !!options.idempotent, 'The folder already exists');
     demandParent(bare(this.uri), options);

@@ -1,10 +1,13 @@
 import {crc32, deflateSync} from 'node:zlib';
 
+import {createDownloader} from '@/model/downloads/createDownloader';
+import type {DownloadJob} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import {createTileSource} from '@/model/tiles/createTileSource';
 import {createHosts} from '@/model/tiles/hosts';
 import {createTileServices} from '@/model/tiles/tileServices';
 import type {HttpRequest, TileSet} from '@/model/tiles/types';
+import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
 import type {FileStore} from '@/services/files/types';
@@ -63,6 +66,16 @@ type Serve = (
 
 export const servePng: Serve = url => new Response(pngOf(url));
 
+/** GSI's standard map and 10 m heights everywhere, and no other tile. */
+export const serveJapan: Serve = (url, request) => {
+  if (url.endsWith('/planet')) {
+    return new Response(JSON.stringify({tiles: [`${url}/{z}/{x}/{y}.pbf`]}));
+  }
+  return /\/(std|dem_png)\//.test(url)
+    ? servePng(url, request)
+    : new Response(null, {status: 404});
+};
+
 /**
  * The real tile source and store over a disk in memory. `net.serve` stands for
  * the network, and `restart` loses all that is not on the disk.
@@ -99,6 +112,43 @@ export const createTileRig = (options?: {
     return {store, tiles};
   };
   return {...restart(), restart, disk, database, net, unavailable, heard};
+};
+
+/** The real downloader over a rig. `until` waits for a job to have some fields. */
+export const startDownloader = async ({
+  tiles,
+  store,
+  database,
+  net,
+}: ReturnType<typeof createTileRig>) => {
+  const busy: boolean[] = [];
+  let jobs: DownloadJob[] = [];
+  let look = () => {};
+  const downloader = createDownloader({
+    tiles,
+    store,
+    jobStore: createJobStore(database),
+    isOnline: () => net.isOnline,
+    onBusy: isBusy => isBusy !== busy.at(-1) && busy.push(isBusy),
+    onChange: changed => {
+      jobs = changed;
+      look();
+    },
+  });
+  await downloader.start();
+
+  const until = (id: string, fields: Partial<DownloadJob>) =>
+    new Promise<DownloadJob>(resolve => {
+      const names = Object.keys(fields) as (keyof DownloadJob)[];
+      look = () => {
+        const job = jobs.find(each => each.id === id);
+        if (job && names.every(name => job[name] === fields[name])) {
+          setTimeout(resolve, 0, job);
+        }
+      };
+      look();
+    });
+  return {downloader, until, busy};
 };
 
 /** Lets writes behind a reply, and checks behind them, finish. */

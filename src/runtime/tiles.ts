@@ -1,3 +1,4 @@
+import {catalogueLayer} from '@/model/layers/catalogue';
 import {customMapId} from '@/model/layers/customLayer';
 import {createArrivals} from '@/model/tiles/arrivals';
 import {createTileSource} from '@/model/tiles/createTileSource';
@@ -22,7 +23,7 @@ export const tileDatabase = openDatabase(
   files.directory,
 );
 export const tileStore = createTileStore(files, tileDatabase);
-export const arrivals = createArrivals();
+const arrivals = createArrivals();
 
 export const tiles = createTileSource({
   store: tileStore,
@@ -33,6 +34,7 @@ export const tiles = createTileSource({
     has: id => store.getState().layers.unavailableIds.includes(id),
     mark: (id, isUnavailable) => {
       store.dispatch(markUnavailable({id, isUnavailable}));
+      arrivals.announce();
     },
   },
 });
@@ -48,7 +50,19 @@ export const tileSource: TileSource = {
 /** Called when tiles that were unreachable may now be had; returns the way to stop. */
 export const onTilesMayHaveArrived = arrivals.listen;
 
+/** Clears the mark of each unavailable layer that is serving again. */
+export const recheckUnavailableLayers = () => {
+  for (const id of store.getState().layers.unavailableIds) {
+    const layer = catalogueLayer(id);
+    if (layer) tiles.recheckUnavailable(layer).catch(() => {});
+  }
+};
+
 watchState(
   ({status}) => status.isOnline && status.isForeground,
-  isActive => isActive && arrivals.announce(),
+  isActive => {
+    if (!isActive) return;
+    arrivals.announce();
+    recheckUnavailableLayers();
+  },
 );

@@ -1,9 +1,18 @@
-// SEAM(tiles)
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-const initialState: object = {};
+import type {DownloadJob} from '@/model/downloads/types';
+
+/** Oldest first; null until the list has been read. */
+const initialState: {jobs: DownloadJob[] | null} = {jobs: null};
+
 export const downloadsSlice = createSlice({
   name: 'downloads',
   initialState,
-  reducers: {},
+  reducers: {
+    listDownloads: (_, {payload}: PayloadAction<DownloadJob[]>) => ({
+      jobs: payload,
+    }),
+  },
 });
+
+export const {listDownloads} = downloadsSlice.actions;

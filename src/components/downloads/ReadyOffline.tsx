@@ -1,4 +1,95 @@
-// SEAM(tiles)
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/buttons/Button';
+import {JobProgress} from '@/components/downloads/JobProgress';
+import {ReadyCheck} from '@/components/downloads/ReadyCheck';
+import {layerNames} from '@/components/layers/layerName';
+import {Banner} from '@/components/messages/Banner';
+import {itemName} from '@/components/records/itemName';
+import {useChosenLayers} from '@/hooks/useChosenLayers';
+import {useItemBlocks} from '@/hooks/useItemBlocks';
+import {useAppSelector} from '@/hooks/useStore';
+import {barredLayers, estimate, isCoveredBy} from '@/model/downloads/plan';
+import type {DownloadPlan} from '@/model/downloads/types';
+import {downloader} from '@/runtime/downloads';
+import {newId} from '@/services/ids/newId';
+import {describeError} from '@/translations/describeError';
+
+type Props = {
+  itemId: string;
+  /** Checks without being asked, and shows only what is wrong. */
+  isQuietWhenReady?: boolean;
+};
+
+const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
+  const {t} = useTranslation();
+  const {value, error} = useItemBlocks(itemId);
+  const {maps} = useChosenLayers();
+  const jobs = useAppSelector(state => state.downloads.jobs);
+  const layerIds = maps.map(({id}) => id).join(' ');
+  // Enough never to be hatched, and the least to fetch at a trailhead.
+  const plan = useMemo(
+    (): DownloadPlan | undefined =>
+      value && {
+        blocks: value.blocks,
+        layerIds: layerIds.split(' '),
+        detail: 'light',
+      },
+    [value, layerIds],
+  );
+
+  if (error) return <Banner tone="error" message={describeError(error)} />;
+  if (!value || !plan) return null;
+  if (estimate(plan.blocks.length, plan).isOverLimit) {
+    return <Banner tone="warning" message={t('downloads.ready.too_long')} />;
+  }
+
+  const covering = (jobs ?? []).filter(
+    job => job.state !== 'deleting' && isCoveredBy(plan, job),
+  );
+  const underWay = covering.find(
+    job => job.state === 'running' || job.state === 'queued',
+  );
+  const barred = barredLayers(maps);
+  const fetchGaps = () =>
+    covering.length > 0
+      ? downloader.repair(covering[0].id)
+      : downloader.add(newId(), itemName(value.item), plan);
+
+  return (
+    <>
+      {underWay ? (
+        <JobProgress job={underWay} />
+      ) : (
+        <ReadyCheck
+          plan={plan}
+          isQuietWhenReady={isQuietWhenReady}
+          onFetch={fetchGaps}
+        />
+      )}
+      {barred.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('downloads.pick.left_out', {names: layerNames(barred)})}
+        />
+      )}
+    </>
+  );
+};
+
 /** Checks the disk for a track, route or point, and offers to fetch the gaps. */
-export const ReadyOffline = (_: {itemId: string; isQuietWhenReady?: boolean}) =>
-  null;
+export const ReadyOffline = (props: Props) => {
+  const {t} = useTranslation();
+  const [isAsked, setIsAsked] = useState(false);
+  return isAsked || props.isQuietWhenReady ? (
+    <ItemCheck {...props} />
+  ) : (
+    <Button
+      variant="outlined"
+      icon="offline-pin"
+      label={t('downloads.ready.ask')}
+      onPress={() => setIsAsked(true)}
+    />
+  );
+};

@@ -28,20 +28,28 @@ export const resolveStack = (
 
 export const stackScene = (
   source: TileSource,
-  base: TilePainter,
-  overlays: ShownOverlay[],
+  basePainter: TilePainter,
+  {base, terrainMap, overlays}: ReturnType<typeof resolveStack>,
 ): Scene => {
   const painted = [
-    {id: 'base', painter: base, opacity: 100},
+    {id: 'base', layer: base ?? terrainMap, painter: basePainter, opacity: 100},
     ...overlays.map(({layer, opacity}) => ({
       id: `overlay-${layer.id}`,
+      layer,
       painter: layerPainter(source, layer, 'overlay'),
       opacity,
     })),
   ];
   return {
     sources: Object.fromEntries(
-      painted.map(({id, painter}) => [id, {type: 'raster', painter}]),
+      painted.map(({id, layer, painter}) => [
+        id,
+        {
+          type: 'raster',
+          painter,
+          isViewOnly: layer?.restriction === 'forbidden',
+        },
+      ]),
     ),
     layers: painted.map(({id, opacity}) => ({
       id,

@@ -1,6 +1,7 @@
 import type {TileSet} from '@/model/tiles/types';
 
 export const LAYER_CATEGORIES = [
+  'custom',
   'base',
   'relief',
   'photo',
@@ -17,7 +18,6 @@ export const LAYER_CATEGORIES = [
   'population',
   'open_map',
   'abroad',
-  'custom',
 ] as const;
 export type LayerCategory = (typeof LAYER_CATEGORIES)[number];
 

@@ -56,12 +56,11 @@ export const createAvailability = (
   };
 
   return {
-    check,
-    /** As `check`, but asks nothing when the set's last answer was a tile. */
+    /** Asks only for a set that is marked, in case it is back. */
+    recheck: async (set: TileSet) => unavailable.has(set.id) && check(set),
+    /** Asks only when the set's last answer was no tile. */
     confirm: async (set: TileSet) =>
-      watchOf(set).absentRun > 0 || unavailable.has(set.id)
-        ? check(set)
-        : false,
+      watchOf(set).absentRun > 0 ? check(set) : unavailable.has(set.id),
     note: async (set: TileSet, tile: TileId, {status}: Answer) => {
       if (status === 'unreachable') return;
       if (status !== 'absent') return noteServed(set, tile);

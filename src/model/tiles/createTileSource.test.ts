@@ -220,7 +220,7 @@ describe('"Unavailable"', () => {
     expect(await rig.tiles.get(MAP, aTile())).toEqual(FOUND);
 
     rig.net.serve = servePng;
-    expect(await rig.tiles.checkUnavailable(MAP)).toBe(false);
+    expect(await rig.tiles.recheckUnavailable(MAP)).toBe(false);
     expect((await rig.tiles.get(MAP, aTile(10))).status).toBe('found');
   });
 });

@@ -197,15 +197,18 @@ export const createTileSource = (ports: Ports) => {
     get,
     keep,
     /** What is really on disk. */
-    look: async ({set, tile}: TileNeed) =>
-      mayHold(set, tile)
-        ? resultOf(await store.read(storeKey(set, tile)))
-        : ABSENT,
+    look: async ({set, tile}: TileNeed) => {
+      if (!mayHold(set, tile)) return ABSENT;
+      const stored = await store.read(storeKey(set, tile));
+      // The 404s of a map that has gone do not show that nothing is there.
+      const isGone = set.kind === 'raster' && unavailable.has(set.id);
+      return isGone && !stored?.bytes ? UNREACHABLE : resultOf(stored);
+    },
     discard: (set: TileSet, tile: TileId) => {
       unsaved.delete(storeKey(set, tile));
       return store.drop(storeKey(set, tile));
     },
-    checkUnavailable: availability.check,
+    recheckUnavailable: availability.recheck,
     confirmUnavailable: availability.confirm,
   };
 };

@@ -2,10 +2,8 @@ import {Directory, File, Paths} from 'expo-file-system';
 
 import type {FileArea, FileStore} from '@/services/files/types';
 
-const DISPOSABLE_AREAS: FileArea[] = ['staging', 'exports'];
-
 export const openFileStore = (area: FileArea): FileStore => {
-  const home = DISPOSABLE_AREAS.includes(area) ? Paths.cache : Paths.document;
+  const home = area === 'staging' ? Paths.cache : Paths.document;
   const directory = Paths.join(home, area);
   const uriOf = (path: string) =>
     Paths.join(directory, path).replace(/\/$/, '');

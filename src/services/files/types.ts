@@ -16,6 +16,5 @@ export interface FileStore {
   directory?: string;
 }
 
-/** The system may empty `staging` and `exports` when it needs room. */
-export type FileArea =
-  'photos' | 'customMaps' | 'tiles' | 'staging' | 'exports';
+/** The system may empty `staging` when it needs room. */
+export type FileArea = 'photos' | 'tiles' | 'staging';

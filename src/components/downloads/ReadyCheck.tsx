@@ -1,0 +1,62 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {storedNames} from '@/components/layers/layerName';
+import {Banner} from '@/components/messages/Banner';
+import {Progress} from '@/components/messages/Progress';
+import {useAsync} from '@/hooks/useAsync';
+import {findGaps} from '@/model/downloads/findGaps';
+import {layersOf} from '@/model/downloads/plan';
+import type {DownloadPlan} from '@/model/downloads/types';
+import {showError} from '@/runtime/notices';
+import {tiles} from '@/runtime/tiles';
+import {describeError} from '@/translations/describeError';
+
+type Props = {
+  /** Memoised: the disk is read again when it changes. */
+  plan: DownloadPlan;
+  onFetch: () => Promise<void>;
+  isQuietWhenReady?: boolean;
+};
+
+/** Reads every tile of a plan from the disk, and gives the verdict. */
+export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
+  const {t} = useTranslation();
+  const {
+    value: gaps,
+    error,
+    isLoading,
+    progress,
+  } = useAsync(useCallback(job => findGaps(tiles, plan, job), [plan]));
+
+  if (error) return <Banner tone="error" message={describeError(error)} />;
+  if (gaps?.length && !isLoading) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off"
+        title={t('downloads.ready.no')}
+        message={t('downloads.ready.gaps', {
+          gaps: gaps.length,
+          blocks: plan.blocks.length,
+        })}
+        action={{
+          label: t('downloads.ready.fetch'),
+          onPress: () => onFetch().catch(showError),
+        }}
+      />
+    );
+  }
+  if (isQuietWhenReady) return null;
+  return isLoading ? (
+    <Progress label={t('downloads.ready.checking')} share={progress} />
+  ) : (
+    <Banner
+      tone="success"
+      title={t('downloads.ready.yes')}
+      message={t('downloads.ready.yes_message', {
+        names: storedNames(layersOf(plan)),
+      })}
+    />
+  );
+};

@@ -1,0 +1,139 @@
+import {findGaps} from '@/model/downloads/findGaps';
+import type {DownloadPlan} from '@/model/downloads/types';
+import {tileAt} from '@/model/geo/mercator';
+import {catalogueLayer} from '@/model/layers/catalogue';
+import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
+import {createTileRig, serveJapan, startDownloader} from '@testing/tileRig';
+
+jest.setTimeout(60_000);
+
+const BLOCK = tileAt({lat: 35.6252, lon: 139.2436}, 13);
+const NEXT_BLOCK = {...BLOCK, x: BLOCK.x + 1};
+const PLAN: DownloadPlan = {
+  blocks: [BLOCK],
+  layerIds: ['gsi-std'],
+  detail: 'light',
+};
+const STANDARD_MAP = catalogueLayer('gsi-std')!;
+const BLOCK_FILE = `gsi-std/13/${BLOCK.x}/${BLOCK.y}`;
+
+const openApp = async () => {
+  const rig = createTileRig();
+  rig.net.serve = serveJapan;
+  return {...rig, ...(await startDownloader(rig))};
+};
+
+const download = async (
+  app: Awaited<ReturnType<typeof openApp>>,
+  id = 'a',
+  plan = PLAN,
+) => {
+  await app.downloader.add(id, id, plan);
+  return app.until(id, {state: 'complete'});
+};
+
+test('a block brings its map at every zoom, each tile asked for once', async () => {
+  const app = await openApp();
+  await app.tiles.get(STANDARD_MAP, BLOCK);
+  const layerIds = ['gsi-std', 'osm', 'old-tokyo50-00'];
+  const job = await download(app, 'a', {...PLAN, layerIds, detail: 'full'});
+
+  const files = [...app.disk.files.keys()];
+  const perZoom = (z: number) =>
+    files.filter(key => key.startsWith(`gsi-std/${z}/`)).length;
+  expect([2, 12, 13, 14, 18].map(perZoom)).toEqual([1, 1, 1, 4, 1024]);
+  expect(new Set(app.net.requests).size).toBe(app.net.requests.length);
+  expect(app.net.requests.join()).not.toMatch(/openstreetmap|ktgis/);
+  expect(job.hasTrails).toBe(true);
+  expect(job.bytes).toBe(
+    [...app.disk.files.values()].reduce((sum, file) => sum + file.length, 0),
+  );
+  expect(app.busy).toEqual([false, true, false]);
+});
+
+test('deleting one of two overlapping downloads keeps what the other needs', async () => {
+  const app = await openApp();
+  await download(app);
+  const filesOfOne = new Map(app.disk.files);
+  await download(app, 'b', {...PLAN, blocks: [BLOCK, NEXT_BLOCK]});
+  expect(new Set(app.net.requests).size).toBe(app.net.requests.length);
+
+  await app.downloader.remove('b');
+  await app.store.clearCache();
+  expect(app.disk.files).toEqual(filesOfOne);
+  const both = {...PLAN, blocks: [BLOCK, NEXT_BLOCK]};
+  expect(await findGaps(app.tiles, both)).toEqual([NEXT_BLOCK]);
+
+  await app.downloader.remove('a');
+  expect(app.disk.files.size).toBe(0);
+  expect(await app.store.usage()).toEqual({cacheBytes: 0, downloadBytes: 0});
+});
+
+test('one failing tile keeps a download from completing until it is served', async () => {
+  const app = await openApp();
+  app.net.serve = (url, request) =>
+    url.includes('/std/13/')
+      ? new Response(null, {status: 500})
+      : serveJapan(url, request);
+  await app.downloader.add('a', 'a', PLAN);
+  await app.until('a', {state: 'queued', problem: 'server'});
+  app.net.serve = serveJapan;
+  app.net.requests.length = 0;
+  await app.until('a', {state: 'complete'});
+  expect(app.net.requests).toEqual([expect.stringContaining('/std/13/')]);
+});
+
+test('the check finds a damaged tile, and a repair fetches only that', async () => {
+  const app = await openApp();
+  await download(app);
+  expect(await findGaps(app.tiles, PLAN)).toEqual([]);
+  app.disk.files.set(BLOCK_FILE, app.disk.files.get(BLOCK_FILE)!.slice(1));
+  expect(await findGaps(app.tiles, PLAN)).toEqual([BLOCK]);
+
+  app.net.requests.length = 0;
+  await app.downloader.repair('a');
+  await app.until('a', {state: 'complete'});
+  expect(app.net.requests).toHaveLength(1);
+  expect(await findGaps(app.tiles, PLAN)).toEqual([]);
+});
+
+test('a full disk pauses the download, across a restart, until it is resumed', async () => {
+  const app = await openApp();
+  app.disk.freeBytes = RESERVE_BYTES;
+  await app.downloader.add('a', 'a', PLAN);
+  await app.until('a', {state: 'paused', problem: 'disk_full'});
+  expect(app.disk.files.size).toBe(0);
+
+  app.disk.freeBytes = 1e10;
+  const next = await startDownloader({...app, ...app.restart()});
+  await next.until('a', {state: 'paused'});
+  await next.downloader.resume('a');
+  await next.until('a', {state: 'complete'});
+  expect(app.disk.files.has(BLOCK_FILE)).toBe(true);
+});
+
+test('a map that answers 404 for everything does not count as stored', async () => {
+  const app = await openApp();
+  await app.tiles.get(STANDARD_MAP, NEXT_BLOCK);
+  app.net.serve = (url, request) =>
+    url.includes('/std/')
+      ? new Response(null, {status: 404})
+      : serveJapan(url, request);
+  await app.downloader.add('a', 'a', PLAN);
+  await app.until('a', {state: 'failed', problem: 'unavailable'});
+  expect(await findGaps(app.tiles, PLAN)).toEqual([BLOCK]);
+
+  app.net.serve = serveJapan;
+  await app.downloader.resume('a');
+  await app.until('a', {state: 'complete'});
+  expect(app.disk.files.has(BLOCK_FILE)).toBe(true);
+});
+
+test('a request past the limit is refused before anything is fetched', async () => {
+  const app = await openApp();
+  const blocks = Array.from({length: 300}, (_, x) => ({...BLOCK, x}));
+  await expect(
+    app.downloader.add('a', 'a', {...PLAN, blocks, detail: 'full'}),
+  ).rejects.toMatchObject({key: 'downloads.too_large'});
+  expect(app.net.requests).toEqual([]);
+});

@@ -1,0 +1,224 @@
+import {isCancellation} from '@/model/async/cancellation';
+import {estimate, layersOf, tooLargeError} from '@/model/downloads/plan';
+import {runPass, type PassProgress} from '@/model/downloads/runPass';
+import type {
+  DownloadJob,
+  DownloadPlan,
+  JobStore,
+} from '@/model/downloads/types';
+import type {Tiles} from '@/model/tiles/createTileSource';
+import {DiskFullError, type TileStore} from '@/model/tiles/TileStore';
+
+const REPORT_MS = 1_000;
+const FIRST_RETRY_MS = 1_000;
+const LAST_RETRY_MS = 30_000;
+/** The speed of the first moments says little of the rest. */
+const SETTLED_MS = 3_000;
+/** Adding up a download's size reads its whole index. */
+const TILES_SIZED_PER_REPORT = 20_000;
+
+type Ports = {
+  tiles: Pick<Tiles, 'keep' | 'recheckUnavailable' | 'confirmUnavailable'>;
+  store: Pick<TileStore, 'heldBytes' | 'release'>;
+  jobStore: JobStore;
+  isOnline: () => boolean;
+  onChange: (jobs: DownloadJob[]) => void;
+  /** Busy until the work is done, or has failed for a minute or so. */
+  onBusy: (isBusy: boolean) => void;
+};
+
+type Outcome = Partial<DownloadJob>;
+
+/** Runs downloads one at a time, and keeps at them until they lack nothing. */
+export const createDownloader = (ports: Ports) => {
+  const {tiles, store, jobStore, isOnline} = ports;
+  const jobs = new Map<string, DownloadJob>();
+  const retries = new Map<string, {at: number; delayMs: number}>();
+  let active: {id: string; stop: AbortController; end: Promise<void>} | null =
+    null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isBusy = false;
+
+  const setBusy = (value: boolean) => ports.onBusy((isBusy = value));
+  const publish = () => ports.onChange([...jobs.values()]);
+
+  const change = (id: string, fields: Outcome) => {
+    const before = jobs.get(id);
+    if (!before || before.state === 'deleting') return Promise.resolve();
+    const job = {...before, ...fields};
+    jobs.set(id, job);
+    publish();
+    return jobStore.save(job);
+  };
+
+  /** Lost progress is only checked again, so a failed save stops nothing. */
+  const note = (id: string, fields: Outcome) =>
+    change(id, fields).catch(() => {});
+
+  const startReports = (job: DownloadJob, progress: PassProgress) => {
+    const startedAt = Date.now();
+    const sizeEvery = Math.ceil(job.total / TILES_SIZED_PER_REPORT);
+    let reports = 0;
+    const noteBytes = (bytes: number) => note(job.id, {bytes});
+    return setInterval(() => {
+      const elapsedMs = Date.now() - startedAt;
+      const gained = progress.done - job.done;
+      const timeLeftMs =
+        elapsedMs >= SETTLED_MS && gained > 0
+          ? (elapsedMs * (job.total - progress.done)) / gained
+          : undefined;
+      const problem = gained > 0 ? undefined : job.problem;
+      void note(job.id, {...progress, timeLeftMs, problem});
+      if (++reports % sizeEvery === 0) {
+        store.heldBytes(job.id).then(noteBytes, () => {});
+      }
+    }, REPORT_MS);
+  };
+
+  const attempt = async (
+    job: DownloadJob,
+    progress: PassProgress,
+    signal: AbortSignal,
+  ): Promise<Outcome> => {
+    const layers = layersOf(job);
+    await Promise.all(layers.map(tiles.recheckUnavailable));
+    await runPass({tiles, job, signal, progress});
+    // A service that has gone answers 404 for everything, like an empty area.
+    const gone = await Promise.all(layers.map(tiles.confirmUnavailable));
+    if (gone.includes(true)) {
+      return {state: 'failed', problem: 'unavailable', doneBlocks: [], done: 0};
+    }
+    return progress.doneBlocks.length === job.blocks.length
+      ? {state: 'complete', problem: undefined, done: job.total}
+      : {state: 'queued', problem: 'server'};
+  };
+
+  const outcomeOf = (error: unknown): Outcome => {
+    if (isCancellation(error)) return {state: 'queued'};
+    return error instanceof DiskFullError
+      ? {state: 'paused', problem: 'disk_full'}
+      : {state: 'failed', problem: 'storage'};
+  };
+
+  const run = async (job: DownloadJob, signal: AbortSignal) => {
+    const {id, done, doneBlocks, hasTrails} = job;
+    const progress = {done, doneBlocks, hasTrails};
+    void note(id, {state: 'running'});
+    const reports = startReports(job, progress);
+    const outcome = await attempt(job, progress, signal).catch(outcomeOf);
+    clearInterval(reports);
+
+    const lastMs = progress.done > done ? 0 : (retries.get(id)?.delayMs ?? 0);
+    const delayMs = Math.min(LAST_RETRY_MS, lastMs * 2 || FIRST_RETRY_MS);
+    if (!signal.aborted) retries.set(id, {at: Date.now() + delayMs, delayMs});
+    const bytes = await store.heldBytes(id).catch(() => job.bytes);
+    const isStillOurs = jobs.get(id)?.state === 'running';
+    await note(id, {
+      ...progress,
+      bytes,
+      timeLeftMs: undefined,
+      ...(isStillOurs && outcome),
+    });
+  };
+
+  const advance = () => {
+    if (active) return ports.onBusy(isBusy);
+    clearTimeout(timer);
+    const queued = [...jobs.values()].filter(job => job.state === 'queued');
+    if (!isOnline()) {
+      for (const {id, problem} of queued) {
+        if (problem !== 'offline') void note(id, {problem: 'offline'});
+      }
+      return setBusy(false);
+    }
+    const dueAt = (job: DownloadJob) => retries.get(job.id)?.at ?? 0;
+    const [next] = queued.sort((a, b) => dueAt(a) - dueAt(b));
+    setBusy(!!next && retries.get(next.id)?.delayMs !== LAST_RETRY_MS);
+    if (!next) return;
+    if (dueAt(next) > Date.now()) {
+      timer = setTimeout(advance, dueAt(next) - Date.now());
+      return;
+    }
+    const stop = new AbortController();
+    const end = run(next, stop.signal).then(() => {
+      active = null;
+      advance();
+    });
+    active = {id: next.id, stop, end};
+  };
+
+  const halt = async (id: string) => {
+    if (active?.id !== id) return;
+    active.stop.abort();
+    await active.end;
+  };
+
+  const enqueue = async (id: string, fields?: Outcome) => {
+    await halt(id);
+    retries.delete(id);
+    const saved = change(id, {...fields, state: 'queued', problem: undefined});
+    advance();
+    await saved;
+  };
+
+  const remove = async (id: string) => {
+    // Saved first, so that a killed app finishes it. A full disk may refuse that.
+    await note(id, {state: 'deleting'});
+    await halt(id);
+    await store.release(id);
+    await jobStore.remove(id);
+    jobs.delete(id);
+    publish();
+    advance();
+  };
+
+  return {
+    /** Carries on with whatever the last run of the app left unfinished. */
+    start: async () => {
+      for (const job of await jobStore.list()) {
+        const state = job.state === 'running' ? 'queued' : job.state;
+        if (!jobs.has(job.id)) jobs.set(job.id, {...job, state});
+      }
+      publish();
+      advance();
+      const doomed = [...jobs.values()].filter(job => job.state === 'deleting');
+      for (const {id} of doomed) await remove(id);
+    },
+    add: async (id: string, name: string, plan: DownloadPlan) => {
+      const {tiles: total, isOverLimit} = estimate(plan.blocks.length, plan);
+      if (isOverLimit) throw tooLargeError();
+      const job: DownloadJob = {
+        ...plan,
+        id,
+        name,
+        createdAt: Date.now(),
+        state: 'queued',
+        total,
+        done: 0,
+        bytes: 0,
+        doneBlocks: [],
+        hasTrails: false,
+      };
+      await jobStore.save(job);
+      jobs.set(id, job);
+      publish();
+      advance();
+    },
+    pause: async (id: string) => {
+      const saved = change(id, {state: 'paused', problem: undefined});
+      await Promise.all([saved, halt(id)]);
+      advance();
+    },
+    resume: (id: string) => enqueue(id),
+    /** Goes over every block again, and fetches what is missing or damaged. */
+    repair: (id: string) => enqueue(id, {doneBlocks: [], done: 0}),
+    rename: (id: string, name: string) => change(id, {name}),
+    remove,
+    /** The connection came or went, or the app is in front again. */
+    reconsider: () => {
+      retries.clear();
+      if (!isOnline()) active?.stop.abort();
+      advance();
+    },
+  };
+};

@@ -1,0 +1,125 @@
+import {BLOCK_ZOOM} from '@/model/downloads/blocks';
+import type {DownloadPlan} from '@/model/downloads/types';
+import {storeHeights} from '@/model/elevation/needs';
+import {UserError} from '@/model/errors/UserError';
+import {centreOf, contains} from '@/model/geo/bounds';
+import {ancestorAt, tileBounds, tileKey} from '@/model/geo/mercator';
+import type {Bounds, TileId} from '@/model/geo/types';
+import {catalogueLayer} from '@/model/layers/catalogue';
+import {STAND_IN_ZOOMS} from '@/model/layers/layerPainter';
+import type {MapLayer} from '@/model/layers/types';
+import {SAMPLE_WATERS} from '@/model/sample/island';
+import {storeSightData} from '@/model/sight/needs';
+import type {NeedHandler} from '@/model/tiles/types';
+
+const MAX_TILES = 500_000;
+/** The scale of a 1:25,000 sheet. A light download never stops short of it. */
+export const WALKING_ZOOM = 16;
+
+// Typical figures. Surveys are patchy, and most height requests answer 404.
+const HEIGHT_TILES_PER_BLOCK = 1_000;
+const HEIGHT_BYTES_PER_BLOCK = 12e6;
+const OVERVIEW_BYTES = 20e6;
+const MAP_TILE_BYTES = 20e3;
+const OVERLAY_TILE_BYTES = 10e3;
+
+export const MAX_BLOCKS = MAX_TILES / HEIGHT_TILES_PER_BLOCK;
+
+/** Within the box around Japan, but not on its maps: Korea, China and Russia. */
+const MAINLAND: Bounds[] = [
+  {west: 122, south: 29.5, east: 128.05, north: 46},
+  {west: 128, south: 34.8, east: 130.95, north: 46},
+  {west: 130, south: 42, east: 139, north: 46},
+];
+
+export type Contents = Pick<DownloadPlan, 'layerIds' | 'detail'>;
+
+/** Those that their provider's terms keep out of a download. */
+export const barredLayers = (layers: MapLayer[]) =>
+  layers.filter(layer => layer.keeping !== 'download');
+
+/** Whatever a saved plan says, only layers whose terms allow it are fetched. */
+export const layersOf = ({layerIds}: Pick<Contents, 'layerIds'>) =>
+  layerIds.flatMap(id => {
+    const layer = catalogueLayer(id);
+    return layer?.keeping === 'download' ? [layer] : [];
+  });
+
+const zoomsOf = ({minZoom, maxZoom}: MapLayer, {detail}: Contents) => {
+  const lightZoom = Math.max(WALKING_ZOOM, maxZoom - STAND_IN_ZOOMS);
+  const top = detail === 'full' ? maxZoom : Math.min(maxZoom, lightZoom);
+  return Array.from({length: top - minZoom + 1}, (_, at) => minZoom + at);
+};
+
+const sideAt = (z: number) => 2 ** Math.max(0, z - BLOCK_ZOOM);
+
+/** Costs the same for any number of blocks, so a continent is refused at once. */
+export const estimate = (blockCount: number, contents: Contents) => {
+  let tiles = blockCount * HEIGHT_TILES_PER_BLOCK;
+  let bytes = blockCount * HEIGHT_BYTES_PER_BLOCK + OVERVIEW_BYTES;
+  for (const layer of layersOf(contents)) {
+    for (const z of zoomsOf(layer, contents)) {
+      const count =
+        z < BLOCK_ZOOM
+          ? Math.ceil(blockCount / 4 ** (BLOCK_ZOOM - z))
+          : blockCount * sideAt(z) ** 2;
+      tiles += count;
+      bytes += count * (layer.isOverlay ? OVERLAY_TILE_BYTES : MAP_TILE_BYTES);
+    }
+  }
+  return {tiles, bytes, isOverLimit: tiles > MAX_TILES};
+};
+
+export const tooLargeError = () =>
+  new UserError('downloads.too_large', {limit: MAX_TILES.toLocaleString('en')});
+
+/** Whether a map with trails that may be stored covers all these blocks. */
+export const coversWithTrails = (layer: MapLayer, blocks: TileId[]) =>
+  !!layer.hasTrails &&
+  blocks.every(block => {
+    const centre = centreOf(tileBounds(block));
+    return (
+      (!layer.bounds || contains(layer.bounds, centre)) &&
+      !MAINLAND.some(box => contains(box, centre))
+    );
+  });
+
+/** Passes `handle`, which must not reject, every tile that a block needs offline. */
+export const visitBlock = async (
+  block: TileId,
+  contents: Contents,
+  handle: NeedHandler,
+  pace: () => Promise<void>,
+) => {
+  // The bundled sample needs nothing from outside.
+  if (contains(SAMPLE_WATERS, centreOf(tileBounds(block)))) return;
+
+  const visitLayer = async (set: MapLayer) => {
+    const visits: Promise<unknown>[] = [];
+    for (const z of zoomsOf(set, contents)) {
+      const side = sideAt(z);
+      const corner = ancestorAt(block, Math.min(z, BLOCK_ZOOM));
+      for (let y = corner.y * side; y < (corner.y + 1) * side; y++) {
+        for (let x = corner.x * side; x < (corner.x + 1) * side; x++) {
+          visits.push(handle({set, tile: {z, x, y}}));
+        }
+        await pace();
+      }
+    }
+    await Promise.all(visits);
+  };
+  await Promise.all([
+    storeHeights(block, handle),
+    ...layersOf(contents).map(visitLayer),
+    storeSightData(block, handle),
+  ]);
+};
+
+/** Whether `other` has all of a plan's blocks and layers. */
+export const isCoveredBy = (plan: DownloadPlan, other: DownloadPlan) => {
+  const keys = new Set(other.blocks.map(tileKey));
+  return (
+    layersOf(plan).every(({id}) => other.layerIds.includes(id)) &&
+    plan.blocks.every(block => keys.has(tileKey(block)))
+  );
+};

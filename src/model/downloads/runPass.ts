@@ -1,0 +1,81 @@
+import {createNeedQueue} from '@/model/downloads/needQueue';
+import {layersOf, visitBlock, WALKING_ZOOM} from '@/model/downloads/plan';
+import type {DownloadJob} from '@/model/downloads/types';
+import {tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import type {Tiles} from '@/model/tiles/createTileSource';
+import type {NeedHandler} from '@/model/tiles/types';
+
+/** The next block fills the lines while the last one's final tiles come in. */
+const BLOCKS_AT_ONCE = 2;
+/** After so many failures in a row, a set is left until the next pass. */
+const FAILURES_IN_A_ROW = 48;
+/** A block's count of tiles is an estimate, so it never looks done early. */
+const UNFINISHED_SHARE = 0.97;
+
+export type PassProgress = Pick<
+  DownloadJob,
+  'done' | 'doneBlocks' | 'hasTrails'
+>;
+
+type Pass = {
+  tiles: Pick<Tiles, 'keep'>;
+  job: DownloadJob;
+  signal: AbortSignal;
+  /** Kept up to date while the pass runs. */
+  progress: PassProgress;
+};
+
+/** Tries once for every tile of the blocks that are not yet done. */
+export const runPass = async ({tiles, job, signal, progress}: Pass) => {
+  const tilesPerBlock = job.total / job.blocks.length;
+  const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
+  const failures = new Map<string, number>();
+
+  const needs = createNeedQueue(async need => {
+    const {id} = need.set;
+    if ((failures.get(id) ?? 0) >= FAILURES_IN_A_ROW) return 'unreachable';
+    const {status} = await tiles.keep(job.id, need, signal);
+    const run = status === 'unreachable' ? (failures.get(id) ?? 0) + 1 : 0;
+    failures.set(id, run);
+    progress.hasTrails ||=
+      status === 'found' &&
+      need.tile.z === WALKING_ZOOM &&
+      trailMaps.some(layer => layer.id === id);
+    return status;
+  }, signal);
+
+  let counted = progress.doneBlocks.length * tilesPerBlock;
+  const count = (tileCount: number) => {
+    counted += tileCount;
+    progress.done = Math.max(progress.done, Math.floor(counted));
+  };
+
+  const storeBlock = async (block: TileId) => {
+    let uncounted = tilesPerBlock;
+    let hasGap = false;
+    const handle: NeedHandler = async need => {
+      const status = await needs.handle(need);
+      if (status === 'unreachable') hasGap = true;
+      else if (uncounted > tilesPerBlock * (1 - UNFINISHED_SHARE)) {
+        uncounted--;
+        count(1);
+      }
+      return status;
+    };
+    await visitBlock(block, job, handle, needs.pace);
+    if (hasGap) return;
+    count(uncounted);
+    progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
+  };
+
+  const done = new Set(progress.doneBlocks);
+  const waiting = job.blocks.filter(block => !done.has(tileKey(block)));
+  const lane = async () => {
+    while (waiting.length > 0 && !needs.isStopped()) {
+      await storeBlock(waiting.shift()!);
+    }
+  };
+  await Promise.all(Array.from({length: BLOCKS_AT_ONCE}, lane));
+  needs.finish();
+};

@@ -1,0 +1,36 @@
+import type {TileId} from '@/model/geo/types';
+
+/** Heights and a panorama's data always come with the layers. */
+export type DownloadPlan = {
+  blocks: TileId[];
+  layerIds: string[];
+  /** `light` leaves out each layer's last zooms, which can be enlarged. */
+  detail: 'full' | 'light';
+};
+
+/** Why a download is not running. `offline` and `server` pass by themselves. */
+export type DownloadProblem =
+  'offline' | 'server' | 'disk_full' | 'unavailable' | 'storage';
+
+export type DownloadJob = DownloadPlan & {
+  id: string;
+  name: string;
+  createdAt: number;
+  state: 'queued' | 'running' | 'paused' | 'failed' | 'complete' | 'deleting';
+  problem?: DownloadProblem;
+  /** Tiles, estimated: which heights are needed depends on the answers. */
+  total: number;
+  done: number;
+  bytes: number;
+  /** The keys of the blocks that lack nothing. */
+  doneBlocks: string[];
+  /** A map with trails had tiles at walking scale. */
+  hasTrails: boolean;
+  timeLeftMs?: number;
+};
+
+export interface JobStore {
+  list(): Promise<DownloadJob[]>;
+  save(job: DownloadJob): Promise<void>;
+  remove(id: string): Promise<void>;
+}

@@ -1,0 +1,19 @@
+import type {LayerCategory, MapLayer} from '@/model/layers/types';
+
+/** Japanese keyboards often give full-width digits and letters. */
+const folded = (text: string) => text.normalize('NFKC').toLowerCase();
+
+/** The layers with every word in a name of either language, or in their category. */
+export const searchLayers = (
+  layers: MapLayer[],
+  query: string,
+  categoryName: (category: LayerCategory) => string,
+) => {
+  const words = folded(query).split(/\s+/);
+  return layers.filter(({id, name, category}) => {
+    const text = folded(
+      [id, name.en, name.ja, categoryName(category)].join(' '),
+    );
+    return words.every(word => text.includes(word));
+  });
+};
