@@ -51,7 +51,7 @@ const inWholeBlocks = (cells: number) =>
 
 /** The terrain map of a survey, one pixel a cell, drawn a tile at a time. */
 export const drawSurvey = async (
-  drawing: Drawing,
+  drawing: Pick<Drawing, 'toPixels'>,
   survey: Survey,
   look = DEFAULT_LOOK,
   tileCells = TILE_CELLS,

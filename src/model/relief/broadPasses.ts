@@ -3,9 +3,11 @@ import {
   BLOCK_CELLS,
   GROUND_SKSL,
   groundUniforms,
+  inFours,
   offsetsWithin,
   REACH_BLOCKS,
   sumOf,
+  vectorOf,
   type Ground,
 } from '@/model/relief/ground';
 import type {Recipe} from '@/model/relief/recipes';
@@ -20,12 +22,18 @@ const weightAt = (offset: number, sigma: number) => {
   return bell(offset) / all.reduce((sum, weight) => sum + weight);
 };
 
-const blurredHeights = (input: string, axis: string) =>
-  sumOf(
-    offsetsWithin(REACH_BLOCKS),
-    at =>
-      `${weightAt(at, LANDFORM_SIGMA_BLOCKS)} * (unpackCm(${input}.eval(p + ${at} * ${axis})) - here)`,
-  );
+/** How far the blur along an axis lies above the block at `p`, which is `here`. */
+const blurredRise = (input: string, axis: string) =>
+  sumOf(inFours(offsetsWithin(REACH_BLOCKS).filter(Boolean)), offsets => {
+    const weights = vectorOf(offsets, at =>
+      weightAt(at, LANDFORM_SIGMA_BLOCKS),
+    );
+    const codes = vectorOf(
+      offsets,
+      at => `codeOf(${input}.eval(p + ${at} * ${axis}))`,
+    );
+    return `dot(${weights}, cmOf(${codes}) - here)`;
+  });
 
 /** One filtered read between two blocks stands for both. */
 const blurredTexture = (axis: string) =>
@@ -43,9 +51,11 @@ const SOUTH = 'float2(0, 1)';
 
 const BLOCK_ROWS = [0, 1, 2, 3]
   .map(y => {
-    const cells = [0, 1, 2, 3].map(x => `cmAt(corner + float2(${x}, ${y}))`);
-    return `float4 row${y} = float4(${cells.join(', ')});
-      row${y} *= step(NO_DATA + 1.0, row${y});`;
+    const codes = vectorOf(
+      [0, 1, 2, 3],
+      x => `codeAt(corner + float2(${x}, ${y}))`,
+    );
+    return `float4 row${y} = ${codes}; row${y} = cmOf(row${y}) * landIn(row${y});`;
   })
   .join('\n');
 
@@ -65,7 +75,7 @@ half4 main(float2 p) {
 const BLOCK_TEXTURE_SKSL = `${GROUND_SKSL}
 half4 main(float2 p) {
   ${readBlock}
-  float grade = gradePerCm(p.y * ${BLOCK_CELLS});
+  float grade = scaleAt(p.y * ${BLOCK_CELLS}).grade;
   float4 inner = float4(row1.yz, row2.yz);
   float4 west = float4(row1.xy, row2.xy), east = float4(row1.zw, row2.zw);
   float4 north = float4(row0.yz, row1.yz), south = float4(row2.yz, row3.yz);
@@ -84,8 +94,8 @@ half4 main(float2 p) {
 const HEIGHTS_ACROSS_SKSL = `${GROUND_SKSL}
 half4 main(float2 p) {
   p.x += ${REACH_BLOCKS};
-  float here = cmAt(p);
-  return packCm(here + floor(${blurredHeights('heights', EAST)} + 0.5));
+  float here = unpackCm(heights.eval(p));
+  return packCm(here + floor(${blurredRise('heights', EAST)} + 0.5));
 }`;
 
 const TEXTURE_ACROSS_SKSL = `
@@ -100,12 +110,12 @@ uniform shader blocks;
 half4 main(float2 p) {
   p.y += ${REACH_BLOCKS};
   float3 mean = ${blurredTexture(SOUTH)};
-  float rough = exp(7.0 * mean.r - 7.0) / 0.036;
-  float noise = exp(7.0 * mean.g - 7.0);
+  float roughness = exp(7.0 * mean.r - 7.0);
+  float noise = 1.35 * (exp(7.0 * mean.g - 7.0) + 0.35 * roughness + 0.012);
   float steepness = 2.25 * mean.b * mean.b;
-  float steep = steepness / 0.17;
+  float rough = roughness / 0.042, steep = steepness / 0.14;
   float calm = 1.0 / ((1.0 + rough * rough * rough) * (1.0 + steep * steep));
-  return half4(calm, sqrt(noise * 8.0), 1.0 + log(steepness + 0.01) / 4.7, 1);
+  return half4(calm, 1.0 + log(noise) / 4.0, 1.0 + log(steepness + 0.01) / 4.7, 1);
 }`;
 
 /** Reads the `character` picture. */
@@ -115,14 +125,22 @@ struct Character { float calm; float noise; float steepness; };
 
 Character characterAt(float2 block) {
   float3 stored = character.eval(block).rgb;
-  return Character(stored.r, stored.g * stored.g / 8.0, exp(4.7 * stored.b - 4.7));
+  return Character(stored.r, exp(4.0 * stored.g - 4.0), exp(4.7 * stored.b - 4.7));
 }`;
 
 const SMOOTH = [1, 4, 6, 4, 1].map(weight => weight / 16);
 const DERIVATIVE = [-1, -2, 0, 2, 1].map(weight => weight / 8);
-const NEAR_BLOCKS = offsetsWithin(2).flatMap(y =>
-  offsetsWithin(2).map(x => [x + 2, y + 2]),
-);
+const NEAR_BLOCKS = offsetsWithin(2)
+  .flatMap(y => offsetsWithin(2).map(x => [x, y]))
+  .filter(([x, y]) => x !== 0 || y !== 0);
+
+/** East and south slopes, mean rise and share of land, over 5×5 blocks. */
+const NEAR_FIT = sumOf(inFours(NEAR_BLOCKS), blocks => {
+  const kernel = (across: number[], down: number[]) =>
+    vectorOf(blocks, ([x, y]) => across[x + 2] * down[y + 2]);
+  const codes = vectorOf(blocks, ([x, y]) => `codeAt(at + float2(${x}, ${y}))`);
+  return `fit(cmOf(${codes}), here, ${kernel(DERIVATIVE, SMOOTH)}, ${kernel(SMOOTH, DERIVATIVE)}, ${kernel(SMOOTH, SMOOTH)})`;
+});
 
 const LANDFORM_SKSL = `${GROUND_SKSL}
 uniform shader across;
@@ -131,33 +149,32 @@ uniform float3 broadShade;
 uniform float broadWarmth;
 uniform float flatBoost;
 
-float4 near(float2 at, float here, float3 weights) {
-  float height = cmAt(at);
-  return float4((height - here) * weights, height == 0.0 ? 0.0 : weights.z);
+float4 fit(float4 blocks, float here, float4 east, float4 south, float4 mean) {
+  float4 rises = blocks - here;
+  return float4(dot(rises, east), dot(rises, south), dot(rises, mean), dot(step(0.5, abs(blocks)), mean));
 }
 
 half4 main(float2 block) {
   float2 at = block + ${REACH_BLOCKS};
-  float here = cmAt(at);
-  // East and south slopes, mean height and share of land.
-  float4 local = ${sumOf(
-    NEAR_BLOCKS,
-    ([x, y]) =>
-      `near(at + float2(${x - 2}, ${y - 2}), here, float3(${DERIVATIVE[x] * SMOOTH[y]}, ${SMOOTH[x] * DERIVATIVE[y]}, ${SMOOTH[x] * SMOOTH[y]}))`,
-  )};
+  float here = unpackCm(heights.eval(at));
+  float4 local = ${NEAR_FIT};
   float2 p = float2(block.x, at.y);
-  float around = ${blurredHeights('across', SOUTH)};
+  float around = ${blurredRise('across', SOUTH)} +
+    ${weightAt(0, LANDFORM_SIGMA_BLOCKS)} * (unpackCm(across.eval(p)) - here);
 
   float steepness = characterAt(block).steepness;
-  float grade = gradePerCm(at.y * ${BLOCK_CELLS}) / 4.0 * pow(0.4 / steepness, 0.8 * flatBoost);
+  Scale scale = scaleAt(at.y * ${BLOCK_CELLS});
+  float grade = scale.grade / 4.0 * pow(0.4 / steepness, 0.9 * flatBoost);
   float2 slope = local.xy * grade / ${BLOCK_CELLS};
   slope *= inversesqrt(1.0 + dot(slope, slope));
   float lit = (slope.x + slope.y) * 0.707;
   float valley = limited((around - local.z) * grade * 0.35);
   float hilly = steepness / (steepness + 0.15);
 
-  float tone = dot(broadShade, float3(lit, -length(slope), -valley)) * (0.4 + hilly);
-  float warmth = broadWarmth * (0.4 * lit * hilly - valley);
+  float tone = dot(broadShade, float3(lit, -length(slope), -valley)) * (0.5 + 0.7 * hilly);
+  // Light has little range above a pale tint, so hills start from a lower tone.
+  tone -= 0.4 * broadShade.x * hilly * (1.0 - scale.overview);
+  float warmth = broadWarmth * (0.4 * lit * hilly - valley) * (1.0 - 0.6 * scale.overview);
   return half4(float2(tone, warmth) * 0.5 + 128.0 / 255.0, local.w, 1);
 }`;
 

@@ -4,9 +4,11 @@ import {
   BLOCK_CELLS,
   GROUND_SKSL,
   groundUniforms,
+  inFours,
   MARGIN_CELLS,
   REACH_BLOCKS,
   sumOf,
+  vectorOf,
   type Ground,
 } from '@/model/relief/ground';
 import type {Recipe} from '@/model/relief/recipes';
@@ -17,48 +19,40 @@ export const FINE_INSET_CELLS = MARGIN_CELLS - 2;
 /** The stored tone of level ground. Shadow has more of the range than light. */
 export const LEVEL_TONE = 191 / 255;
 
-/** Each ring lists one of every two opposite cells. */
+/** The four cells that quarter turns make of one. */
+const turns = (x: number, y: number) => [
+  [x, y],
+  [-y, x],
+  [-x, -y],
+  [y, -x],
+];
+
 const RINGS = {
-  sides: [
-    [1, 0],
-    [0, 1],
-  ],
-  corners: [
-    [1, 1],
-    [-1, 1],
-  ],
-  middle: [
-    [2, 0],
-    [0, 2],
-    [2, 1],
-    [1, 2],
-    [-2, 1],
-    [-1, 2],
-  ],
-  outer: [
-    [4, 2],
-    [2, 4],
-    [-4, 2],
-    [-2, 4],
-  ],
+  sides: turns(1, 0),
+  corners: turns(1, 1),
+  middle: [...turns(2, 0), ...turns(2, 1), ...turns(1, 2)],
+  outer: [...turns(4, 2), ...turns(2, 4)],
 };
 
-/** The plane that fits a ring: its east and south slopes, and its height. */
-const ringFit = (offsets: number[][]) => {
-  const spread = offsets.reduce((sum, [x]) => sum + 2 * x * x, 0);
-  const sum = sumOf(
-    offsets,
-    ([x, y]) => `opposites(at, float2(${x}, ${y}), here)`,
-  );
-  return `${sum} / float3(${spread}, ${spread}, ${2 * offsets.length})`;
+/** The plane through a ring: slopes east and south, rise, and share of land. */
+const ringFit = (ring: number[][]) => {
+  const spread = ring.reduce((sum, [x]) => sum + x * x, 0);
+  const sums = sumOf(inFours(ring), cells => {
+    const codes = vectorOf(
+      cells,
+      ([x, y]) => `codeAt(at + float2(${x}, ${y}))`,
+    );
+    return `sums(${codes}, here, ${vectorOf(cells, ([x]) => x)}, ${vectorOf(cells, ([, y]) => y)})`;
+  });
+  return `${sums} / float4(${spread}, ${spread}, ${ring.length}, ${ring.length})`;
 };
 
 const RINGS_SKSL = `
 // Water counts as level with the cell, so that a shore is no cliff.
-float3 opposites(float2 at, float2 offset, float here) {
-  float2 cm = float2(cmAt(at + offset), cmAt(at - offset));
-  float2 rise = (cm - here) * step(NO_DATA + 1.0, cm);
-  return float3(offset * (rise.x - rise.y), rise.x + rise.y);
+float4 sums(float4 codes, float here, float4 east, float4 south) {
+  float4 land = landIn(codes);
+  float4 rises = (cmOf(codes) - here) * land;
+  return float4(dot(rises, east), dot(rises, south), dot(rises, float4(1)), dot(land, float4(1)));
 }`;
 
 const SHADE_SKSL = `${GROUND_SKSL}
@@ -70,9 +64,11 @@ uniform float fineWarmth;
 uniform float flatBoost;
 ${RINGS_SKSL}
 
-// How much of a value stands clear of the noise.
-float clearance(float value, float noise) {
-  return mix(0.03, 1.0, value * value / (value * value + noise * noise));
+// How much of a signal stands clear of the noise, given both squared.
+float clearance(float signal, float noise) {
+  float odds = signal / noise;
+  odds *= sqrt(odds * sqrt(odds));
+  return mix(0.06, 1.0, odds / (1.0 + odds));
 }
 
 half4 main(float2 p) {
@@ -82,43 +78,53 @@ half4 main(float2 p) {
   float3 broad = landform.eval(block).rgb;
   broad.xy = broad.xy * 2.0 - 256.0 / 255.0;
 
-  float here = cmAt(at);
-  float land = isLand(here);
-  float grade = gradePerCm(at.y) * land;
-  float3 sides = ${ringFit(RINGS.sides)} * grade;
-  float3 corners = ${ringFit(RINGS.corners)} * grade;
-  float3 middle = ${ringFit(RINGS.middle)} * grade;
-  float3 outer = ${ringFit(RINGS.outer)} * grade;
+  Scale scale = scaleAt(at.y);
+  float here = unpackCm(heights.eval(at));
+  float land = step(NO_DATA + 1.0, here);
+  float4 grade = float4(float3(scale.grade * land), 1);
+  float4 inner = mix(${ringFit(RINGS.sides)}, ${ringFit(RINGS.corners)}, 1.0 / 3.0) * grade;
+  float4 middle = ${ringFit(RINGS.middle)} * grade;
+  float4 outer = ${ringFit(RINGS.outer)} * grade;
+  float boost = pow(0.4 / ground.steepness, 0.5 * flatBoost);
 
   // Ditches and banks: curvature, less part of the finest and the broadest.
-  float noise = 2.0 * (ground.noise + 0.008);
-  float bend = middle.z - 0.7 * (2.0 * sides.z + corners.z) / 3.0 - 0.093 * outer.z;
-  float hollow = limited(10.0 * bend * clearance(bend, noise));
-
+  float bend = (middle.z - 0.7 * inner.z - 0.093 * outer.z) * scale.trust;
   // Kerbs and scarps: the slope that the surroundings do not have.
-  float2 slope = 0.25 * (sides.xy + corners.xy) + 0.5 * middle.xy;
-  float2 extra = slope - outer.xy;
-  float size = length(extra);
-  float edge = limited(10.0 * size * clearance(size, noise));
-  float edgeLit = (extra.x + extra.y) * 0.707 / (size + 1e-4);
+  float2 slope = mix(inner.xy, middle.xy, 0.5);
+  float2 extra = (slope - outer.xy) * scale.trust;
+  float size = length(extra) + 1e-5;
+  // Each vouches for the other, so a line survives where a speck does not.
+  float2 signals = mix(float2(bend, size) * float2(bend, size), float2(size, bend) * float2(size, bend), 0.4);
+  float noise = ground.noise * ground.noise;
+  // What is large enough to cast its own shade needs no help.
+  float bulk = dot(outer.xy, outer.xy) + size * size + 0.25 * outer.z * outer.z;
+  float help = ground.calm / (1.0 + bulk / 0.06);
+  float hollow = limited(9.5 * bend * clearance(signals.x, noise));
+  float edge = limited(9.0 * size * clearance(signals.y, noise));
+  float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.28 * (extra.x + extra.y)) / size - 1.14;
+  float fine = help * edge * edgeTone - hollow * mix(0.24, 3.0, help * help * help);
 
-  slope = outer.xy + extra * clearance(size, 4.0 * ground.noise);
-  slope *= pow(0.4 / ground.steepness, 0.25 * flatBoost);
+  // Creases stay sharp, and overviews are smoothed as a cartographer would.
+  slope = mix(slope, inner.xy, 0.5 - 0.5 * ground.calm);
+  slope = mix(outer.xy, slope, clearance(size * size, noise) * (1.0 - 0.4 * scale.overview)) * boost;
   float upright = inversesqrt(1.0 + dot(slope, slope));
   float lit = (slope.x + slope.y) * 0.707 * upright;
   float steep = sqrt(dot(slope, slope) + 0.01) * upright - 0.1;
+  float gully = limited((outer.z - 0.5 * inner.z - 0.3 * middle.z) * boost * boost);
 
-  float calm = ground.calm;
-  float tone = broad.x + dot(shade, float3(lit, -steep, -limited(0.8 * outer.z))) -
-    detail * (1.7 * hollow * mix(0.3, 1.0, calm) * mix(0.5, 1.0, calm) +
-      calm * edge * (1.1 - 0.3 * edgeLit));
-  float warmth = broad.y - fineWarmth * hollow * calm;
+  float tone = (broad.x + dot(shade, float3(lit, -steep, -gully))) * (1.0 + 0.45 * scale.overview) +
+    detail * 1.9 * limited(fine / 1.9) * mix(1.0, 0.35, sqrt(scale.overview));
+  float warmth = land * (broad.y - fineWarmth * hollow * help);
 
   float stored = tone < 0.0
-    ? ${LEVEL_TONE} * exp(1.15 * tone)
-    : 1.0 - (1.0 - ${LEVEL_TONE}) * exp(-1.3 * tone);
-  // Land keeps the top half of the last channel; water, its nearness to land.
-  return half4(stored, warmth / 6.0 + 128.0 / 255.0, max(land, 0.25 * broad.z), 1);
+    ? ${LEVEL_TONE} * exp(1.1 * tone)
+    : 1.0 - (1.0 - ${LEVEL_TONE}) * exp(-1.7 * tone);
+  // Water pales towards the shore.
+  stored = mix(${LEVEL_TONE} + 0.12 * broad.z, stored, land);
+  // Smoothed, but every cell stays on its own side of the shore.
+  float ashore = 0.2 * land + 0.5 * inner.w + 0.3 * middle.w;
+  ashore = clamp(ashore, 0.55 * land, 0.45 + 0.55 * land);
+  return half4(stored, warmth / 6.0 + 128.0 / 255.0, ashore, 1);
 }`;
 
 /** True slope by Horn's method, packed like a height in hundredths of a degree. */
@@ -126,9 +132,9 @@ const SLOPE_SKSL = `${GROUND_SKSL}
 ${RINGS_SKSL}
 half4 main(float2 p) {
   float2 at = p + ${FINE_INSET_CELLS};
-  float here = cmAt(at);
-  float3 fit = ${ringFit(RINGS.sides)} + ${ringFit(RINGS.corners)};
-  float grade = isLand(here) * length(fit.xy) / 2.0 / cellCm(at.y);
+  float here = unpackCm(heights.eval(at));
+  float4 fit = ${ringFit(RINGS.sides)} + ${ringFit(RINGS.corners)};
+  float grade = step(NO_DATA + 1.0, here) * length(fit.xy) / 2.0 / cellCm(at.y);
   return packCm(floor(100.0 * degrees(atan(grade)) + 0.5));
 }`;
 

@@ -35,14 +35,29 @@ float cellCm(float row) {
   return 200.0 * grid.x / (stretch + 1.0 / stretch);
 }
 
-// Wide cells average slopes away, so overviews are exaggerated to make up.
-float gradePerCm(float row) {
+struct Scale {
+  // Rise in cells for each centimetre, exaggerated where wide cells flatten slopes.
+  float grade;
+  // From 0 at cells of 10 m to 1 at 160 m.
+  float overview;
+  // Below 1 where cells are finer than a laser survey, whose noise they enlarge.
+  float trust;
+};
+
+Scale scaleAt(float row) {
   float cell = cellCm(row);
-  return pow(max(1.0, cell / 1000.0), 0.3) / cell;
+  float octaves = max(0.0, log2(cell / 1000.0));
+  float fineness = min(1.0, cell / 70.0);
+  return Scale(exp2(0.3 * octaves) / cell, min(1.0, octaves / 4.0), fineness * sqrt(fineness));
 }
 
-float cmAt(float2 at) { return unpackCm(heights.eval(at)); }
-float isLand(float cm) { return step(NO_DATA + 1.0, cm); }
+// Heights are read as unsigned codes and given their sign four at a time.
+float codeOf(float4 pixel) {
+  return dot(floor(pixel.rgb * 255.0 + 0.5), float3(65536, 256, 1));
+}
+float codeAt(float2 at) { return codeOf(heights.eval(at)); }
+float4 landIn(float4 codes) { return step(0.5, abs(codes + NO_DATA)); }
+float4 cmOf(float4 codes) { return codes + 2.0 * NO_DATA * step(-NO_DATA, codes); }
 
 // Like x near 0, and never past 1 or -1.
 float limited(float x) { return x * inversesqrt(1.0 + x * x); }
@@ -55,3 +70,11 @@ export const offsetsWithin = (reach: number) =>
 /** Loops are written out, since a software GPU runs them far slower. */
 export const sumOf = <T>(items: T[], term: (item: T) => string) =>
   `(${items.map(term).join(' + ')})`;
+
+export const inFours = <T>(items: T[]) =>
+  Array.from({length: items.length / 4}, (_, at) =>
+    items.slice(4 * at, 4 * at + 4),
+  );
+
+export const vectorOf = <T>(items: T[], part: (item: T) => string | number) =>
+  `float4(${items.map(part).join(', ')})`;

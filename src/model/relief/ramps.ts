@@ -24,17 +24,16 @@ const tint = (...pairs: [number, string][]): Ramp => ({
 
 const RAMPS: Record<TerrainLook['style'], Ramp> = {
   standard: tint(
-    [-5, '#94c4b0'],
-    [3, '#a8d2ac'],
-    [15, '#c6dfb0'],
-    [40, '#e0e6c0'],
-    [120, '#d6e3c0'],
-    [400, '#dfe2c0'],
-    [900, '#eadfbe'],
-    [1600, '#e9d0b0'],
-    [2400, '#e0cab8'],
-    [3200, '#e2dad8'],
-    [4000, '#f2f2f4'],
+    [-5, '#a4caa8'],
+    [3, '#b4d6ac'],
+    [15, '#c8dfb4'],
+    [45, '#d9e6c0'],
+    [250, '#e0e8c6'],
+    [700, '#eaeac8'],
+    [1400, '#eee4c0'],
+    [2200, '#e8dabe'],
+    [3000, '#e4dfd8'],
+    [3800, '#f0f1f2'],
   ),
   plains: tint(
     [-3, '#7fb0a8'],

@@ -16,12 +16,12 @@ export type Recipe = {
 };
 
 const STANDARD: Recipe = {
-  shade: [0.5, 0.32, 0.05],
-  broadShade: [0.22, 0.08, 0.16],
+  shade: [0.5, 0.33, 0.07],
+  broadShade: [0.28, 0.1, 0.13],
   detail: 1,
   flatBoost: 1,
   broadWarmth: 0.7,
-  fineWarmth: 2,
+  fineWarmth: 1,
 };
 
 const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};

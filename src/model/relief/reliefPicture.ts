@@ -105,15 +105,18 @@ half4 main(float2 p) {
     (_, i) =>
       `colour = mix(colour, stopColours[${i + 1}], saturate((value - stopRises[${i + 1}].x) * stopRises[${i + 1}].y));`,
   ).join('\n')}
-  colour += (cell.g - 128.0 / 255.0) * float3(0.52, 0, -0.32);
+  // Rises turn to sand and hollows to green.
+  float warmth = cell.g - 128.0 / 255.0;
+  colour += warmth * (warmth > 0.0 ? float3(0.36, 0.04, -0.3) : float3(0.66, 0.04, 0.0));
   colour *= mix(shadow, float3(1), min(1.0, cell.r / ${LEVEL_TONE}));
-  colour = mix(colour, light, saturate((cell.r - ${LEVEL_TONE}) / (1.0 - ${LEVEL_TONE})));
+  float glow = saturate((cell.r - ${LEVEL_TONE}) / (1.0 - ${LEVEL_TONE}));
+  colour = mix(colour, light, glow);
 
-  // The shore is where land passes its midpoint, one pixel sharp at any zoom.
-  float inland = (cell.b - 0.58) / view.z;
-  float3 water = mix(open, shore, saturate(cell.b * 10.0));
-  water = mix(water, coast, 0.8 * smoothstep(-1.3, -0.2, inland) * smoothstep(0.0, 0.15, cell.b));
-  colour = mix(water, colour, smoothstep(-0.35, 0.35, inland));
+  // The shore is where land passes one half, and is as sharp at any zoom.
+  float inland = (cell.b - 0.5) / (0.45 * view.z);
+  float3 water = mix(open, shore, saturate(5.0 * glow));
+  water = mix(water, coast, 0.8 * smoothstep(-1.8, -0.5, inland) * smoothstep(0.05, 0.3, cell.b));
+  colour = mix(water, colour, smoothstep(-0.5, 0.5, inland));
   ${
     hasMap
       ? `float4 ink = map.eval(mapPart.xy + p * mapPart.z);
@@ -154,13 +157,14 @@ export const reliefPicture = (
   const ramp = rampOf(look);
   const recipe = recipeOf(look);
   const isSlope = ramp.quantity === 'slope';
+  const isEnlarged = view.cellsPerPx < 1;
   const hues = recipe.broadWarmth > 0 ? 'coloured' : 'grey';
   const {open, shore, coast} = isSeaKnown ? WATER : UNKNOWN;
   return {
     kind: 'shaded',
     width: view.widthPx,
     height: view.heightPx,
-    sksl: cachedColourSksl(ramp.stops.length, view.cellsPerPx < 1, !!map),
+    sksl: cachedColourSksl(ramp.stops.length, isEnlarged, !!map),
     uniforms: {
       ...rampUniforms(ramp),
       view: [
@@ -169,7 +173,7 @@ export const reliefPicture = (
         view.cellsPerPx,
       ],
       valuesInset: isSlope ? 0 : FINE_INSET_CELLS,
-      softness: Math.min(1, Math.max(0, -Math.log2(view.cellsPerPx) - 1) / 3),
+      softness: Math.min(0.6, Math.max(0, -Math.log2(view.cellsPerPx) - 1) / 4),
       shadow: channelsOf(SHADOW[hues]),
       light: channelsOf(LIGHT[hues]),
       open: channelsOf(open),
@@ -178,7 +182,10 @@ export const reliefPicture = (
       ...(map && {mapPart: [map.left, map.top, map.size / view.widthPx]}),
     },
     inputs: [
-      {picture: shadePicture(ground, recipe), filter: 'linear'},
+      {
+        picture: shadePicture(ground, recipe),
+        filter: isEnlarged ? 'linear' : 'nearest',
+      },
       {
         picture: isSlope ? slopePicture(ground) : ground.packed,
         filter: 'nearest',
