@@ -24,11 +24,7 @@ export const useItemNavigation = () => {
       showOnMap: (id: string) =>
         void revealItem(id).then(
           frame =>
-            navigation.navigate(
-              'TABS',
-              {screen: 'MAP', params: {frame}},
-              {pop: true},
-            ),
+            navigation.navigate('TABS', {screen: 'MAP', params: {frame}}),
           showError,
         ),
     }),

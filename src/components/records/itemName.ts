@@ -9,6 +9,8 @@ export const itemName = ({name, kind}: Pick<ItemSummary, 'name' | 'kind'>) =>
   name.trim() ||
   i18n.t('records.untitled', {kind: i18n.t(`records.kinds.${kind}`)});
 
+export const formatDay = (time: number) => lightFormat(time, 'yyyy-MM-dd');
+
 export const formatMoment = (time: number) =>
   lightFormat(time, 'yyyy-MM-dd HH:mm');
 

@@ -88,15 +88,6 @@ const positionsOf = (vertices: Vertex[]) =>
 const sizeOf = (paths: Vertex[][]) =>
   paths.reduce((sum, path) => sum + path.length, 0);
 
-const turned = (box: Bounds, turns: number): Bounds => ({
-  ...box,
-  west: box.west + 360 * turns,
-  east: box.east + 360 * turns,
-});
-
-const fromWest = (box: Bounds) =>
-  turned(box, -Math.floor((box.west + 180) / 360));
-
 /** Takes longitudes as they stand, as the map will. */
 const boxOf = (vertices: Vertex[]) => {
   const box = {west: Infinity, south: 90, east: -Infinity, north: -90};
@@ -106,23 +97,9 @@ const boxOf = (vertices: Vertex[]) => {
     if (lat < box.south) box.south = lat;
     if (lat > box.north) box.north = lat;
   }
-  return fromWest(box);
+  const turn = 360 * Math.floor((box.west + 180) / 360);
+  return {...box, west: box.west - turn, east: box.east - turn};
 };
-
-/** The box around other boxes, of which there is at least one. */
-export const boundsAround = (boxes: Bounds[]) =>
-  fromWest(
-    boxes.reduce((all, next) => {
-      const apart = (all.west + all.east - next.west - next.east) / 2;
-      const box = turned(next, Math.round(apart / 360));
-      return {
-        west: Math.min(all.west, box.west),
-        south: Math.min(all.south, box.south),
-        east: Math.max(all.east, box.east),
-        north: Math.max(all.north, box.north),
-      };
-    }),
-  );
 
 /** Groups strokes into geometries small enough to load one by one. */
 function* pack(strokes: Stroke[]): Generator<[Geometry, Vertex[]]> {

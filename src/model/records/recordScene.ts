@@ -4,7 +4,8 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import type {Feature} from 'geojson';
 
-import type {Bounds} from '@/model/geo/types';
+import type {Bounds, LatLon} from '@/model/geo/types';
+import {positionOf} from '@/model/records/geometry';
 import type {ItemKind, ItemStyle, Outline} from '@/model/records/types';
 import {
   LABEL_FONT,
@@ -195,3 +196,32 @@ export const sceneOfFeatures = (
   },
   layers,
 });
+
+/** White-ringed dots, in a source and a layer named `id`. */
+export const dotScene = (
+  id: string,
+  places: LatLon[],
+  color: string,
+  radius: number,
+) =>
+  sceneOfFeatures(
+    id,
+    places.map(place => ({
+      type: 'Feature',
+      geometry: {type: 'Point', coordinates: positionOf(place)},
+      properties: {},
+    })),
+    [
+      {
+        id,
+        type: 'circle',
+        source: id,
+        paint: {
+          'circle-color': color,
+          'circle-radius': radius,
+          'circle-stroke-color': HALO,
+          'circle-stroke-width': radius / 3,
+        },
+      },
+    ],
+  );

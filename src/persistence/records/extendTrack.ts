@@ -1,7 +1,8 @@
 import {createPacer} from '@/model/async/pacer';
 import {UserError} from '@/model/errors/UserError';
 import {boundsOf} from '@/model/geo/bounds';
-import {boundsAround, piecesOf} from '@/model/records/outlines';
+import {unionOf} from '@/model/geo/union';
+import {piecesOf} from '@/model/records/outlines';
 import type {TrackProgress} from '@/model/records/RecordStore';
 import type {Track, TrackPoint} from '@/model/records/types';
 import {countChange} from '@/persistence/records/applyChange';
@@ -62,7 +63,7 @@ const append = async (
       state,
       progress.distanceM,
       track.vertices + points.length,
-      boxes.length ? JSON.stringify(boundsAround(boxes)) : null,
+      boxes.length ? JSON.stringify(unionOf(boxes)) : null,
       startedAt,
       endedAt,
       id,

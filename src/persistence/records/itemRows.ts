@@ -1,9 +1,10 @@
 import type {Geometry, Position} from 'geojson';
 
 import {distanceM} from '@/model/geo/sphere';
+import {unionOf} from '@/model/geo/union';
 import {trackStats} from '@/model/recording/trackStats';
 import {mapPaths, pathsOf} from '@/model/records/geometry';
-import {boundsAround, piecesOf, type Piece} from '@/model/records/outlines';
+import {piecesOf, type Piece} from '@/model/records/outlines';
 import type {ItemEdit} from '@/model/records/RecordStore';
 import type {Item, ItemSummary, TrackPoint} from '@/model/records/types';
 import {withoutNulls, type Pace, type Row} from '@/persistence/records/sql';
@@ -120,7 +121,7 @@ export const addItemRows = async (rows: ItemRows, item: Item, pace: Pace) => {
     ...timeSpanOf(track?.points ?? []),
     vertices: vertices.length,
     bounds: pieces.length
-      ? JSON.stringify(boundsAround(pieces.map(piece => piece.bounds)))
+      ? JSON.stringify(unionOf(pieces.map(piece => piece.bounds)))
       : null,
     detail: JSON.stringify({...detail, properties}),
   });

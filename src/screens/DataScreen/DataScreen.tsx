@@ -144,9 +144,7 @@ export const DataScreen = () => {
 
   return (
     <Screen isTab title={t('common.tabs.DATA')} actions={actions}>
-      {!isEmpty && tree}
-      {/* Hidden rather than unmounted, since an import's report outlasts it. */}
-      <View style={isEmpty ? styles.empty : styles.gone}>
+      {isEmpty ? (
         <EmptyState icon="folder-open" message={t('records.tree.empty')}>
           <ImportButton folderId={null} variant="button" />
           <Button
@@ -156,7 +154,9 @@ export const DataScreen = () => {
             onPress={edit}
           />
         </EmptyState>
-      </View>
+      ) : (
+        tree
+      )}
       {menu && (
         <ItemMenu
           key={menu.key}
@@ -181,6 +181,4 @@ export const DataScreen = () => {
 
 const styles = StyleSheet.create({
   head: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
-  empty: {flex: 1},
-  gone: {display: 'none'},
 });

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {IconButton} from '@/components/buttons/IconButton';
@@ -116,16 +116,18 @@ const Editor = ({item}: {item?: Drawable}) => {
       {item ? <FramedMap itemId={item.id} {...map} /> : <AppMap {...map} />}
       <MapPanel>
         {!item && (
-          <Choice
-            hidesLabel
-            label={t('records.editor.what')}
-            options={DRAWINGS.map(value => ({
-              value,
-              label: t(`records.kinds.${value}`),
-            }))}
-            value={drawing}
-            onChange={redraw}
-          />
+          <ScrollView horizontal style={styles.kinds}>
+            <Choice
+              hidesLabel
+              label={t('records.editor.what')}
+              options={DRAWINGS.map(value => ({
+                value,
+                label: t(`records.kinds.${value}`),
+              }))}
+              value={drawing}
+              onChange={redraw}
+            />
+          </ScrollView>
         )}
         <Text aria-live="polite" style={styles.hint}>
           {hint()}
@@ -203,6 +205,7 @@ export const EditorScreen = ({id}: {id?: string}) => {
 };
 
 const styles = StyleSheet.create({
+  kinds: {marginRight: -spacing.md, flexShrink: 0},
   // Two lines high, so that the map keeps its size as the hint changes.
   hint: {minHeight: 40, color: colors.textSecondary},
   tools: {flexDirection: 'row', marginHorizontal: -spacing.sm},

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '@/components/buttons/IconButton';
 import type {IconName} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
-import {formatMoment, itemName} from '@/components/records/itemName';
+import {formatDay, itemName} from '@/components/records/itemName';
 import {useUnits} from '@/hooks/useUnits';
 import {styleOf} from '@/model/records/recordScene';
 import type {TreeRow} from '@/model/records/tree';
@@ -48,7 +48,7 @@ export const ItemRow = memo(function ItemRow(props: Props) {
     state === 'done' &&
       item.distanceM !== undefined &&
       formatDistance(item.distanceM, units),
-    item.startedAt !== undefined && formatMoment(item.startedAt),
+    item.startedAt !== undefined && formatDay(item.startedAt),
   ];
 
   const controls = props.isReordering ? (

@@ -1,14 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 
 import {IconButton} from '@/components/buttons/IconButton';
-import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
+import {LeaveGuard} from '@/components/dialogs/LeaveGuard';
 import {NameDialog} from '@/components/dialogs/NameDialog';
 import {nameForNew} from '@/components/records/itemName';
 import {drawingOf, isComplete, type Draft} from '@/model/records/draft';
@@ -23,12 +19,8 @@ export const SaveButton = ({draft, isNew, isChanged}: Props) => {
   const navigation = useNavigation();
   const [state, setState] = useState<'editing' | 'saving' | 'saved'>('editing');
   const [suggestedName, setSuggestedName] = useState<string>();
-  const [leaving, setLeaving] = useState<NavigationAction>();
   const hasVertices = draft.paths.some(path => path.vertices.length > 0);
 
-  usePreventRemove(isChanged && hasVertices && state !== 'saved', ({data}) =>
-    setLeaving(data.action),
-  );
   useEffect(() => {
     if (state === 'saved') navigation.goBack();
   }, [state, navigation]);
@@ -63,17 +55,7 @@ export const SaveButton = ({draft, isNew, isChanged}: Props) => {
         initialName={suggestedName}
         onSubmit={save}
       />
-      {leaving && (
-        <ConfirmDialog
-          isOpen
-          isDangerous
-          onClose={() => setLeaving(undefined)}
-          title={t('records.editor.discard_title')}
-          message={t('records.editor.discard_message')}
-          confirmLabel={t('records.editor.discard')}
-          onConfirm={() => navigation.dispatch(leaving)}
-        />
-      )}
+      <LeaveGuard isUnsaved={isChanged && hasVertices && state !== 'saved'} />
     </>
   );
 };

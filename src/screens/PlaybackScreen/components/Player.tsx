@@ -30,7 +30,6 @@ import {usePlaybackScene} from '@/screens/PlaybackScreen/hooks/usePlaybackScene'
 import {useTrackPhotos} from '@/screens/PlaybackScreen/hooks/useTrackPhotos';
 import {colors} from '@/theme';
 
-const PITCH_3D_DEG = 60;
 const GLIDE_MS = 400;
 
 /** The map moves only once the walker is this far from its centre. */
@@ -63,10 +62,6 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
     map.current?.moveTo({lat, lon}, GLIDE_MS);
   }, [viewport, time, lat, lon]);
 
-  const showIn3d = (isWanted: boolean) => {
-    setIs3d(isWanted);
-    map.current?.moveTo({lat, lon, pitch: isWanted ? PITCH_3D_DEG : 0});
-  };
   const changeSpeed = (step: number) => ({
     disabled: !SPEEDS[SPEEDS.indexOf(clock.speed) + step],
     onPress: () => clock.setSpeed(SPEEDS[SPEEDS.indexOf(clock.speed) + step]),
@@ -127,7 +122,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
             ]}
             value={is3d}
             onChange={isWanted =>
-              isWanted ? gate('view3d', () => showIn3d(true)) : showIn3d(false)
+              isWanted ? gate('view3d', () => setIs3d(true)) : setIs3d(false)
             }
           />
         </View>
