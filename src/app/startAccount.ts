@@ -3,9 +3,12 @@ import {createHttpServer} from '@/model/backup/httpServer';
 import {createLocalBilling, NO_STORE} from '@/model/entitlement/billing';
 import {startBackup} from '@/runtime/backup';
 import {startEntitlement} from '@/runtime/entitlement';
+import {startWatch} from '@/runtime/watch';
+import {openWatchLink} from '@/services/watchLink/openWatchLink';
 
 /** Chooses billing and the backup server, and starts the trial clock, backup and the watch link. */
 export const startAccount = () => {
   startEntitlement(config.hasLocalBilling ? createLocalBilling() : NO_STORE);
   if (config.backupUrl) startBackup(createHttpServer(config.backupUrl));
+  startWatch(openWatchLink());
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/messages/Banner';
 import {useIsLocked} from '@/hooks/useEntitlement';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {TERRAIN_ID} from '@/model/layers/catalogue';
 import {changeEntitlement, selectIsOnTrip} from '@/store/entitlementSlice';
 
 /** Over the map: why the plain hillshade shows. A trip needs the room more. */
@@ -11,7 +12,7 @@ export const TerrainLockedNotice = () => {
   const dispatch = useAppDispatch();
   const isLocked = useIsLocked('terrain');
   const isWanted = useAppSelector(
-    state => state.layers.baseId === 'terrain' && !selectIsOnTrip(state),
+    state => state.layers.baseId === TERRAIN_ID && !selectIsOnTrip(state),
   );
   if (!isLocked || !isWanted) return null;
   return (

@@ -8,6 +8,7 @@ import {Card} from '@/components/layout/Card';
 import {CardColumn} from '@/components/layout/CardColumn';
 import {Screen} from '@/components/layout/Screen';
 import {ListRow} from '@/components/lists/ListRow';
+import {OPEN_FREE_MAP, PLATEAU_TOKYO} from '@/model/landmarks/sources';
 import {showError} from '@/runtime/notices';
 
 const DISCLAIMERS = [
@@ -32,12 +33,12 @@ const SOURCES = [
   },
   {
     key: 'osm',
-    name: '© OpenMapTiles, © OpenStreetMap contributors',
+    name: OPEN_FREE_MAP.attribution,
     url: 'https://www.openstreetmap.org/copyright',
   },
   {
     key: 'plateau',
-    name: 'Project PLATEAU',
+    name: PLATEAU_TOKYO.attribution,
     url: 'https://www.mlit.go.jp/plateau/',
   },
 ] as const;

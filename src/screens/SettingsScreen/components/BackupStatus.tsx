@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {format} from 'date-fns/format';
-
 import {Banner} from '@/components/messages/Banner';
+import {formatMoment} from '@/components/records/itemName';
 import {useAppSelector} from '@/hooks/useStore';
 import {getBackup} from '@/runtime/backup';
 import type {AppState} from '@/store';
@@ -38,7 +37,7 @@ export const BackupStatus = () => {
       t(`account.backup.problems.${problem}`),
     lastBackupAt !== null &&
       t('account.backup.last', {
-        time: format(lastBackupAt, 'yyyy-MM-dd HH:mm'),
+        time: formatMoment(lastBackupAt),
       }),
   ];
   const retry = {

@@ -1,0 +1,156 @@
+import {cp} from 'node:fs/promises';
+import {join} from 'node:path';
+
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppBuildGradle,
+  withDangerousMod,
+  withPlugins,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+const {Manifest, Permissions} = AndroidConfig;
+
+const KOTLIN_PACKAGE = 'org.offlineterrainmap.watch';
+const KOTLIN_FILE = 'RecordingComplication.kt';
+const WEARABLE = 'android.support.wearable.complications';
+
+const WATCH_GRADLE = `
+react { entryFile = file("../../watch/index.ts") }
+android { defaultConfig { minSdkVersion 26 } }
+dependencies {
+    implementation "androidx.wear.watchface:watchface-complications-data-source:1.2.1"
+    implementation "com.google.android.gms:play-services-wearable:18.1.0"
+}
+`;
+
+const named = (name: string, attributes: Record<string, string> = {}) => ({
+  $: {'android:name': name, ...attributes},
+});
+
+type Service = ReturnType<typeof named> & Record<string, unknown>;
+
+/** Prebuild may run over its own earlier output. */
+const replacing = <Entry extends {$: {'android:name'?: string}}>(
+  entries: Entry[] = [],
+  added: Entry[],
+) => [
+  ...entries.filter(
+    ({$}) =>
+      !added.some(entry => entry.$['android:name'] === $['android:name']),
+  ),
+  ...added,
+];
+
+const withServices: ConfigPlugin<Service[]> = (config, services) =>
+  withAndroidManifest(config, mod => {
+    const application = Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.service = replacing(application.service, services);
+    return mod;
+  });
+
+/** The link's library starts this service for each message, and declares nothing. */
+const withLink: ConfigPlugin = config =>
+  withServices(
+    Permissions.withPermissions(config, [
+      'android.permission.WAKE_LOCK',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      // That kind of service needs one of a few permissions; this one has no prompt.
+      'android.permission.CHANGE_NETWORK_STATE',
+    ]),
+    [
+      named('com.wearconnectivity.WearConnectivityTask', {
+        'android:exported': 'false',
+        'android:foregroundServiceType': 'connectedDevice',
+      }),
+    ],
+  );
+
+const withWatchApp: ConfigPlugin = config =>
+  withAppBuildGradle(
+    withAndroidManifest(config, mod => {
+      const {manifest} = mod.modResults;
+      manifest['uses-feature'] = replacing(manifest['uses-feature'], [
+        {
+          $: {
+            'android:name': 'android.hardware.type.watch',
+            'android:required': 'true',
+          },
+        },
+      ]);
+      Manifest.addMetaDataItemToMainApplication(
+        Manifest.getMainApplicationOrThrow(mod.modResults),
+        'com.google.android.wearable.standalone',
+        'false',
+      );
+      // The library listens until the activity ends, and a message that it gets
+      // in the background makes it start a service that Android then forbids.
+      Manifest.getMainActivityOrThrow(mod.modResults).$['android:noHistory'] =
+        'true';
+      return mod;
+    }),
+    mod => {
+      if (!mod.modResults.contents.includes(WATCH_GRADLE)) {
+        mod.modResults.contents += WATCH_GRADLE;
+      }
+      return mod;
+    },
+  );
+
+const withComplication: ConfigPlugin = config =>
+  withServices(
+    withDangerousMod(config, [
+      'android',
+      async mod => {
+        const {projectRoot, platformProjectRoot} = mod.modRequest;
+        const folders = ['app/src/main/java', ...KOTLIN_PACKAGE.split('.')];
+        await cp(
+          join(projectRoot, 'plugins/wear', KOTLIN_FILE),
+          join(platformProjectRoot, ...folders, KOTLIN_FILE),
+        );
+        return mod;
+      },
+    ]),
+    [
+      {
+        ...named(`${KOTLIN_PACKAGE}.RecordingComplication`, {
+          'android:exported': 'true',
+          'android:label': '@string/app_name',
+          'android:icon': '@mipmap/ic_launcher',
+          'android:permission':
+            'com.google.android.wearable.permission.BIND_COMPLICATION_PROVIDER',
+        }),
+        'intent-filter': [
+          {action: [named(`${WEARABLE}.ACTION_COMPLICATION_UPDATE_REQUEST`)]},
+        ],
+        'meta-data': [
+          named(`${WEARABLE}.SUPPORTED_TYPES`, {'android:value': 'SHORT_TEXT'}),
+          named(`${WEARABLE}.UPDATE_PERIOD_SECONDS`, {'android:value': '0'}),
+        ],
+      },
+      {
+        ...named(`${KOTLIN_PACKAGE}.FaceListener`, {
+          'android:exported': 'true',
+        }),
+        'intent-filter': [
+          {
+            action: [named('com.google.android.gms.wearable.MESSAGE_RECEIVED')],
+            data: [{$: {'android:scheme': 'wear', 'android:host': '*'}}],
+          },
+        ],
+      },
+    ],
+  );
+
+/** Adds the watch link. With APP_TARGET=watch, the Android project is the watch app. */
+const withWear: ConfigPlugin = config =>
+  withPlugins(
+    config,
+    process.env.APP_TARGET === 'watch'
+      ? [withLink, withWatchApp, withComplication]
+      : [withLink],
+  );
+
+export default withWear;
