@@ -102,11 +102,12 @@ half4 main(float2 p) {
   float hollow = limited(9.5 * bend * clearance(signals.x, noise));
   float edge = limited(9.0 * size * clearance(signals.y, noise));
   float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.28 * (extra.x + extra.y)) / size - 1.14;
-  float fine = help * edge * edgeTone - hollow * mix(0.24, 3.0, help * help * help);
+  float fine = help * edge * edgeTone - hollow * mix(0.21, 3.0, help * help * help);
 
   // Creases stay sharp, and overviews are smoothed as a cartographer would.
   slope = mix(slope, inner.xy, 0.5 - 0.5 * ground.calm);
-  slope = mix(outer.xy, slope, clearance(size * size, noise) * (1.0 - 0.4 * scale.overview)) * boost;
+  float sharpness = max(clearance(size * size, noise), 0.8 - ground.calm);
+  slope = mix(outer.xy, slope, sharpness * (1.0 - 0.3 * scale.overview)) * boost;
   float upright = inversesqrt(1.0 + dot(slope, slope));
   float lit = (slope.x + slope.y) * 0.707 * upright;
   float steep = sqrt(dot(slope, slope) + 0.01) * upright - 0.1;

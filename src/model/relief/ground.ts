@@ -47,7 +47,7 @@ struct Scale {
 Scale scaleAt(float row) {
   float cell = cellCm(row);
   float octaves = max(0.0, log2(cell / 1000.0));
-  float fineness = min(1.0, cell / 70.0);
+  float fineness = min(1.0, cell / 80.0);
   return Scale(exp2(0.3 * octaves) / cell, min(1.0, octaves / 4.0), fineness * sqrt(fineness));
 }
 

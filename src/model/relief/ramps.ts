@@ -64,7 +64,7 @@ const RAMPS: Record<TerrainLook['style'], Ramp> = {
       [0, '#eef0f2'],
       [30, '#f8e25c'],
       [35, '#f59a42'],
-      [40, '#b866c4'],
+      [40, '#bd7fd0'],
     ),
     isBanded: true,
   },

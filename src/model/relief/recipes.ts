@@ -16,8 +16,8 @@ export type Recipe = {
 };
 
 const STANDARD: Recipe = {
-  shade: [0.5, 0.33, 0.07],
-  broadShade: [0.28, 0.1, 0.13],
+  shade: [0.58, 0.33, 0.06],
+  broadShade: [0.22, 0.1, 0.15],
   detail: 1,
   flatBoost: 1,
   broadWarmth: 0.7,
@@ -28,11 +28,11 @@ const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};
 
 const RECIPES: Record<TerrainLook['style'], Recipe> = {
   standard: STANDARD,
-  plains: {...STANDARD, shade: [0.6, 0.5, 0.15], detail: 1.2, flatBoost: 1.15},
+  plains: {...STANDARD, shade: [0.65, 0.5, 0.12], detail: 0.8, flatBoost: 1.2, broadWarmth: 0.4},
   mountains: {
     ...STANDARD,
-    shade: [0.7, 0.4, 0.05],
-    broadShade: [0.3, 0.06, 0.16],
+    shade: [0.72, 0.3, 0.07],
+    broadShade: [0.24, 0.04, 0.18],
     detail: 0.8,
     flatBoost: 0.5,
     broadWarmth: 0.4,
