@@ -20,6 +20,8 @@ const app: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Tracks go to the user's chosen backup alone, and tiles to none.
+    allowBackup: false,
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
     blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },

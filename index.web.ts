@@ -12,4 +12,6 @@ const startApp = async () => {
   require('@/app/main');
 };
 
-void startApp();
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (new URLSearchParams(location.search).has('watch')) require('@watch/index');
+else void startApp();

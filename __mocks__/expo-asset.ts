@@ -7,6 +7,7 @@ export class Asset {
   /** Null until the file is copied out of the app's package. */
   localUri: string | null = null;
   uri = 'resource';
+  downloaded = false;
 
   constructor(private path: unknown) {}
 
@@ -18,6 +19,7 @@ export class Asset {
     const copy = new File(Paths.cache, basename(path));
     copy.write(new Uint8Array(readFileSync(path)));
     this.localUri = copy.uri;
+    this.downloaded = true;
     return this;
   }
 }

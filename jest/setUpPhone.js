@@ -2,6 +2,13 @@ require('react-native-gesture-handler/jestSetup');
 
 process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
 
+// Seeing Node's Buffer, which phones lack, the decoder library would trust
+// Expo's TextDecoder with more than UTF-8.
+const {Buffer} = globalThis;
+globalThis.Buffer = undefined;
+require('../node_modules/@exodus/bytes/fallback/platform');
+globalThis.Buffer = Buffer;
+
 // Tests reach no real host.
 globalThis.fetch = () =>
   Promise.reject(new TypeError('Network request failed'));

@@ -67,7 +67,9 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
     [ground, common, props.scene, position],
   );
 
-  useEffect(() => latest.current.onSettle?.(viewport), [latest, viewport]);
+  useEffect(() => {
+    latest.current.onSettle?.(viewport);
+  }, [latest, viewport]);
   useEffect(() => view.current?.moveTo({pitch: is3d ? PITCH_3D : 0}), [is3d]);
 
   useImperativeHandle(ref, () => {
