@@ -1,3 +1,4 @@
+import {setMaxListeners} from 'node:events';
 import {crc32, deflateSync} from 'node:zlib';
 
 import {createDownloader} from '@/model/downloads/createDownloader';
@@ -12,6 +13,9 @@ import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
 import type {FileStore} from '@/services/files/types';
 import {openMemoryDatabase} from '@testing/memoryDatabase';
+
+// Each tile on its way listens to its download's signal.
+setMaxListeners(0);
 
 export const aSet = (fields?: Partial<TileSet>): TileSet => ({
   id: 'map',

@@ -48,11 +48,7 @@ export const useLayerMarks = () => {
   };
 
   return (layer?: MapLayer) => {
-    if (!layer) {
-      return t(
-        downloads.length ? 'layers.marks.downloaded' : 'layers.terrain_hint',
-      );
-    }
+    if (!layer) return downloads.length ? t('layers.marks.downloaded') : '';
     const marks = [
       unavailableIds.includes(layer.id) && 'unavailable',
       placeMark(layer),

@@ -1,6 +1,7 @@
 import {isCancellation} from '@/model/async/cancellation';
 import {estimate, layersOf, tooLargeError} from '@/model/downloads/plan';
 import {runPass, type PassProgress} from '@/model/downloads/runPass';
+import {createTimeLeft} from '@/model/downloads/timeLeft';
 import type {
   DownloadJob,
   DownloadPlan,
@@ -12,8 +13,6 @@ import {DiskFullError, type TileStore} from '@/model/tiles/TileStore';
 const REPORT_MS = 1_000;
 const FIRST_RETRY_MS = 1_000;
 const LAST_RETRY_MS = 30_000;
-/** The speed of the first moments says little of the rest. */
-const SETTLED_MS = 3_000;
 /** Adding up a download's size reads its whole index. */
 const TILES_SIZED_PER_REPORT = 20_000;
 
@@ -56,18 +55,14 @@ export const createDownloader = (ports: Ports) => {
     change(id, fields).catch(() => {});
 
   const startReports = (job: DownloadJob, progress: PassProgress) => {
-    const startedAt = Date.now();
+    const timeLeft = createTimeLeft(job.total);
     const sizeEvery = Math.ceil(job.total / TILES_SIZED_PER_REPORT);
     let reports = 0;
     const noteBytes = (bytes: number) => note(job.id, {bytes});
     return setInterval(() => {
-      const elapsedMs = Date.now() - startedAt;
-      const gained = progress.done - job.done;
-      const timeLeftMs =
-        elapsedMs >= SETTLED_MS && gained > 0
-          ? (elapsedMs * (job.total - progress.done)) / gained
-          : undefined;
-      const problem = gained > 0 ? undefined : job.problem;
+      const timeLeftMs = timeLeft(progress.done, Date.now());
+      const problem = progress.done > job.done ? undefined : job.problem;
+      if (jobs.get(job.id)?.state !== 'running') return;
       void note(job.id, {...progress, timeLeftMs, problem});
       if (++reports % sizeEvery === 0) {
         store.heldBytes(job.id).then(noteBytes, () => {});

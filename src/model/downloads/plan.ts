@@ -17,8 +17,9 @@ const MAX_TILES = 500_000;
 export const WALKING_ZOOM = 16;
 
 // Typical figures. Surveys are patchy, and most height requests answer 404.
-const HEIGHT_TILES_PER_BLOCK = 1_000;
+const HEIGHT_TILES_PER_BLOCK = 500;
 const HEIGHT_BYTES_PER_BLOCK = 12e6;
+const OVERVIEW_TILES = 500;
 const OVERVIEW_BYTES = 20e6;
 const MAP_TILE_BYTES = 20e3;
 const OVERLAY_TILE_BYTES = 10e3;
@@ -55,7 +56,7 @@ const sideAt = (z: number) => 2 ** Math.max(0, z - BLOCK_ZOOM);
 
 /** Costs the same for any number of blocks, so a continent is refused at once. */
 export const estimate = (blockCount: number, contents: Contents) => {
-  let tiles = blockCount * HEIGHT_TILES_PER_BLOCK;
+  let tiles = blockCount * HEIGHT_TILES_PER_BLOCK + OVERVIEW_TILES;
   let bytes = blockCount * HEIGHT_BYTES_PER_BLOCK + OVERVIEW_BYTES;
   for (const layer of layersOf(contents)) {
     for (const z of zoomsOf(layer, contents)) {

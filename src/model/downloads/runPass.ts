@@ -10,8 +10,6 @@ import type {NeedHandler} from '@/model/tiles/types';
 const BLOCKS_AT_ONCE = 2;
 /** After so many failures in a row, a set is left until the next pass. */
 const FAILURES_IN_A_ROW = 48;
-/** A block's count of tiles is an estimate, so it never looks done early. */
-const UNFINISHED_SHARE = 0.97;
 
 export type PassProgress = Pick<
   DownloadJob,
@@ -31,6 +29,18 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const tilesPerBlock = job.total / job.blocks.length;
   const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
   const failures = new Map<string, number>();
+  let counted = progress.doneBlocks.length * tilesPerBlock;
+
+  // The total is an estimate, so the count is kept in step with the blocks done.
+  const countTile = () => {
+    const least = progress.doneBlocks.length * tilesPerBlock;
+    const most = Math.min(
+      job.total,
+      least + 2 * BLOCKS_AT_ONCE * tilesPerBlock,
+    );
+    counted = Math.min(most, Math.max(least, counted + 1));
+    progress.done = Math.max(progress.done, Math.floor(counted));
+  };
 
   const needs = createNeedQueue(async need => {
     const {id} = need.set;
@@ -38,6 +48,7 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     const {status} = await tiles.keep(job.id, need, signal);
     const run = status === 'unreachable' ? (failures.get(id) ?? 0) + 1 : 0;
     failures.set(id, run);
+    if (status !== 'unreachable') countTile();
     progress.hasTrails ||=
       status === 'found' &&
       need.tile.z === WALKING_ZOOM &&
@@ -45,28 +56,15 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     return status;
   }, signal);
 
-  let counted = progress.doneBlocks.length * tilesPerBlock;
-  const count = (tileCount: number) => {
-    counted += tileCount;
-    progress.done = Math.max(progress.done, Math.floor(counted));
-  };
-
   const storeBlock = async (block: TileId) => {
-    let uncounted = tilesPerBlock;
     let hasGap = false;
     const handle: NeedHandler = async need => {
       const status = await needs.handle(need);
-      if (status === 'unreachable') hasGap = true;
-      else if (uncounted > tilesPerBlock * (1 - UNFINISHED_SHARE)) {
-        uncounted--;
-        count(1);
-      }
+      hasGap ||= status === 'unreachable';
       return status;
     };
     await visitBlock(block, job, handle, needs.pace);
-    if (hasGap) return;
-    count(uncounted);
-    progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
+    if (!hasGap) progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
   };
 
   const done = new Set(progress.doneBlocks);

@@ -58,7 +58,7 @@ export const LayerChooser = ({slot, terrainMarks, onClose}: Props) => {
       {slot === 'base' && (
         <OptionRow
           title={t('layers.terrain')}
-          description={terrainMarks}
+          description={terrainMarks || t('layers.terrain_hint')}
           isChosen={baseId === TERRAIN_ID}
           onPress={() => {
             // Even when locked it is chosen, and draws as a plain hillshade.
