@@ -1,4 +1,4 @@
-import {visit} from 'jsonc-parser/lib/esm/main.js';
+import {parse} from '@humanwhocodes/momoa';
 
 import {UserError} from '@/model/errors/UserError';
 import {faultAt} from '@/model/formats/faults';
@@ -17,18 +17,18 @@ const parsed = (text: string): unknown => {
 };
 
 /** `JSON.parse` names no position on Hermes. */
-const syntaxFault = (text: string, outline: string, parts: Part[]) => {
-  let offset: number | undefined;
+const faultOffset = (json: string) => {
   try {
-    const onError = (_: unknown, at: number) => {
-      offset = at;
-      throw new SyntaxError();
-    };
-    visit(outline, {onError}, {disallowComments: true});
-  } catch {
-    // Only the first error matters.
+    parse(json);
+    return 0;
+  } catch (error) {
+    const {message, offset = 0} = error as Error & {offset?: number};
+    return /end of input/.test(message) ? json.length : offset;
   }
-  const at = offset ?? 0;
+};
+
+const syntaxFault = (text: string, outline: string, parts: Part[]) => {
+  const at = faultOffset(outline);
   const before = parts.findLast(part => part.outlineEnd <= at);
   const inText = before ? at - before.outlineEnd + before.textEnd : at;
   const isAtEnd = inText >= text.trimEnd().length;
