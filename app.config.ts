@@ -12,6 +12,7 @@ const app: ExpoConfig = {
   slug: 'offline-terrain-map',
   scheme: 'terrainmap',
   version: '1.0.0',
+  icon: 'src/assets/icon.png',
   userInterfaceStyle: 'light',
   ios: {
     bundleIdentifier: APP_ID,
@@ -25,13 +26,15 @@ const app: ExpoConfig = {
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
     blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },
-  web: {output: 'single'},
+  web: {output: 'single', favicon: 'src/assets/icon.png'},
   plugins: [
     '@rnmapbox/maps',
     'expo-asset',
     'expo-build-properties',
     'expo-font',
-    'expo-secure-store',
+    './plugins/withTilesOutOfBackup',
+    './plugins/withWear.ts',
+    ['expo-secure-store', {configureAndroidBackup: false}],
     'expo-sqlite',
     ['expo-localization', {supportedLocales: ['en', 'ja']}],
     [

@@ -33,6 +33,11 @@ describe('prebuild', () => {
     expect(manifest).toContain('android:scheme="terrainmap"');
   });
 
+  test("keeps tiles out of the phone's own backup", () => {
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('@xml/data_extraction_rules');
+    expect(read('ios/OfflineTerrainMap/AppDelegate.swift')).toContain('isExcludedFromBackup');
+  });
+
   test('lets iOS locate and speak while locked, with no microphone', () => {
     const plist = read('ios/OfflineTerrainMap/Info.plist');
     const [modes] = /UIBackgroundModes<\/key>.*?<\/array>/s.exec(plist)!;
