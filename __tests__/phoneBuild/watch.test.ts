@@ -1,0 +1,54 @@
+import {readFileSync} from 'node:fs';
+
+import {runExpo} from '@scripts/lib/expo';
+import {prebuild} from '@testing/phoneBuild';
+
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+
+// This is the command that Gradle runs on the entry that the plugin names.
+test("the watch's Android bundle exports, with no map, drawing or database", () => {
+  const bundle = '.cache/export/watch/index.android.bundle';
+  runExpo(
+    [
+      'export:embed',
+      ...['--platform', 'android', '--dev', 'false'],
+      ...['--entry-file', 'watch/index.ts', '--bundle-output', bundle],
+    ],
+    {NODE_ENV: 'production'},
+  );
+  const text = readFileSync(bundle, 'utf8');
+  const modules = ['WearConnectivity', 'RNMBX', 'RNSkia', 'ExpoSQLite', 'MMKV'];
+  expect(modules.filter(name => text.includes(name))).toEqual([
+    'WearConnectivity',
+  ]);
+});
+
+test('prebuild writes the watch app with its complication', () => {
+  const read = prebuild({APP_TARGET: 'watch'});
+  const manifest = read(MANIFEST);
+  const service = (name: string) =>
+    new RegExp(`<service [^>]*\\.watch\\.${name}".*?</service>`, 's').exec(
+      manifest,
+    )?.[0];
+  expect(service('RecordingComplication')).toMatch(
+    /BIND_COMPLICATION_PROVIDER.*ACTION_COMPLICATION_UPDATE_REQUEST.*SHORT_TEXT/s,
+  );
+  expect(service('FaceListener')).toContain('MESSAGE_RECEIVED');
+  expect(manifest).toContain('android.hardware.type.watch');
+  expect(manifest).toContain('com.wearconnectivity.WearConnectivityTask');
+  expect(read('android/app/build.gradle')).toContain('watch/index.ts');
+  expect(
+    read(
+      'android/app/src/main/java/org/offlineterrainmap/watch/RecordingComplication.kt',
+    ),
+  ).toMatch(
+    /^package org\.offlineterrainmap\.watch.*class FaceListener.*class RecordingComplication/s,
+  );
+});
+
+test('prebuild gives the phone the link, and nothing else of the watch', () => {
+  const read = prebuild();
+  expect(read(MANIFEST)).toContain('com.wearconnectivity.WearConnectivityTask');
+  expect(read(MANIFEST)).not.toMatch(/type\.watch|Complication|noHistory/);
+  expect(read('android/app/build.gradle')).not.toContain('watch/index.ts');
+});
