@@ -6,7 +6,7 @@ import {createHosts} from '@/model/tiles/hosts';
 import {createTileServices} from '@/model/tiles/tileServices';
 import type {TileSource} from '@/model/tiles/types';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
-import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
+import {TILE_MIGRATIONS, TILE_PRAGMAS} from '@/persistence/tiles/schema';
 import {customMaps} from '@/runtime/customMaps';
 import {openDatabase} from '@/services/database/openDatabase';
 import {openFileStore} from '@/services/files/openFileStore';
@@ -17,11 +17,10 @@ import {markUnavailable} from '@/store/layersSlice';
 const files = openFileStore('tiles');
 
 /** Beside the tiles, so that the phone's backup leaves out both or neither. */
-export const tileDatabase = openDatabase(
-  'tiles.db',
-  TILE_MIGRATIONS,
-  files.directory,
-);
+export const tileDatabase = openDatabase('tiles.db', TILE_MIGRATIONS, {
+  directory: files.directory,
+  pragmas: TILE_PRAGMAS,
+});
 export const tileStore = createTileStore(files, tileDatabase);
 const arrivals = createArrivals();
 

@@ -8,7 +8,7 @@ import {REQUESTS_PER_HOST} from '@/model/tiles/hosts';
 import type {NeedHandler} from '@/model/tiles/types';
 
 /** More than a host takes, so that its line stays busy while others are written. */
-const NEEDS_AT_ONCE = 8 * REQUESTS_PER_HOST;
+const NEEDS_AT_ONCE = 16 * REQUESTS_PER_HOST;
 /** Neighbouring blocks share their margins, overviews and panoramas. */
 const ANSWERS_KEPT = 20_000;
 

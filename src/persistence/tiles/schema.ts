@@ -1,4 +1,11 @@
 /**
+ * Commits do not wait for the disk: a power cut may undo the last few, in order,
+ * and those tiles are fetched again. A browser has WAL only with this locking.
+ */
+export const TILE_PRAGMAS =
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL;';
+
+/**
  * `size` is 0 where the service has no tile, and `cost` is what a row and its
  * file take on disk. Triggers keep the totals, so that nothing is ever counted
  * at start-up.
