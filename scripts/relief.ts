@@ -1,33 +1,11 @@
-import {readFileSync, writeFileSync} from 'node:fs';
-import {resolve} from 'node:path';
-
-import {fromArrayBuffer} from 'geotiff';
+import {writeFileSync} from 'node:fs';
 
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
-import {drawSurvey, type Survey} from '@scripts/lib/drawSurvey';
+import {drawSurvey} from '@scripts/lib/drawSurvey';
+import {fromCaller} from '@scripts/lib/fromCaller';
+import {readSurvey} from '@scripts/lib/readSurvey';
 
 const USAGE = 'Usage: npm run -s relief -- DEM.tif OUT.png';
-const GEOGRAPHIC_MODEL = 2;
-
-const fromCaller = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
-
-const readSurvey = async (path: string): Promise<Survey> => {
-  const file = await fromArrayBuffer(new Uint8Array(readFileSync(path)).buffer);
-  const image = await file.getImage();
-  if (image.getGeoKeys()?.GTModelTypeGeoKey === GEOGRAPHIC_MODEL) {
-    throw new Error(`${path} is in degrees. Project it first, with gdalwarp.`);
-  }
-  const [band] = await image.readRasters({samples: [0]});
-  const noData = Math.fround(image.getGDALNoData() ?? NaN);
-  return {
-    heights: Float32Array.from(band).map(metres =>
-      metres === noData ? NaN : metres,
-    ),
-    width: image.getWidth(),
-    height: image.getHeight(),
-    cellM: Math.abs(image.getResolution()[0]),
-  };
-};
 
 const relief = async (paths: string[]) => {
   if (paths.length !== 2) throw new Error(USAGE);

@@ -2,6 +2,7 @@ import {
   Mesh,
   type CellWindow,
   type ElevationService,
+  type HeightGrid,
 } from '@/model/elevation/types';
 import {
   growWindow,
@@ -18,10 +19,19 @@ import {
 import type {TileId} from '@/model/geo/types';
 import type {PaintOptions, TilePainter} from '@/model/pictures/types';
 import {BLOCK_CELLS, MARGIN_CELLS, type Ground} from '@/model/relief/ground';
-import {reliefPicture, type MapPart} from '@/model/relief/reliefPicture';
+import {
+  reliefPicture,
+  type MapPart,
+  type ReliefView,
+} from '@/model/relief/reliefPicture';
 import type {TerrainLook} from '@/model/relief/types';
 
 const MAX_ZOOM = 20;
+const LAND_MESHES = Object.values(Mesh).filter(mesh => mesh > Mesh.sea);
+
+/** `includes` runs natively, where a loop over the cells would not on Hermes. */
+const hasLandIn = ({meshes}: HeightGrid) =>
+  meshes[0] > Mesh.sea || LAND_MESHES.some(mesh => meshes.includes(mesh));
 
 /** The whole blocks of zoom `z` that hold a tile, with their margin. */
 const groundWindow = (tile: TileId, z: number): CellWindow => {
@@ -54,6 +64,32 @@ const readHeights = async (
   return grid.dataZoom < grid.window.z
     ? {...(await read(grid.dataZoom)), state: grid.state}
     : grid;
+};
+
+const groundOf = ({packed, window}: HeightGrid): Ground => {
+  const rowRad = (2 * Math.PI) / (TILE_CELLS * 2 ** window.z);
+  return {
+    packed,
+    cellM: cellSizeM(0, window.z),
+    northingRad: Math.PI - window.top * rowRad,
+    rowRad,
+  };
+};
+
+const viewOf = (
+  tile: TileId,
+  window: CellWindow,
+  {scale}: PaintOptions,
+): ReliefView => {
+  const cells = TILE_CELLS * 2 ** (window.z - tile.z);
+  const sidePx = TILE_CELLS * scale;
+  return {
+    left: tile.x * cells - window.left,
+    top: tile.y * cells - window.top,
+    cellsPerPx: cells / sidePx,
+    widthPx: sidePx,
+    heightPx: sidePx,
+  };
 };
 
 const readMap = async (
@@ -104,33 +140,23 @@ export const createTerrainPainter = (
       readHeights(elevation, tile, options),
       readMap(map, tile, options),
     ]);
-    const {z, left, top} = grid.window;
-    const rowRad = (2 * Math.PI) / (TILE_CELLS * 2 ** z);
-    const ground: Ground = {
-      packed: grid.packed,
-      cellM: cellSizeM(0, z),
-      northingRad: Math.PI - top * rowRad,
-      rowRad,
-    };
-    const cells = TILE_CELLS * 2 ** (z - tile.z);
-    const sidePx = TILE_CELLS * options.scale;
-    const view = {
-      left: tile.x * cells - left,
-      top: tile.y * cells - top,
-      cellsPerPx: cells / sidePx,
-      widthPx: sidePx,
-      heightPx: sidePx,
-    };
+    const hasLand = hasLandIn(grid);
     const isSeaKnown =
       grid.state !== 'missing' || !grid.meshes.includes(Mesh.unknown);
-    const picture = reliefPicture(ground, view, look, {
-      map: over.part,
-      isSeaKnown,
-    });
+    const picture =
+      hasLand || isSeaKnown || over.part
+        ? reliefPicture(
+            groundOf(grid),
+            viewOf(tile, grid.window, options),
+            look,
+            {map: over.part, hasLand, isSeaKnown},
+          )
+        : null;
 
     // A stored map is never hatched for want of the heights under it.
-    if (grid.state === 'missing' && !over.part)
+    if (grid.state === 'missing' && !over.part) {
       return {picture, state: 'missing'};
+    }
     const isComplete = grid.state === 'complete' && over.isComplete;
     return {picture, state: isComplete ? 'complete' : 'standIn'};
   },

@@ -1,4 +1,4 @@
-import type {ShadedPicture} from '@/model/pictures/types';
+import type {Pixels, ShadedPicture} from '@/model/pictures/types';
 import {broadPictures, CHARACTER_READER_SKSL} from '@/model/relief/broadPasses';
 import {
   BLOCK_CELLS,
@@ -18,6 +18,14 @@ export const FINE_INSET_CELLS = MARGIN_CELLS - 2;
 
 /** The stored tone of level ground. Shadow has more of the range than light. */
 export const LEVEL_TONE = 191 / 255;
+
+/** What `shadePicture` gives far from land. */
+export const OPEN_WATER: Pixels = {
+  kind: 'pixels',
+  width: 1,
+  height: 1,
+  rgba: Uint8Array.of(LEVEL_TONE * 255, 128, 0, 255),
+};
 
 /** The four cells that quarter turns make of one. */
 const turns = (x: number, y: number) => [
@@ -102,7 +110,7 @@ half4 main(float2 p) {
   float hollow = limited(9.5 * bend * clearance(signals.x, noise));
   float edge = limited(9.0 * size * clearance(signals.y, noise));
   float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.28 * (extra.x + extra.y)) / size - 1.14;
-  float fine = help * edge * edgeTone - hollow * mix(0.21, 3.0, help * help * help);
+  float fine = help * edge * edgeTone - hollow * mix(0.26, 3.0, help * help * help);
 
   // Creases stay sharp, and overviews are smoothed as a cartographer would.
   slope = mix(slope, inner.xy, 0.5 - 0.5 * ground.calm);
@@ -114,7 +122,7 @@ half4 main(float2 p) {
   float gully = limited((outer.z - 0.5 * inner.z - 0.3 * middle.z) * boost * boost);
 
   float tone = (broad.x + dot(shade, float3(lit, -steep, -gully))) * (1.0 + 0.45 * scale.overview) +
-    detail * 1.9 * limited(fine / 1.9) * mix(1.0, 0.35, sqrt(scale.overview));
+    detail * 1.6 * limited(fine / 1.6) * mix(1.0, 0.35, sqrt(scale.overview));
   float warmth = land * (broad.y - fineWarmth * hollow * help);
 
   float stored = tone < 0.0

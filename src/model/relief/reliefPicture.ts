@@ -4,6 +4,7 @@ import type {Picture, ShadedPicture} from '@/model/pictures/types';
 import {
   FINE_INSET_CELLS,
   LEVEL_TONE,
+  OPEN_WATER,
   shadePicture,
   slopePicture,
 } from '@/model/relief/finePasses';
@@ -29,13 +30,21 @@ export type MapPart = {
   size: number;
 };
 
+export type ReliefOptions = {
+  map?: MapPart;
+  /** False spares the work of shading. */
+  hasLand?: boolean;
+  /** False where cells with no height may be ground that is not stored. */
+  isSeaKnown?: boolean;
+};
+
 export const WATER = {open: '#a4cbe6', shore: '#c4e2f2', coast: '#5b8fb4'};
 const UNKNOWN = {open: '#e6e6e8', shore: '#e6e6e8', coast: '#e6e6e8'};
 const SHADOW = {coloured: '#30384c', grey: '#383838'};
 const LIGHT = {coloured: '#fffdec', grey: '#ffffff'};
 
-/** Slope classes meet over half a degree, which smooths their edges. */
-const BAND_EDGE = {height: 0.02, slope: 50};
+/** Slope classes meet over one degree, which smooths their edges. */
+const BAND_EDGE = {height: 0.02, slope: 100};
 
 const CELL_BY_CELL_SKSL = `
 float3 shadeAt(float2 at) { return shade.eval(at).rgb; }
@@ -152,7 +161,7 @@ export const reliefPicture = (
   ground: Ground,
   view: ReliefView,
   look: TerrainLook,
-  {map, isSeaKnown = true}: {map?: MapPart; isSeaKnown?: boolean} = {},
+  {map, hasLand = true, isSeaKnown = true}: ReliefOptions = {},
 ): ShadedPicture => {
   const ramp = rampOf(look);
   const recipe = recipeOf(look);
@@ -183,11 +192,11 @@ export const reliefPicture = (
     },
     inputs: [
       {
-        picture: shadePicture(ground, recipe),
+        picture: hasLand ? shadePicture(ground, recipe) : OPEN_WATER,
         filter: isEnlarged ? 'linear' : 'nearest',
       },
       {
-        picture: isSlope ? slopePicture(ground) : ground.packed,
+        picture: isSlope && hasLand ? slopePicture(ground) : ground.packed,
         filter: 'nearest',
       },
       ...(map

@@ -1,0 +1,151 @@
+import {channelsOf} from '@/model/pictures/skslColour';
+import type {Pixels} from '@/model/pictures/types';
+import {MAX_PALETTE_STOPS} from '@/model/relief/ramps';
+import {WATER} from '@/model/relief/reliefPicture';
+import {DEFAULT_LOOK, type TerrainLook} from '@/model/relief/types';
+import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
+import {drawSurvey, type Survey} from '@scripts/lib/drawSurvey';
+import {coastAt, surveyOf} from '@testing/madeUpGround';
+
+const draw = async (
+  survey: Survey,
+  look: Partial<TerrainLook> = {},
+  tileCells?: number,
+) =>
+  drawSurvey(
+    await createCpuDrawing(),
+    survey,
+    {...DEFAULT_LOOK, ...look},
+    tileCells,
+  );
+
+const rgbAt = ({rgba, width}: Pixels, x: number, y: number) => [
+  ...rgba.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
+];
+const greyAt = (pixels: Pixels, x: number, y: number) => {
+  const [red, green, blue] = rgbAt(pixels, x, y);
+  return 0.3 * red + 0.59 * green + 0.11 * blue;
+};
+const rgbOf = (hex: string) =>
+  channelsOf(hex).map(share => Math.round(share * 255));
+
+/** Cells from a line through (16, 16). */
+const across = (x: number, y: number, degrees: number) =>
+  (x - 16) * Math.cos((degrees * Math.PI) / 180) +
+  (y - 16) * Math.sin((degrees * Math.PI) / 180);
+const ditchM = (cells: number) => -0.3 * Math.exp(-((cells / 1.5) ** 2));
+
+test('a drawing made in tiles equals one made whole', async () => {
+  const coast = surveyOf(96, 5, coastAt);
+  const [whole, tiled] = [await draw(coast), await draw(coast, {}, 48)];
+  expect(Buffer.compare(tiled.rgba, whole.rgba)).toBe(0);
+  expect(new Set(whole.rgba).size).toBeGreaterThan(150);
+});
+
+test.each([0, 45, 90, 135])(
+  'a 30 cm ditch in a field shows at %d°',
+  async degrees => {
+    const field = await draw(
+      surveyOf(32, 1, (x, y) => 50 + ditchM(across(x, y, degrees))),
+    );
+    expect(greyAt(field, 16, 16)).toBeLessThan(greyAt(field, 2, 10) - 60);
+  },
+);
+
+test('the detail slider sets how strongly a ditch shows', async () => {
+  const field = surveyOf(32, 1, x => 50 + ditchM(x - 16) / 2);
+  const greys: number[] = [];
+  for (const detail of [0, 0.5, 1])
+    greys.push(greyAt(await draw(field, {detail}), 16, 16));
+  expect(greys[1]).toBeLessThan(greys[0] - 15);
+  expect(greys[2]).toBeLessThan(greys[1] - 15);
+});
+
+test.each([45, 135])(
+  'a valley is darker than a ridge, both at %d°',
+  async degrees => {
+    const fold = (sign: number) =>
+      draw(
+        surveyOf(
+          32,
+          10,
+          (x, y) => 800 + sign * 5 * Math.abs(across(x, y, degrees)),
+        ),
+      );
+    expect(greyAt(await fold(1), 16, 16)).toBeLessThan(
+      greyAt(await fold(-1), 16, 16) - 30,
+    );
+  },
+);
+
+test('a cliff that faces away from the light is not black', async () => {
+  const cliff = await draw(surveyOf(16, 10, (x, y) => 2000 - 30 * (x + y)));
+  expect(greyAt(cliff, 8, 8)).toBeGreaterThan(90);
+});
+
+test('no height is water, and ground below sea level is not', async () => {
+  const shore = await draw(surveyOf(48, 10, x => (x < 24 ? NaN : -2)));
+  expect(rgbAt(shore, 2, 24)).toEqual(rgbOf(WATER.open));
+  const [, green, blue] = rgbAt(shore, 26, 24);
+  expect(green).toBeGreaterThan(blue + 20);
+});
+
+describe('a palette', () => {
+  const paletteOf = (isBanded: boolean, stops: [number, string][]) => ({
+    palette: {
+      id: '',
+      name: '',
+      isBanded,
+      stops: stops.map(([eleM, color]) => ({eleM, color})),
+    },
+  });
+  const colourOfLevel = async (metres: number, look: Partial<TerrainLook>) =>
+    rgbAt(
+      await draw(
+        surveyOf(4, 5, () => metres),
+        look,
+      ),
+      2,
+      2,
+    );
+
+  test.each([
+    [-3.21, true],
+    [-0.01, false],
+    [3775.99, true],
+    [3775.99, false],
+  ])('tells centimetres apart at %d m, banded: %s', async (baseM, isBanded) => {
+    const colours = ['#c02010', '#20c040', '#1030d0'];
+    const look = paletteOf(
+      isBanded,
+      colours.map((hex, cm) => [baseM + cm / 100, hex]),
+    );
+    for (const [cm, hex] of colours.entries()) {
+      expect(await colourOfLevel(baseM + cm / 100, look)).toEqual(rgbOf(hex));
+    }
+  });
+
+  test('blends between stops, or holds the lower colour in a band', async () => {
+    const stops: [number, string][] = [
+      [10, '#000000'],
+      [20, '#c8c8c8'],
+    ];
+    expect(await colourOfLevel(12.5, paletteOf(false, stops))).toEqual([
+      50, 50, 50,
+    ]);
+    expect(await colourOfLevel(19.99, paletteOf(true, stops))).toEqual([
+      0, 0, 0,
+    ]);
+  });
+
+  test('may have as many stops as the editor allows', async () => {
+    const look = paletteOf(
+      true,
+      Array.from({length: MAX_PALETTE_STOPS}, (_, at) => [
+        at,
+        `#${100000 + at}`,
+      ]),
+    );
+    expect(await colourOfLevel(62.5, look)).toEqual(rgbOf('#100062'));
+  });
+});
