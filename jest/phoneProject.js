@@ -9,6 +9,7 @@ const ES_MODULES = [
   '@reduxjs',
   '@rnmapbox',
   '@shopify',
+  'image-dimensions',
   'immer',
   'nanoevents',
   'p-[a-z]+',

@@ -11,7 +11,8 @@ import {config} from '@/config';
 import {tileKey} from '@/model/geo/mercator';
 import {positionScene} from '@/model/scene/positionScene';
 import {composeScene} from '@/model/scene/style';
-import {arrivals} from '@/runtime/tiles';
+import {store} from '@/store';
+import {changeStatus} from '@/store/statusSlice';
 import {i18n} from '@/translations/i18n';
 import {FakeMapEngine, SCREEN} from '@testing/fakeMapEngine';
 
@@ -96,12 +97,12 @@ test('a new painter replaces the old under the same overlays, and its files go',
   await waitFor(() => expect(stagedTiles()).toEqual([]), PATIENT);
 });
 
-test('an enlarged tile heals once better tiles may have arrived', async () => {
+test('an enlarged tile heals when the signal returns', async () => {
   let word = 'blurred';
   render(mapWith(layerScene('map', () => word)));
   await expectToShow('blurred');
   word = 'sharp';
-  act(() => arrivals.announce());
+  act(() => void store.dispatch(changeStatus({isOnline: true})));
   await expectToShow('sharp');
 });
 
