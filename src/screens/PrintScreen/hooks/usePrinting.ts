@@ -1,0 +1,48 @@
+import {useLayerStack} from '@/hooks/scene/useLayerStack';
+import {useTerrainOverlays} from '@/hooks/scene/useTerrainOverlays';
+import {useLayers} from '@/hooks/useLayers';
+import {useAppSelector} from '@/hooks/useStore';
+import {useTask} from '@/hooks/useTask';
+import {resolveStack} from '@/model/layers/stack';
+import type {Sheet} from '@/model/printing/sheet';
+import {composeScene} from '@/model/scene/style';
+import {makePrintout} from '@/runtime/printing';
+import {printPdf} from '@/services/printing/printPdf';
+import {sharing} from '@/services/sharing/sharing';
+
+/** A finished sheet with gaps, which goes out only if the user says so. */
+type Doubt = {coverage: 'missing' | 'standIn'; send: () => Promise<undefined>};
+
+export const usePrinting = (sheet: Sheet) => {
+  const task = useTask<Doubt | undefined>();
+  const {scene: layers, credits} = useLayerStack(sheet.viewport);
+  const overlays = useTerrainOverlays(null);
+  const choice = useAppSelector(state => state.layers);
+  const {maps} = resolveStack(choice, useLayers());
+
+  const start = (target: 'printer' | 'file') =>
+    task.start(async job => {
+      const scene = composeScene([layers, overlays]);
+      const owed = [...credits.map(({text}) => text), ...(scene.credits ?? [])];
+      const {name, bytes, coverage} = await makePrintout(
+        sheet,
+        scene,
+        owed,
+        job,
+      );
+      const send = async () => {
+        await (target === 'printer'
+          ? printPdf(name, bytes)
+          : sharing.shareFile(name, 'application/pdf', bytes));
+        return undefined;
+      };
+      return coverage === 'complete' ? send() : {coverage, send};
+    });
+
+  return {
+    task,
+    start,
+    /** Shown maps whose terms forbid saved copies. */
+    forbidden: maps.filter(map => map.keeping === 'view'),
+  };
+};
