@@ -10,16 +10,20 @@ import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import {useAppDispatch} from '@/hooks/useStore';
 import {useTask} from '@/hooks/useTask';
+import {customLayerId} from '@/model/layers/customLayer';
 import type {ItemKind} from '@/model/records/types';
 import {
   importDocument,
   onImportRequest,
   type Imported,
 } from '@/runtime/transfer';
+import {addOverlay} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
 import {describeFault} from '@/translations/describeFault';
 
 const KINDS: ItemKind[] = ['track', 'route', 'point', 'shape', 'folder'];
+
+const NOTHING: Imported = {counts: {}};
 
 const Outcome = ({counts, map}: Imported) => {
   const {t} = useTranslation();
@@ -61,9 +65,10 @@ export const ImportDialog = () => {
     [start],
   );
 
-  const frame = task.status === 'done' ? task.result.bounds : undefined;
+  const {bounds: frame, map} = task.status === 'done' ? task.result : NOTHING;
   const showOnMap = () => {
     dismiss();
+    if (map) dispatch(addOverlay(customLayerId(map.id)));
     dispatch(changeMap({isFollowing: false}));
     navigation.navigate('TABS', {screen: 'MAP', params: {frame}}, {pop: true});
   };

@@ -251,6 +251,18 @@ describe('a zip of directories', () => {
     expect(await refusalOf(bytes)).toContain('b/c.gpx · Line 2, column 1');
   });
 
+  it('reads unmarked UTF-8 names, and refuses to garble Shift_JIS ones', async () => {
+    const named = (bytes: string) =>
+      Buffer.from(
+        Buffer.from(zipSync({'XXX/a.gpx': point}))
+          .toString('latin1')
+          .replaceAll('XXX', bytes),
+        'latin1',
+      );
+    expect((await read(named('\xe5\xb1\xb1')))[0].name).toBe('山');
+    expect(await refusalOf(named('\x8e\x521'))).toContain('not in Unicode');
+  });
+
   it('refuses a path that leaves it', async () => {
     expect(await refusalOf(zipSync({'a/../../b.gpx': point}))).toContain(
       'leads outside',
@@ -261,7 +273,7 @@ describe('a zip of directories', () => {
     [3e8, 'over the limit of 200 MB'],
     [5, 'damaged'],
   ])('refuses an entry that claims %d bytes', async (size, message) => {
-    const bytes = Buffer.from(zipSync({'a.gpx': point}));
+    const bytes = Buffer.from(zipSync({'a.gpx': point}, {level: 0}));
     bytes.writeUInt32LE(size, bytes.indexOf('PK\x01\x02') + 24);
     expect(await refusalOf(bytes)).toContain(message);
   });

@@ -7,9 +7,9 @@ const TIME =
 /** Garmin's programs write 1e25 for a height that they do not know. */
 export const UNKNOWN_HEIGHT_M = 1e24;
 
-export const parseNumber = (text: string | undefined) => {
-  if (text !== undefined && DECIMAL.test(text)) return Number(text);
-  throw badValue('transfer.errors.number', text ?? '');
+export const parseNumber = (text: string) => {
+  if (DECIMAL.test(text) && Number.isFinite(+text)) return +text;
+  throw badValue('transfer.errors.number', text);
 };
 
 export const checkLatitude = (degrees: number) => {

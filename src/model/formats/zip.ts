@@ -1,3 +1,4 @@
+import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {Unzip, UnzipInflate, unzipSync, Zip, ZipDeflate} from 'fflate';
 
 import {UserError} from '@/model/errors/UserError';
@@ -12,6 +13,9 @@ const ZIP_CHUNK_BYTES = 16_384;
 /** macOS adds a hidden twin of each file. */
 const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.[^./])/.test(name);
 
+/** macOS writes UTF-8 names without marking them so. */
+const filenameDecoder = (name: Uint8Array) => utf8toStringLoose(name);
+
 const damaged = () => new UserError('transfer.errors.zip');
 
 /** The unpacked size of each entry, as the archive's directory states it. */
@@ -19,6 +23,7 @@ export const listZip = (bytes: Uint8Array) => {
   const sizes = new Map<string, number>();
   try {
     unzipSync(bytes, {
+      filenameDecoder,
       filter: ({name, originalSize}) => {
         if (!isLitter(name)) sizes.set(name, originalSize);
         return false;
@@ -44,7 +49,9 @@ export const readZip = async (bytes: Uint8Array, pace: Pace) => {
     if (/^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name)) {
       throw new UserError('transfer.errors.zip_path', {value: entry.name});
     }
-    if (files.has(entry.name)) throw damaged();
+    if (/\ufffd.*\//.test(name) || files.has(entry.name)) {
+      throw new UserError('transfer.errors.zip_names', {value: name});
+    }
     checkSize((unpacked += size));
     const file = {name, bytes: new Uint8Array(size)};
     let filled = 0;
@@ -58,6 +65,7 @@ export const readZip = async (bytes: Uint8Array, pace: Pace) => {
     entry.start();
   });
   unzip.register(UnzipInflate);
+  unzip.filenameDecoder = filenameDecoder;
 
   for (let start = 0; start < bytes.length; start += UNZIP_CHUNK_BYTES) {
     const end = start + UNZIP_CHUNK_BYTES;

@@ -10,7 +10,8 @@ export const handOver = (name: string, bytes: Uint8Array) => {
   const outbox = new Directory(Paths.cache, 'outbox');
   const now = Date.now();
   for (const sent of outbox.exists ? outbox.list() : []) {
-    if (now - Number(sent.name) > KEPT_MS) sent.delete();
+    const sentAt = Number(/(\d+)\/?$/.exec(sent.uri)?.[1]);
+    if (now - sentAt > KEPT_MS) sent.delete();
   }
   const file = new File(outbox, String(now), name);
   file.create({intermediates: true, overwrite: true});

@@ -2,7 +2,11 @@ import type {Geometry, Position} from 'geojson';
 
 import {UserError} from '@/model/errors/UserError';
 import {badValue} from '@/model/formats/faults';
-import {checkLatitude, checkLongitude} from '@/model/formats/values';
+import {
+  checkLatitude,
+  checkLongitude,
+  parseNumber,
+} from '@/model/formats/values';
 
 export type Members = Record<string, unknown>;
 
@@ -34,12 +38,10 @@ export const checkCrs = ({crs}: Members) => {
 const readPosition = (values: unknown[]): Position => {
   // Programs write null for a height that they do not know.
   const known = values[2] === null ? values.slice(0, 2) : values;
-  for (const value of known) {
-    if (!Number.isFinite(value)) {
-      throw badValue('transfer.errors.number', JSON.stringify(value));
-    }
-  }
-  const position = known as Position;
+  // Spreadsheets give numbers as text.
+  const position = known.every(Number.isFinite)
+    ? (known as Position)
+    : known.map(value => parseNumber(String(value)));
   checkLongitude(position[0]);
   checkLatitude(position[1]);
   return position;

@@ -19,7 +19,8 @@ const parsed = (text: string): unknown => {
 /** `JSON.parse` names no position on Hermes. */
 const faultOffset = (json: string) => {
   try {
-    parse(json);
+    // A stray mark makes a text that is cut short fail at its very end.
+    parse(`${json} @`);
     return 0;
   } catch (error) {
     const {message, offset = 0} = error as Error & {offset?: number};

@@ -23,7 +23,7 @@ const featuresOf = async (items: Parameters<typeof write>[0]) =>
 it('takes nulls, heights, a byte-order mark and degrees by any name', async () => {
   const features = [
     feature(null, {name: 'No fix'}),
-    feature(SPOT, null),
+    feature({...SPOT, coordinates: ['139', '35', null]}, null),
     feature(LINE, {name: null, _color: null}),
   ];
   expect(
@@ -120,8 +120,8 @@ it.each([
     'Longitude 181 is outside',
   ],
   [
-    collection([feature({...SPOT, coordinates: ['139', 35]})]),
-    '“"139"” is not a number',
+    collection([feature({...SPOT, coordinates: ['139E', 35]})]),
+    '“139E” is not a number',
   ],
   [
     collection([feature({type: 'Circle'})]),
