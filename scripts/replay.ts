@@ -1,12 +1,10 @@
-import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {describeFault} from '@/translations/describeFault';
+import {fromCaller} from '@scripts/lib/fromCaller';
 import {readFixes, readPlan, replayWalk} from '@scripts/lib/replayWalk';
 
 const USAGE = 'Usage: npm run -s replay -- FIXES.csv [--follow PLAN.gpx]';
-
-const fromCaller = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 const replay = async () => {
   const {values, positionals} = parseArgs({

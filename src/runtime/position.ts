@@ -114,13 +114,12 @@ export const startPosition = (): void => {
   watchState(state => state.status.isForeground, recheck);
 
   // Until these are known, a task left running must not be stopped.
-  void Promise.all(
-    [checkAccess(), recording.restore(), guidance.restore()].map(step =>
-      step.catch(showError),
-    ),
-  ).then(() => {
+  const steps = [checkAccess(), recording.restore(), guidance.restore()];
+  void Promise.allSettled(steps).then(results => {
+    const failure = results.find(result => result.status === 'rejected');
     watchState(demandOf, driveReceiver);
-    return driveReceiver();
+    if (failure) showError(failure.reason);
+    if (!failure || store.getState().status.isForeground) void driveReceiver();
   });
 };
 

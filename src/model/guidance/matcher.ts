@@ -9,7 +9,7 @@ const LEAST_SCATTER_M = 8;
 const OFFSET_COST = 0.25;
 const STRIDE_ERROR_M = 6;
 const WORST_STRIDE_COST = 4;
-const BACKWARD_COST_PER_M = 0.2;
+const BACKWARD_COST_PER_M = 0.3;
 const SKIP_COST_PER_M = 0.1;
 const JUMP_COST = 12;
 const BACKWARD_JUMP_COST = 3;
@@ -79,7 +79,7 @@ export const createMatcher = (course: Course, startM = 0) => {
           cost,
           guess.cost +
             Math.min(0.5 * error * error, WORST_STRIDE_COST) +
-            Math.min(Math.max(-gainM, 0), STRIDE_M) * BACKWARD_COST_PER_M +
+            Math.min(Math.max(-gainM, 0) * BACKWARD_COST_PER_M, JUMP_COST / 2) +
             Math.max(gainM - strideM - STRIDE_M, 0) * SKIP_COST_PER_M,
         );
       }
@@ -101,6 +101,6 @@ export const createMatcher = (course: Course, startM = 0) => {
       best === undefined || (isMoving && gapM(stoodAt ?? at, at) >= STRIDE_M)
         ? stride(at, nearest, accuracyM)
         : best;
-    return course.footBetween(at, index - 3, index + 3);
+    return course.footBetween(at, index - 1, index + 3);
   };
 };

@@ -5,6 +5,9 @@ export type Climb = {ascentM: number; descentM: number};
 /** Heights are averaged over this long or this far, whichever passes first. */
 const MEMORY_S = 55;
 const MEMORY_M = 60;
+/** A better receiver gets a share of that memory, and keeps more of each small hill. */
+const POOR_ACCURACY_M = 12;
+const LEAST_DOUBT = 0.6;
 /** In accuracies: a smaller change of direction is taken for noise. */
 const REVERSAL = 1.6;
 
@@ -32,10 +35,14 @@ export const createClimbMeter = () => {
 
   return {
     add(eleM: number, {kind, stepM, stepS, accuracyM}: Motion) {
+      const doubt = Math.min(
+        Math.max(accuracyM / POOR_ACCURACY_M, LEAST_DOUBT),
+        1,
+      );
       const weight =
         !tally || stepS === 0
           ? 1
-          : Math.min(Math.max(stepS / MEMORY_S, stepM / MEMORY_M), 1);
+          : Math.min(Math.max(stepS / MEMORY_S, stepM / MEMORY_M) / doubt, 1);
       mean += (eleM - mean) * weight;
       meanOfMean += (mean - meanOfMean) * weight;
       tally ??= {ascentM: 0, descentM: 0, extremeM: mean, trend: 0};

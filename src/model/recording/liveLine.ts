@@ -4,8 +4,13 @@ import {linesOf} from '@/model/recording/lineFeatures';
 import {segmentsOf} from '@/model/records/geometry';
 import type {TrackPoint} from '@/model/records/types';
 
-const BLOCK_POINTS = 1000;
-const TIP_POINTS = 25;
+const BLOCK_POINTS = 5000;
+/** The points after the last full block, each piece growing by its step. */
+const GROWING = [
+  {id: 'older', step: 250},
+  {id: 'recent', step: 25},
+  {id: 'tip', step: 1},
+];
 
 export type LinePiece = {id: string; data: FeatureCollection};
 
@@ -28,15 +33,16 @@ export const createLiveLine = (stored: readonly TrackPoint[] = []) => {
   };
 
   const cut = () => {
-    const blocks = Math.floor(points.length / BLOCK_POINTS);
-    const tipFrom = points.length - (points.length % TIP_POINTS);
-    return [
-      ...Array.from({length: blocks}, (_, block) =>
-        piece(`${block}`, block * BLOCK_POINTS, (block + 1) * BLOCK_POINTS),
-      ),
-      piece('recent', blocks * BLOCK_POINTS, tipFrom),
-      piece('tip', tipFrom, points.length),
-    ];
+    let from = points.length - (points.length % BLOCK_POINTS);
+    const blocks = Array.from({length: from / BLOCK_POINTS}, (_, block) =>
+      piece(`${block}`, block * BLOCK_POINTS, (block + 1) * BLOCK_POINTS),
+    );
+    const rest = GROWING.map(({id, step}) => {
+      const start = from;
+      from = points.length - (points.length % step);
+      return piece(id, start, from);
+    });
+    return [...blocks, ...rest];
   };
   let pieces: LinePiece[] | undefined;
 

@@ -13,11 +13,11 @@ import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
-import type {LatLon} from '@/model/geo/types';
 import type {ProfileSample} from '@/model/recording/lineProfile';
-import {positionOf} from '@/model/records/geometry';
+import {dotScene} from '@/model/records/recordScene';
 import type {Route, Track} from '@/model/records/types';
-import type {Scene, Viewport} from '@/model/scene/types';
+import {composeScene} from '@/model/scene/style';
+import type {Viewport} from '@/model/scene/types';
 import {LineActions} from '@/screens/TrackDetailScreen/components/LineActions';
 import {LineFigures} from '@/screens/TrackDetailScreen/components/LineFigures';
 import {LineGraphs} from '@/screens/TrackDetailScreen/components/LineGraphs';
@@ -25,38 +25,7 @@ import {useLineProfile} from '@/screens/TrackDetailScreen/useLineProfile';
 import {colors} from '@/theme';
 import {describeError} from '@/translations/describeError';
 
-const withMarker = ({sources, layers}: Scene, place: LatLon): Scene => ({
-  sources: {
-    ...sources,
-    cursor: {
-      type: 'geojson',
-      data: {
-        type: 'FeatureCollection',
-        features: [
-          {
-            type: 'Feature',
-            properties: {},
-            geometry: {type: 'Point', coordinates: positionOf(place)},
-          },
-        ],
-      },
-    },
-  },
-  layers: [
-    ...layers,
-    {
-      id: 'cursor',
-      source: 'cursor',
-      type: 'circle',
-      paint: {
-        'circle-radius': 7,
-        'circle-color': colors.navy,
-        'circle-stroke-width': 2,
-        'circle-stroke-color': colors.surface,
-      },
-    },
-  ],
-});
+const CURSOR_RADIUS = 7;
 
 const LineDetail = ({line}: {line: Track | Route}) => {
   const {t} = useTranslation();
@@ -65,7 +34,11 @@ const LineDetail = ({line}: {line: Track | Route}) => {
   const [cursor, setCursor] = useState<ProfileSample>();
   const drawn = useItemFeatures(viewport, line.id);
   const scene = useMemo(
-    () => (cursor ? withMarker(drawn, cursor) : drawn),
+    () =>
+      composeScene([
+        drawn,
+        cursor && dotScene('cursor', [cursor], colors.navy, CURSOR_RADIUS),
+      ]),
     [drawn, cursor],
   );
   const track = line.kind === 'track' ? line : undefined;

@@ -46,15 +46,17 @@ export const LineGraphs = ({profile, isLoading, cursor, onCursor}: Props) => {
   };
 
   const caption = (title: string, value: string | false | undefined) => (
-    <Text variant="labelMedium" numberOfLines={1} style={styles.quiet}>
-      {[
-        title,
-        value,
-        cursor && formatDistance(cursor.alongM, units),
-        cursor && hasTimes && formatDuration(cursor.elapsedMs),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+    <Text variant="labelMedium" style={styles.quiet}>
+      {cursor && value
+        ? t('recording.detail.reading', {
+            title,
+            value,
+            place:
+              against === 'alongM'
+                ? formatDistance(cursor.alongM, units)
+                : formatDuration(cursor.elapsedMs),
+          })
+        : title}
     </Text>
   );
 

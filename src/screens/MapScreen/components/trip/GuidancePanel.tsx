@@ -40,35 +40,32 @@ type Props = {guidance: Guidance};
 const Forecast = ({guidance}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
-  const {now, arrival, sunset, isLate} = useForecast(guidance);
+  const {now, arrival, sunset} = useForecast(guidance);
   const days = differenceInCalendarDays(arrival, now);
   const {ascentLeftM} = guidance;
   return (
-    <>
-      <FigureRow>
-        <Figure
-          label={t('guidance.ascent_left')}
-          value={
-            ascentLeftM === null
-              ? UNKNOWN_FIGURE
-              : formatHeight(ascentLeftM, units)
-          }
-        />
-        <Figure
-          label={t('guidance.arrival')}
-          value={
-            days > 0
-              ? t('guidance.arrival_days', {time: clock(arrival), days})
-              : clock(arrival)
-          }
-        />
-        <Figure
-          label={t('guidance.sunset')}
-          value={sunset ? clock(sunset) : UNKNOWN_FIGURE}
-        />
-      </FigureRow>
-      {isLate && <Banner tone="warning" message={t('guidance.after_sunset')} />}
-    </>
+    <FigureRow>
+      <Figure
+        label={t('guidance.ascent_left')}
+        value={
+          ascentLeftM === null
+            ? UNKNOWN_FIGURE
+            : formatHeight(ascentLeftM, units)
+        }
+      />
+      <Figure
+        label={t('guidance.arrival')}
+        value={
+          days > 0
+            ? t('guidance.arrival_days', {time: clock(arrival), days})
+            : clock(arrival)
+        }
+      />
+      <Figure
+        label={t('guidance.sunset')}
+        value={sunset ? clock(sunset) : UNKNOWN_FIGURE}
+      />
+    </FigureRow>
   );
 };
 

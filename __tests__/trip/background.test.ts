@@ -1,0 +1,231 @@
+import {Platform} from 'react-native';
+
+import {geoidHeightM} from '@/model/geo/geoid';
+import type {Track} from '@/model/records/types';
+import {changeSettings} from '@/store/settingsSlice';
+import {aPoint, aRoute} from '@testing/items';
+import {launch, settle, type Phone} from '@testing/pocketPhone';
+import {at, fixAt, fixesAlong, ORIGIN} from '@testing/walks';
+
+jest.setTimeout(120_000);
+
+const PLAN = aRoute('plan', {
+  points: [at([0, 0, 500]), at([0, 1000, 700]), at([0, 0, 500])],
+});
+
+let phone: Phone;
+
+const spoken = () => phone.heard.map(({text}) => text);
+const position = () => phone.store.getState().position;
+const trackOf = async (id?: string) => (await phone.records.get(id!)) as Track;
+
+const setOff = async ({records = true, navigates = true} = {}) => {
+  if (navigates) await phone.guidance.start({targetId: PLAN.id});
+  if (records) await phone.recording.start();
+  await phone.turn('background');
+};
+
+beforeEach(async () => {
+  // Only timers are faked, so that none outlives the run of the app that set it.
+  jest.useFakeTimers({
+    now: fixAt([0, 0], 86_400).time,
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+  require('expo-location').resetSystem();
+  require('expo-sqlite').eraseDatabases();
+  require('react-native-mmkv-storage').savedValues.clear();
+  phone = await launch('active');
+  await phone.records.apply({items: [PLAN, aPoint('hut', at([500, 0]))]});
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('records and speaks the off-track alert from the task, locked, muted and with no screen', async () => {
+  await setOff();
+  await phone.walk(
+    fixesAlong([
+      [0, 0, 540],
+      [0, 200, 540],
+    ]),
+  );
+  expect(spoken()).toEqual([]);
+
+  await phone.walk([fixAt([80, 200], 201), fixAt([80, 201], 202)], 1);
+  expect(spoken()).toEqual(['Off track. The plan is 80 metres to the west.']);
+  expect(phone.speaker.alarms).toBe(1);
+  expect(phone.vibrate).toHaveBeenCalledTimes(1);
+
+  await phone.walk(
+    fixesAlong(
+      [
+        [80, 201],
+        [80, 271],
+        [0, 271],
+      ],
+      203,
+    ),
+  );
+  expect(spoken().slice(2)).toEqual(['Back on course.']);
+  expect(phone.speaker).toMatchObject({alarms: 2, isActive: false});
+
+  const track = await trackOf(await phone.recording.stop());
+  expect(track.state).toBe('done');
+  expect(track.points[0].ele).toBeCloseTo(540 - geoidHeightM(ORIGIN), 0);
+  await phone.guidance.stop();
+  await settle();
+  expect(phone.location.system.tasks.size).toBe(0);
+});
+
+it('goes on with the recording and the way back when the system restarts the task', async () => {
+  await setOff();
+  const before = fixesAlong([
+    [0, 0],
+    [0, 1000],
+    [0, 800],
+  ]);
+  await phone.walk(before, 20);
+  const {trackId} = phone.store.getState().recording.current!;
+  const kept = (await trackOf(trackId)).points;
+
+  phone = await launch('background');
+  await phone.walk([
+    ...before.slice(-20, -5),
+    ...fixesAlong(
+      [
+        [0, 700],
+        [0, 600],
+        [70, 600],
+      ],
+      1300,
+    ),
+  ]);
+
+  const {points} = await trackOf(trackId);
+  expect(points.slice(0, kept.length)).toEqual(kept);
+  expect(points.at(-1)?.segment).toBeGreaterThan(0);
+  const {recording, guidance, status} = phone.store.getState();
+  expect(recording.current?.distanceM).toBeCloseTo(1367, -1.3);
+  expect(guidance.current?.remainingM).toBeCloseTo(600, -1);
+  expect(spoken()).toEqual(['Off track. The plan is 50 metres to the west.']);
+  expect(status.notice).toBeNull();
+});
+
+it('guides with no recording, in the language and units of the app, and sounds the alarm with voice off', async () => {
+  phone.store.dispatch(changeSettings({language: 'ja', units: 'imperial'}));
+  await setOff({records: false});
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [-60, 0],
+    ]),
+  );
+  expect(phone.heard).toEqual([
+    {text: 'ルートを外れました。ルートは東へ170フィートです。', language: 'ja'},
+  ]);
+
+  phone.store.dispatch(changeSettings({isVoiceOn: false}));
+  await phone.walk(
+    fixesAlong(
+      [
+        [-60, 0],
+        [-60, 70],
+      ],
+      61,
+    ),
+  );
+  expect(phone.heard).toHaveLength(1);
+  expect(phone.speaker.alarms).toBe(2);
+});
+
+it('lets the receiver rest on arrival at a point', async () => {
+  await phone.guidance.start({targetId: 'hut'});
+  await phone.turn('background');
+  await phone.walk(
+    fixesAlong([
+      [400, 0],
+      [490, 0],
+    ]),
+  );
+  expect(spoken()).toEqual(['You have arrived.']);
+  expect(phone.location.system.tasks.size).toBe(0);
+});
+
+it('says so when a write fails, and loses nothing once the disk works again', async () => {
+  await setOff({navigates: false});
+  const write = jest
+    .spyOn(phone.records, 'extendTrack')
+    .mockRejectedValue(new Error('disk full'));
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [0, 100],
+    ]),
+  );
+  expect(phone.store.getState().recording.current?.saveError).toContain(
+    'disk full',
+  );
+  await expect(phone.recording.stop()).rejects.toThrow('disk full');
+
+  write.mockRestore();
+  const {points} = await trackOf(await phone.recording.stop());
+  expect(points[0]).toMatchObject(at([0, 0]));
+  expect(points.length).toBeGreaterThan(24);
+});
+
+it('says so when fixes stop or are all too poor', async () => {
+  await setOff();
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [0, 10],
+    ]),
+  );
+  await phone.walk([11, 12, 13].map(second => fixAt([0, 10], second, 65)));
+  expect(position().signal).toBe('poor');
+  expect(spoken()).toEqual(['GPS signal lost.']);
+
+  await phone.walk([fixAt([0, 12], 14)]);
+  expect(position().signal).toBe('good');
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(position().signal).toBe('lost');
+});
+
+it('notices changes of permission on return, and keeps the recording open', async () => {
+  const {system} = phone.location;
+  await setOff({navigates: false});
+  Object.assign(system, {isPrecise: false, hasGps: false});
+  await phone.turn('active');
+  expect(position()).toMatchObject({
+    isPrecise: false,
+    hasGps: Platform.OS === 'ios',
+  });
+
+  await phone.turn('background');
+  system.permission = 'denied';
+  await phone.turn('active');
+  expect(position().permission).toBe('denied');
+
+  await phone.turn('background');
+  system.permission = 'whileInUse';
+  await phone.turn('active');
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [0, 50],
+    ]),
+  );
+  expect(phone.store.getState().recording.current?.distanceM).toBeCloseTo(
+    49,
+    -1,
+  );
+});
+
+it('turns the compass to true north, and uses neither it nor GPS in an idle pocket', async () => {
+  const {watchers, headingWatchers} = phone.location;
+  await phone.walk([fixAt([0, 0], 0)]);
+  headingWatchers.forEach(watcher => watcher({magHeading: 3}));
+  expect(position().headingDeg).toBeCloseTo(355, -0.3);
+
+  await phone.turn('background');
+  expect(watchers.size + headingWatchers.size).toBe(0);
+});

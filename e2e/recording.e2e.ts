@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+
+import {travel} from '@/model/geo/sphere';
+import {button, onboard, openApp, openTab, TAKAO} from '@e2e/support/app';
+import {expect, test} from '@e2e/support/test';
+import {downloadedBy, importFile} from '@e2e/support/transfer';
+import {
+  createWalker,
+  gpxOf,
+  isShownAt,
+  listenTo,
+  metresIn,
+} from '@e2e/support/walking';
+
+const north = (metres: number) => travel(TAKAO, 0, metres);
+
+// None of this needs a map, and drawing one is most of the time.
+test.beforeEach(({network}) => void (network.isCut = true));
+
+test('with location denied, the banner shows and Record offers the settings @acceptance-12', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await page.goto('/');
+  await onboard(page);
+  await expect(page.getByRole('alert').getByText('Position off')).toBeVisible();
+
+  await button(page, 'Record').click();
+  await expect(page.getByRole('dialog', {name: 'Position off'})).toBeVisible();
+  await button(page, 'Open settings').click();
+  await expect(page.getByTestId('notice')).toContainText('site settings');
+  await expect(page.getByTestId('recording-badge')).toBeHidden();
+
+  await createWalker(page, TAKAO);
+  await expect(page.getByText('Position off')).toBeHidden();
+  await isShownAt(page, TAKAO);
+});
+
+test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
+  const walker = await createWalker(page, TAKAO);
+  await openApp(page, TAKAO);
+  await button(page, 'Record').click();
+  await expect(page.getByTestId('notice')).toContainText('spare power');
+  await expect(page.getByText('Waiting for GPS')).toBeHidden();
+
+  const moments = fc.sample(
+    fc.record({steps: fc.nat(2), inFlightMs: fc.nat(40)}),
+    {seed: 12, numRuns: 20},
+  );
+  const walked = [north(0)];
+  const next = () => walked[walked.push(north(walked.length * 8)) - 1];
+  for (const {steps, inFlightMs} of moments) {
+    await walker.walk(Array.from({length: steps}, next));
+    // The page dies somewhere between this fix's arrival and its write.
+    const inFlight = next();
+    await walker.send(inFlight);
+    await new Promise(resume => setTimeout(resume, inFlightMs));
+    await page.reload();
+    await expect(page.getByTestId('recording-badge')).toContainText(
+      'Recording',
+    );
+    await isShownAt(page, inFlight);
+  }
+
+  await button(page, 'Stop').click();
+  await button(page, /^Actions for Walk/).click();
+  await button(page, 'Export').click();
+  const {bytes} = await downloadedBy(page, () =>
+    page.getByTestId('export-confirm').click(),
+  );
+  const gpx = bytes.toString();
+  const saved = [...gpx.matchAll(/<trkpt lat="([^"]+)"/g)].map(([, lat]) =>
+    Number(lat).toFixed(6),
+  );
+  expect([...new Set(saved)]).toEqual(walked.map(({lat}) => lat.toFixed(6)));
+  expect(gpx.match(/<trkseg>/g)?.length).toBeGreaterThan(10);
+});
+
+test('a pause draws no line, and poor fixes are reported', async ({page}) => {
+  const walker = await createWalker(page, TAKAO);
+  await openApp(page, TAKAO);
+  await button(page, 'Record').click();
+  await expect(page.getByTestId('recording-badge')).toBeVisible();
+  await expect(page.getByText('Waiting for GPS')).toBeHidden();
+  await walker.walk([15, 30, 45, 60].map(north));
+  await button(page, 'Pause').click();
+  await expect(page.getByTestId('recording-badge')).toContainText('Paused');
+  await walker.walk([75, 90].map(north));
+  await button(page, 'Resume').click();
+  await expect(page.getByTestId('recording-badge')).toContainText('Recording');
+  await expect(page.getByText('Waiting for GPS')).toBeHidden();
+  await walker.walk([110, 130].map(north));
+  await walker.walk([140, 150, 160].map(m => ({...north(m), accuracyM: 80})));
+  await expect(page.getByText('GPS is too weak')).toBeVisible();
+
+  expect(await metresIn(page, 'live-distance')).toBe(100);
+  await button(page, 'Stop').click();
+  expect(await metresIn(page, 'track-distance')).toBe(100);
+});
+
+test('a simulated walk needs no permission, speaks, and is labelled', async ({
+  page,
+}) => {
+  const heard = await listenTo(page);
+  await openApp(page, TAKAO);
+  await openTab(page, 'Data');
+  const corner = north(70);
+  await importFile(
+    page,
+    gpxOf('Plan', [TAKAO, corner, travel(corner, 90, 60)]),
+  );
+  await button(page, 'Plan').click();
+  await button(page, 'Simulate a walk').click();
+
+  await expect(page.getByText('You have arrived')).toBeVisible();
+  await expect(page.getByTestId('recording-badge')).toBeHidden();
+  expect(heard.phrases).toEqual([
+    'Turn right in 30 metres.',
+    'You have arrived.',
+  ]);
+  await openTab(page, 'Data');
+  await button(page, /^Simulated walk/).click();
+  await expect(page.getByText('nobody walked this track')).toBeVisible();
+  expect(await metresIn(page, 'track-distance')).toBeCloseTo(130, -1);
+});

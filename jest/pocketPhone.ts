@@ -1,0 +1,70 @@
+import type {LocationObject} from 'expo-location';
+
+import type {Fix} from '@/model/recording/types';
+
+export const reportOf = (fix: Fix): LocationObject => ({
+  timestamp: fix.time,
+  coords: {
+    latitude: fix.lat,
+    longitude: fix.lon,
+    accuracy: fix.accuracyM,
+    altitude: fix.ele ?? 0,
+    altitudeAccuracy: 3,
+    heading: -1,
+    speed: -1,
+  },
+});
+
+/** The fakes do all their work in promises, so one turn of the loop ends it. */
+export const settle = () => new Promise(resume => setImmediate(resume));
+
+/**
+ * Starts the app's entry file afresh, with nothing in memory and no screen.
+ * The disk and the system's location task stay as the last run left them.
+ */
+export const launch = async (state: 'active' | 'background') => {
+  jest.resetModules();
+  jest.doMock('@/app/App', () => ({App: () => null}));
+  const {AppState, Vibration} = require('react-native');
+  const listeners: ((state: string) => void)[] = [];
+  AppState.currentState = state;
+  AppState.addEventListener = (_, listener) => listeners.push(listener);
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+  require('@/app/main');
+
+  const location = require('expo-location');
+  const phone = {
+    ...(require('@/runtime/recording') as typeof import('@/runtime/recording')),
+    ...(require('@/runtime/guidance') as typeof import('@/runtime/guidance')),
+    ...(require('@/runtime/records') as typeof import('@/runtime/records')),
+    ...(require('@/store') as typeof import('@/store')),
+    location,
+    vibrate,
+    heard: require('expo-speech').heard as {text: string; language: string}[],
+    speaker: require('expo-audio').speaker as {
+      alarms: number;
+      isActive: boolean;
+    },
+    async turn(to: 'active' | 'background') {
+      await settle();
+      AppState.currentState = to;
+      listeners.forEach(listener => listener(to));
+      await settle();
+    },
+    /** In batches, as a locked phone delivers them. */
+    async walk(fixes: Fix[], batch = 5) {
+      for (let from = 0; from < fixes.length; from += batch) {
+        await location.receive(fixes.slice(from, from + batch).map(reportOf));
+      }
+      await settle();
+    },
+  };
+  // In the background, the task's first fixes race with start-up.
+  if (state === 'active') {
+    await Promise.all([phone.recording.restore(), phone.guidance.restore()]);
+    await settle();
+  }
+  return phone;
+};
+
+export type Phone = Awaited<ReturnType<typeof launch>>;
