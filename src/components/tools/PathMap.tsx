@@ -1,11 +1,13 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppMap} from '@/components/map/AppMap';
 import type {AppMapProps, MapHandle} from '@/components/map/types';
+import {useBuildings} from '@/hooks/scene/useBuildings';
 import {boundsOf} from '@/model/geo/bounds';
 import type {Bounds, LatLon} from '@/model/geo/types';
-import {EMPTY_SCENE, type Scene} from '@/model/scene/types';
+import {composeScene} from '@/model/scene/style';
+import type {Scene, Viewport} from '@/model/scene/types';
 import {pathScene, type Pin} from '@/model/sight/pathScene';
 import {colors} from '@/theme';
 
@@ -24,9 +26,19 @@ type Props = Pick<AppMapProps, 'onSettle' | 'onPan' | 'children'> & {
 
 const letterOf = (at: number) => String.fromCharCode(65 + (at % 26));
 
+const useFraming = (map: RefObject<MapHandle | null>, bounds?: Bounds) =>
+  useEffect(() => {
+    if (!bounds) return;
+    const timer = setTimeout(() => map.current?.frame(bounds), RESIZE_MS);
+    return () => clearTimeout(timer);
+  }, [map, bounds]);
+
 /** The map on which a tool's points are tapped. */
 export const PathMap = (props: Props) => {
-  const {path, mark, overlay = EMPTY_SCENE, area, onTap, ...rest} = props;
+  const {path, mark, overlay, area, onTap, ...rest} = props;
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  // Buildings count wherever a line can be tapped, so they are shown there.
+  const footprints = useBuildings(onTap ? viewport : null, 'flat');
   const map = useRef<MapHandle>(null);
   const scene = useMemo((): Scene => {
     const pins = path.map((place, at) => ({
@@ -34,27 +46,20 @@ export const PathMap = (props: Props) => {
       label: letterOf(at),
       color: colors.navy,
     }));
-    const drawn = pathScene(path, mark ? [...pins, mark] : pins, {
+    // A plain dot must not cover a letter.
+    if (mark) pins.splice(mark.label ? pins.length : 0, 0, mark);
+    const drawn = pathScene(path, pins, {
       line: colors.navy,
       casing: colors.surface,
     });
-    return {
-      sources: {...overlay.sources, ...drawn.sources},
-      layers: [...overlay.layers, ...drawn.layers],
-    };
-  }, [path, mark, overlay]);
+    return composeScene([footprints, overlay, drawn]);
+  }, [path, mark, overlay, footprints]);
 
   // A result takes room from the map, and could cover the line that it is about.
   const height = useRef(0);
   const [line, setLine] = useState<Bounds>();
-  useEffect(() => {
-    if (!line) return;
-    const timer = setTimeout(() => map.current?.frame(line), RESIZE_MS);
-    return () => clearTimeout(timer);
-  }, [line]);
-  useEffect(() => {
-    if (area) map.current?.frame(area);
-  }, [area]);
+  useFraming(map, line);
+  useFraming(map, area);
 
   return (
     <View
@@ -68,6 +73,10 @@ export const PathMap = (props: Props) => {
         {...rest}
         ref={map}
         scene={scene}
+        onSettle={settled => {
+          setViewport(settled);
+          props.onSettle?.(settled);
+        }}
         onPress={({lat, lon}) => onTap?.({lat, lon})}
       />
     </View>

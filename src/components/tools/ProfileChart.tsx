@@ -37,6 +37,7 @@ export const ProfileChart = ({profile, lines, ...chart}: Props) => {
     ];
   }, [profile]);
   const series = useMemo(() => [...under, ...(lines ?? [])], [under, lines]);
+  if (profile.groundM.every(Number.isNaN)) return null;
   const isShort = profile.course.lengthM < METRES_PER_MILE / 10;
   return (
     <LineChart

@@ -6,16 +6,42 @@ import {centreOf} from '@/model/geo/bounds';
 import {tileAt, tileBounds} from '@/model/geo/mercator';
 import {buildingsAround} from '@/model/landmarks/buildingFeatures';
 import {BUILDING_ZOOM} from '@/model/landmarks/buildings';
-import {EMPTY_SCENE, type Scene, type Viewport} from '@/model/scene/types';
+import {
+  EMPTY_SCENE,
+  type Scene,
+  type SceneLayer,
+  type Viewport,
+} from '@/model/scene/types';
 import {tileSource} from '@/runtime/tiles';
 
 /** Further out, a house is smaller than a point. */
 const FIRST_ZOOM = 13;
 
-export type BuildingScene = Scene & {credits?: string[]};
+const LAYERS = {
+  solid: {
+    id: 'buildings',
+    type: 'fill-extrusion',
+    source: 'buildings',
+    paint: {
+      'fill-extrusion-color': '#E6E2DA',
+      'fill-extrusion-height': ['get', 'heightM'],
+      'fill-extrusion-base': ['get', 'baseM'],
+      'fill-extrusion-opacity': 0.92,
+    },
+  },
+  flat: {
+    id: 'buildings',
+    type: 'fill',
+    source: 'buildings',
+    paint: {'fill-color': '#B4B8BA', 'fill-outline-color': '#7D878B'},
+  },
+} satisfies Record<string, SceneLayer>;
 
-/** Extruded buildings for the 3D view; empty while the viewport is null. */
-export const useBuildings = (viewport: Viewport | null): BuildingScene => {
+/** The buildings around the view's centre; empty while the viewport is null. */
+export const useBuildings = (
+  viewport: Viewport | null,
+  form: keyof typeof LAYERS = 'solid',
+): Scene => {
   // They are read again only when the centre enters another tile.
   const {x, y} =
     viewport && viewport.zoom >= FIRST_ZOOM
@@ -43,19 +69,7 @@ export const useBuildings = (viewport: Viewport | null): BuildingScene => {
           data: {type: 'FeatureCollection', features},
         },
       },
-      layers: [
-        {
-          id: 'buildings',
-          type: 'fill-extrusion',
-          source: 'buildings',
-          paint: {
-            'fill-extrusion-color': '#E6E2DA',
-            'fill-extrusion-height': ['get', 'heightM'],
-            'fill-extrusion-base': ['get', 'baseM'],
-            'fill-extrusion-opacity': 0.92,
-          },
-        },
-      ],
+      layers: [LAYERS[form]],
     };
-  }, [value]);
+  }, [value, form]);
 };

@@ -60,10 +60,11 @@ export const buildingsAround = async (
     }
     await pace();
   }
-  const least = Float64Array.from(sizes.values()).sort().at(-MOST_BUILDINGS);
+  const ranked = Float64Array.from(sizes.values()).sort();
+  const least = ranked[ranked.length - MOST_BUILDINGS] ?? 0;
   const features: Feature<Polygon>[] = [];
   for (const [building, size] of sizes) {
-    if (size < (least ?? 0)) continue;
+    if (size < least) continue;
     features.push(featureOf(building));
     if (features.length % 64 === 0) await pace();
   }

@@ -2,6 +2,9 @@ import {VectorTile, type VectorTileFeature} from '@mapbox/vector-tile';
 import {PbfReader} from 'pbf';
 
 import {createPacer} from '@/model/async/pacer';
+import {centreOf, contains} from '@/model/geo/bounds';
+import {tileBounds} from '@/model/geo/mercator';
+import {SAMPLE_WATERS} from '@/model/sample/island';
 import type {TileNeed, TileSet, TileSource} from '@/model/tiles/types';
 
 /** Named peaks and buildings, worldwide. */
@@ -37,6 +40,7 @@ export const readFeatures = async <T>(
   read: (feature: VectorTileFeature) => T | undefined,
   signal?: AbortSignal,
 ): Promise<T[] | 'absent' | 'unreachable'> => {
+  if (contains(SAMPLE_WATERS, centreOf(tileBounds(tile)))) return 'absent';
   const result = await tiles.get(set, tile, {signal});
   if (result.status !== 'found') return result.status;
   const pace = createPacer({signal});

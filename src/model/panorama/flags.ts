@@ -2,7 +2,7 @@ import type {Direction} from '@/model/panorama/view';
 
 export const FLAG_HEIGHT = 20;
 const GAP = 3;
-const SHORTEST_POLE = 12;
+const SHORTEST_POLE = 20;
 const TIERS = 6;
 /** The names that are tried, which bounds the time that a layout takes. */
 const MOST_TRIED = 400;

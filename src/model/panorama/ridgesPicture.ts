@@ -7,6 +7,7 @@ import type {Light} from '@/model/panorama/light';
 import type {Panorama} from '@/model/panorama/panorama';
 import type {View} from '@/model/panorama/view';
 import type {LivePicture} from '@/model/pictures/livePicture';
+import {DROP_PER_M2} from '@/model/sight/curvature';
 
 const HALF_RING = PANORAMA_REACH.ringCells / 2;
 
@@ -19,6 +20,7 @@ uniform float2 facing;
 uniform float pointsPerDeg;
 uniform float lastStep;
 uniform float cellM;
+uniform float eyeM;
 uniform float3 haze;
 uniform float3 far;
 uniform float3 middle;
@@ -77,6 +79,9 @@ half4 main(float2 p) {
   float3 colour = depth < 0.45 ? mix(near, middle, depth / 0.45)
     : mix(middle, far, min(1.0, (depth - 0.45) / 0.35));
   colour = mix(colour, sea, ground.z);
+  // High ground pales to rock.
+  float eleM = eyeM + awayKm * (1000.0 * tan(radians(angle)) + awayKm * ${DROP_PER_M2 * 1e6});
+  colour = mix(colour, mix(float3(colour.g), haze, 0.3), 0.7 * smoothstep(1700.0, 2700.0, eleM));
 
   float lit = ground.y / sqrt(0.25 + ground.y * ground.y);
   colour *= 1.0 + lit * mix(0.34, 0.13, depth);
@@ -94,7 +99,7 @@ half4 main(float2 p) {
 }`;
 
 export const ridgesPicture = (
-  {horizon: {table}, cellM}: Panorama,
+  {horizon: {table}, cellM, eyeM}: Panorama,
   {width, height, bearing, angleDeg, pointsPerDeg}: View,
   {haze, far, middle, near, sea}: Light,
 ): LivePicture => ({
@@ -108,6 +113,7 @@ export const ridgesPicture = (
     pointsPerDeg,
     lastStep: table.width - 1,
     cellM,
+    eyeM,
     ...{haze, far, middle, near, sea},
   },
   inputs: [{picture: table, filter: 'nearest'}],

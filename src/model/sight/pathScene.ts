@@ -2,6 +2,7 @@ import type {Feature} from 'geojson';
 
 import type {LatLon} from '@/model/geo/types';
 import type {TilePainter} from '@/model/pictures/types';
+import {rasterScene} from '@/model/scene/rasterScene';
 import {LABEL_FONT, type Scene} from '@/model/scene/types';
 import {courseThrough, marksAlong, placeAlong} from '@/model/sight/course';
 
@@ -29,17 +30,8 @@ const lineThrough = (path: readonly LatLon[]): Feature[] => {
 };
 
 /** An overlay under a tool's line and pins. */
-export const overlayScene = (painter: TilePainter, opacity = 1): Scene => ({
-  sources: {'tool-overlay': {type: 'raster', painter}},
-  layers: [
-    {
-      id: 'tool-overlay',
-      type: 'raster',
-      source: 'tool-overlay',
-      paint: {'raster-opacity': opacity, 'raster-fade-duration': 0},
-    },
-  ],
-});
+export const overlayScene = (painter: TilePainter, opacity = 1) =>
+  rasterScene(painter, opacity, 'tool-overlay');
 
 /** A line along great circles, and lettered pins. */
 export const pathScene = (

@@ -20,6 +20,8 @@ const FEWEST_STEPS = 64;
 /** The stretch over which the mesh is looked up once: about a tile of 1 m data. */
 const PROBE_M = 250;
 const MOST_PROBES = 256;
+const END_STEPS = 4;
+const END_PARTS = 5;
 const LONGEST_M = 1_000_000;
 
 export type Roof = {fromM: number; toM: number; topM: number};
@@ -46,6 +48,24 @@ export const sampleAt = (alongM: readonly number[], distanceM: number) => {
     else high = middle;
   }
   return low;
+};
+
+/** A hump between an eye and the next sample can hide a whole valley. */
+const withFinerEnds = (marks: number[]) => {
+  const split = (part: number[]) =>
+    part
+      .slice(1)
+      .flatMap((toM, at) =>
+        Array.from(
+          {length: END_PARTS},
+          (_, n) => part[at] + ((toM - part[at]) * n) / END_PARTS,
+        ),
+      );
+  return split(marks.slice(0, END_STEPS + 1)).concat(
+    marks.slice(END_STEPS, -END_STEPS - 1),
+    split(marks.slice(-END_STEPS - 1)),
+    marks.slice(-1),
+  );
 };
 
 /** A roof is level, so it stands on the ground under the middle of the crossing. */
@@ -90,7 +110,7 @@ export const traceProfile = async (
     ...probes.map(({spacingM}) => spacingM).filter(spacingM => spacingM > 0),
   );
   const stepM = Math.max(leastStepM, meshM);
-  const alongM = marksAlong(course, stepM);
+  const alongM = withFinerEnds(marksAlong(course, stepM));
   const samples = await read(alongM, stepM, partOf(job, 0.4, 0.8));
 
   const log = createBasisLog();

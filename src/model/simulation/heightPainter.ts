@@ -17,7 +17,9 @@ export const heightPainter = (
   isOpaque: false,
   paint: async (tile, {signal}) => {
     const grid = await elevation.grid(windowOfTile(tile), {signal});
-    const {state} = grid;
+    // A stand-in may not be coarser than the overlay's own first zoom.
+    const isCoarse = grid.state === 'standIn' && grid.dataZoom < minZoom;
+    const state = isCoarse ? 'missing' : grid.state;
     return {picture: state === 'missing' ? null : pictureOf(grid), state};
   },
 });

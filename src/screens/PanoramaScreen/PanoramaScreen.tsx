@@ -82,7 +82,7 @@ const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
               t('tools.panorama.eye', {
                 height: formatHeight(panorama.eyeM, units),
               }),
-              panorama.lacksNames ? t('tools.panorama.lacks_names') : '',
+              ...(panorama.lacksNames ? [t('tools.panorama.lacks_names')] : []),
               t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
             ].join(' ')}
           />

@@ -8,7 +8,8 @@ import {FLAG_HEIGHT, flagWidth, layOutFlags} from '@/model/panorama/flags';
 import type {Sighting} from '@/model/panorama/sightings';
 import {project, type View as Window} from '@/model/panorama/view';
 import {formatDistance, formatHeight} from '@/model/units/format';
-import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
+import {RULER_HEIGHT} from '@/screens/PanoramaScreen/components/Ruler';
+import {formatAngle, formatTilt} from '@/screens/PanoramaScreen/formatAngle';
 import {useName} from '@/screens/PanoramaScreen/hooks/useName';
 import {colors, radii, spacing} from '@/theme';
 
@@ -44,7 +45,7 @@ export const Flags = ({view, sightings}: Props) => {
       height: formatHeight(sighting.eleM, units),
       distance: formatDistance(sighting.awayM, units),
       bearing: formatAngle(sighting.bearing),
-      angle: formatAngle(sighting.angleDeg),
+      angle: formatTilt(t, sighting.angleDeg),
     });
 
   return (
@@ -122,8 +123,8 @@ const styles = StyleSheet.create({
   facts: {
     position: 'absolute',
     left: spacing.sm,
-    bottom: 48,
-    maxWidth: '78%',
+    bottom: RULER_HEIGHT + spacing.sm,
+    maxWidth: '95%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

@@ -14,7 +14,7 @@ import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
 import {useDrag} from '@/screens/PanoramaScreen/hooks/useDrag';
 import type {Gaze} from '@/screens/PanoramaScreen/hooks/useGaze';
 import type {Sky} from '@/screens/PanoramaScreen/hooks/useSky';
-import {spacing} from '@/theme';
+import {spacing, TOUCH_TARGET} from '@/theme';
 
 /** Screen points a degree; the third is about life size at arm's length. */
 const SCALES = [3, 5, 8, 13, 20, 32];
@@ -92,11 +92,16 @@ export const Outlook = ({panorama, sky, gaze}: Props) => {
 const styles = StyleSheet.create({
   outlook: {flex: 1},
   scene: {flex: 1, overflow: 'hidden', userSelect: 'none'},
-  zoom: {position: 'absolute', right: spacing.sm, bottom: 48, gap: spacing.sm},
+  zoom: {
+    position: 'absolute',
+    right: spacing.sm,
+    top: spacing.sm,
+    gap: spacing.sm,
+  },
   notice: {
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    right: spacing.sm,
+    right: TOUCH_TARGET + spacing.md,
   },
 });

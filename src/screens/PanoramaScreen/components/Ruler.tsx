@@ -7,7 +7,7 @@ import {toCompass, type View as Window} from '@/model/panorama/view';
 import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
 import {colors, paperTheme, radii} from '@/theme';
 
-const HEIGHT = 36;
+export const RULER_HEIGHT = 36;
 const READOUT_WIDTH = 64;
 const POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
@@ -30,7 +30,7 @@ export const Ruler = ({view}: {view: Window}) => {
   );
   return (
     <View style={styles.ruler}>
-      <Svg width={width} height={HEIGHT} style={styles.scale}>
+      <Svg width={width} height={RULER_HEIGHT} style={styles.scale}>
         <Path
           stroke={colors.surface}
           d={
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: HEIGHT,
+    height: RULER_HEIGHT,
     alignItems: 'center',
     backgroundColor: colors.navy,
     pointerEvents: 'none',

@@ -9,7 +9,7 @@ import {IconButton} from '@/components/buttons/IconButton';
 import {Icon, type IconName} from '@/components/icons/Icon';
 import {SteppedSlider} from '@/components/tools/SteppedSlider';
 import type {Direction} from '@/model/panorama/view';
-import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
+import {formatAngle, formatTilt} from '@/screens/PanoramaScreen/formatAngle';
 import type {Sky} from '@/screens/PanoramaScreen/hooks/useSky';
 import {colors, spacing, TOUCH_TARGET} from '@/theme';
 
@@ -31,7 +31,9 @@ export const TimeControls = ({time, onChange, sky, onLook}: Props) => {
   const body = (icon: IconName, name: string, direction: Direction) => (
     <Pressable
       role="button"
-      onPress={() => onLook(direction)}
+      onPress={() =>
+        onLook({...direction, angleDeg: Math.max(0, direction.angleDeg)})
+      }
       style={({pressed}) => [styles.body, pressed && styles.pressed]}>
       <Icon name={icon} size={20} />
       <View style={styles.words}>
@@ -39,7 +41,7 @@ export const TimeControls = ({time, onChange, sky, onLook}: Props) => {
         <Text variant="bodySmall" style={styles.angles}>
           {t('tools.panorama.direction', {
             bearing: formatAngle(direction.bearing),
-            angle: formatAngle(direction.angleDeg),
+            angle: formatTilt(t, direction.angleDeg),
           })}
         </Text>
       </View>

@@ -1,0 +1,108 @@
+import {execFileSync} from 'node:child_process';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {unpackHeights} from '@/model/elevation/heightGrid';
+import {
+  cellSizeM,
+  mercatorX,
+  mercatorY,
+  TILE_CELLS,
+} from '@/model/geo/mercator';
+import {
+  bearingDeg,
+  distanceM,
+  EARTH_RADIUS_M,
+  RADIANS,
+} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import type {EndHeights} from '@/model/sight/lineOfSight';
+import type {SightPorts} from '@/model/sight/types';
+import type {TileSource} from '@/model/tiles/types';
+import {readMirror} from '@testing/mirror';
+import {
+  createMirrorElevation,
+  mirrorTileSource,
+} from '@testing/mirrorElevation';
+
+/** Takes a set's template from its TileJSON, as the app's tile source does. */
+export const mirrorLandmarks: TileSource = {
+  ...mirrorTileSource,
+  get: async (set, tile) => {
+    const index = set.tileJsonUrl && (await readMirror(set.tileJsonUrl));
+    const tileUrlTemplate = index
+      ? JSON.parse(String(index)).tiles[0]
+      : set.tileUrlTemplate;
+    return mirrorTileSource.get({...set, tileUrlTemplate}, tile);
+  },
+};
+
+export const mirrorSight = async (
+  tiles = mirrorLandmarks,
+): Promise<SightPorts> => ({
+  tiles,
+  elevation: await createMirrorElevation(tiles),
+});
+
+/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot. */
+export const gdalViewshed = async (
+  {elevation}: SightPorts,
+  centre: LatLon,
+  {z, radiusM, fromM, toM}: EndHeights & {z: number; radiusM: number},
+  /** GDAL's cells to a side of the data's. */
+  fineness = 1,
+) => {
+  const cellM = cellSizeM(centre.lat, z) / fineness;
+  const reach = Math.ceil(radiusM / cellM) + 2;
+  const world = TILE_CELLS * 2 ** z;
+  const side = 2 * Math.ceil(reach / fineness) + 16;
+  const left = Math.floor(mercatorX(centre.lon) * world) - side / 2;
+  const top = Math.floor(mercatorY(centre.lat) * world) - side / 2;
+  const grid = await elevation.grid({z, left, top, width: side, height: side});
+
+  const folder = mkdtempSync(join(tmpdir(), 'viewshed-'));
+  const run = (program: string, ...words: (string | number)[]) =>
+    execFileSync(program, ['-q', ...words.map(String)], {cwd: folder});
+  try {
+    const unit = (2 * Math.PI * EARTH_RADIUS_M) / world;
+    writeFileSync(join(folder, 'heights.raw'), unpackHeights(grid));
+    writeFileSync(
+      join(folder, 'heights.vrt'),
+      `<VRTDataset rasterXSize="${side}" rasterYSize="${side}">
+        <SRS>+proj=merc +R=${EARTH_RADIUS_M}</SRS>
+        <GeoTransform>${[(left - world / 2) * unit, unit, 0, (world / 2 - top) * unit, 0, -unit]}</GeoTransform>
+        <VRTRasterBand dataType="Float32" band="1" subClass="VRTRawRasterBand">
+          <SourceFilename relativeToVRT="1">heights.raw</SourceFilename>
+        </VRTRasterBand>
+      </VRTDataset>`,
+    );
+    const edge = (reach + 0.5) * cellM;
+    const count = 2 * reach + 1;
+    run(
+      'gdalwarp',
+      '-t_srs',
+      `+proj=aeqd +lat_0=${centre.lat} +lon_0=${centre.lon} +R=${EARTH_RADIUS_M}`,
+      ...['-te', -edge, -edge, edge, edge, '-ts', count, count],
+      ...['-r', 'cubic', 'heights.vrt', 'true.tif'],
+    );
+    const start = Date.now();
+    run(
+      'gdal_viewshed',
+      ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
+      ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
+    );
+    const tookMs = Date.now() - start;
+    const seen = readFileSync(join(folder, 'seen.raw'));
+    const sees = (place: LatLon) => {
+      const cells = distanceM(centre, place) / cellM;
+      const bearing = bearingDeg(centre, place) * RADIANS;
+      const column = reach + Math.round(cells * Math.sin(bearing));
+      const row = reach - Math.round(cells * Math.cos(bearing));
+      return seen[row * count + column] === 255;
+    };
+    return {sees, tookMs};
+  } finally {
+    rmSync(folder, {recursive: true});
+  }
+};

@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+
+import {
+  mercatorX,
+  mercatorY,
+  TILE_CELLS,
+  tileAt,
+  tileKey,
+} from '@/model/geo/mercator';
+import {travel} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import {channelsOf} from '@/model/pictures/skslColour';
+import type {Pixels} from '@/model/pictures/types';
+import {judgeSight} from '@/model/sight/lineOfSight';
+import {traceProfile} from '@/model/sight/profile';
+import {mapVisibility, type Visibility} from '@/model/sight/visibility';
+import {
+  VISIBILITY_COLOURS,
+  visibilityPainter,
+} from '@/model/sight/visibilityPainter';
+import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
+import {madeGround, tilesThatAre} from '@testing/madeGround';
+import {gdalViewshed, mirrorSight} from '@testing/mirrorSight';
+import {describeShared} from '@testing/sharedData';
+
+/** What the painted map shows at places, by the nearest of its colours. */
+const paintedAt = async (map: Visibility, places: LatLon[], z: number) => {
+  const drawing = await createCpuDrawing();
+  const painter = visibilityPainter(map);
+  const tiles = new Map<string, Pixels>();
+  const shown: string[] = [];
+  for (const place of places) {
+    const tile = tileAt(place, z);
+    if (!tiles.has(tileKey(tile))) {
+      const {picture} = await painter.paint(tile, {scale: 1});
+      tiles.set(tileKey(tile), await drawing.toPixels(picture!));
+    }
+    const [x, y] = [mercatorX(place.lon), mercatorY(place.lat)].map(
+      share => Math.floor(share * 2 ** z * TILE_CELLS) % TILE_CELLS,
+    );
+    const pixel = tiles
+      .get(tileKey(tile))!
+      .rgba.subarray((y * TILE_CELLS + x) * 4);
+    const offOf = (hex: string) =>
+      Math.hypot(
+        ...channelsOf(hex).map((level, at) => level * 255 - pixel[at]),
+      );
+    const colours = Object.entries({...VISIBILITY_COLOURS, none: '#00000000'});
+    shown.push(colours.sort((a, b) => offOf(a[1]) - offOf(b[1]))[0][0]);
+  }
+  return shown;
+};
+
+test('the map ends at the sea’s horizon, and is unknown behind ground that is not stored', async () => {
+  const centre = {lat: -17, lon: 179.99};
+  const ports = madeGround(lat => (lat > -16.9 ? NaN : 0));
+  // From 10 m up, the horizon is 12.1 km away.
+  const map = await mapVisibility(ports, centre, {
+    radiusM: 20_000,
+    fromM: 10,
+    toM: 0,
+  });
+  const places = [
+    [90, 11_500],
+    [90, 12_800],
+    [90, 20_500],
+    [10, 15_000],
+  ].map(([bearing, awayM]) => travel(centre, bearing, awayM));
+  expect(await paintedAt(map, places, 10)).toEqual([
+    'visible',
+    'hidden',
+    'none',
+    'unknown',
+  ]);
+  expect(map.basis.hasGaps).toBe(true);
+});
+
+test('there is no map from a spot whose height is not stored', async () => {
+  const reach = {radiusM: 1000, fromM: 2, toM: 2};
+  await expect(
+    mapVisibility(
+      madeGround(() => NaN),
+      {lat: 35, lon: 139},
+      reach,
+    ),
+  ).rejects.toThrow('elevation_offline');
+});
+
+describeShared('gdal_viewshed', 'gdalwarp')('beside gdal_viewshed', () => {
+  // On a rounded summit, GDAL's planes through the eight nearest cells hide too
+  // much. On finer cells it converges on the true surface.
+  test.each([
+    ['Takao', {lat: 35.6252, lon: 139.2436}, 1],
+    ['Kitadake', {lat: 35.674, lon: 138.239}, 4],
+  ])(
+    'lines and the map from %s agree at 97% of 1,000 seeded targets',
+    async (_, centre, fineness) => {
+      const ports = {...(await mirrorSight()), tiles: tilesThatAre('absent')};
+      const reach = {radiusM: 1800, fromM: 2, toM: 2};
+      const gdal = await gdalViewshed(
+        ports,
+        centre,
+        {...reach, z: 14},
+        fineness,
+      );
+      const share = fc.noBias(fc.integer({min: 1, max: 1e6}).map(n => n / 1e6));
+      const targets = fc
+        .sample(fc.tuple(share, share), {seed: 7, numRuns: 1000})
+        .map(([turn, area]) =>
+          travel(centre, turn * 360, Math.sqrt(area) * (reach.radiusM - 20)),
+        );
+
+      const lines: string[] = [];
+      for (const target of targets) {
+        lines.push(
+          judgeSight(await traceProfile(ports, [centre, target]), reach)
+            .verdict,
+        );
+      }
+      const painted = await paintedAt(
+        await mapVisibility(ports, centre, reach),
+        targets,
+        13,
+      );
+      const agreeing = (verdicts: string[]) =>
+        targets.filter(
+          (target, at) => gdal.sees(target) === (verdicts[at] === 'visible'),
+        ).length;
+      expect(targets.filter(gdal.sees).length).toBeGreaterThan(100);
+      expect(agreeing(lines)).toBeGreaterThanOrEqual(970);
+      expect(agreeing(painted)).toBeGreaterThanOrEqual(970);
+    },
+    120_000,
+  );
+});
