@@ -23,7 +23,7 @@ export const useMapScene = (
   const grid = useGrid(viewport);
   const buildings = useBuildings(is3d ? viewport : null);
   const items = useRecordFeatures(viewport, hiddenItemId);
-  const trip = useTripLines(viewport);
+  const trip = useTripLines();
   const scene = useMemo(
     () => composeScene([layers, overlays, areas, grid, buildings, items, trip]),
     [layers, overlays, areas, grid, buildings, items, trip],
