@@ -19,6 +19,7 @@ import {composeScene} from '@/model/scene/style';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {describeShared} from '@testing/sharedData';
 
+const LETTERS = [...'0123456789abcdeöMN基準点東の鳥居尾根道'];
 const FONT =
   '@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf';
 
@@ -117,7 +118,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
         hasGrid: false,
         footerFor: warning => ({
           units: 'metric',
-          notes: ['地理院タイル'],
+          notes: ['地理院タイル', LETTERS.join(' ')],
           warning,
         }),
       },
@@ -135,6 +136,27 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
     const {data, width, height} = PNG.sync.read(
       execFileSync('pdftoppm', ['-r', '72', '-png', '-'], {input: bytes}),
     );
+    // A glyph can be in the text and still be blank on paper.
+    const boxes = `${execFileSync('pdftotext', ['-bbox', '-', '-'], {input: bytes})}`;
+    const isInked = (letter: string) => {
+      const word = boxes
+        .split('\n')
+        .findLast(row => row.includes(`>${letter}<`))!;
+      const [left, top, right, bottom] = word
+        .match(/[\d.]+(?=")/g)!
+        .map(Number)
+        .map(Math.round);
+      for (let y = top + 1; y < bottom - 1; y++) {
+        const row = data.subarray(
+          4 * (y * width + left),
+          4 * (y * width + right),
+        );
+        if (row.some(level => level < 200)) return true;
+      }
+      return false;
+    };
+    expect(LETTERS.filter(letter => !isInked(letter))).toEqual([]);
+
     const centre = sheet.place([lon, lat]);
     const colourAt = (right: number, up: number) => {
       const at =

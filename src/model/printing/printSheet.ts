@@ -36,6 +36,24 @@ export type PrintContent = {
 /** `font` is a TrueType file that holds Japanese. */
 type Tools = {drawing: Drawing; font: Uint8Array};
 
+const BALLAST_GLYPHS = 512;
+const FIRST_INTRICATE_KANJI = 0x9000;
+
+/**
+ * fontkit halves the glyph offsets of a subset under 64 kB, which blanks every
+ * glyph at an odd one. Some unused kanji take the subset past that size.
+ */
+const embedSubset = async (pdf: PDFDocument, file: Uint8Array) => {
+  pdf.registerFontkit(fontkit);
+  const font = await pdf.embedFont(file, {subset: true});
+  const ballast = font
+    .getCharacterSet()
+    .filter(code => code >= FIRST_INTRICATE_KANJI)
+    .slice(0, BALLAST_GLYPHS);
+  font.encodeText(String.fromCodePoint(...ballast));
+  return font;
+};
+
 export const printSheet = async (
   sheet: Sheet,
   {title, scene, hasGrid, footerFor}: PrintContent,
@@ -45,9 +63,8 @@ export const printSheet = async (
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  pdf.registerFontkit(fontkit);
   const page = pdf.addPage([sheet.width, sheet.height]);
-  const pen = createPen(page, await pdf.embedFont(font, {subset: true}));
+  const pen = createPen(page, await embedSubset(pdf, font));
   const {x, y, width, height} = sheet.frame;
 
   page.pushOperators(
