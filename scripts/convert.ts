@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readFile, stat, writeFile} from 'node:fs/promises';
-import {basename, resolve} from 'node:path';
+import {basename} from 'node:path';
 
 import {exportItems} from '@/model/formats/exportItems';
 import {formatOfName} from '@/model/formats/fileKind';
@@ -10,6 +10,7 @@ import {findLosses} from '@/model/formats/losses';
 import {extensionOf, withoutExtension} from '@/model/formats/names';
 import {describeFault} from '@/translations/describeFault';
 import {i18n} from '@/translations/i18n';
+import {fromCaller} from '@scripts/lib/fromCaller';
 
 const USAGE = `Usage: npm run -s convert -- IN OUT
 IN is GPX, Garmin GDB, GeoJSON or a zip of them.
@@ -21,10 +22,7 @@ const fail = (message: string) => {
 };
 
 const convert = async (paths: string[]) => {
-  // npm runs scripts in the project's root, and names the caller's folder.
-  const [from, to] = paths.map(path =>
-    resolve(process.env.INIT_CWD ?? '.', path),
-  );
+  const [from, to] = paths.map(fromCaller);
   if (paths.length !== 2) return fail(USAGE);
   const isZip = extensionOf(to) === 'zip';
   const name = withoutExtension(basename(to));

@@ -2,9 +2,10 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {GARMIN_COLOURS} from '@/model/formats/garminColours';
 import {gdbSeconds, ICONS} from '@/model/formats/gdb/layout';
 import {waypointKey} from '@/model/formats/gdb/writeGdb';
+import {CARRIED_KEY} from '@/model/formats/gpx/carried';
 import {CONTROL_CHARACTERS} from '@/model/formats/output';
-import type {ExportChoice, Format} from '@/model/formats/types';
-import type {Item, Photo, RoutePoint, TrackPoint} from '@/model/records/types';
+import type {ExportChoice, Format, LinePoint} from '@/model/formats/types';
+import type {Item, Photo} from '@/model/records/types';
 
 const AT_RISK = {
   gpx: ['shapes', 'properties', 'bend_heights', 'control_characters', 'photos'],
@@ -12,6 +13,7 @@ const AT_RISK = {
     'folders',
     'shapes',
     'properties',
+    'links',
     'segments',
     'track_notes',
     'names',
@@ -26,7 +28,7 @@ const AT_RISK = {
 
 export type Loss = (typeof AT_RISK)[Format][number];
 
-const pointsOf = (item: Item): (RoutePoint & Partial<TrackPoint>)[] => {
+const pointsOf = (item: Item): LinePoint[] => {
   if ('points' in item) return item.points;
   return item.kind === 'point' ? [item] : [];
 };
@@ -66,7 +68,9 @@ export const findLosses = async (items: Item[], photos: Photo[], job?: Job) => {
     folders: item => item.kind === 'folder',
     shapes: item => item.kind === 'shape',
     photos: item => photographed.has(item.id),
-    properties: item => Object.keys(item.properties ?? {}).length,
+    properties: item =>
+      Object.keys(item.properties ?? {}).some(key => key !== CARRIED_KEY),
+    links: item => item.properties?.[CARRIED_KEY],
     control_characters: item =>
       hasControls(item.name + item.note) ||
       (item.kind === 'route' && item.points.some(p => hasControls(p.name))),
@@ -76,7 +80,9 @@ export const findLosses = async (items: Item[], photos: Photo[], job?: Job) => {
     segments: item =>
       item.kind === 'track' &&
       item.points[0]?.segment !== item.points[item.points.length - 1]?.segment,
-    track_notes: item => item.kind === 'track' && item.note,
+    track_notes: item =>
+      item.kind === 'track' &&
+      (item.note || pointsOf(item).some(p => p.name ?? p.note)),
     names: hasUnfitName,
     times: item =>
       pointsOf(item).some(

@@ -42,13 +42,19 @@ const anyItem = fc.oneof(
   fc.constant(aFolder('')),
   fc.record({...place, symbol: label}).map(fields => aPoint('', fields)),
   fc
-    .tuple(fc.array(fc.record({...place, name: label}), {maxLength: 4}), style)
+    .tuple(
+      fc.array(fc.record({...place, name: label, note: label, symbol: label}), {
+        maxLength: 4,
+      }),
+      style,
+    )
     .map(([points, style]) => aRoute('', {points, style})),
   fc
     .array(
       fc.array(
         fc.record({
           ...place,
+          name: label,
           speedMs: maybe(fc.nat(9)),
           accuracyM: maybe(fc.nat(30)),
         }),
@@ -158,6 +164,19 @@ it.each(FORMATS)('%s keeps a route’s bends', async format => {
   expect(route.points.map(point => point.isShape)).toEqual(
     bends.map(point => point.isShape),
   );
+});
+
+it('gives back the fields that only other programs use, also by way of GeoJSON', async () => {
+  const fields = [
+    '<link href="https://example.invalid/?a=&quot;"/><type>hiking</type>',
+    '<kashmir3d:line_style>15</kashmir3d:line_style><kashmir3d:icon>901001</kashmir3d:icon>',
+    '<sym>Summit</sym><extensions><kashmir3d:icon>903001</kashmir3d:icon></extensions>',
+  ];
+  const items = await read(`<gpx><rte>${fields[0]}
+    <extensions><line_color>000080</line_color>${fields[1]}</extensions>
+    <rtept lat="1" lon="2">${fields[2]}</rtept></rte></gpx>`);
+  const gpx = `${await write(await read(await write(items, 'geojson')), 'gpx')}`;
+  for (const field of fields) expect(gpx).toContain(field);
 });
 
 it('says what a format cannot hold, and only that', async () => {

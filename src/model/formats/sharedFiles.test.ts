@@ -103,6 +103,7 @@ describeShared('gpsbabel', 'ogr2ogr')('other programs', () => {
         ((point.time ?? 0) < 0 ||
           Math.abs(time - (point.time ?? 0)) < slackMs) &&
         (!point.name ||
+          (format === 'gdb' && 'segment' in point) ||
           name.replace(/ \(\d+\)$/, '') ===
             point.name.replace(/ \(\d+\)$/, ''));
       return isSame ? [] : [{sent: point, found: found[at]}];

@@ -1,4 +1,9 @@
 import type {createPacer} from '@/model/async/pacer';
+import type {RoutePoint, TrackPoint} from '@/model/records/types';
+
+/** A line's point with the words that files put on it, which are kept for export. */
+export type LinePoint = RoutePoint &
+  Partial<TrackPoint> & {note?: string; symbol?: string; icon?: string};
 
 export type NamedFile = {name: string; bytes: Uint8Array};
 

@@ -13,8 +13,8 @@ import {
   VERSION_3,
 } from '@/model/formats/gdb/layout';
 import {openingText} from '@/model/formats/text';
-import type {Pace} from '@/model/formats/types';
-import type {RoutePoint, TrackPoint} from '@/model/records/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
+import type {TrackPoint} from '@/model/records/types';
 
 const SUBCLASS_BYTES = 22;
 const POINTS_PER_STEP = 256;
@@ -89,7 +89,7 @@ const readRoute = async (
   const name = fields.text();
   fields.skip(1);
   skipBox(fields);
-  const points: RoutePoint[] = [];
+  const points: LinePoint[] = [];
   for (let left = fields.count(); left > 0; left--) {
     const entry = readIdentity(fields).name;
     if (fields.u8() !== 0) fields.skip(isV3 ? 16 : 8);
@@ -107,7 +107,16 @@ const readRoute = async (
       throw new UserError('transfer.errors.gdb_waypoint', {value: entry});
     }
     const {lat, lon, ele = waypoint?.ele} = start;
-    points.push({lat, lon, ele, name: entry, time: waypoint?.time});
+    const {time, note, symbol} = waypoint ?? {};
+    points.push({
+      lat,
+      lon,
+      ele,
+      name: entry,
+      time,
+      note: note || undefined,
+      symbol,
+    });
     // A leg's last vertex is the next entry.
     for (const bend of leg.slice(1, -1)) points.push({...bend, isShape: true});
     await pace();

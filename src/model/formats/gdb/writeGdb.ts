@@ -14,7 +14,7 @@ import {
 import {legsOf} from '@/model/formats/legs';
 import {uniqueNamer} from '@/model/formats/names';
 import {CONTROL_CHARACTERS, inBatches} from '@/model/formats/output';
-import type {Pace} from '@/model/formats/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
 import {withoutShapes} from '@/model/formats/withoutShapes';
 import {boundsOf} from '@/model/geo/bounds';
 import {segmentsOf} from '@/model/records/geometry';
@@ -34,7 +34,6 @@ const ENTRY_END = [...repeat(255, 8), 0, 0];
 const MAPSOURCE_6_5 = [605 % 256, 605 >> 8];
 
 type Identity = {name: string; waypointClass: number};
-type Waypoint = RoutePoint & {note?: string; symbol?: string};
 
 const colourNumber = (style?: ItemStyle) =>
   style?.color ? nearestGarminColour(style.color) + 1 : 0;
@@ -59,7 +58,7 @@ const writeIdentity = (out: FieldWriter, {name, waypointClass}: Identity) => {
   out.raw(SUBCLASS);
 };
 
-const writeWaypoint = (out: FieldWriter, id: Identity, point: Waypoint) => {
+const writeWaypoint = (out: FieldWriter, id: Identity, point: LinePoint) => {
   const end = out.record('W');
   writeIdentity(out, id);
   out.place(point);
@@ -152,7 +151,7 @@ export const writeGdb = async ({entries}: Arrangement, pace: Pace) => {
   // Routes refer to waypoints by name, so a repeated name would move a point.
   const unique = uniqueNamer();
   const written = new Map<string, Identity>();
-  const addWaypoint = (point: Waypoint, waypointClass: number) => {
+  const addWaypoint = (point: LinePoint, waypointClass: number) => {
     const name = point.name?.replace(CONTROL_CHARACTERS, '').trim();
     const id = {name: unique(name || 'WPT'), waypointClass};
     writeWaypoint(out, id, point);

@@ -21,10 +21,10 @@ import {
 import {inBatches} from '@/model/formats/output';
 import {stageOf} from '@/model/formats/stage';
 import {readText} from '@/model/formats/text';
-import type {Pace} from '@/model/formats/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
 import {parseTime} from '@/model/formats/values';
 import {placeOfPosition} from '@/model/formats/withoutShapes';
-import type {RoutePoint, TrackPoint} from '@/model/records/types';
+import type {TrackPoint} from '@/model/records/types';
 
 const asNumber = (value: unknown) =>
   typeof value === 'number' ? value : undefined;
@@ -40,22 +40,37 @@ const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
   return undefined;
 };
 
-/** Builds a point from each position and its values in the per-point lists. */
-const readPoints = async <Built>(
-  lines: Position[][],
-  lists: Members,
-  pace: Pace,
-  build: (value: (list: string) => unknown, segment: number) => Built,
-) => {
-  const flat = new Map(
-    Object.entries(lists).map(([name, list]) => [name, [list].flat(2)]),
-  );
-  const points: (Built & ReturnType<typeof placeOfPosition>)[] = [];
-  const value = (list: string) => flat.get(list)?.[points.length];
+/** The lists of `coordinateProperties`, with the field that each one fills. */
+const LISTS: Record<string, [keyof LinePoint, (value: unknown) => unknown]> = {
+  times: ['time', asTime],
+  elevations: ['ele', asNumber],
+  speeds: ['speedMs', asNumber],
+  accuracies: ['accuracyM', asNumber],
+  names: ['name', String],
+  notes: ['note', String],
+  symbols: ['symbol', String],
+  icons: ['icon', String],
+  bends: ['isShape', Boolean],
+};
+
+const readLines = async (lines: Position[][], given: Members, pace: Pace) => {
+  const lists = Object.entries(LISTS)
+    .filter(([name]) => Array.isArray(given[name]))
+    .map(([name, [field, read]]) => ({
+      field,
+      read,
+      values: [given[name]].flat(2),
+    }));
+  const points: TrackPoint[] = [];
   for (const [segment, line] of lines.entries()) {
     await inBatches(line, pace, batch => {
       for (const position of batch) {
-        points.push({...build(value, segment), ...placeOfPosition(position)});
+        const point = {segment, ...placeOfPosition(position)};
+        for (const {field, read, values} of lists) {
+          const value = values[points.length] ?? null;
+          if (value !== null) Object.assign(point, {[field]: read(value)});
+        }
+        points.push(point);
       }
     });
   }
@@ -92,42 +107,29 @@ const readFeature = async (feature: Members, pace: Pace) => {
     const place = placeOfPosition(geometry.coordinates);
     const time = kind === 'point' ? asTime(properties.time) : undefined;
     draft = {kind: 'point', ...common, ...place, symbol, time};
-  } else if (lines && kind === 'track') {
+  } else if (lines && (kind === 'track' || kind === 'route')) {
     const {isSimulated} = extras;
-    const points: TrackPoint[] = await readPoints(
-      lines,
-      perPoint,
-      pace,
-      (value, segment) => ({
-        segment,
-        ele: asNumber(value('elevations')),
-        time: asTime(value('times')),
-        speedMs: asNumber(value('speeds')),
-        accuracyM: asNumber(value('accuracies')),
-      }),
-    );
-    draft = {kind, ...common, state: 'done', isSimulated, points};
-  } else if (lines && kind === 'route') {
-    const points: RoutePoint[] = await readPoints(
-      lines,
-      perPoint,
-      pace,
-      value => ({
-        name: value('names')?.toString(),
-        ele: asNumber(value('elevations')),
-        time: asTime(value('times')),
-        isShape: value('bends') === true || undefined,
-      }),
-    );
-    draft = {kind, ...common, points};
-  } else {
-    const source = extras.isDrawn ? 'drawn' : 'imported';
-    draft = {kind: 'shape', ...common, geometry, source};
-  }
-  if ('points' in draft) {
+    const points = await readLines(lines, perPoint, pace);
+    draft =
+      kind === 'track'
+        ? {kind, ...common, state: 'done', isSimulated, points}
+        : {
+            kind,
+            ...common,
+            points: points.map(({segment: _, ...rest}) => rest),
+          };
     // These are written afresh from the points, which the user may edit.
     delete properties[POINTS_KEY];
     delete properties.coordTimes;
+    // The rest, such as heart rates, are kept apart as they came.
+    const others = Object.entries(perPoint).filter(
+      ([name]) => !(name in LISTS),
+    );
+    if (others.length > 0)
+      properties[`_${POINTS_KEY}`] = Object.fromEntries(others);
+  } else {
+    const source = extras.isDrawn ? 'drawn' : 'imported';
+    draft = {kind: 'shape', ...common, geometry, source};
   }
   return {draft, extras};
 };

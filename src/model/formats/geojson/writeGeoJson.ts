@@ -8,12 +8,9 @@ import {
   withMeaning,
 } from '@/model/formats/geojson/properties';
 import {createTextOutput, type TextOutput} from '@/model/formats/output';
-import type {Pace} from '@/model/formats/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
 import {segmentsOf} from '@/model/records/geometry';
-import type {RoutePoint, TrackPoint} from '@/model/records/types';
-
-type LinePoint = RoutePoint & Partial<TrackPoint>;
 
 const positionOf = ({lon, lat, ele}: LinePoint, hasHeight = true) =>
   hasHeight && ele !== undefined ? [lon, lat, ele] : [lon, lat];
@@ -46,6 +43,9 @@ const writeLine = async (out: TextOutput, lines: LinePoint[][]) => {
     speeds: point => point.speedMs,
     accuracies: point => point.accuracyM,
     names: point => point.name,
+    notes: point => point.note,
+    symbols: point => point.symbol,
+    icons: point => point.icon,
     bends: point => point.isShape,
   }).filter(([, value]) =>
     lines.some(line => line.some(point => value(point) !== undefined)),

@@ -6,8 +6,9 @@ import {
   type ItemExtras,
 } from '@/model/formats/extras';
 import {GARMIN_COLOURS} from '@/model/formats/garminColours';
+import {CARRIED_KEY, type Carried} from '@/model/formats/gpx/carried';
 import {KASHMIR_DASHED, swapRedAndBlue} from '@/model/formats/gpx/kashmir';
-import type {Pace} from '@/model/formats/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
 import {
   checkLatitude,
   checkLongitude,
@@ -17,7 +18,7 @@ import {
 } from '@/model/formats/values';
 import {readXml, type XmlRule} from '@/model/formats/xml';
 import type {LatLon} from '@/model/geo/types';
-import type {ItemStyle, RoutePoint, TrackPoint} from '@/model/records/types';
+import type {ItemStyle, TrackPoint} from '@/model/records/types';
 
 type Rules = Record<string, XmlRule>;
 
@@ -29,10 +30,22 @@ const readPlace = ({lat, lon}: Record<string, string | undefined>): LatLon => {
   };
 };
 
+/** Kashmir 3D's icons are numbers; other programs' share only the name. */
+const iconRule = (keep: (icon: string) => void): XmlRule => ({
+  text: text => /^\d+$/.test(text) && keep(text),
+});
+
+/** Programs often write the same note as both `cmt` and `desc`. */
+const addNote = (note: string | undefined, text: string) =>
+  note && text && note !== text
+    ? `${note}\n${text}`
+    : note || text || undefined;
+
 /** Rules that gather what points, routes and tracks have in common. */
 const describer = () => {
   let name = '';
-  let notes: string[] = [];
+  let notes: string | undefined;
+  let carried: Carried | undefined;
   let style: ItemStyle | undefined;
   let extras: ItemExtras = {};
 
@@ -42,9 +55,10 @@ const describer = () => {
     const hex = /^#?(?:[0-9a-f]{2})?([0-9a-f]{6})$/i.exec(text)?.[1];
     if (hex) restyle({color: `#${hex.toLowerCase()}`});
   };
-  const note: XmlRule = {
-    text: text => text && !notes.includes(text) && notes.push(text),
-  };
+  const note: XmlRule = {text: text => (notes = addNote(notes, text))};
+  const carry = (more: Carried) => (carried = {...carried, ...more});
+  const addLink = (href = '') =>
+    href && carry({links: [...(carried?.links ?? []), href]});
   const garmin: XmlRule = {
     children: {
       DisplayColor: {
@@ -68,7 +82,13 @@ const describer = () => {
     line_size: {
       text: text => /^[1-9]\d?$/.test(text) && restyle({width: +text}),
     },
-    line_style: {text: text => restyle({isDashed: +text >= KASHMIR_DASHED})},
+    line_style: {
+      text: lineStyle => {
+        restyle({isDashed: +lineStyle >= KASHMIR_DASHED});
+        carry({lineStyle});
+      },
+    },
+    icon: iconRule(icon => carry({icon})),
     terrainMapItem: {text: text => (extras = readItemExtras(text))},
   };
 
@@ -77,46 +97,61 @@ const describer = () => {
       name: {text: text => (name = text)},
       cmt: note,
       desc: note,
+      link: {open: ({href}) => addLink(href)},
+      url: {text: addLink},
+      type: {text: type => type && carry({type})},
       extensions: {children: extensions},
     } satisfies Rules,
     take: () => {
-      const taken = {
-        common: {name, note: notes.join('\n'), style: extras.style ?? style},
-        extras,
+      const common = {
+        name,
+        note: notes ?? '',
+        style: extras.style ?? style,
+        properties: carried && {[CARRIED_KEY]: carried},
       };
-      [name, notes, style, extras] = ['', [], undefined, {}];
+      const taken = {common, extras};
+      name = '';
+      notes = style = carried = undefined;
+      extras = {};
       return taken;
     },
   };
 };
 
-/** Rules that fill the height and time of the point being read. */
-const measures = (current: () => {ele?: number; time?: number}): Rules => ({
-  ele: {text: text => (current().ele = parseMeasure(text))},
-  time: {text: text => (current().time = parseTime(text))},
-});
+/** Rules that fill in the point being read, with more for its extensions. */
+const pointRules = (current: () => LinePoint, extensions?: Rules): Rules => {
+  const note: XmlRule = {
+    text: text => (current().note = addNote(current().note, text)),
+  };
+  const icon = iconRule(number => (current().icon = number));
+  return {
+    ele: {text: text => (current().ele = parseMeasure(text))},
+    time: {text: text => (current().time = parseTime(text))},
+    name: {text: text => (current().name = text || undefined)},
+    sym: {text: text => (current().symbol = text || undefined)},
+    cmt: note,
+    desc: note,
+    extensions: {children: {icon, ...extensions}},
+  };
+};
 
 const waypointRule = (collector: Collector): XmlRule => {
   const {rules, take} = describer();
-  let point: LatLon & {ele?: number; time?: number; symbol?: string};
+  let point: LinePoint;
   return {
     open: attributes => (point = readPlace(attributes)),
-    children: {
-      ...rules,
-      ...measures(() => point),
-      sym: {text: text => (point.symbol = text || undefined)},
-    },
+    children: {...pointRules(() => point), ...rules},
     close: () => {
       const {common, extras} = take();
-      collector.add({kind: 'point', ...common, ...point}, extras);
+      collector.add({kind: 'point', ...point, ...common}, extras);
     },
   };
 };
 
 const routeRule = (collector: Collector): XmlRule => {
   const {rules, take} = describer();
-  let points: RoutePoint[];
-  let point: RoutePoint;
+  let points: LinePoint[];
+  let point: LinePoint;
   const rpt: XmlRule = {
     open: attributes => points.push({...readPlace(attributes), isShape: true}),
   };
@@ -126,11 +161,9 @@ const routeRule = (collector: Collector): XmlRule => {
       ...rules,
       rtept: {
         open: attributes => points.push((point = readPlace(attributes))),
-        children: {
-          ...measures(() => point),
-          name: {text: text => (point.name = text || undefined)},
-          extensions: {children: {RoutePointExtension: {children: {rpt}}}},
-        },
+        children: pointRules(() => point, {
+          RoutePointExtension: {children: {rpt}},
+        }),
       },
     },
     close: () => {
@@ -152,16 +185,13 @@ const trackRule = (collector: Collector): XmlRule => {
       points.push((point = {lat, lon, segment}));
     },
     children: {
-      ...measures(() => point),
       speed,
-      extensions: {
-        children: {
-          TrackPointExtension: {children: {speed}},
-          terrainMapAccuracy: {
-            text: text => (point.accuracyM = parseMeasure(text)),
-          },
+      ...pointRules(() => point, {
+        TrackPointExtension: {children: {speed}},
+        terrainMapAccuracy: {
+          text: text => (point.accuracyM = parseMeasure(text)),
         },
-      },
+      }),
     },
   };
   const startSegment = () =>

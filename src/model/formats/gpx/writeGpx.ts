@@ -3,6 +3,7 @@ import {
   GARMIN_COLOURS,
   nearestGarminColour,
 } from '@/model/formats/garminColours';
+import {carriedBy} from '@/model/formats/gpx/carried';
 import {
   KASHMIR_DASHED,
   KASHMIR_SOLID,
@@ -10,19 +11,12 @@ import {
 } from '@/model/formats/gpx/kashmir';
 import {legsOf} from '@/model/formats/legs';
 import {CONTROL_CHARACTERS, createTextOutput} from '@/model/formats/output';
-import type {Pace} from '@/model/formats/types';
+import type {LinePoint, Pace} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
 import {withoutShapes} from '@/model/formats/withoutShapes';
 import type {LatLon} from '@/model/geo/types';
 import {segmentsOf} from '@/model/records/geometry';
-import type {
-  ItemStyle,
-  Point,
-  Route,
-  RoutePoint,
-  Track,
-  TrackPoint,
-} from '@/model/records/types';
+import type {Point, Route, Track} from '@/model/records/types';
 
 const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Offline Terrain Map"
@@ -40,13 +34,13 @@ const decimal = (value: number) =>
 const wrap = (tag: string, markup: string) =>
   markup && `<${tag}>${markup}</${tag}>`;
 
-const text = (tag: string, value = '') =>
-  wrap(
-    tag,
-    value
-      .replace(CONTROL_CHARACTERS, '')
-      .replace(/[&<>\r]/g, character => `&#${character.charCodeAt(0)};`),
-  );
+const escaped = (value: string) =>
+  value
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(/[&<>\r]/g, character => `&#${character.charCodeAt(0)};`);
+
+const text = (tag: string, value?: string) =>
+  value ? wrap(tag, escaped(value)) : '';
 
 const number = (tag: string, value?: number) =>
   value === undefined ? '' : wrap(tag, decimal(value));
@@ -59,66 +53,75 @@ const measures = ({ele, time}: {ele?: number; time?: number}) =>
   (time === undefined ? '' : wrap('time', formatTime(time)));
 
 // Kashmir 3D shows `cmt`, and most other programs show `desc`.
-const labels = ({name, note}: {name: string; note: string}) =>
-  text('name', name) + text('cmt', note) + text('desc', note);
+const labels = (
+  {name, note, symbol}: Pick<LinePoint, 'name' | 'note' | 'symbol'>,
+  links: string[] = [],
+) =>
+  text('name', name) +
+  text('cmt', note) +
+  text('desc', note) +
+  links
+    .map(link => `<link href="${escaped(link).replaceAll('"', '&quot;')}"/>`)
+    .join('') +
+  text('sym', symbol);
 
-const ownExtension = ({item, extras}: Entry) =>
-  text('otm:terrainMapItem', JSON.stringify({...extras, style: item.style}));
-
-const lineStyle = (
-  {color, width, isDashed}: ItemStyle,
-  garminTag: string,
-  garminLead = '',
-) => {
+const lineStyle = (line: Route | Track) => {
+  const {color, width, isDashed} = line.style ?? {};
   if (!color) return '';
-  const garminColour = GARMIN_COLOURS[nearestGarminColour(color)].name;
+  const {name} = GARMIN_COLOURS[nearestGarminColour(color)];
+  const garmin = wrap('gpxx:DisplayColor', name);
+  const dashes = Math.max(
+    KASHMIR_DASHED,
+    Number(carriedBy(line).lineStyle) || 0,
+  );
   return (
-    wrap(garminTag, garminLead + wrap('gpxx:DisplayColor', garminColour)) +
+    (line.kind === 'track'
+      ? wrap('gpxx:TrackExtension', garmin)
+      : wrap(
+          'gpxx:RouteExtension',
+          wrap('gpxx:IsAutoNamed', 'false') + garmin,
+        )) +
     wrap('kashmir3d:line_color', swapRedAndBlue(color.slice(1))) +
     number('kashmir3d:line_size', width && Math.ceil(width)) +
-    number('kashmir3d:line_style', isDashed ? KASHMIR_DASHED : KASHMIR_SOLID)
+    number('kashmir3d:line_style', isDashed ? dashes : KASHMIR_SOLID)
   );
 };
 
-const lineHeading = (entry: Entry<Route | Track>) => {
-  const {kind, style = {}} = entry.item;
-  const look =
-    kind === 'track'
-      ? lineStyle(style, 'gpxx:TrackExtension')
-      : lineStyle(
-          style,
-          'gpxx:RouteExtension',
-          wrap('gpxx:IsAutoNamed', 'false'),
-        );
-  return labels(entry.item) + wrap('extensions', look + ownExtension(entry));
+const heading = ({item, extras}: Entry<Point | Route | Track>) => {
+  const {links, type, icon} = carriedBy(item);
+  const own = JSON.stringify({...extras, style: item.style});
+  const extensions =
+    (item.kind === 'point' ? '' : lineStyle(item)) +
+    text('kashmir3d:icon', icon) +
+    text('otm:terrainMapItem', own);
+  return (
+    labels(item, links) + text('type', type) + wrap('extensions', extensions)
+  );
 };
 
-const waypoint = (entry: Entry<Point>) => {
-  const {item} = entry;
-  const body =
-    measures(item) +
-    labels(item) +
-    text('sym', item.symbol) +
-    wrap('extensions', ownExtension(entry));
-  return `<wpt ${position(item)}>${body}</wpt>\n`;
-};
+const waypoint = (entry: Entry<Point>) =>
+  `<wpt ${position(entry.item)}>${measures(entry.item)}${heading(entry)}</wpt>\n`;
 
-const routePoint = ([point, ...bends]: RoutePoint[]) => {
-  const shape = bends.map(bend => `<gpxx:rpt ${position(bend)}/>`).join('\n');
+const linePoint = (tag: string, point: LinePoint, extensions: string) => {
   const body =
     measures(point) +
-    text('name', point.name) +
-    wrap('extensions', wrap('gpxx:RoutePointExtension', shape));
-  return `<rtept ${position(point)}>${body}</rtept>\n`;
+    labels(point) +
+    wrap('extensions', extensions + text('kashmir3d:icon', point.icon));
+  return `<${tag} ${position(point)}>${body}</${tag}>\n`;
 };
 
-const trackPoint = (point: TrackPoint) => {
-  const extensions =
-    wrap('gpxtpx:TrackPointExtension', number('gpxtpx:speed', point.speedMs)) +
-    number('otm:terrainMapAccuracy', point.accuracyM);
-  const body = measures(point) + wrap('extensions', extensions);
-  return `<trkpt ${position(point)}>${body}</trkpt>\n`;
+const routePoint = ([point, ...bends]: LinePoint[]) => {
+  const shape = bends.map(bend => `<gpxx:rpt ${position(bend)}/>`).join('\n');
+  return linePoint('rtept', point, wrap('gpxx:RoutePointExtension', shape));
 };
+
+const trackPoint = (point: LinePoint) =>
+  linePoint(
+    'trkpt',
+    point,
+    wrap('gpxtpx:TrackPointExtension', number('gpxtpx:speed', point.speedMs)) +
+      number('otm:terrainMapAccuracy', point.accuracyM),
+  );
 
 export const writeGpx = async ({folders, entries}: Arrangement, pace: Pace) => {
   const {points, routes, tracks, count} = withoutShapes(entries);
@@ -128,13 +131,13 @@ export const writeGpx = async ({folders, entries}: Arrangement, pace: Pace) => {
   write(HEADER);
   await writeEach(points, waypoint);
   for (const route of routes) {
-    write(`<rte>${lineHeading(route)}\n`);
+    write(`<rte>${heading(route)}\n`);
     await writeEach(legsOf(route.item.points), routePoint);
     write('</rte>\n');
     await pace(++done / count);
   }
   for (const track of tracks) {
-    write(`<trk>${lineHeading(track)}\n`);
+    write(`<trk>${heading(track)}\n`);
     for (const segment of segmentsOf(track.item.points)) {
       write('<trkseg>\n');
       await writeEach(segment, trackPoint);
