@@ -41,7 +41,7 @@ export const PathMap = (props: Props) => {
   const footprints = useBuildings(onTap ? viewport : null, 'flat');
   const map = useRef<MapHandle>(null);
   const scene = useMemo((): Scene => {
-    const pins = path.map((place, at) => ({
+    const pins = path.map((place, at): Pin => ({
       ...place,
       label: letterOf(at),
       color: colors.navy,

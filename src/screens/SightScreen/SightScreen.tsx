@@ -2,12 +2,12 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Choice} from '@/components/inputs/Choice';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
 import {HeightField} from '@/components/tools/HeightField';
+import {ModeChoice} from '@/components/tools/ModeChoice';
 import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ResultArea} from '@/components/tools/ResultArea';
@@ -59,16 +59,7 @@ export const SightScreen = () => {
         }
       />
       <MapPanel>
-        <Choice
-          hidesLabel
-          label={t('tools.mode')}
-          value={mode}
-          onChange={setMode}
-          options={MODES.map(value => ({
-            value,
-            label: t(`tools.sight.modes.${value}`),
-          }))}
-        />
+        <ModeChoice modes={MODES} value={mode} onChange={setMode} />
         {path.length < (isLine ? 2 : 1) ? (
           <Banner
             tone="info"

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Choice} from '@/components/inputs/Choice';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
+import {ModeChoice} from '@/components/tools/ModeChoice';
 import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ShaderView} from '@/components/tools/ShaderView';
@@ -41,16 +41,7 @@ export const SimulationScreen = () => {
         <ShaderView picture={sea.preview} />
       </PathMap>
       <MapPanel>
-        <Choice
-          hidesLabel
-          label={t('tools.mode')}
-          value={mode}
-          onChange={setMode}
-          options={MODES.map(value => ({
-            value,
-            label: t(`tools.simulation.modes.${value}`),
-          }))}
-        />
+        <ModeChoice modes={MODES} value={mode} onChange={setMode} />
         {isSea ? (
           <SeaLevelControls {...sea} />
         ) : (
