@@ -1,7 +1,7 @@
 import {createElevationService} from '@/model/elevation/createElevationService';
 import {NO_DATA, pixelsOf, wordOf} from '@/model/elevation/heightGrid';
-import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
+import {storeKey} from '@/model/tiles/address';
 import type {TileSet, TileSource} from '@/model/tiles/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 
@@ -37,13 +37,14 @@ export const createMadeUpHeights = async (surveys: Record<string, Survey>) => {
   const world = {
     asked: [] as string[],
     discarded: [] as string[],
+    canDraw: true,
     /** Both take names like `dem_png/14/1/2`. */
     canReach: (_name: string) => true as boolean,
     isDamaged: (_name: string) => false as boolean,
   };
   const tileSource: TileSource = {
     get: async (set, tile) => {
-      const name = `${set.id}/${tileKey(tile)}`;
+      const name = storeKey(set, tile);
       world.asked.push(name);
       if (!world.canReach(name)) return {status: 'unreachable'};
       const survey = surveys[set.id];
@@ -55,13 +56,14 @@ export const createMadeUpHeights = async (surveys: Record<string, Survey>) => {
       };
     },
     discard: async (set, tile) =>
-      void world.discarded.push(`${set.id}/${tileKey(tile)}`),
+      void world.discarded.push(storeKey(set, tile)),
   };
   const elevation = createElevationService({
     tileSource,
     drawing: {
       ...cpu,
       toPixels: async picture => {
+        if (!world.canDraw) throw new Error('Cannot draw');
         if (picture.kind !== 'encoded') return cpu.toPixels(picture);
         const side = Math.sqrt(picture.bytes.length / 4);
         if (side % 1) throw new Error('damaged');

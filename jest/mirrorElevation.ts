@@ -1,14 +1,12 @@
 import {createElevationService} from '@/model/elevation/createElevationService';
+import {tileUrl} from '@/model/tiles/address';
 import type {TileSource} from '@/model/tiles/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {readMirror} from '@testing/mirror';
 
 export const mirrorTileSource: TileSource = {
   get: async (set, tile) => {
-    const url = set.tileUrlTemplate.replace(/{([zxy])}/g, (_, axis: 'z') =>
-      String(tile[axis]),
-    );
-    const bytes = await readMirror(url);
+    const bytes = await readMirror(tileUrl(set.tileUrlTemplate, tile));
     return bytes ? {status: 'found', bytes} : {status: 'absent'};
   },
   discard: async () => {},

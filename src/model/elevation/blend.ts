@@ -1,9 +1,10 @@
 import {centimetresOf, NO_DATA, wordOf} from '@/model/elevation/heightGrid';
 import {
   blankSurface,
-  hasGround,
+  holeRuns,
   holesOf,
   meshesOf,
+  type Run,
   type Surface,
   type SurfaceReader,
 } from '@/model/elevation/surface';
@@ -16,6 +17,7 @@ const SMOOTHING_STRIDES = [6, 4, 3, 2, 1];
 /** No blended cell depends on one farther away, so windows always agree. */
 const REACH_CELLS = SMOOTHING_STRIDES.reduce((a, b) => a + b, FADE_CELLS + 2);
 const CELLS_PER_STEP = 4096;
+const RUNS_PER_STEP = 64;
 
 type Pace = () => Promise<void>;
 
@@ -30,8 +32,13 @@ const neighboursOf = (width: number) => [
 const OPEN = 255;
 
 /** Marks the holes that the coarse mesh can fill, and measures their rim. */
-const measureRim = async (fine: Surface, coarse: Surface, pace: Pace) => {
-  const {width, height} = fine.window;
+const measureRim = async (
+  fine: Surface,
+  coarse: Surface,
+  runs: Run[],
+  pace: Pace,
+) => {
+  const {width} = fine.window;
   const [own, under] = [fine.words, coarse.words];
   const rings = new Uint8Array(own.length);
   const cm = new Float32Array(own.length);
@@ -42,19 +49,17 @@ const measureRim = async (fine: Surface, coarse: Surface, pace: Pace) => {
     cm[i] = centimetresOf(own[i]) - centimetresOf(under[i]);
     rim.push(i);
   };
-  for (let y = 1; y < height - 1; y++) {
-    const end = (y + 1) * width - 1;
-    const first = own.subarray(y * width + 1, end).indexOf(NO_DATA);
-    if (first < 0) continue;
-    for (let i = y * width + 1 + first; i < end; i++) {
-      if (own[i] !== NO_DATA || under[i] === NO_DATA) continue;
+  for (let n = 0; n < runs.length; n++) {
+    const {start, end} = runs[n];
+    for (let i = start; i < end; i++) {
+      if (under[i] === NO_DATA) continue;
       rings[i] = OPEN;
-      if (own[i - 1] !== NO_DATA) measure(i - 1);
-      if (own[i + 1] !== NO_DATA) measure(i + 1);
       if (own[i - width] !== NO_DATA) measure(i - width);
       if (own[i + width] !== NO_DATA) measure(i + width);
     }
-    if (y % 16 === 0) await pace();
+    if (rings[start] && own[start - 1] !== NO_DATA) measure(start - 1);
+    if (rings[end - 1] && own[end] !== NO_DATA) measure(end);
+    if (n % RUNS_PER_STEP === 0) await pace();
   }
   return {offsets: {width, rings, cm}, rim};
 };
@@ -127,18 +132,27 @@ const smooth = async (
 
 /** Fills `fine` in place. Its own cells never change: the coarse mesh bends to meet them. */
 const blend = async (fine: Surface, coarse: Surface, pace: Pace) => {
-  const {offsets, rim} = await measureRim(fine, coarse, pace);
+  const {width} = fine.window;
+  // The outer rows are margin, and have no neighbours to measure.
+  const runs = holeRuns(fine).filter(
+    ({start}) => start >= width && start < fine.words.length - width,
+  );
+  const {offsets, rim} = await measureRim(fine, coarse, runs, pace);
   await smooth(offsets, await spread(offsets, rim, pace), pace);
   const {rings, cm} = offsets;
   const [own, under] = [fine.words, coarse.words];
   const [meshes, coarseMeshes] = [meshesOf(fine), meshesOf(coarse)];
-  for (let i = 0; i < own.length; i++) {
-    if (rings[i] < 2) continue;
-    own[i] =
-      rings[i] === OPEN
-        ? under[i]
-        : wordOf(centimetresOf(under[i]) + Math.round(cm[i]));
-    meshes[i] = coarseMeshes[i];
+  for (let n = 0; n < runs.length; n++) {
+    const {start, end} = runs[n];
+    for (let i = start; i < end; i++) {
+      if (rings[i] === 0) continue;
+      own[i] =
+        rings[i] === OPEN
+          ? under[i]
+          : wordOf(centimetresOf(under[i]) + Math.round(cm[i]));
+      meshes[i] = coarseMeshes[i];
+    }
+    if (n % RUNS_PER_STEP === 0) await pace();
   }
   return {...fine, meshes, zooms: {...coarse.zooms, ...fine.zooms}};
 };
@@ -154,10 +168,12 @@ export const fillHoles = async (
   const holes = fine ? holesOf(fine) : window;
   if (!holes) return fine;
   const around = growWindow(holes, REACH_CELLS);
-  const banks = await readFine(around);
-  if (!banks || !hasGround(banks)) return readCoarse(window);
+  const nearby = fine ? null : await readFine(around);
+  if (!fine && !nearby) return readCoarse(window);
   const coarse = await readCoarse(around);
   if (!coarse) return fine;
+  const banks =
+    nearby ?? (await readFine(around)) ?? blankSurface(around, Mesh.sea);
   const filled = await blend(banks, coarse, pace);
   const result = fine ?? blankSurface(window, Mesh.sea);
   const meshes = meshesOf(result);

@@ -254,6 +254,15 @@ describe('without a signal', () => {
     expect(unpackHeights(await elevation.grid(window))[0]).toBe(5);
   });
 
+  it('keeps a file when the fault is in drawing', async () => {
+    const {elevation, world} = await createMadeUpHeights({dem_png: level(10)});
+    world.canDraw = false;
+    await expect(elevation.grid(windowAt(14, 100, 100))).rejects.toThrow(
+      'draw',
+    );
+    expect(world.discarded).toEqual([]);
+  });
+
   it('lets one of two readers cancel', async () => {
     const {elevation} = await createMadeUpHeights({dem_png: level(10)});
     const first = new AbortController();
@@ -269,7 +278,7 @@ describe('without a signal', () => {
 });
 
 describe('a download', () => {
-  const PAINTER_MARGIN = 96;
+  const PAINTER_MARGIN = 88;
   const holed = (every: number) => ({
     ground: (x: number) => (Math.floor(x / every) % 3 === 0 ? null : 9),
   });

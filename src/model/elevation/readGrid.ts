@@ -1,7 +1,7 @@
-import {NO_DATA, pixelsOf} from '@/model/elevation/heightGrid';
+import {pixelsOf} from '@/model/elevation/heightGrid';
 import type {Reading} from '@/model/elevation/reading';
 import {sourcesOf, type HeightSource} from '@/model/elevation/sources';
-import {blankSurface, meshesOf, type Surface} from '@/model/elevation/surface';
+import {blankSurface, holeRuns, meshesOf} from '@/model/elevation/surface';
 import {Mesh, type CellWindow, type HeightGrid} from '@/model/elevation/types';
 import {
   offsetOf,
@@ -12,14 +12,6 @@ import {
 import type {TileId} from '@/model/geo/types';
 
 const STAND_IN_ZOOMS = 2;
-
-const markSea = ({words}: Surface, meshes: Uint8Array) => {
-  const first = words.indexOf(NO_DATA);
-  if (first < 0) return;
-  for (let i = first; i < words.length; i++) {
-    if (words[i] === NO_DATA) meshes[i] = Mesh.sea;
-  }
-};
 
 /** Whether what the source last answered is too coarse to stand in. */
 const isTooCoarse = async (
@@ -64,7 +56,9 @@ export const readGrid = async (reading: Reading, window: CellWindow) => {
   const ground = await reading.merged(sourcesOf(window))(window);
   const surface = ground ?? blankSurface(window, Mesh.sea);
   const meshes = meshesOf(surface);
-  if (ground?.mayHaveHoles) markSea(ground, meshes);
+  for (const {start, end} of ground ? holeRuns(ground) : []) {
+    meshes.fill(Mesh.sea, start, end);
+  }
   let state: HeightGrid['state'] = 'complete';
   if (reading.isDegraded()) {
     const missing = await Promise.all(

@@ -1,6 +1,11 @@
 import QuickLRU from 'quick-lru';
 
-import {NO_DATA, PACKING_SKSL, wordsOf} from '@/model/elevation/heightGrid';
+import {
+  NO_DATA,
+  PACKING_SKSL,
+  pixelsOf,
+  wordsOf,
+} from '@/model/elevation/heightGrid';
 import type {HeightSource} from '@/model/elevation/sources';
 import {ancestorAt, TILE_CELLS, tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
@@ -72,6 +77,8 @@ export const createSheetReader = (tileSource: TileSource, drawing: Drawing) => {
       .catch(() => null);
     const side = TILE_CELLS << source.zoomShift;
     if (pixels?.width !== side || pixels.height !== side) {
+      // If drawing itself is at fault this throws, and a download is not lost.
+      await drawing.toPixels(pixelsOf(Int32Array.of(NO_DATA), 1));
       await tileSource.discard(source.set, file);
       return 'unreachable';
     }

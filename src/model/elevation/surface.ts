@@ -32,33 +32,48 @@ export const meshesOf = ({meshes, words}: Surface) =>
     ? new Uint8Array(words.length).fill(meshes)
     : meshes;
 
+/** Cells without ground, from `start` up to `end` within one row. */
+export type Run = {start: number; end: number};
+
+/** Leaps over ground with the engine's own search, which is far quicker than a loop. */
+export const holeRuns = ({window, words, mayHaveHoles}: Surface) => {
+  const runs: Run[] = [];
+  const hole = NO_DATA;
+  let start = mayHaveHoles ? words.indexOf(hole) : -1;
+  while (start >= 0) {
+    const rowEnd = start - (start % window.width) + window.width;
+    let end = start + 1;
+    while (end < rowEnd && words[end] === hole) end++;
+    runs.push({start, end});
+    start = words.indexOf(hole, end);
+  }
+  return runs;
+};
+
 /** The box around the cells that have no ground. */
 export const holesOf = (surface: Surface): CellWindow | null => {
-  if (!surface.mayHaveHoles) return null;
-  const {window, words} = surface;
-  const first = words.indexOf(NO_DATA);
-  if (first < 0) return null;
-  const top = Math.floor(first / window.width);
-  let [left, right, bottom] = [window.width, 0, top];
-  for (let y = top; y < window.height; y++) {
-    const row = words.subarray(y * window.width, (y + 1) * window.width);
-    const start = row.indexOf(NO_DATA);
-    if (start < 0) continue;
-    left = Math.min(left, start);
-    right = Math.max(right, row.lastIndexOf(NO_DATA));
-    bottom = y;
+  const runs = holeRuns(surface);
+  if (runs.length === 0) return null;
+  const {z, left, top, width} = surface.window;
+  let [west, east] = [width, 0];
+  for (const {start, end} of runs) {
+    west = Math.min(west, start % width);
+    east = Math.max(east, (start % width) + end - start);
   }
+  const north = Math.floor(runs[0].start / width);
+  const south = Math.floor(runs[runs.length - 1].start / width) + 1;
   return {
-    z: window.z,
-    left: window.left + left,
-    top: window.top + top,
-    width: right - left + 1,
-    height: bottom - top + 1,
+    z,
+    left: left + west,
+    top: top + north,
+    width: east - west,
+    height: south - north,
   };
 };
 
 export const hasGround = ({words}: Surface) => {
-  for (let i = 0; i < words.length; i++) {
+  const {length} = words;
+  for (let i = 0; i < length; i++) {
     if (words[i] !== NO_DATA) return true;
   }
   return false;

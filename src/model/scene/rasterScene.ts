@@ -12,3 +12,6 @@ export const rasterScene = (
     {id, type: 'raster', source: id, paint: {'raster-opacity': opacity}},
   ],
 });
+
+/** The zoom of the painted tiles that the engines show at a camera's zoom. */
+export const tileZoomOf = (zoom: number) => Math.round(zoom + 1);
