@@ -55,10 +55,10 @@ export const farmThePlain = (field: Field, {noise}: Chance) =>
     );
     let farmed = plain;
     if (south < -3) {
-      farmed = stepped(plain + 0.9 * noise(spot, 150, 2) + 0.4, 0.9, 0.22);
+      farmed = stepped(plain + 0.9 * noise(spot, 150, 2) + 0.3, 0.7, 0.3);
     } else if (south < 6) {
       const level = plainAt(middle) + 0.06 * noise(middle, 20);
-      farmed = mix(level, plain + 0.22, smoothstep(3, 0.5, toBankM));
+      farmed = mix(level, plain + 0.08, smoothstep(3, 0.5, toBankM));
     }
     field.h[i] += (farmed - plain) * open;
   });

@@ -30,6 +30,8 @@ const LOBES: [Spot, radiusM: number][] = [
 const SEA_FLOOR_M = -0.5;
 /** The sea rises by this much after the valleys are cut, and drowns their mouths. */
 const SEA_RISE_M = 24;
+/** Steep ground erodes into finer gullies, and is then eased to walkable slopes. */
+const FLATTENING = 0.78;
 
 /** Metres inland; negative at sea. */
 const inlandM = (spot: Spot, {noise}: Chance) => {
@@ -121,7 +123,7 @@ export const growLandform = (size: number, sideM: number, chance: Chance) => {
   );
   const eroded = blur(bent, 2);
   return createField(size, sideM, spot => {
-    const hills = heightAt(eroded, spot) - SEA_RISE_M;
+    const hills = (heightAt(eroded, spot) - SEA_RISE_M) * FLATTENING;
     const ground = softMax(hills, plainAt(spot), 0.6);
     const height = softMax(ground, coneAt(spot, chance), 2);
     return height > 0 ? height : SEA_FLOOR_M;

@@ -59,13 +59,13 @@ export const roundOff = (line: Spot[], reachM: number): Spot[] => {
   return xs.map((x, n) => [x, ys[n]]);
 };
 
-/** Cuts a level tread into the slope, with a slight hollow from wear. */
+/** Cuts a level tread into the slope, sunk by long wear. */
 export const cutTread = (field: Field, way: Spot[]) => {
   const levels = smoothSeries(
     way.map(spot => heightAt(field, spot)),
     14,
   );
-  reshapeAlong(field, way, 4, (height, distanceM, index) =>
-    mix(height, levels[index] - 0.3, smoothstep(3.6, 1.2, distanceM)),
+  reshapeAlong(field, way, 5, (height, distanceM, index) =>
+    mix(height, levels[index] - 0.7, smoothstep(4.4, 1.6, distanceM)),
   );
 };
