@@ -4,6 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
+import {TERRAIN_ID} from '@/model/layers/catalogue';
 import type {Palette, TerrainLook, TerrainStyle} from '@/model/relief/types';
 import type {AppState} from '@/store';
 import {selectIsLocked} from '@/store/entitlementSlice';
@@ -42,6 +43,10 @@ export const terrainSlice = createSlice({
 });
 
 export const {changeTerrain} = terrainSlice.actions;
+
+/** Its switch is among the terrain map's controls, so it goes when they do. */
+export const selectShowsMeshes = ({terrain, layers}: AppState) =>
+  terrain.showsMeshes && layers.baseId === TERRAIN_ID;
 
 /** The user's choice, or the plain hillshade while the terrain map is locked. */
 export const selectTerrainLook = createSelector(

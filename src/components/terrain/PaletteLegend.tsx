@@ -11,7 +11,7 @@ export const PaletteLegend = ({palette}: {palette: Palette}) => {
   const decimals = isWhole(1) ? 0 : isWhole(10) ? 1 : 2;
   const entries = stops.map(({eleM, color}) => ({
     color,
-    label: formatHeight(eleM, units, decimals) + (isBanded ? ' –' : ''),
+    label: (isBanded ? '≥ ' : '') + formatHeight(eleM, units, decimals),
   }));
   return (
     <Legend

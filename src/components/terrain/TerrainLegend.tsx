@@ -9,6 +9,8 @@ import {MESH_COLORS} from '@/model/elevation/meshCoverage';
 import {FINE_SURVEY_MIN_ZOOM} from '@/model/elevation/sources';
 import {TERRAIN_ID} from '@/model/layers/catalogue';
 import {rampOf} from '@/model/relief/ramps';
+import {tileZoomOf} from '@/model/scene/rasterScene';
+import {selectShowsMeshes} from '@/store/terrainSlice';
 import {spacing} from '@/theme';
 
 const SURVEYS = ['m1', 'm5', 'm10', 'world'] as const;
@@ -19,17 +21,15 @@ const TRUE_SLOPE_ZOOM = 14;
 export const TerrainLegend = () => {
   const {t} = useTranslation();
   const look = useTerrainLook();
-  const showsMeshes = useAppSelector(state => state.terrain.showsMeshes);
-  const tileZoom = useAppSelector(({map}) =>
-    Math.round((map.camera?.zoom ?? 0) + 1),
-  );
+  const showsMeshes = useAppSelector(selectShowsMeshes);
+  const tileZoom = useAppSelector(({map}) => tileZoomOf(map.camera?.zoom ?? 0));
   const showsTerrain = useAppSelector(
     ({layers}) => layers.baseId === TERRAIN_ID,
   );
   const {quantity, stops} = rampOf(look);
   const classes = stops.slice(1).map(({value, color}) => ({
     color,
-    label: `${value}° –`,
+    label: `≥ ${value}°`,
   }));
   return (
     <View style={styles.legends}>

@@ -9,6 +9,7 @@ import {rasterScene} from '@/model/scene/rasterScene';
 import {composeScene} from '@/model/scene/style';
 import {EMPTY_SCENE, type Scene, type Viewport} from '@/model/scene/types';
 import {contours, meshPainter} from '@/runtime/terrainOverlays';
+import {selectShowsMeshes} from '@/store/terrainSlice';
 
 const MESH_OPACITY = 0.35;
 
@@ -16,7 +17,7 @@ const MESH_OPACITY = 0.35;
 export const useTerrainOverlays = (viewport: Viewport | null): Scene => {
   const units = useUnits();
   const showsContours = useAppSelector(state => state.terrain.showsContours);
-  const showsMeshes = useAppSelector(state => state.terrain.showsMeshes);
+  const showsMeshes = useAppSelector(selectShowsMeshes);
   const labelled = showsContours ? viewport : null;
   const {value: labels} = useHeightWork(
     useCallback(

@@ -1,14 +1,12 @@
-import {
-  CONTOUR_COLOR,
-  contourIntervalM,
-  INDEX_EVERY,
-} from '@/model/contours/levels';
+import {contourIntervalM, INDEX_EVERY} from '@/model/contours/levels';
 import {PACKING_SKSL} from '@/model/elevation/heightGrid';
 import type {HeightGrid} from '@/model/elevation/types';
 import {TILE_CELLS} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import {skslColour} from '@/model/pictures/skslColour';
 import type {Picture} from '@/model/pictures/types';
+
+const CONTOUR_COLOR = '#7a4a1c';
 
 // A pixel is as far from a line as its height is from the level, over the slope.
 const CONTOUR_SKSL = `

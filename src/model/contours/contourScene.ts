@@ -1,4 +1,3 @@
-import {CONTOUR_COLOR} from '@/model/contours/levels';
 import type {ContourLabel} from '@/model/contours/placeLabels';
 import {LABEL_FONT, type Scene} from '@/model/scene/types';
 import {formatHeight, type Units} from '@/model/units/format';
@@ -33,7 +32,7 @@ export const contourLabelScene = (
         'text-padding': 12,
       },
       paint: {
-        'text-color': CONTOUR_COLOR,
+        'text-color': '#4a2a0c',
         'text-halo-color': '#ffffff',
         'text-halo-width': 1.5,
       },

@@ -11,6 +11,7 @@ import {overlaps} from '@/model/geo/bounds';
 import {tileBounds, tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {TilePainter} from '@/model/pictures/types';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Viewport} from '@/model/scene/types';
 
 const MAX_ZOOM = 20;
@@ -56,7 +57,7 @@ export const createContours = (elevation: ElevationService) => {
   };
 
   const labelsIn = async (view: Viewport, job: Job = {}) => {
-    const z = Math.min(MAX_ZOOM, Math.round(view.zoom + 1));
+    const z = Math.min(MAX_ZOOM, tileZoomOf(view.zoom));
     if (z < CONTOUR_MIN_ZOOM) return [];
     // A tilted view reaches the horizon; only the ground nearby is labelled.
     const side = Math.hypot(view.width, view.height) * 2 ** (z - view.zoom - 1);

@@ -2,7 +2,6 @@
 export const CONTOUR_MIN_ZOOM = 11;
 /** Every fifth line is heavier, and labelled. */
 export const INDEX_EVERY = 5;
-export const CONTOUR_COLOR = '#7a4a1c';
 
 export const contourIntervalM = (tileZoom: number) => {
   if (tileZoom >= 16) return 5;

@@ -3,6 +3,7 @@ import {Mesh, type ElevationService} from '@/model/elevation/types';
 import {windowAround} from '@/model/elevation/windows';
 import {colorAlong} from '@/model/palette/colors';
 import type {PaletteStop} from '@/model/relief/types';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Viewport} from '@/model/scene/types';
 import type {TileRequest} from '@/model/tiles/types';
 
@@ -61,7 +62,7 @@ export const heightRangeIn = async (
   request?: TileRequest,
 ): Promise<HeightRange | null> => {
   // The zoom whose tiles the map has just drawn, and so has at hand.
-  const z = Math.max(1, Math.min(FINEST_ZOOM, Math.round(view.zoom + 1)));
+  const z = Math.max(1, Math.min(FINEST_ZOOM, tileZoomOf(view.zoom)));
   const scale = 2 ** (z - view.zoom - 1);
   const grid = await elevation.grid(
     windowAround(view, z, view.width * scale, view.height * scale),
