@@ -15,8 +15,6 @@ import {
 
 import type {LivePicture} from '@/model/pictures/livePicture';
 
-const NEAREST = {filter: FilterMode.Nearest, mipmap: MipmapMode.None};
-
 const Pass = ({sksl, uniforms, inputs: [{picture}]}: LivePicture) => {
   const effect = useMemo(() => Skia.RuntimeEffect.Make(sksl), [sksl]);
   const image = useMemo(() => {
@@ -36,7 +34,12 @@ const Pass = ({sksl, uniforms, inputs: [{picture}]}: LivePicture) => {
     effect && (
       <Fill>
         <Shader source={effect} uniforms={uniforms}>
-          <ImageShader image={image} tx="clamp" ty="clamp" sampling={NEAREST} />
+          <ImageShader
+            image={image}
+            tx="clamp"
+            ty="clamp"
+            sampling={{filter: FilterMode.Nearest, mipmap: MipmapMode.None}}
+          />
         </Shader>
       </Fill>
     )

@@ -2,13 +2,24 @@ import type {PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {Provider} from 'react-redux';
 
-import {act, renderHook} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 
 import {declinationDeg} from '@/model/geo/declination';
+import {Outlook} from '@/screens/PanoramaScreen/components/Outlook';
 import {useGaze} from '@/screens/PanoramaScreen/hooks/useGaze';
+import {useSky} from '@/screens/PanoramaScreen/hooks/useSky';
 import {store} from '@/store';
 import {changeStatus} from '@/store/statusSlice';
 import {i18n} from '@/translations/i18n';
+
+// Skia's native view cannot mount here; the browser tests draw the ridges.
+jest.mock('@/components/tools/ShaderView', () => ({ShaderView: () => null}));
 
 const {fakeMotion} = require('expo-sensors');
 
@@ -59,4 +70,44 @@ test('a phone with no compass says so', async () => {
   const {result} = await follow();
   expect(result.current.isFollowing).toBe(false);
   expect(store.getState().status.notice).toMatch('no compass');
+});
+
+test('fingers drag and pinch the view, and the name in the middle is described', async () => {
+  const hut = {
+    ...{kind: 'point', name: {en: 'Hut', ja: 'Hut'}, isHidden: true},
+    ...{bearing: 20, angleDeg: 0, awayM: 1500, eleM: 700},
+  };
+  const table = {width: 1, rgba: new Uint8Array(8).fill(128)};
+  const panorama: any = {sightings: [hut], horizon: {table}};
+  const noon = new Date('2026-06-21T12:00+09:00');
+  const Lookout = () => (
+    <Outlook
+      panorama={panorama}
+      sky={useSky(TAKAO, noon)}
+      gaze={useGaze(TAKAO, panorama)}
+    />
+  );
+  render(<Lookout />, {wrapper});
+  const view = screen.getByTestId('panorama');
+  fireEvent(view, 'layout', {nativeEvent: {layout: {width: 360, height: 400}}});
+  const touch = (phase: string, ...xs: number[]) =>
+    act(async () =>
+      view.props[phase]({
+        nativeEvent: {touches: xs.map(pageX => ({pageX, pageY: 0}))},
+      }),
+    );
+  expect(screen.queryByTestId('panorama-aimed')).toBeNull();
+
+  await touch('onResponderGrant', 200);
+  await touch('onResponderMove', 40);
+  expect(screen.getByTestId('panorama-bearing')).toHaveTextContent('20.0°');
+  expect(screen.getByTestId('panorama-aimed')).toHaveTextContent(
+    /Hut.*Out of sight · 1.50 km/,
+  );
+
+  // Spreading goes from 8 to 13 points a degree, and does not turn the view.
+  await touch('onResponderMove', 100, 200);
+  await touch('onResponderMove', 70, 230);
+  await touch('onResponderMove', 83, 243);
+  expect(screen.getByTestId('panorama-bearing')).toHaveTextContent('19.0°');
 });
