@@ -28,6 +28,9 @@ export const renderApp = async (settings = {}) => {
 export const layOut = () =>
   act(async () => {
     for (const view of screen.UNSAFE_queryAllByType(View)) {
-      view.props.onLayout?.({nativeEvent: {layout: {x: 0, y: 0, ...SCREEN}}});
+      view.props.onLayout?.({
+        persist() {},
+        nativeEvent: {layout: {x: 0, y: 0, ...SCREEN}},
+      });
     }
   });
