@@ -26,7 +26,7 @@ const fillHollows = ({size, h}: Field) => {
   }
 };
 
-export type Weather = {
+type Weather = {
   rounds: number;
   /** The slope at which a stream that drains one square metre is at rest. */
   steepness: Float32Array;

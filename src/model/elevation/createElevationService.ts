@@ -13,9 +13,9 @@ export const createElevationService = ({
   tileSource: TileSource;
   drawing: Drawing;
 }): ElevationService => {
-  const readSheet = createSheetReader(tileSource, drawing);
+  const sheets = createSheetReader(tileSource, drawing);
   const open = (request: TileRequest = {}) =>
-    startReading(readSheet, drawing, request);
+    startReading(sheets, drawing, request);
   return {
     grid: async (window, request) =>
       (await readGrid(open(request), window)).grid,

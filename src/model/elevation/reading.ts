@@ -23,11 +23,11 @@ import {
   partsOf,
   windowAtZoom,
   windowOfTile,
-  type WindowPart,
 } from '@/model/elevation/windows';
 import {ancestorAt} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Drawing} from '@/model/pictures/types';
+import {storeKey} from '@/model/tiles/address';
 import type {TileRequest} from '@/model/tiles/types';
 
 /** What one source has for a tile, at that zoom or the nearest coarser one. */
@@ -62,20 +62,39 @@ const hasGroundIn = (sheet: Sheet, area: CellWindow) => {
   return false;
 };
 
+type HeldPart = {area: CellWindow; sheet: Sheet};
+
+const mosaic = (
+  {mesh}: HeightSource,
+  window: CellWindow,
+  parts: HeldPart[],
+) => {
+  if (parts.length === 0) return null;
+  const surface = blankSurface(window, mesh);
+  let wholeCells = 0;
+  for (const {area, sheet} of parts) {
+    pasteSheet(surface, area, sheet);
+    if (!sheet.hasHoles) wholeCells += area.width * area.height;
+  }
+  surface.zooms[mesh] = window.z;
+  surface.mayHaveHoles = wholeCells < surface.words.length;
+  return hasGround(surface) ? surface : null;
+};
+
 /** One request's view of the sources. It asks for no file twice. */
 export const startReading = (
-  readSheet: SheetReader,
+  sheets: SheetReader,
   drawing: Drawing,
   request: TileRequest,
 ) => {
   const answers = new Map<string, Promise<SheetAnswer>>();
+  const traced = new Map<string, Promise<Trace>>();
   const pace = createPacer(request);
   let isDegraded = false;
 
-  const ask = (source: HeightSource, tile: TileId) => {
+  const ask = (source: HeightSource, tile: TileId, key: string) => {
     throwIfCancelled(request.signal);
-    const key = sheetKey(source, tile);
-    const answer = answers.get(key) ?? readSheet(source, tile, request);
+    const answer = answers.get(key) ?? sheets.read(source, tile, request);
     answers.set(key, answer);
     return answer;
   };
@@ -83,7 +102,11 @@ export const startReading = (
   const trace = async (source: HeightSource, tile: TileId): Promise<Trace> => {
     const unreachable: number[] = [];
     for (const zoom of zoomsToTry(source, tile.z)) {
-      const sheet = await ask(source, ancestorAt(tile, zoom));
+      const held = ancestorAt(tile, zoom);
+      const key = sheetKey(source, held);
+      // Awaiting what is already known would be most of a tile's cost on Hermes.
+      const sheet =
+        sheets.recall(source, key) ?? (await ask(source, held, key));
       if (typeof sheet === 'object') {
         const area = windowAtZoom(windowOfTile(tile), zoom);
         return zoom === tile.z || hasGroundIn(sheet, area)
@@ -98,31 +121,27 @@ export const startReading = (
     return {unreachable};
   };
 
+  const traceOnce = (source: HeightSource, tile: TileId) => {
+    const key = storeKey(source.set, tile);
+    const known = traced.get(key) ?? trace(source, tile);
+    traced.set(key, known);
+    return known;
+  };
+
   /** The parts of a window that have a file of its own zoom. */
   const locate = async (source: HeightSource, window: CellWindow) => {
     const parts = partsOf(window);
-    const traces = await Promise.all(parts.map(p => trace(source, p.tile)));
-    const own: (WindowPart & {sheet: Sheet})[] = [];
+    const traces = await Promise.all(
+      parts.map(({tile}) => traceOnce(source, tile)),
+    );
+    const own: HeldPart[] = [];
     let hasCoarser = false;
     traces.forEach(({found}, i) => {
-      if (found?.zoom === window.z) own.push({...parts[i], sheet: found.sheet});
+      if (found?.zoom === window.z)
+        own.push({area: parts[i].area, sheet: found.sheet});
       else if (found) hasCoarser = true;
     });
     return {own, hasCoarser};
-  };
-
-  const mosaic = async (source: HeightSource, window: CellWindow) => {
-    const {own} = await locate(source, window);
-    if (own.length === 0) return null;
-    const surface = blankSurface(window, source.mesh);
-    let wholeCells = 0;
-    for (const {area, sheet} of own) {
-      pasteSheet(surface, area, sheet);
-      if (!sheet.hasHoles) wholeCells += area.width * area.height;
-    }
-    surface.zooms[source.mesh] = window.z;
-    surface.mayHaveHoles = wholeCells < surface.words.length;
-    return hasGround(surface) ? surface : null;
   };
 
   /** One source, with its coarser zooms where a file is lacking. */
@@ -131,10 +150,10 @@ export const startReading = (
     window: CellWindow,
   ): Promise<Surface | null> => {
     const {own, hasCoarser} = await locate(source, window);
-    if (!hasCoarser) return mosaic(source, window);
+    if (!hasCoarser) return mosaic(source, window, own);
     const surface = await fillHoles(
       window,
-      area => mosaic(source, area),
+      async area => mosaic(source, area, (await locate(source, area)).own),
       area => enlarge(area, parent => survey(source, parent), drawing),
       pace,
     );
@@ -162,7 +181,7 @@ export const startReading = (
         : fillHoles(window, readOwn, merged(rest), pace);
     };
 
-  return {trace, merged, isDegraded: () => isDegraded};
+  return {trace: traceOnce, merged, isDegraded: () => isDegraded};
 };
 
 export type Reading = ReturnType<typeof startReading>;

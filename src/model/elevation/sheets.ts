@@ -91,18 +91,17 @@ export const createSheetReader = (tileSource: TileSource, drawing: Drawing) => {
     return sheet;
   };
 
-  return async (
+  const recall = (source: HeightSource, key: string) =>
+    absences.get(key) ?? caches[source.zoomShift].get(key);
+
+  const read = async (
     source: HeightSource,
     tile: TileId,
     request: TileRequest,
   ): Promise<SheetAnswer> => {
     const key = sheetKey(source, tile);
-    const recall = () =>
-      caches[source.zoomShift].get(key) ??
-      absences.get(key) ??
-      decoding.get(key);
-    const known = recall();
-    if (known) return known;
+    const pending = decoding.get(key);
+    if (pending) return pending;
     // Each caller asks for itself, so that one's cancelling fails no other.
     const result = await tileSource.get(
       source.set,
@@ -111,12 +110,14 @@ export const createSheetReader = (tileSource: TileSource, drawing: Drawing) => {
     );
     if (result.status === 'absent') absences.set(key, 'absent');
     if (result.status !== 'found') return result.status;
-    const shared = recall();
+    const shared = recall(source, key) ?? decoding.get(key);
     if (shared) return shared;
     const work = decode(source, tile, result.bytes);
     decoding.set(key, work);
     return work.finally(() => decoding.delete(key));
   };
+
+  return {recall, read};
 };
 
 export type SheetReader = ReturnType<typeof createSheetReader>;

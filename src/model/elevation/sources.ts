@@ -88,9 +88,6 @@ const IN_JAPAN: HeightSource[] = [
 ];
 const IN_SAMPLE = [wholeSurvey(SAMPLE_TILES, Mesh.generated)];
 
-/** Every service that heights are fetched from. */
-export const HEIGHT_SETS = IN_JAPAN.map(source => source.set);
-
 /** The sources of an area, finest first. */
 export const sourcesIn = (box: Bounds): HeightSource[] => {
   const isInSample =
@@ -110,7 +107,9 @@ export const zoomsToTry = (source: HeightSource, z: number) => {
   const coarsest = source.isPartial
     ? Math.min(finest, source.fullZoom)
     : source.minZoom;
-  return Array.from({length: finest - coarsest + 1}, (_, i) => finest - i);
+  const zooms: number[] = [];
+  for (let zoom = finest; zoom >= coarsest; zoom--) zooms.push(zoom);
+  return zooms;
 };
 
 /** A tile's cells, or those of the last zoom that any source has there. */

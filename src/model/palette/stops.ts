@@ -23,7 +23,7 @@ const OUTLIER_SHARE = 0.005;
 const MOST_CELLS_READ = 20_000;
 const FINEST_ZOOM = 18;
 
-export type HeightRange = {lowM: number; highM: number};
+type HeightRange = {lowM: number; highM: number};
 export type View = Omit<Viewport, 'bounds' | 'bearing' | 'pitch'>;
 
 /** `count` stops that take their colours from along `colors`. */

@@ -4,7 +4,7 @@ import type {SampleStep} from '@/model/sample/archive';
 import {SAMPLE_POINTS} from '@/model/sample/island';
 
 type PointName = keyof typeof SAMPLE_POINTS;
-export type SampleText = PointName | 'folder' | 'track' | 'note';
+type SampleText = PointName | 'folder' | 'track' | 'note';
 
 const WALK_START = Date.UTC(2025, 4, 3, 23);
 
