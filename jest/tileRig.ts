@@ -11,11 +11,12 @@ import type {HttpRequest, TileSet} from '@/model/tiles/types';
 import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
+import type {Database} from '@/services/database/types';
 import type {FileStore} from '@/services/files/types';
 import {openMemoryDatabase} from '@testing/memoryDatabase';
 
 // Each tile on its way listens to its download's signal.
-setMaxListeners(0);
+setMaxListeners(1000);
 
 export const aSet = (fields?: Partial<TileSet>): TileSet => ({
   id: 'map',
@@ -51,17 +52,18 @@ export const pngOf = (label: string) =>
     ]),
   );
 
-export const createMemoryFiles = () => {
-  const disk = {files: new Map<string, Uint8Array>(), freeBytes: 1e10};
-  const fileStore: FileStore = {
-    read: async path => disk.files.get(path),
-    write: async (path, bytes) => void disk.files.set(path, bytes),
-    remove: async path => void disk.files.delete(path),
-    uri: async path => path,
-    freeBytes: async () => disk.freeBytes,
-  };
-  return {disk, fileStore};
-};
+type Disk = {files: Map<string, Uint8Array>; freeBytes: number};
+
+const fileStoreOn = (disk: Disk, beforeWrite: () => void): FileStore => ({
+  read: async path => disk.files.get(path),
+  write: async (path, bytes) => {
+    beforeWrite();
+    disk.files.set(path, bytes);
+  },
+  remove: async path => void disk.files.delete(path),
+  uri: async path => path,
+  freeBytes: async () => disk.freeBytes,
+});
 
 type Serve = (
   url: string,
@@ -88,13 +90,34 @@ export const createTileRig = (options?: {
   capBytes?: number;
   stallMs?: number;
 }) => {
-  const {disk, fileStore} = createMemoryFiles();
-  const database = openMemoryDatabase(TILE_MIGRATIONS);
+  const disk = {
+    files: new Map<string, Uint8Array>(),
+    freeBytes: 1e10,
+    writes: 0,
+  };
+  const death = {atWrite: Infinity, announce: () => {}};
+  const sqlite = openMemoryDatabase(TILE_MIGRATIONS);
   const net = {serve: servePng, isOnline: true, requests: [] as string[]};
   const unavailable = new Set<string>();
   const heard = {arrivals: 0, misses: 0};
 
   const restart = () => {
+    let isDead = false;
+    const beforeWrite = () => {
+      if (!isDead && ++disk.writes === death.atWrite) {
+        isDead = true;
+        death.announce();
+      }
+      if (isDead) throw new Error('Killed');
+    };
+    const database: Database = {
+      ...sqlite,
+      run: async (sql, values) => {
+        beforeWrite();
+        await sqlite.run(sql, values);
+      },
+    };
+    const fileStore = fileStoreOn(disk, beforeWrite);
     const store = createTileStore(fileStore, database, options?.capBytes);
     const hosts = createHosts(async (url, request) => {
       net.requests.push(url);
@@ -105,6 +128,7 @@ export const createTileRig = (options?: {
       services: createTileServices(hosts),
       arrivals: {
         announce: () => void heard.arrivals++,
+        noteAnswer: () => {},
         noteMiss: () => void heard.misses++,
       },
       isOnline: () => net.isOnline,
@@ -113,9 +137,14 @@ export const createTileRig = (options?: {
         mark: (id, isOut) => void unavailable[isOut ? 'add' : 'delete'](id),
       },
     });
-    return {store, tiles};
+    return {store, tiles, database};
   };
-  return {...restart(), restart, disk, database, net, unavailable, heard};
+
+  /** From that write on, nothing of the running app reaches the disk. */
+  const killAtWrite = (atWrite: number) =>
+    new Promise<void>(announce => Object.assign(death, {atWrite, announce}));
+
+  return {...restart(), restart, killAtWrite, disk, net, unavailable, heard};
 };
 
 /** The real downloader over a rig. `until` waits for a job to have some fields. */

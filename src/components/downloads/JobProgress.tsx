@@ -5,12 +5,19 @@ import {Progress} from '@/components/messages/Progress';
 import type {DownloadJob} from '@/model/downloads/types';
 import {formatDuration} from '@/model/units/format';
 
+type Props = {
+  job: DownloadJob;
+  /** Says what the bar is about, away from the download's own card. */
+  subject?: string;
+};
+
 /** How far an unfinished download has come, and what holds it up. */
-export const JobProgress = ({job}: {job: DownloadJob}) => {
+export const JobProgress = ({job, subject}: Props) => {
   const {t} = useTranslation();
   const {state, problem, timeLeftMs} = job;
   const share = Math.min(0.99, job.done / job.total);
   const words = [t(`downloads.states.${state}`), `${Math.floor(share * 100)}%`];
+  if (subject) words.unshift(subject);
   if (state === 'running' && timeLeftMs) {
     words.push(t('downloads.time_left', {time: formatDuration(timeLeftMs)}));
   }

@@ -6,7 +6,7 @@ import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import {useAsync} from '@/hooks/useAsync';
 import {findGaps} from '@/model/downloads/findGaps';
-import {layersOf} from '@/model/downloads/plan';
+import {layersOver} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import {showError} from '@/runtime/notices';
 import {tiles} from '@/runtime/tiles';
@@ -55,7 +55,7 @@ export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
       tone="success"
       title={t('downloads.ready.yes')}
       message={t('downloads.ready.yes_message', {
-        names: storedNames(layersOf(plan)),
+        names: storedNames(layersOver(plan)),
       })}
     />
   );

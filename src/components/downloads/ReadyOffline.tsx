@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {JobProgress} from '@/components/downloads/JobProgress';
+import {Omissions} from '@/components/downloads/Omissions';
 import {ReadyCheck} from '@/components/downloads/ReadyCheck';
-import {layerNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {itemName} from '@/components/records/itemName';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
@@ -51,7 +51,8 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   const underWay = covering.find(
     job => job.state === 'running' || job.state === 'queued',
   );
-  const barred = barredLayers(maps);
+  const subject = t('downloads.ready.subject');
+  const stopped = covering.find(job => job.problem);
   const fetchGaps = () =>
     covering.length > 0
       ? downloader.repair(covering[0].id)
@@ -60,7 +61,7 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   return (
     <>
       {underWay ? (
-        <JobProgress job={underWay} />
+        <JobProgress job={underWay} subject={subject} />
       ) : (
         <ReadyCheck
           plan={plan}
@@ -68,12 +69,11 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
           onFetch={fetchGaps}
         />
       )}
-      {barred.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('downloads.pick.left_out', {names: layerNames(barred)})}
-        />
-      )}
+      {!underWay && stopped && <JobProgress job={stopped} subject={subject} />}
+      <Omissions
+        plan={isQuietWhenReady ? undefined : plan}
+        barred={barredLayers(maps)}
+      />
     </>
   );
 };

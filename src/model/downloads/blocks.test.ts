@@ -10,11 +10,10 @@ import {
   rangeAround,
   rangeBetween,
 } from '@/model/downloads/blocks';
-import {coversWithTrails, estimate, MAX_BLOCKS} from '@/model/downloads/plan';
+import {estimate, MAX_BLOCKS, trailsLack} from '@/model/downloads/plan';
 import {centreOf} from '@/model/geo/bounds';
 import {tileAt} from '@/model/geo/mercator';
 import {distanceM, travel} from '@/model/geo/sphere';
-import {catalogueLayer} from '@/model/layers/catalogue';
 
 const between = (min: number, max: number) =>
   fc.double({min, max, noNaN: true});
@@ -77,5 +76,8 @@ test.each([
   ['Innsbruck', 47.27, 11.39, false],
 ])('the standard map has trails at %s', (_, lat, lon, hasTrails) => {
   const blocks = [tileAt({lat, lon}, 13)];
-  expect(coversWithTrails(catalogueLayer('gsi-std')!, blocks)).toBe(hasTrails);
+  const lackWith = (...layerIds: string[]) =>
+    trailsLack({blocks, layerIds, detail: 'full'});
+  expect(lackWith('gsi-std')).toBe(hasTrails ? undefined : 'trails_none');
+  expect(lackWith()).toBe(hasTrails ? 'trails_not_chosen' : 'trails_none');
 });

@@ -18,7 +18,7 @@ const TILES_SIZED_PER_REPORT = 20_000;
 
 type Ports = {
   tiles: Pick<Tiles, 'keep' | 'recheckUnavailable' | 'confirmUnavailable'>;
-  store: Pick<TileStore, 'heldBytes' | 'release'>;
+  store: Pick<TileStore, 'heldBytes' | 'release' | 'roomBytes'>;
   jobStore: JobStore;
   isOnline: () => boolean;
   onChange: (jobs: DownloadJob[]) => void;
@@ -88,9 +88,11 @@ export const createDownloader = (ports: Ports) => {
       : {state: 'queued', problem: 'server'};
   };
 
-  const outcomeOf = (error: unknown): Outcome => {
+  const outcomeOf = async (error: unknown): Promise<Outcome> => {
     if (isCancellation(error)) return {state: 'queued'};
-    return error instanceof DiskFullError
+    // Another app may have filled the disk, and then any write can fail.
+    const room = await store.roomBytes().catch(() => undefined);
+    return error instanceof DiskFullError || room === 0
       ? {state: 'paused', problem: 'disk_full'}
       : {state: 'failed', problem: 'storage'};
   };

@@ -2,10 +2,10 @@ import {BLOCK_ZOOM} from '@/model/downloads/blocks';
 import type {DownloadPlan} from '@/model/downloads/types';
 import {storeHeights} from '@/model/elevation/needs';
 import {UserError} from '@/model/errors/UserError';
-import {centreOf, contains} from '@/model/geo/bounds';
+import {centreOf, contains, overlaps} from '@/model/geo/bounds';
 import {ancestorAt, tileBounds, tileKey} from '@/model/geo/mercator';
 import type {Bounds, TileId} from '@/model/geo/types';
-import {catalogueLayer} from '@/model/layers/catalogue';
+import {CATALOGUE, catalogueLayer} from '@/model/layers/catalogue';
 import {STAND_IN_ZOOMS} from '@/model/layers/layerPainter';
 import type {MapLayer} from '@/model/layers/types';
 import {SAMPLE_WATERS} from '@/model/sample/island';
@@ -46,6 +46,13 @@ export const layersOf = ({layerIds}: Pick<Contents, 'layerIds'>) =>
     return layer?.keeping === 'download' ? [layer] : [];
   });
 
+/** Those of a plan's layers that reach its area. */
+export const layersOver = (plan: DownloadPlan) =>
+  layersOf(plan).filter(
+    ({bounds}) =>
+      !bounds || plan.blocks.some(block => overlaps(bounds, tileBounds(block))),
+  );
+
 const zoomsOf = ({minZoom, maxZoom}: MapLayer, {detail}: Contents) => {
   const lightZoom = Math.max(WALKING_ZOOM, maxZoom - STAND_IN_ZOOMS);
   const top = detail === 'full' ? maxZoom : Math.min(maxZoom, lightZoom);
@@ -74,8 +81,7 @@ export const estimate = (blockCount: number, contents: Contents) => {
 export const tooLargeError = () =>
   new UserError('downloads.too_large', {limit: MAX_TILES.toLocaleString('en')});
 
-/** Whether a map with trails that may be stored covers all these blocks. */
-export const coversWithTrails = (layer: MapLayer, blocks: TileId[]) =>
+const coversWithTrails = (layer: MapLayer, blocks: TileId[]) =>
   !!layer.hasTrails &&
   blocks.every(block => {
     const centre = centreOf(tileBounds(block));
@@ -84,6 +90,13 @@ export const coversWithTrails = (layer: MapLayer, blocks: TileId[]) =>
       !MAINLAND.some(box => contains(box, centre))
     );
   });
+
+/** Why a plan would hold no map with trails, if it would not. */
+export const trailsLack = (plan: DownloadPlan) => {
+  const covers = (layer: MapLayer) => coversWithTrails(layer, plan.blocks);
+  if (plan.blocks.length === 0 || layersOf(plan).some(covers)) return undefined;
+  return CATALOGUE.some(covers) ? 'trails_not_chosen' : 'trails_none';
+};
 
 /** Passes `handle`, which must not reject, every tile that a block needs offline. */
 export const visitBlock = async (

@@ -1,4 +1,4 @@
-import type {Bounds} from '@/model/geo/types';
+import {JAPAN} from '@/model/geo/japan';
 import layerData from '@/model/layers/data/layers.json';
 import providerData from '@/model/layers/data/providers.json';
 import {
@@ -12,7 +12,6 @@ import {
 export const TERRAIN_ID = 'terrain';
 export const STANDARD_MAP_ID = 'gsi-std';
 
-const JAPAN: Bounds = {west: 122.9, south: 20.4, east: 154, north: 45.6};
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 /** GSI's national maps cover the world up to here. */
 const WORLD_OVERVIEW_ZOOM = 8;

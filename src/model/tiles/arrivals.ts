@@ -2,7 +2,7 @@ import {createNanoEvents} from 'nanoevents';
 
 const GATHER_MS = 300;
 const FIRST_RETRY_MS = 1_000;
-const LAST_RETRY_MS = 20_000;
+const LAST_RETRY_MS = 15_000;
 
 /** Tells the map when painting its missing tiles again may do some good. */
 export const createArrivals = () => {
@@ -10,7 +10,6 @@ export const createArrivals = () => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueAt = Infinity;
   let retryMs = FIRST_RETRY_MS;
-  let lastMissAt = 0;
 
   const announceWithin = (delayMs: number) => {
     if (Date.now() + delayMs >= dueAt) return;
@@ -25,10 +24,10 @@ export const createArrivals = () => {
   return {
     listen: (listener: () => void) => events.on('arrived', listener),
     announce: () => announceWithin(GATHER_MS),
+    /** The network works, so the next miss is tried again soon. */
+    noteAnswer: () => void (retryMs = FIRST_RETRY_MS),
     /** A tile could not be had: try again, less often the longer that lasts. */
     noteMiss: () => {
-      if (Date.now() - lastMissAt > 2 * LAST_RETRY_MS) retryMs = FIRST_RETRY_MS;
-      lastMissAt = Date.now();
       if (dueAt !== Infinity) return;
       announceWithin(retryMs);
       retryMs = Math.min(LAST_RETRY_MS, retryMs * 2);

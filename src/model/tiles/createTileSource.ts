@@ -29,7 +29,7 @@ const UNREACHABLE: TileResult = {status: 'unreachable'};
 type Ports = {
   store: TileStore;
   services: TileServices;
-  arrivals: Pick<Arrivals, 'announce' | 'noteMiss'>;
+  arrivals: Omit<Arrivals, 'listen'>;
   unavailable: UnavailableSets;
   isOnline: () => boolean;
 };
@@ -91,6 +91,7 @@ export const createTileSource = (ports: Ports) => {
     });
     availability.note(set, tile, answer).catch(() => {});
     if (answer.status === 'unreachable') return undefined;
+    arrivals.noteAnswer();
 
     // A tile that the service has lost is still worth drawing.
     const bytes = answer.status === 'found' ? answer.bytes : stale?.bytes;

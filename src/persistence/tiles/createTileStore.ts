@@ -70,13 +70,7 @@ export const createTileStore = (
 
   const write = createBatcher(changes, async (writes: Write[]) => {
     await claimRoom(writes.reduce((sum, w) => sum + (w.bytes?.length ?? 0), 0));
-    try {
-      await Promise.all(
-        writes.map(w => w.bytes && files.write(w.key, w.bytes)),
-      );
-    } catch (error) {
-      throw (await roomBytes()) > 0 ? error : new DiskFullError();
-    }
+    await Promise.all(writes.map(w => w.bytes && files.write(w.key, w.bytes)));
     await index.put(
       writes.map(({key, bytes, etag, expiresAt}) => ({
         key,
@@ -88,6 +82,7 @@ export const createTileStore = (
     );
     while (await evictDownTo(capBytes));
   });
+  const writesEnd = createBatcher(changes, async (_: string[]) => {});
   const hold = createBatcher(changes, index.hold);
   const touch = createBatcher(changes, index.touch);
 
@@ -122,7 +117,10 @@ export const createTileStore = (
       const {etag, expiresAt, holds} = row;
       return {bytes, etag, expiresAt, isHeld: holds > 0};
     },
-    lists: async key => !!(await index.find(key))?.size,
+    lists: async key => {
+      await writesEnd(key);
+      return !!(await index.find(key))?.size;
+    },
     write: (key, tile) => write({...tile, key}),
     drop: key => inTurn(() => erase([{key, size: 1}])),
     hold: (downloadId, key) => hold({downloadId, key}),

@@ -22,6 +22,7 @@ import {
   barredLayers,
   estimate,
   layersOf,
+  layersOver,
   type Contents,
 } from '@/model/downloads/plan';
 import {catalogueLayer, STANDARD_MAP_ID} from '@/model/layers/catalogue';
@@ -113,7 +114,9 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
           <ListRow
             isFlush
             title={t('downloads.pick.contents')}
-            description={storedNames(layers)}
+            description={storedNames(
+              blocks.length > 0 ? layersOver(plan) : layers,
+            )}
             mark={<Icon name="chevron-right" />}
             onPress={() => setSheet('contents')}
           />

@@ -10,7 +10,7 @@ import {storedNames} from '@/components/layers/layerName';
 import {Card} from '@/components/layout/Card';
 import {Banner} from '@/components/messages/Banner';
 import {Loading} from '@/components/messages/Loading';
-import {layersOf} from '@/model/downloads/plan';
+import {layersOver} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {formatBytes} from '@/model/units/format';
 import {downloader} from '@/runtime/downloads';
@@ -82,7 +82,7 @@ export const DownloadCard = memo(function DownloadCard({
       <Text variant="titleSmall" testID="download-facts">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      <Text>{storedNames(layersOf(job))}</Text>
+      <Text>{storedNames(layersOver(job))}</Text>
       {job.state === 'deleting' && <Loading />}
       {job.state === 'complete' && <Completed job={job} />}
       {!isSettled && <Unfinished job={job} />}

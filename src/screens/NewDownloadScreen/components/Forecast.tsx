@@ -1,18 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {layerNames} from '@/components/layers/layerName';
+import {Omissions} from '@/components/downloads/Omissions';
 import {Figure} from '@/components/layout/Figure';
 import {Banner} from '@/components/messages/Banner';
 import {useAsync} from '@/hooks/useAsync';
-import {
-  coversWithTrails,
-  estimate,
-  layersOf,
-  tooLargeError,
-} from '@/model/downloads/plan';
+import {estimate, tooLargeError} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
-import {CATALOGUE} from '@/model/layers/catalogue';
 import type {MapLayer} from '@/model/layers/types';
 import {formatBytes} from '@/model/units/format';
 import {tileStore} from '@/runtime/tiles';
@@ -25,16 +19,6 @@ export const Forecast = ({plan, blockCount, barred}: Props) => {
   const {t} = useTranslation();
   const {value: roomBytes} = useAsync(tileStore.roomBytes);
   const {bytes, isOverLimit} = estimate(blockCount, plan);
-  const hasTrails = (layer: MapLayer) => coversWithTrails(layer, plan.blocks);
-  const trailWarning = CATALOGUE.some(hasTrails)
-    ? 'trails_not_chosen'
-    : 'trails_none';
-  const warnings = [
-    bytes > (roomBytes ?? Infinity) && t('downloads.pick.no_room'),
-    barred.length > 0 &&
-      t('downloads.pick.left_out', {names: layerNames(barred)}),
-    !layersOf(plan).some(hasTrails) && t(`downloads.pick.${trailWarning}`),
-  ].filter(Boolean);
 
   return (
     <>
@@ -49,9 +33,12 @@ export const Forecast = ({plan, blockCount, barred}: Props) => {
       {isOverLimit ? (
         <Banner tone="error" message={describeError(tooLargeError())} />
       ) : (
-        warnings.length > 0 && (
-          <Banner tone="warning" message={warnings.join(' ')} />
-        )
+        <>
+          {bytes > (roomBytes ?? Infinity) && (
+            <Banner tone="warning" message={t('downloads.pick.no_room')} />
+          )}
+          <Omissions plan={plan} barred={barred} />
+        </>
       )}
     </>
   );
