@@ -9,6 +9,7 @@ import {
   type Size,
   type WorldPoint,
 } from '@/model/scene/camera';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Camera, PaintedSource} from '@/model/scene/types';
 
 type View = Camera & Size;
@@ -18,9 +19,6 @@ export type StagedTile = {tile: TileId; rank: number};
 
 /** Screen points around the view that a pan can show before new tiles come. */
 const MARGIN = 128;
-
-/** The zoom of the tiles that both engines show on a level map. */
-const tileZoomOf = (zoom: number) => Math.round(zoom + 1);
 
 /** For a convex, clockwise polygon. */
 const touches = (polygon: WorldPoint[], x: number, y: number, side: number) =>
