@@ -7,9 +7,9 @@ import type {
   ShadedPicture,
   TilePainter,
 } from '@/model/pictures/types';
+import {WATER} from '@/model/relief/colourShader';
 import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
 import {rampOf} from '@/model/relief/ramps';
-import {WATER} from '@/model/relief/reliefPicture';
 import {DEFAULT_LOOK, type TerrainLook} from '@/model/relief/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {createMadeUpHeights} from '@testing/madeUpHeights';

@@ -38,7 +38,7 @@ const turns = (x: number, y: number) => [
 const RINGS = {
   sides: turns(1, 0),
   corners: turns(1, 1),
-  middle: [...turns(2, 0), ...turns(2, 1), ...turns(1, 2)],
+  middle: [...turns(2, 1), ...turns(1, 2)],
   outer: [...turns(4, 2), ...turns(2, 4)],
 };
 
@@ -96,7 +96,7 @@ half4 main(float2 p) {
   float boost = pow(0.4 / ground.steepness, 0.5 * flatBoost);
 
   // Ditches and banks: curvature, less part of the finest and the broadest.
-  float bend = (middle.z - 0.7 * inner.z - 0.093 * outer.z) * scale.trust;
+  float bend = (middle.z - 0.75 * inner.z - 0.11 * outer.z) * scale.trust;
   // Kerbs and scarps: the slope that the surroundings do not have.
   float2 slope = mix(inner.xy, middle.xy, 0.5);
   float2 extra = (slope - outer.xy) * scale.trust;

@@ -22,6 +22,8 @@ const tint = (...pairs: [number, string][]): Ramp => ({
   isBanded: false,
 });
 
+const GREY = tint([0, '#e0e0e0']);
+
 const RAMPS: Record<TerrainLook['style'], Ramp> = {
   standard: tint(
     [-5, '#a4caa8'],
@@ -55,8 +57,8 @@ const RAMPS: Record<TerrainLook['style'], Ramp> = {
     [3000, '#dcd6d6'],
     [3800, '#f2f4f8'],
   ),
-  grey: tint([0, '#e2e2e2']),
-  hillshade: tint([0, '#e2e2e2']),
+  grey: GREY,
+  hillshade: GREY,
   // Each class is darker than the last, so they differ without their hues.
   slope: {
     quantity: 'slope',

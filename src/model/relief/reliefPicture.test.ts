@@ -1,7 +1,7 @@
 import {channelsOf} from '@/model/pictures/skslColour';
 import type {Pixels} from '@/model/pictures/types';
+import {WATER} from '@/model/relief/colourShader';
 import {MAX_PALETTE_STOPS} from '@/model/relief/ramps';
-import {WATER} from '@/model/relief/reliefPicture';
 import {DEFAULT_LOOK, type TerrainLook} from '@/model/relief/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {drawSurvey, type Survey} from '@scripts/lib/drawSurvey';

@@ -14,7 +14,7 @@ import type {
 
 import type {ShadedStep, Step} from '@/model/pictures/steps';
 import type {FileFormat, Pixels} from '@/model/pictures/types';
-import {checkedFile} from '@/services/drawing/checkedFile';
+import {checkedFile, createCrc} from '@/services/drawing/checkedFile';
 
 // Node cannot load the library's entry point, so the compiler checks these.
 const CLAMP: TileMode.Clamp = 0;
@@ -43,6 +43,7 @@ export type Renderer = {
 export const createRenderer = (skia: typeof Skia): Renderer => {
   'worklet';
   const effects = new Map<string, SkRuntimeEffect>();
+  const crc = createCrc();
   let scratch: SkSurface | undefined;
   let owned: {dispose(): void}[] = [];
 
@@ -133,7 +134,7 @@ export const createRenderer = (skia: typeof Skia): Renderer => {
         );
       case 'encoded':
         return skia.Image.MakeImageFromEncoded(
-          dataOf(need(checkedFile(step.bytes), 'the file is damaged')),
+          dataOf(need(checkedFile(step.bytes, crc), 'the file is damaged')),
         );
       case 'shaded':
         return shade(step, images, surfaceFor(steps));
