@@ -62,12 +62,15 @@ const project = async (places: LatLon[], unwraps: boolean, pace: Pace) => {
   return vertices;
 };
 
+const canThin = ({role, vertices}: Stroke) =>
+  role !== 'points' && vertices.length > 2;
+
 const thin = async (
   {role, vertices}: Stroke,
   tolerance: number,
   pace: Pace,
 ): Promise<Stroke> => {
-  if (role === 'points') return {role, vertices};
+  if (!canThin({role, vertices})) return {role, vertices};
   const kept = [vertices[0]];
   for (const run of runsOf(vertices)) {
     kept.push(...(simplify(run, tolerance).slice(1) as Vertex[]));
@@ -142,6 +145,10 @@ export const piecesOf = async (item: Item, pace: Pace) => {
   let latest: Piece[] = [];
   let latestSize = Infinity;
   for (let level = FINEST_LEVEL; level >= 0; level--) {
+    if (latest.length > 0 && !strokes.some(canThin)) {
+      for (const piece of latest) piece.coarsest = 0;
+      break;
+    }
     const tolerance = TOLERANCE_POINTS * pointWidthAt(level);
     const thinned: Stroke[] = [];
     for (const stroke of strokes) {

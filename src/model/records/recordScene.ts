@@ -36,24 +36,19 @@ const HALO = '#FFFFFF';
 const MAX_LINE_WIDTH = 20;
 const MAX_LABEL_LENGTH = 40;
 
+const DEFAULT_STYLE = {opacity: 1, width: 3, isDashed: false, fillOpacity: 0.2};
+
 export const styleOf = ({
   kind,
   style = {},
 }: Pick<Outline, 'kind' | 'style'>): Required<ItemStyle> => {
   const color = style.color ?? KIND_COLORS[kind];
-  return {
-    color,
-    opacity: style.opacity ?? 1,
-    width: Math.min(style.width ?? 3, MAX_LINE_WIDTH),
-    isDashed: style.isDashed ?? false,
-    fillColor: style.fillColor ?? color,
-    fillOpacity: style.fillOpacity ?? 0.2,
-  };
+  return {...DEFAULT_STYLE, fillColor: color, ...style, color};
 };
 
 /** The view and a margin, on a grid so that a small pan asks for the same box. */
 export const boxToLoad = ({bounds, zoom}: Viewport): Bounds => {
-  const cellDeg = 180 / 2 ** Math.floor(zoom);
+  const cellDeg = 90 / 2 ** Math.floor(zoom);
   const below = (degrees: number) =>
     Math.floor(degrees / cellDeg - 1) * cellDeg;
   const above = (degrees: number) => Math.ceil(degrees / cellDeg + 1) * cellDeg;
@@ -72,18 +67,43 @@ export const featureOfOutline = (outline: Outline): Feature => ({
     id: outline.id,
     kind: outline.kind,
     label: outline.name.slice(0, MAX_LABEL_LENGTH),
-    form: outline.geometry.type,
-    ...styleOf(outline),
+    // The layers fill in the rest, since every property is copied to the engine.
+    ...outline.style,
   },
 });
 
-const IS_PIN: ExpressionSpecification = ['==', ['get', 'form'], 'MultiPoint'];
-const IS_AREA: ExpressionSpecification = [
-  '==',
-  ['get', 'form'],
-  'MultiPolygon',
+const isForm = (type: string): ExpressionSpecification => [
+  'match',
+  ['geometry-type'],
+  [type, `Multi${type}`],
+  true,
+  false,
 ];
-const IS_DASHED: ExpressionSpecification = ['==', ['get', 'isDashed'], true];
+
+const styled = (field: keyof typeof DEFAULT_STYLE): ExpressionSpecification => [
+  'coalesce',
+  ['get', field],
+  DEFAULT_STYLE[field],
+];
+
+const IS_PIN = isForm('Point');
+const IS_DASHED: ExpressionSpecification = ['==', styled('isDashed'), true];
+const WIDTH: ExpressionSpecification = ['min', styled('width'), MAX_LINE_WIDTH];
+const COLOR: ExpressionSpecification = [
+  'coalesce',
+  ['get', 'color'],
+  [
+    'match',
+    ['get', 'kind'],
+    'point',
+    KIND_COLORS.point,
+    'track',
+    KIND_COLORS.track,
+    'route',
+    KIND_COLORS.route,
+    KIND_COLORS.shape,
+  ],
+];
 
 const LABEL_LAYOUT = {
   'text-field': ['get', 'label'] as ExpressionSpecification,
@@ -100,19 +120,19 @@ export const ROUND_LINE = {'line-join': 'round', 'line-cap': 'round'} as const;
 
 export const recordLayers = (source: string): SceneLayer[] => {
   const stroke = {
-    'line-color': ['get', 'color'],
-    'line-width': ['get', 'width'],
-    'line-opacity': ['get', 'opacity'],
+    'line-color': COLOR,
+    'line-width': WIDTH,
+    'line-opacity': styled('opacity'),
   } satisfies LineLayerSpecification['paint'];
   return [
     {
       id: `${source}-fill`,
       type: 'fill',
       source,
-      filter: IS_AREA,
+      filter: isForm('Polygon'),
       paint: {
-        'fill-color': ['get', 'fillColor'],
-        'fill-opacity': ['get', 'fillOpacity'],
+        'fill-color': ['coalesce', ['get', 'fillColor'], COLOR],
+        'fill-opacity': styled('fillOpacity'),
       },
     },
     {
@@ -123,8 +143,8 @@ export const recordLayers = (source: string): SceneLayer[] => {
       layout: ROUND_LINE,
       paint: {
         'line-color': HALO,
-        'line-width': ['+', ['get', 'width'], 3],
-        'line-opacity': ['*', ['get', 'opacity'], 0.9],
+        'line-width': ['+', WIDTH, 3],
+        'line-opacity': ['*', styled('opacity'), 0.9],
       },
     },
     {
@@ -162,7 +182,7 @@ export const recordLayers = (source: string): SceneLayer[] => {
       source,
       filter: IS_PIN,
       paint: {
-        'circle-color': ['get', 'color'],
+        'circle-color': COLOR,
         'circle-radius': ['interpolate', ['linear'], ['zoom'], 6, 4, 13, 7],
         'circle-stroke-color': HALO,
         'circle-stroke-width': 2,
@@ -172,7 +192,7 @@ export const recordLayers = (source: string): SceneLayer[] => {
       id: `${source}-pin-label`,
       type: 'symbol',
       source,
-      minzoom: 9,
+      minzoom: 10,
       filter: IS_PIN,
       layout: {...LABEL_LAYOUT, 'text-anchor': 'top', 'text-offset': [0, 0.8]},
       paint: LABEL_PAINT,

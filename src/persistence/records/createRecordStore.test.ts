@@ -205,11 +205,16 @@ describe('outlines', () => {
         aPoint('inside', {folderId: 'on'}),
         aPoint('hidden', {isVisible: false}),
         aPoint('far', {lat: -30}),
-        aPoint('shown'),
+        aPoint('shown', {name: '"\\\n', style: {width: 2}}),
       ],
     });
     const north = {...WORLD, south: 0};
-    expect(idsOf(await records.outlines(north, 3))).toEqual(['shown']);
+    expect(await records.outlines(north, 3)).toMatchObject([
+      {id: 'shown', name: '"\\\n', style: {width: 2}},
+    ]);
+    expect(idsOf(await records.outlines(north, 3, 'inside'))).toEqual([
+      'inside',
+    ]);
   });
 
   it('gives few vertices from afar, and only the nearby ones up close', async () => {
@@ -244,7 +249,7 @@ describe('outlines', () => {
 
   it('thins a crowd of points from afar, and shows each up close', async () => {
     const records = openMemoryRecords();
-    const items = walkOf(8000).map(({lat, lon}, n) =>
+    const items = walkOf(11_000).map(({lat, lon}, n) =>
       aPoint(`p${n}`, {lat, lon}),
     );
     await records.apply({items: [...items, aPoint('alone', {lat: 0})]});

@@ -11,7 +11,7 @@ import {
   readRevision,
   readTrees,
 } from '@/persistence/records/readItems';
-import {createOutlineReader} from '@/persistence/records/readOutlines';
+import {readOutlines} from '@/persistence/records/readOutlines';
 import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
 import type {Database} from '@/services/database/types';
 
@@ -23,7 +23,7 @@ export const createRecordStore = (database: Database): RecordStore => {
     list: query => listItems(database, query),
     get: async id => (await readItems(database, [id], createPacer()))[0],
     getTrees: (ids, job) => readTrees(database, ids, job),
-    outlines: createOutlineReader(database),
+    outlines: (...view) => readOutlines(database, ...view),
     countInside: async folderId => {
       const [{count}] = await database.all<{count: number}>(
         `${withTree('folderId = ?')}

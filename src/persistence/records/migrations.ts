@@ -32,7 +32,7 @@ export const RECORD_MIGRATIONS = [
   );
 
   CREATE TABLE pieces (
-    pieceId INTEGER PRIMARY KEY AUTOINCREMENT,
+    pieceId INTEGER PRIMARY KEY,
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
     coarsest INTEGER NOT NULL,
     finest INTEGER NOT NULL,

@@ -1,20 +1,16 @@
-import type {Geometry} from 'geojson';
-import QuickLRU from 'quick-lru';
-
 import {createPacer} from '@/model/async/pacer';
 import type {Bounds} from '@/model/geo/types';
-import {batchesOf} from '@/model/records/batches';
 import {levelAt, pointWidthAt} from '@/model/records/outlines';
 import type {Outline} from '@/model/records/types';
-import {IS_OPEN, LIST, withTree} from '@/persistence/records/sql';
+import {IS_OPEN, withTree} from '@/persistence/records/sql';
 import type {Sql, SqlValue} from '@/services/database/types';
 
 /** What the map can take at once without a stutter, in vertices. */
 const VIEW_BUDGET = 60_000;
 /** What a feature costs beyond its vertices. */
-const FEATURE_WEIGHT = 8;
-const VERTICES_A_QUERY = 4000;
-const CACHED_PIECES = 5000;
+const FEATURE_WEIGHT = 5;
+const VERTICES_A_PARSE = 3000;
+const CROWD_POINTS = 4;
 
 const IN_VIEW = `
   ${withTree(`NOT isVisible OR ${IS_OPEN}`)}
@@ -26,85 +22,57 @@ const IN_VIEW = `
       OR west <= ?3 + 360 AND east >= ?1 + 360)
     AND coalesce(itemId = ?6, itemId NOT IN (SELECT id FROM tree))`;
 
-type Entry = {pieceId: number; weight: number};
+/** One piece stands for all that share its box on a grid. */
+const ON_GRID = `
+  SELECT min(pieceId) AS pieceId, weight FROM (${IN_VIEW})
+  GROUP BY round(west / ?7), round(south / ?7), round(east / ?7), round(north / ?7)`;
+
+/**
+ * No rows if the pieces, the largest aside, are over the budget. Otherwise a
+ * few rows of JSON, which cross threads far faster than a row a piece would.
+ */
+const withinBudget = (pieces: string) => `
+  WITH found AS MATERIALIZED (${pieces}),
+  parts AS (
+    SELECT pieceId, sum(weight) OVER (ORDER BY pieceId) / ${VERTICES_A_PARSE} AS part
+    FROM found WHERE (SELECT total(weight) - max(weight) FROM found) <= ${VIEW_BUDGET}
+  )
+  SELECT '' AS body WHERE NOT EXISTS (SELECT 1 FROM found)
+  UNION ALL
+  SELECT group_concat(
+    '{"id":' || json_quote(id) || ',"kind":' || json_quote(kind)
+    || ',"name":' || json_quote(name) || coalesce(',"style":' || style, '')
+    || ',"geometry":' || geometry || '}')
+  FROM parts CROSS JOIN pieces USING (pieceId) CROSS JOIN items ON id = itemId
+  GROUP BY part`;
 
 /** The pieces in a box, at the most detail that the budget allows. */
-const choosePieces = async (
+export const readOutlines = async (
   sql: Sql,
-  box: Bounds,
+  {west, south, east, north}: Bounds,
   zoom: number,
-  onlyId: string | null,
+  onlyId: string | null = null,
 ) => {
-  const viewAt = (level: number) => [
-    box.west,
-    box.south,
-    box.east,
-    box.north,
-    level,
-    onlyId,
-  ];
-  const fits = async (query: string, values: SqlValue[]) => {
-    const [{total}] = await sql.all<{total: number}>(
-      `SELECT total(weight) AS total FROM (${query})`,
-      values,
-    );
-    return total <= VIEW_BUDGET;
-  };
-  const select = (query: string, values: SqlValue[]) =>
-    sql.all<Entry>(
-      `SELECT pieceId, weight FROM (${query}) ORDER BY pieceId`,
-      values,
-    );
+  const read = (pieces: string, level: number, ...more: SqlValue[]) =>
+    sql.all<{body: string}>(withinBudget(pieces), [
+      ...[west, south, east, north],
+      ...[level, onlyId, ...more],
+    ]);
 
-  for (let level = levelAt(zoom); level >= 0; level--) {
-    if (await fits(IN_VIEW, viewAt(level))) {
-      return select(IN_VIEW, viewAt(level));
-    }
+  let rows: {body: string}[] = [];
+  for (let level = levelAt(zoom); level >= 0 && !rows.length; level--) {
+    rows = await read(IN_VIEW, level);
   }
-  // There are too many items: one stands for all that share its box on a grid.
-  const onGrid = `SELECT min(pieceId) AS pieceId, weight FROM (${IN_VIEW})
-    GROUP BY ${['west', 'south', 'east', 'north'].map(side => `round(${side} / ?7)`)}`;
-  let cellDeg = 360 * pointWidthAt(levelAt(zoom)) * 4;
-  while (!(await fits(onGrid, [...viewAt(0), cellDeg]))) cellDeg *= 2;
-  return select(onGrid, [...viewAt(0), cellDeg]);
-};
+  const pointDeg = 360 * pointWidthAt(levelAt(zoom));
+  for (let cell = CROWD_POINTS; !rows.length; cell *= 2) {
+    rows = await read(ON_GRID, 0, cell * pointDeg);
+  }
 
-export const createOutlineReader = (sql: Sql) => {
-  // A piece never changes, and its id is never used again.
-  const geometries = new QuickLRU<number, Geometry>({maxSize: CACHED_PIECES});
-
-  return async (bounds: Bounds, zoom: number, onlyId?: string) => {
-    const entries = await choosePieces(sql, bounds, zoom, onlyId ?? null);
-    const pace = createPacer();
-    const outlines: Outline[] = [];
-    for (const batch of batchesOf(entries, VERTICES_A_QUERY, e => e.weight)) {
-      const ids = batch.map(entry => entry.pieceId);
-      const known = new Map(ids.map(id => [id, geometries.get(id)]));
-      const rows = await sql.all<
-        Pick<Outline, 'id' | 'kind' | 'name'> & {
-          pieceId: number;
-          style: string | null;
-          text: string;
-        }
-      >(
-        `SELECT pieceId, id, kind, name, style,
-           CASE WHEN pieceId IN ${LIST} THEN geometry END AS text
-         FROM pieces JOIN items ON id = itemId WHERE pieceId IN ${LIST}`,
-        [JSON.stringify(ids.filter(id => !known.get(id))), JSON.stringify(ids)],
-      );
-      for (const {pieceId, id, kind, name, style, text} of rows) {
-        const geometry: Geometry = known.get(pieceId) ?? JSON.parse(text);
-        geometries.set(pieceId, geometry);
-        outlines.push({
-          id,
-          kind,
-          name,
-          style: style ? JSON.parse(style) : undefined,
-          geometry,
-        });
-      }
-      await pace();
-    }
-    return outlines;
-  };
+  const pace = createPacer();
+  const outlines: Outline[] = [];
+  for (const {body} of rows) {
+    outlines.push(...JSON.parse(`[${body}]`));
+    await pace();
+  }
+  return outlines;
 };
