@@ -17,7 +17,7 @@ import {
   onImportRequest,
   type Imported,
 } from '@/runtime/transfer';
-import {addOverlay} from '@/store/layersSlice';
+import {addOverlay, setOverlayOpacity} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
 import {describeFault} from '@/translations/describeFault';
 
@@ -68,7 +68,11 @@ export const ImportDialog = () => {
   const {bounds: frame, map} = task.status === 'done' ? task.result : NOTHING;
   const showOnMap = () => {
     dismiss();
-    if (map) dispatch(addOverlay(customLayerId(map.id)));
+    if (map) {
+      const id = customLayerId(map.id);
+      dispatch(addOverlay(id));
+      dispatch(setOverlayOpacity({id, opacity: 100}));
+    }
     dispatch(changeMap({isFollowing: false}));
     navigation.navigate('TABS', {screen: 'MAP', params: {frame}}, {pop: true});
   };

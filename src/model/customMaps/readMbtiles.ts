@@ -1,3 +1,4 @@
+import {blobOf, type HexRow} from '@/model/customMaps/blobs';
 import {pictureSize} from '@/model/customMaps/pictureSize';
 import {
   MAX_MAP_ZOOM,
@@ -9,10 +10,10 @@ import {UserError} from '@/model/errors/UserError';
 import {withoutExtension} from '@/model/formats/names';
 import type {NamedFile, Pace} from '@/model/formats/types';
 import {tileBounds, tileKey} from '@/model/geo/mercator';
-import type {Bounds} from '@/model/geo/types';
+import type {Bounds, TileId} from '@/model/geo/types';
 import {unionOf} from '@/model/geo/union';
 
-const TILES_PER_STEP = 100;
+const TILES_PER_STEP = 50;
 /** Header bytes that are 2 in a file saved with a write-ahead log. */
 const JOURNAL_MODE_AT = [18, 19];
 
@@ -80,17 +81,22 @@ export const readMbtiles =
 
       const total = extents.reduce((sum, {count}) => sum + count, 0);
       for (let done = 0; done < total; done += TILES_PER_STEP) {
-        const batch = await ask<MapTile>(
-          `SELECT * FROM ${tiles} LIMIT ${TILES_PER_STEP} OFFSET ${done}`,
+        const rows = await ask<TileId & HexRow>(
+          `SELECT z, x, y, hex(bytes) AS hex FROM ${tiles}
+           LIMIT ${TILES_PER_STEP} OFFSET ${done}`,
         );
-        const bad = batch.find(({bytes}) => !pictureSize(bytes));
-        if (bad) {
-          throw new UserError('transfer.errors.mbtiles_tile', {
-            value: tileKey(bad),
-          });
+        const batch: MapTile[] = [];
+        for (const row of rows) {
+          const bytes = blobOf(row);
+          if (!pictureSize(bytes)) {
+            throw new UserError('transfer.errors.mbtiles_tile', {
+              value: tileKey(row),
+            });
+          }
+          batch.push({z: row.z, x: row.x, y: row.y, bytes});
+          await pace(done / total);
         }
         await keep(batch);
-        await pace(done / total);
       }
 
       return {

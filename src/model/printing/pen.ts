@@ -47,7 +47,8 @@ export type Lettering = {
 
 /** The middle of a line of text lies this many sizes over its baseline. */
 const MIDDLE = 0.36;
-const STEPS_PER_CALL = 1000;
+/** Each stream is compressed in one go, so a long one would hold the thread. */
+const STEPS_PER_STREAM = 500;
 
 /** The few marks that a map is made of, in page points. */
 export const createPen = (page: PDFPage, font: PDFFont) => {
@@ -78,13 +79,16 @@ export const createPen = (page: PDFPage, font: PDFFont) => {
     setDashPattern(dashes, 0),
   ];
 
+  let stepCount = 0;
   const trace = (paths: PagePoint[][]) => {
     const round = (points: number) => Math.round(points * 100) / 100;
     const steps = paths.flatMap(path =>
       path.map(({x, y}, at) => (at ? lineTo : moveTo)(round(x), round(y))),
     );
-    for (let at = 0; at < steps.length; at += STEPS_PER_CALL) {
-      page.pushOperators(...steps.slice(at, at + STEPS_PER_CALL));
+    for (const step of steps) {
+      // This starts a new stream, in which the path carries on.
+      if (++stepCount % STEPS_PER_STREAM === 0) page.resetPosition();
+      page.pushOperators(step);
     }
   };
 

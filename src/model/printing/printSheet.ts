@@ -82,7 +82,7 @@ export const printSheet = async (
   if (hasGrid) printGridLabels(pen, sheet);
   printFooter(pen, sheet, footerFor(coverage));
 
-  const bytes = await pdf.save();
+  const bytes = await pdf.save({useObjectStreams: false, objectsPerTick: 2});
   throwIfCancelled(job.signal);
   return {bytes, coverage};
 };

@@ -1,6 +1,7 @@
 import {createNanoEvents} from 'nanoevents';
 import PQueue from 'p-queue';
 
+import {blobOf, type HexRow} from '@/model/customMaps/blobs';
 import type {CustomMap, MapReader, MapTile} from '@/model/customMaps/types';
 import type {TileId} from '@/model/geo/types';
 import type {TileResult} from '@/model/tiles/types';
@@ -46,11 +47,12 @@ export const createCustomMapStore = (database: Database) => {
       ).map((row): CustomMap => JSON.parse(row.description)),
 
     tile: async (id: string, {z, x, y}: TileId): Promise<TileResult> => {
-      const [row] = await database.all<{bytes: Uint8Array}>(
-        'SELECT bytes FROM tiles WHERE map = ? AND z = ? AND x = ? AND y = ?',
+      const [row] = await database.all<HexRow>(
+        `SELECT hex(bytes) AS hex FROM tiles
+         WHERE map = ? AND z = ? AND x = ? AND y = ?`,
         [id, z, x, y],
       );
-      return row ? {status: 'found', bytes: row.bytes} : {status: 'absent'};
+      return row ? {status: 'found', bytes: blobOf(row)} : {status: 'absent'};
     },
 
     /** All or nothing. */
