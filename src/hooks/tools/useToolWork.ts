@@ -3,7 +3,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {useAsync} from '@/hooks/useAsync';
 import type {Job} from '@/model/async/pacer';
 import type {Basis} from '@/model/sight/types';
-import {onTilesMayHaveArrived} from '@/runtime/tiles';
+import {watchState} from '@/store';
 
 export type ToolWork<Value> = {
   /** Never that of an earlier question. */
@@ -18,7 +18,8 @@ export type ToolWork<Value> = {
 
 /**
  * Runs memoised `work`, unless it is null. A result that lacked heights is
- * worked out again when they may have arrived.
+ * worked out again when the network returns, and no oftener: on a weak signal
+ * it would vanish again and again.
  */
 export const useToolWork = <Value extends {basis: Basis}>(
   work: ((job: Job) => Promise<Value>) | null,
@@ -40,10 +41,13 @@ export const useToolWork = <Value extends {basis: Basis}>(
   }, []);
 
   const isLacking = !!error || !!result?.basis.hasGaps;
-  useEffect(
-    () => (isLacking ? onTilesMayHaveArrived(retry) : undefined),
-    [isLacking, retry],
-  );
+  useEffect(() => {
+    if (!isLacking) return;
+    return watchState(
+      ({status}) => status.isOnline,
+      isOnline => isOnline && retry(),
+    );
+  }, [isLacking, retry]);
 
   return {
     value: result,

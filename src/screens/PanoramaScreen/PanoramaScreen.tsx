@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '@/components/buttons/IconButton';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
-import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
+import {GapBanner} from '@/components/tools/GapBanner';
 import {WorkStatus} from '@/components/tools/WorkStatus';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
@@ -66,9 +66,7 @@ const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
         </View>
       )}
       <MapPanel>
-        {panorama?.basis.hasGaps && (
-          <Banner tone="warning" message={t('tools.panorama.gaps')} />
-        )}
+        <GapBanner work={work} message={t('tools.panorama.gaps')} />
         <TimeControls
           time={time}
           onChange={setTime}

@@ -7,6 +7,7 @@ import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
+import {GapBanner} from '@/components/tools/GapBanner';
 import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ProfileChart} from '@/components/tools/ProfileChart';
@@ -64,12 +65,7 @@ export const ProfileScreen = () => {
           <ResultArea work={work} height={236}>
             {profile && reading && (
               <>
-                {profile.basis.hasGaps && (
-                  <Banner
-                    tone="warning"
-                    message={t('common.elevation_offline')}
-                  />
-                )}
+                <GapBanner work={work} />
                 <ButtonRow>
                   <Figure
                     label={t('tools.profile.length')}

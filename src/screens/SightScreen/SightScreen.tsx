@@ -69,7 +69,12 @@ export const SightScreen = () => {
         ) : isLine ? (
           <ResultArea work={line} height={172}>
             {profile && sight && (
-              <SightResult profile={profile} ends={ends} sight={sight} />
+              <SightResult
+                profile={profile}
+                ends={ends}
+                sight={sight}
+                onRetry={line.retry}
+              />
             )}
           </ResultArea>
         ) : (

@@ -20,9 +20,14 @@ const TONES = {
   unknown: 'warning',
 } as const;
 
-type Props = {profile: Profile; ends: EndHeights; sight: Sight};
+type Props = {
+  profile: Profile;
+  ends: EndHeights;
+  sight: Sight;
+  onRetry: () => void;
+};
 
-export const SightResult = ({profile, ends, sight}: Props) => {
+export const SightResult = ({profile, ends, sight, onRetry}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const {lengthM} = profile.course;
@@ -63,6 +68,11 @@ export const SightResult = ({profile, ends, sight}: Props) => {
         tone={TONES[sight.verdict]}
         title={t(`tools.sight.${sight.verdict}`)}
         message={explain()}
+        action={
+          sight.verdict === 'unknown'
+            ? {label: t('common.retry'), onPress: onRetry}
+            : undefined
+        }
       />
       <ProfileChart
         profile={profile}

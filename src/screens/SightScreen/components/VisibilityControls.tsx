@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Choice} from '@/components/inputs/Choice';
+import {GapBanner} from '@/components/tools/GapBanner';
 import {Legend} from '@/components/tools/Legend';
 import {ResultArea} from '@/components/tools/ResultArea';
 import {useUnits} from '@/hooks/useUnits';
@@ -26,7 +27,7 @@ export const VisibilityControls = ({
   if (work.value?.basis.hasGaps) {
     entries.push({
       color: VISIBILITY_COLOURS.unknown,
-      label: `${t('tools.sight.unknown')}: ${t('common.elevation_offline')}`,
+      label: t('tools.sight.unknown'),
     });
   }
   return (
@@ -43,6 +44,7 @@ export const VisibilityControls = ({
       />
       <ResultArea work={work} height={TOUCH_TARGET}>
         {work.value && <Legend entries={entries} />}
+        <GapBanner work={work} />
       </ResultArea>
     </>
   );

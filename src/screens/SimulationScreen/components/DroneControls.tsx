@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Figure} from '@/components/layout/Figure';
 import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
+import {GapBanner} from '@/components/tools/GapBanner';
 import {HeightField} from '@/components/tools/HeightField';
 import {Legend} from '@/components/tools/Legend';
 import {Note} from '@/components/tools/Note';
@@ -67,9 +68,7 @@ export const DroneControls = (props: Props) => {
         />
       ) : (
         <ResultArea work={flight} height={108}>
-          {profile?.basis.hasGaps && (
-            <Banner tone="warning" message={t('common.elevation_offline')} />
-          )}
+          <GapBanner work={flight} />
           {profile && (
             <ProfileChart
               profile={profile}
