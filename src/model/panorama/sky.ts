@@ -15,7 +15,7 @@ import type {Direction} from '@/model/panorama/view';
 const PATH_STEP_MINUTES = 20;
 const BODIES = {sun: Body.Sun, moon: Body.Moon};
 
-export const MOON_PHASES = [
+const MOON_PHASES = [
   'new',
   'waxing_crescent',
   'first_quarter',
