@@ -31,7 +31,8 @@ export const Slider = (props: Props) => (
       aria-label={props.label}
       aria-valuenow={props.value}
       aria-valuetext={props.valueText}
-      value={props.value}
+      // The library takes 0 for no value, and moves the thumb to the minimum.
+      value={props.value || Number.MIN_VALUE}
       minimumValue={props.min}
       maximumValue={props.max}
       step={props.step}
