@@ -13,9 +13,7 @@ import {
 } from '@/model/elevation/windows';
 import {ancestorAt, TILE_CELLS, tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
-import type {TileNeed, TileResult} from '@/model/tiles/types';
-
-type Store = (need: TileNeed) => Promise<TileResult['status']>;
+import type {NeedHandler, TileNeed} from '@/model/tiles/types';
 
 /** Room for a painter's margin and the blends under it. */
 const MARGIN_CELLS = TILE_CELLS;
@@ -37,7 +35,7 @@ const heightNeeds = (window: CellWindow): TileNeed[] =>
     });
 
 /** Stores what `grid` reads for one tile, blends with its neighbours aside. */
-export const storeTileHeights = async (tile: TileId, store: Store) => {
+export const storeTileHeights = async (tile: TileId, store: NeedHandler) => {
   const storeSource = async (source: HeightSource) => {
     for (const zoom of zoomsToTry(source, tile.z)) {
       const file = fileOf(source, ancestorAt(tile, zoom));
@@ -48,7 +46,7 @@ export const storeTileHeights = async (tile: TileId, store: Store) => {
 };
 
 /** Stores what the terrain, contours and readout read for a block at every zoom, coarsest first. */
-export const storeHeights = async (block: TileId, store: Store) => {
+export const storeHeights = async (block: TileId, store: NeedHandler) => {
   const window = windowOfTile(block);
   const [finest] = fetchedSources(window);
   if (!finest) return;

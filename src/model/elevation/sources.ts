@@ -5,6 +5,7 @@ import {
   windowOfTile,
 } from '@/model/elevation/windows';
 import {contains, overlaps} from '@/model/geo/bounds';
+import {JAPAN} from '@/model/geo/japan';
 import type {Bounds, TileId} from '@/model/geo/types';
 import {SAMPLE_TILES, SAMPLE_WATERS} from '@/model/sample/island';
 import type {TileSet} from '@/model/tiles/types';
@@ -23,8 +24,6 @@ export type HeightSource = {
   /** Covers part of the land, and gives way to the next below `fullZoom`. */
   isPartial: boolean;
 };
-
-const JAPAN: Bounds = {west: 122.9, south: 20.4, east: 154, north: 45.6};
 
 const gsiSet = (id: string, maxZoom: number): TileSet => ({
   id,
