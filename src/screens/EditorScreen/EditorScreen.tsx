@@ -84,7 +84,8 @@ const Editor = ({item}: {item?: Drawable}) => {
   const hint = () => {
     if (isPoint) return t('records.editor.hints.point');
     if (willMove) return t('records.editor.hints.move');
-    if (isArmed) return t('records.editor.hints.add');
+    if (draft.selected) return t('records.editor.hints.add');
+    if (isArmed) return t('records.editor.hints.start');
     return draft.splitOff.length > 0
       ? t('records.editor.hints.split')
       : t('records.editor.hints.select');

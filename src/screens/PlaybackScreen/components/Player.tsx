@@ -13,14 +13,14 @@ import {formatMoment} from '@/components/records/itemName';
 import {useGate} from '@/hooks/useEntitlement';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useUnits} from '@/hooks/useUnits';
-import {cellSizeM} from '@/model/geo/mercator';
-import {distanceM} from '@/model/geo/sphere';
+import {contains} from '@/model/geo/bounds';
 import {
   photosAt,
   placeAt,
   spanOf,
   type Timeline,
 } from '@/model/playback/timeline';
+import {viewportOf} from '@/model/scene/camera';
 import type {Viewport} from '@/model/scene/types';
 import {formatDuration, formatHeight} from '@/model/units/format';
 import {PhotoPopUps} from '@/screens/PlaybackScreen/components/PhotoPopUps';
@@ -32,9 +32,12 @@ import {colors} from '@/theme';
 
 const GLIDE_MS = 400;
 
-/** The map moves only once the walker is this far from its centre. */
-const leashM = ({lat, zoom, width, height}: Viewport) =>
-  0.45 * Math.min(width, height) * cellSizeM(lat, zoom + 1);
+/** The map moves only once the walker leaves this part of it. */
+const middleOf = ({width, height, ...camera}: Viewport) =>
+  viewportOf(
+    {...camera, pitch: 0},
+    {width: width * 0.85, height: height * 0.85},
+  ).bounds;
 
 export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
   const {t} = useTranslation();
@@ -57,7 +60,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
     // While the walker stands still, the user is free to look around.
     if (!viewport || last.time === time || last.leaving === viewport) return;
     last.time = time;
-    if (distanceM(viewport, {lat, lon}) < leashM(viewport)) return;
+    if (contains(middleOf(viewport), {lat, lon})) return;
     last.leaving = viewport;
     map.current?.moveTo({lat, lon}, GLIDE_MS);
   }, [viewport, time, lat, lon]);
@@ -89,6 +92,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
           value={clock.elapsedMs / (to - from || 1)}
           min={0}
           max={1}
+          step={0.001}
           onChange={share => clock.seek(share * (to - from))}
         />
         <View style={styles.controls}>
