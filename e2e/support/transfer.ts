@@ -2,6 +2,9 @@ import {readFile} from 'node:fs/promises';
 
 import {expect, type Page} from '@playwright/test';
 
+/** Long work on a software GPU is bounded by the test's own time limit. */
+export const PATIENT = {timeout: 0};
+
 /** A path, or a name with what the file holds. */
 type Upload = string | {name: string; content: string | Uint8Array};
 
@@ -29,7 +32,7 @@ export const importFile = async (
 ) => {
   await pickForImport(page, file);
   const outcome = page.getByTestId('import-outcome');
-  const text = await outcome.innerText();
+  const text = await outcome.innerText(PATIENT);
   await page.getByTestId(`import-${then}`).click();
   await expect(outcome).toBeHidden();
   return text;
@@ -38,7 +41,7 @@ export const importFile = async (
 /** The file that `action` makes the browser download. */
 export const downloadedBy = async (page: Page, action: () => Promise<void>) => {
   const [download] = await Promise.all([
-    page.waitForEvent('download'),
+    page.waitForEvent('download', PATIENT),
     action(),
   ]);
   const path = await download.path();

@@ -6,7 +6,7 @@ import {pathsOf, type PathRole} from '@/model/records/geometry';
 import type {Scene} from '@/model/scene/types';
 
 type PagePath = {role: PathRole; points: PagePoint[]};
-type Label = {paths: PagePath[]; style: FeatureStyle};
+type Spot = PagePoint & {angle: number};
 type Box = PagePoint & {halfWidth: number; halfHeight: number};
 
 /** A label on a line follows this much of it, so that it ignores small bends. */
@@ -88,56 +88,64 @@ const collide = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
   Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
 
-/** Writes each label that fits in the frame and is clear of those before it. */
-const labeller = (pen: Pen, sheet: Sheet) => {
+/** Finds places for labels, in the frame and clear of those placed before. */
+const labelPlacer = (pen: Pen, sheet: Sheet) => {
+  const {frame} = sheet;
   const taken: Box[] = [];
-  return ({paths, style}: Label) => {
+  const isFree = (box: Box) =>
+    isInFrame(sheet, box, -box.halfHeight) &&
+    !taken.some(other => collide(box, other));
+
+  return (paths: PagePath[], style: FeatureStyle) => {
     const text = `${style.value('text-field')}`.replace(/\s+/g, ' ').trim();
-    if (!text) return;
     const size = style.length('text-size');
     const width = pen.widthOf(text, size);
     const isHanging = style.value('text-anchor') === 'top';
     const drop =
       (style.value<number[]>('text-offset')[1] + (isHanging ? 0.6 : 0)) * size;
 
+    const boxAt = ({x, y, angle}: Spot, by: number) => {
+      const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
+      const halfWidth = (width * cos + size * Math.abs(sin)) / 2;
+      const halfHeight = (width * Math.abs(sin) + size * cos) / 2;
+      const wanted = x + by * sin;
+      const within = Math.max(
+        frame.x + halfWidth,
+        Math.min(frame.x + frame.width - halfWidth, wanted),
+      );
+      // A name may slide along under its pin, but a height must stay on its line.
+      return within === wanted || isHanging
+        ? [{x: within, y: y - by * cos, angle, halfWidth, halfHeight}]
+        : [];
+    };
+
+    const boxes: (Box & Spot)[] = [];
     for (const choices of paths.flatMap(path => spotsOf(path, sheet))) {
       const box = choices
-        .filter(spot => isInFrame(sheet, spot))
+        .filter(spot => text && isInFrame(sheet, spot))
         // Paper cannot be zoomed, so a crowded name also tries the other side.
-        .flatMap(spot => [drop, -drop].map(by => ({...spot, by})))
-        .map(({x, y, angle, by}) => {
-          const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
-          const halfWidth = (width * cos + size * Math.abs(sin)) / 2;
-          const halfHeight = (width * Math.abs(sin) + size * cos) / 2;
-          const {frame} = sheet;
-          const within = Math.max(
-            frame.x + halfWidth,
-            Math.min(frame.x + frame.width - halfWidth, x + by * sin),
-          );
-          return {x: within, y: y - by * cos, angle, halfWidth, halfHeight};
-        })
-        .find(
-          tried =>
-            isInFrame(sheet, tried, -size / 2) &&
-            !taken.some(other => collide(tried, other)),
-        );
-      if (!box) continue;
-      taken.push(box);
-      pen.write(text, box, {
-        size,
-        angle: box.angle,
-        align: 0.5,
-        ink: style.ink('text-color', 'text-opacity'),
-        halo: {
-          ink: style.ink('text-halo-color', 'text-opacity'),
-          width: 2 * style.length('text-halo-width'),
-        },
-      });
+        .flatMap(spot => [...boxAt(spot, drop), ...boxAt(spot, -drop)])
+        .find(isFree);
+      if (box) {
+        taken.push(box);
+        boxes.push(box);
+      }
     }
+
+    const ink = style.ink('text-color', 'text-opacity');
+    const halo = {
+      ink: style.ink('text-halo-color', 'text-opacity'),
+      width: 2 * style.length('text-halo-width'),
+    };
+    return () => {
+      for (const {angle, ...at} of boxes) {
+        pen.write(text, at, {size, angle, align: 0.5, ink, halo});
+      }
+    };
   };
 };
 
-/** Draws the scene's GeoJSON layers as vectors, with every label on top. */
+/** Draws the scene's GeoJSON layers as vectors. */
 export const printFeatures = async (
   pen: Pen,
   sheet: Sheet,
@@ -145,30 +153,32 @@ export const printFeatures = async (
   {signal}: Job,
 ) => {
   const pace = createPacer({signal});
-  const {zoom} = sheet.viewport;
-  const labels: Label[] = [];
-  for (const layer of layers) {
+  const placeLabel = labelPlacer(pen, sheet);
+  const marks: (() => void)[] = [];
+  // As on the map, upper layers take the room for labels first, and draw last.
+  for (const layer of [...layers].reverse()) {
+    const {type} = layer;
     const source = sources[layer.source];
     if (source.type !== 'geojson') continue;
-    const styleOf = styleReader(layer, zoom);
-    for (const feature of source.data.features) {
+    if (type === 'raster' || type === 'fill-extrusion') continue;
+    const styleOf = styleReader(layer, sheet.viewport.zoom);
+    for (const feature of [...source.data.features].reverse()) {
       const style = styleOf(feature);
       if (!style) continue;
       const paths = pathsOf(feature.geometry).map(({role, positions}) => ({
         role,
         points: positions.map(sheet.place),
       }));
-      if (layer.type === 'symbol') labels.push({paths, style});
-      else if (layer.type !== 'raster' && layer.type !== 'fill-extrusion') {
-        DRAWERS[layer.type](pen, paths, style);
-      }
+      marks.push(
+        type === 'symbol'
+          ? placeLabel(paths, style)
+          : () => DRAWERS[type](pen, paths, style),
+      );
       await pace();
     }
   }
-  // As on the map, the labels of upper layers take their places first.
-  const write = labeller(pen, sheet);
-  for (const label of labels.reverse()) {
-    write(label);
+  for (const draw of marks.reverse()) {
+    draw();
     await pace();
   }
 };
