@@ -2,7 +2,7 @@ import type {LocationObject} from 'expo-location';
 
 import type {Fix} from '@/model/recording/types';
 
-export const reportOf = (fix: Fix): LocationObject => ({
+const reportOf = (fix: Fix): LocationObject => ({
   timestamp: fix.time,
   coords: {
     latitude: fix.lat,

@@ -35,7 +35,7 @@ beforeEach(async () => {
   require('expo-sqlite').eraseDatabases();
   require('react-native-mmkv-storage').savedValues.clear();
   phone = await launch('active');
-  await phone.records.apply({items: [PLAN, aPoint('hut', at([500, 0]))]});
+  await phone.records.apply({items: [PLAN, aPoint('hut', at([500, 0, 600]))]});
 });
 
 afterEach(() => jest.useRealTimers());
@@ -106,6 +106,7 @@ it('goes on with the recording and the way back when the system restarts the tas
   const {recording, guidance, status} = phone.store.getState();
   expect(recording.current?.distanceM).toBeCloseTo(1367, -1.3);
   expect(guidance.current?.remainingM).toBeCloseTo(600, -1);
+  expect(guidance.current?.progress?.next?.name).toBe('Waypoint 3');
   expect(spoken()).toEqual(['Off track. The plan is 50 metres to the west.']);
   expect(status.notice).toBeNull();
 });
@@ -137,9 +138,14 @@ it('guides with no recording, in the language and units of the app, and sounds t
   expect(phone.speaker.alarms).toBe(2);
 });
 
-it('lets the receiver rest on arrival at a point', async () => {
+it('counts the climb to a point, and lets the receiver rest on arrival', async () => {
   await phone.guidance.start({targetId: 'hut'});
   await phone.turn('background');
+  await phone.walk([fixAt([400, 0, 500 + geoidHeightM(ORIGIN)], -1)]);
+  expect(phone.store.getState().guidance.current?.ascentLeftM).toBeCloseTo(
+    100,
+    0,
+  );
   await phone.walk(
     fixesAlong([
       [400, 0],

@@ -50,6 +50,9 @@ type Session = {
   plan?: Plan;
   profile?: LineProfile;
   progress?: Progress;
+  /** A point has no profile: only its own height and the walker's. */
+  targetEleM?: number;
+  eleM?: number;
 };
 
 const SAVED_AS = 'navigation';
@@ -62,7 +65,11 @@ const ALARMING: GuidanceEvent['type'][] = [
 let session: Session | undefined;
 const queue = new PQueue({concurrency: 1});
 
-const climbLeft = ({profile, progress}: Session) => {
+const climbLeft = ({profile, progress, targetEleM, eleM}: Session) => {
+  if (targetEleM !== undefined && eleM !== undefined) {
+    const riseM = targetEleM - eleM;
+    return {ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0)};
+  }
   if (!profile || profile.heights === 'missing') return undefined;
   const done = sampleAt(profile.samples, 'alongM', progress?.alongM ?? 0);
   return {
@@ -120,9 +127,11 @@ const begin = async (request: Request) => {
   }
   const common = {request, name: item.name, gate: createFixGate()};
   if (item.kind === 'point') {
-    session = {...common, guide: createPointGuide(item)};
+    session = {...common, guide: createPointGuide(item), targetEleM: item.ele};
   } else {
-    const points = planPoints(item, !!request.isReversed);
+    const points = planPoints(item, !!request.isReversed, number =>
+      i18n.t('guidance.waypoint', {number}),
+    );
     const plan = await createPlan(points, await landmarks());
     session = {...common, plan, guide: createPlanGuide(plan, request.memory)};
     // Guidance does not wait for heights, which may have to be fetched.
@@ -145,6 +154,7 @@ const follow = (it: Session, fixes: readonly Fix[]) => {
   let latest: GuidanceEvent[] = [];
   for (const fix of it.gate(fixes, Date.now())) {
     const result = it.guide.step(fix, offTrackThresholdM);
+    it.eleM = fix.ele ?? it.eleM;
     it.progress = result?.progress ?? it.progress;
     // Of a late batch, only the newest news is still true.
     if (result?.events.length) latest = result.events;

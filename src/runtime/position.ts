@@ -24,6 +24,9 @@ import {i18n} from '@/translations/i18n';
 const HEADING_STEP_DEG = 3;
 const DECLINATION_REACH_M = 50_000;
 
+/** A fix older than the one shown by more than this means that the clock was set back. */
+const LATE_BATCH_MS = 30_000;
+
 const receiverCalls = new PQueue({concurrency: 1});
 let declination: {at: LatLon; degrees: number} | undefined;
 
@@ -36,6 +39,8 @@ export const deliverFixes = async (fixes: Fix[], areSimulated: boolean) => {
   ]);
   if (areSimulated !== !!store.getState().position.simulation) return;
   const fix = fixes.reduce((a, b) => (b.time >= a.time ? b : a));
+  const lateMs = (store.getState().position.fix?.time ?? 0) - fix.time;
+  if (lateMs > 0 && lateMs < LATE_BATCH_MS) return;
   store.dispatch(changePosition({fix}));
   judgeSignal(fixes);
 };

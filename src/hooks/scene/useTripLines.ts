@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useAppSelector} from '@/hooks/useStore';
 import {tripScene} from '@/model/guidance/tripScene';
 import {linesOf} from '@/model/recording/lineFeatures';
-import type {Scene, Viewport} from '@/model/scene/types';
+import type {Scene} from '@/model/scene/types';
 import {guidance} from '@/runtime/guidance';
 import {recording} from '@/runtime/recording';
 import type {AppState} from '@/store';
@@ -17,7 +17,7 @@ const aimOffPlan = ({guidance: {current}}: AppState) => {
 };
 
 /** The plan being followed and the live track. */
-export const useTripLines = (_viewport?: Viewport | null): Scene => {
+export const useTripLines = (): Scene => {
   const corners = useAppSelector(() => guidance.plan()?.corners);
   const walked = useAppSelector(recording.linePieces);
   const aim = useAppSelector(aimOffPlan);

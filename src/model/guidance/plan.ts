@@ -8,16 +8,32 @@ import type {Route, Track} from '@/model/records/types';
 
 export type PlanPoint = LinePoint & {name?: string};
 
-/** The points in walking order. The gap between two segments has to be walked too. */
-export const planPoints = (item: Track | Route, isReversed: boolean) => {
+/** A route with more unnamed points than this only traces a path with them. */
+const MOST_NUMBERED = 30;
+
+const routePoints = ({points}: Route, nameOf?: (count: number) => string) => {
+  const stops = points.filter(({isShape}) => !isShape);
+  const numbers = stops.length <= MOST_NUMBERED ? nameOf : undefined;
+  let count = 0;
+  return points.map(({lat, lon, ele, name, isShape}): PlanPoint => {
+    if (isShape) return {lat, lon, ele};
+    count++;
+    return {lat, lon, ele, name: name || numbers?.(count)};
+  });
+};
+
+/**
+ * The points in walking order. The gap between two segments has to be walked
+ * too. `nameOf` names a route's unnamed waypoints by their number.
+ */
+export const planPoints = (
+  item: Track | Route,
+  isReversed: boolean,
+  nameOf?: (count: number) => string,
+) => {
   const points: PlanPoint[] =
     item.kind === 'route'
-      ? item.points.map(({lat, lon, ele, name, isShape}) => ({
-          lat,
-          lon,
-          ele,
-          name: isShape ? undefined : name,
-        }))
+      ? routePoints(item, nameOf)
       : item.points.map(point => ({...point, segment: undefined}));
   return isReversed ? points.reverse() : points;
 };
