@@ -1,7 +1,10 @@
-import {expect, type Page} from '@playwright/test';
+import {expect as quickExpect, type Page} from '@playwright/test';
 import {PNG} from 'pngjs';
 
 import {HATCH_RGB} from '@/model/scene/hatch';
+
+/** Benchmarks use these steps too, with no config file to set a timeout. */
+export const expect = quickExpect.configure({timeout: 45_000});
 
 type Place = {lat: number; lon: number};
 type View = Place & {zoom: number};

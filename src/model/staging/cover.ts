@@ -9,7 +9,7 @@ import {
   type Size,
   type WorldPoint,
 } from '@/model/scene/camera';
-import {tileZoomOf, tileZoomOf} from '@/model/scene/rasterScene';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Camera, PaintedSource} from '@/model/scene/types';
 
 type View = Camera & Size;
