@@ -5,6 +5,7 @@ import {Gunzip, Gzip, strToU8} from 'fflate';
 import {isCancellation} from '@/model/async/cancellation';
 import {createPacer, type Job} from '@/model/async/pacer';
 import {BackupError} from '@/model/backup/types';
+import {joinBytes} from '@/model/formats/output';
 import type {Item, Photo, TrackPoint} from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';
 
@@ -48,14 +49,6 @@ export function* linesOf(item: Item): Generator<Line> {
   }
 }
 
-const joined = (parts: Uint8Array[]) => {
-  const whole = new Uint8Array(
-    parts.reduce((sum, {length}) => sum + length, 0),
-  );
-  parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0);
-  return whole;
-};
-
 /** Gzip of one JSON object a line, so that it is made and read in small steps. */
 export const packArchive = async (archive: Archive, job?: Job) => {
   const {items, photos, palettes, ...identity} = archive;
@@ -75,7 +68,7 @@ export const packArchive = async (archive: Archive, job?: Job) => {
   for (const photo of photos) await write({photo});
   for (const palette of palettes) await write({palette});
   gzip.push(new Uint8Array(), true);
-  return joined(parts);
+  return joinBytes(parts);
 };
 
 const readLines = async (
