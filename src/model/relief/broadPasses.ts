@@ -142,6 +142,9 @@ const NEAR_FIT = sumOf(inFours(NEAR_BLOCKS), blocks => {
   return `fit(cmOf(${codes}), here, ${kernel(DERIVATIVE, SMOOTH)}, ${kernel(SMOOTH, DERIVATIVE)}, ${kernel(SMOOTH, SMOOTH)})`;
 });
 
+/** How tone and warmth are stored: as finely as their ranges allow. */
+export const LANDFORM_SCALE = 'float2(1.0, 0.6)';
+
 const LANDFORM_SKSL = `${GROUND_SKSL}
 uniform shader across;
 ${CHARACTER_READER_SKSL}
@@ -175,7 +178,7 @@ half4 main(float2 block) {
   // Light has little range above a pale tint, so hills start from a lower tone.
   tone -= 0.4 * broadShade.x * hilly * (1.0 - scale.overview);
   float warmth = broadWarmth * (0.4 * lit * hilly - valley) * (1.0 - 0.6 * scale.overview);
-  return half4(float2(tone, warmth) * 0.5 + 128.0 / 255.0, local.w, 1);
+  return half4(float2(tone, warmth) * ${LANDFORM_SCALE} + 128.0 / 255.0, local.w, 1);
 }`;
 
 /**

@@ -130,7 +130,7 @@ half4 main(float2 p) {
 
   // The shore is where land passes one half, and is as sharp at any zoom.
   float inland = (cell.b - 0.5) / (0.45 * view.z);
-  float3 water = mix(${rgb(open)}, ${rgb(shore)}, saturate(5.0 * glow));
+  float3 water = mix(${rgb(open)}, ${rgb(shore)}, saturate(3.0 * glow));
   water = mix(water, ${rgb(coast)}, 0.8 * smoothstep(-1.8, -0.5, inland) * smoothstep(0.05, 0.3, cell.b));
   colour = mix(water, colour, smoothstep(-0.5, 0.5, inland));
   ${

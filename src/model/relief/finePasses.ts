@@ -1,5 +1,9 @@
 import type {Pixels, ShadedPicture} from '@/model/pictures/types';
-import {broadPictures, CHARACTER_READER_SKSL} from '@/model/relief/broadPasses';
+import {
+  broadPictures,
+  CHARACTER_READER_SKSL,
+  LANDFORM_SCALE,
+} from '@/model/relief/broadPasses';
 import {
   BLOCK_CELLS,
   GROUND_SKSL,
@@ -84,7 +88,7 @@ half4 main(float2 p) {
   float2 block = at / ${BLOCK_CELLS} - ${REACH_BLOCKS};
   Character ground = characterAt(block);
   float3 broad = landform.eval(block).rgb;
-  broad.xy = broad.xy * 2.0 - 256.0 / 255.0;
+  broad.xy = (broad.xy - 128.0 / 255.0) / ${LANDFORM_SCALE};
 
   Scale scale = scaleAt(at.y);
   float here = unpackCm(heights.eval(at));
@@ -129,10 +133,12 @@ half4 main(float2 p) {
     ? ${LEVEL_TONE} * exp(1.1 * tone)
     : 1.0 - (1.0 - ${LEVEL_TONE}) * exp(-1.7 * tone);
   // Water pales towards the shore.
-  stored = mix(${LEVEL_TONE} + 0.12 * broad.z, stored, land);
+  stored = mix(${LEVEL_TONE} + 0.2 * broad.z, stored, land);
   // Smoothed, but every cell stays on its own side of the shore.
   float ashore = 0.2 * land + 0.5 * inner.w + 0.3 * middle.w;
   ashore = clamp(ashore, 0.55 * land, 0.45 + 0.55 * land);
+  // These shares often fall midway between two levels, which GPUs round either way.
+  ashore += 1.0 / 32.0 / 255.0;
   return half4(stored, warmth / 6.0 + 128.0 / 255.0, ashore, 1);
 }`;
 
