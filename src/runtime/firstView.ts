@@ -34,9 +34,9 @@ const chooseFirstView = async () => {
   const linked = linkedCamera(await getInitialURL());
   if (linked) return openAt(linked, false);
   if (await canReachHeights()) return openAt(FUJI, true);
+  await installSample().catch(showError);
   const {lat, lon, zoom} = SAMPLE_ISLAND;
   openAt({lat, lon, zoom, bearing: 0, pitch: 0}, false);
-  await installSample();
 };
 
 /** On a first launch: a link's place, else real ground, else the sample. */

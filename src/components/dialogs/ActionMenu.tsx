@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog, type Closable} from '@/components/dialogs/Dialog';
 import type {IconName} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
@@ -18,17 +17,8 @@ export type MenuAction = {
 type Props = Closable & {title: string; actions: (MenuAction | false)[]};
 
 export const ActionMenu = ({actions, ...dialog}: Props) => {
-  const {t} = useTranslation();
   return (
-    <Dialog
-      {...dialog}
-      actions={
-        <Button
-          variant="text"
-          label={t('common.cancel')}
-          onPress={dialog.onClose}
-        />
-      }>
+    <Dialog {...dialog} actions={<CancelButton onPress={dialog.onClose} />}>
       <View>
         {actions.map(
           action =>

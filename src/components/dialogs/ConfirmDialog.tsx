@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog, type Closable} from '@/components/dialogs/Dialog';
 
 type Props = Closable & {
@@ -20,7 +20,6 @@ export const ConfirmDialog = ({
   onConfirm,
   ...dialog
 }: Props) => {
-  const {t} = useTranslation();
   const confirm = () => {
     dialog.onClose();
     onConfirm();
@@ -30,11 +29,7 @@ export const ConfirmDialog = ({
       {...dialog}
       actions={
         <>
-          <Button
-            variant="text"
-            label={t('common.cancel')}
-            onPress={dialog.onClose}
-          />
+          <CancelButton onPress={dialog.onClose} />
           <Button
             variant={isDangerous ? 'danger' : 'filled'}
             label={confirmLabel}

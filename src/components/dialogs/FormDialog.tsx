@@ -5,6 +5,7 @@ import {FormikProvider, useFormik, type FormikValues} from 'formik';
 import type {AnyObjectSchema} from 'yup';
 
 import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog, type Closable} from '@/components/dialogs/Dialog';
 import {Banner} from '@/components/messages/Banner';
 import {describeError} from '@/translations/describeError';
@@ -42,11 +43,7 @@ const OpenForm = <Values extends FormikValues>(props: Props<Values>) => {
       isSticky={form.dirty}
       actions={
         <>
-          <Button
-            variant="text"
-            label={t('common.cancel')}
-            onPress={props.onClose}
-          />
+          <CancelButton onPress={props.onClose} />
           <Button
             label={props.submitLabel ?? t('common.save')}
             isBusy={form.isSubmitting}

@@ -81,7 +81,7 @@ export const EngineView = (props: MapViewProps & {stagingUri: string}) => {
   const follow = ({properties, gestures}: MapState) => {
     const {center, zoom, heading, pitch} = properties;
     // Until the first camera applies, the engine reports the whole globe.
-    if (zoom < MIN_ZOOM) return;
+    if (zoom < MIN_ZOOM - 0.5) return;
     const now = {...placeOf(center), zoom, bearing: heading, pitch};
     if (gestures.isGestureActive && isPan(motion.current.last, now))
       props.onPan?.();
