@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useReducer} from 'react';
 
 import {useAsync} from '@/hooks/useAsync';
+import type {Job} from '@/model/async/pacer';
 import type {RecordQuery} from '@/model/records/RecordStore';
 import {records} from '@/runtime/records';
 
@@ -13,12 +14,14 @@ export type Stored<Value> = {
 };
 
 /** Runs `read`, which must be memoised, now and after each change of records. */
-export const useStored = <Value>(read: () => Promise<Value>): Stored<Value> => {
+export const useStored = <Value>(
+  read: (job: Job) => Promise<Value>,
+): Stored<Value> => {
   const [changes, countChange] = useReducer(count => count + 1, 0);
   useEffect(() => records.onChange(countChange), []);
   const {value, error, isLoading} = useAsync(
     // eslint-disable-next-line react-hooks/exhaustive-deps -- a change makes the answer stale
-    useCallback(() => read(), [read, changes]),
+    useCallback(({signal}) => read({signal}), [read, changes]),
   );
   return {value, error, isLoading: isLoading && value === undefined};
 };

@@ -1,11 +1,16 @@
 import {createRecordStore} from '@/persistence/records/createRecordStore';
-import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
+import {
+  RECORD_MIGRATIONS,
+  RECORD_PRAGMAS,
+} from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
 import {showError} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
 import {openFileStore} from '@/services/files/openFileStore';
 
-const database = openDatabase('records.db', RECORD_MIGRATIONS);
+const database = openDatabase('records.db', RECORD_MIGRATIONS, {
+  pragmas: RECORD_PRAGMAS,
+});
 
 export const records = createRecordStore(database);
 

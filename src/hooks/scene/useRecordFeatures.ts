@@ -24,17 +24,22 @@ const useFeatures = (viewport: Viewport | null, onlyId?: string) => {
     viewport && [boxToLoad(viewport), LEVEL_ZOOMS[levelAt(viewport.zoom)]],
   );
   const {value, error} = useStored(
-    useCallback(async () => {
-      const [box, zoom] = JSON.parse(view) ?? [];
-      const outlines = box ? await records.outlines(box, zoom, onlyId) : [];
-      const pace = createPacer();
-      const features = [];
-      for (const batch of batchesOf(outlines, 500)) {
-        features.push(...batch.map(featureOfOutline));
-        await pace();
-      }
-      return features;
-    }, [view, onlyId]),
+    useCallback(
+      async job => {
+        const [box, zoom] = JSON.parse(view) ?? [];
+        const outlines = box
+          ? await records.outlines(box, zoom, onlyId, job)
+          : [];
+        const pace = createPacer(job);
+        const features = [];
+        for (const batch of batchesOf(outlines, 500)) {
+          features.push(...batch.map(featureOfOutline));
+          await pace();
+        }
+        return features;
+      },
+      [view, onlyId],
+    ),
   );
   useEffect(() => {
     if (error) showError(error);

@@ -53,7 +53,12 @@ export interface RecordStore {
   /** How many items the removal of this folder would take with it. */
   countInside(folderId: string): Promise<number>;
   /** What the map draws in a box: the visible items, or one even if hidden. */
-  outlines(bounds: Bounds, zoom: number, onlyId?: string): Promise<Outline[]>;
+  outlines(
+    bounds: Bounds,
+    zoom: number,
+    onlyId?: string,
+    job?: Job,
+  ): Promise<Outline[]>;
   photos(pointId?: string): Promise<Photo[]>;
   palettes(): Promise<Palette[]>;
   /** All or nothing. */

@@ -7,6 +7,7 @@ import {
   editedColumns,
   type ItemRows,
 } from '@/persistence/records/itemRows';
+import {putPieces} from '@/persistence/records/putPieces';
 import {IS_OPEN, LIST, putRows, withTree} from '@/persistence/records/sql';
 import type {Database, Sql} from '@/services/database/types';
 
@@ -101,12 +102,13 @@ export const applyChange = async (
     );
     await remove(sql, removed);
     await putRows(sql, 'items', rows.items, checkCancelled);
-    for (const table of ids.length ? (['chunks', 'pieces'] as const) : []) {
+    for (const table of ids.length ? ['chunks', 'pieces'] : []) {
       await sql.run(`DELETE FROM ${table} WHERE itemId IN ${LIST}`, [
         JSON.stringify(ids),
       ]);
-      await putRows(sql, table, rows[table], checkCancelled);
     }
+    await putRows(sql, 'chunks', rows.chunks, checkCancelled);
+    await putPieces(sql, rows.pieces, checkCancelled);
     for (const itemEdit of edits) await edit(sql, itemEdit);
     await checkFolders(
       sql,

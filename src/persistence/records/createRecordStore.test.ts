@@ -196,6 +196,21 @@ describe('an open track', () => {
 });
 
 describe('outlines', () => {
+  it('draws later items over earlier ones, whatever their detail or edits', async () => {
+    const records = openMemoryRecords();
+    const points = walkOf(600).map((point, at) => ({
+      ...point,
+      lon: point.lon + (at % 2) / 1e4,
+    }));
+    const under = aTrack('under', {points});
+    await records.apply({items: [under, aPoint('over')]});
+    await records.apply({items: [under]});
+    for (const zoom of [3, 18]) {
+      const ids = (await records.outlines(WORLD, zoom)).map(({id}) => id);
+      expect([...new Set(ids)]).toEqual(['under', 'over']);
+    }
+  });
+
   it('leaves out what is hidden, in a hidden folder or out of view', async () => {
     const records = openMemoryRecords();
     await records.apply({

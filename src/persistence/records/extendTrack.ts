@@ -12,8 +12,8 @@ import {
   pieceRow,
   timeSpanOf,
 } from '@/persistence/records/itemRows';
+import {putPieces} from '@/persistence/records/putPieces';
 import {readItems} from '@/persistence/records/readItems';
-import {putRows} from '@/persistence/records/sql';
 import type {Database, Sql} from '@/services/database/types';
 
 type Stored = {state: Track['state']; vertices: number; bounds: string | null};
@@ -80,7 +80,7 @@ const finish = async (database: Database, id: string) => {
   const rows = (await piecesOf(track, pace)).map(piece => pieceRow(id, piece));
   await database.transaction(async sql => {
     await sql.run('DELETE FROM pieces WHERE itemId = ?', [id]);
-    await putRows(sql, 'pieces', rows);
+    await putPieces(sql, rows);
     await sql.run("UPDATE items SET state = 'done' WHERE id = ?", [id]);
     await countChange(sql);
   });

@@ -1,4 +1,5 @@
-import {createPacer} from '@/model/async/pacer';
+import {throwIfCancelled} from '@/model/async/cancellation';
+import {createPacer, type Job} from '@/model/async/pacer';
 import type {Bounds} from '@/model/geo/types';
 import {levelAt, pointWidthAt} from '@/model/records/outlines';
 import type {Outline} from '@/model/records/types';
@@ -14,7 +15,7 @@ const CROWD_POINTS = 4;
 
 const IN_VIEW = `
   ${withTree(`NOT isVisible OR ${IS_OPEN}`)}
-  SELECT pieceId, vertices + ${FEATURE_WEIGHT} AS weight, west, south, east, north
+  SELECT pieceId, itemId, vertices + ${FEATURE_WEIGHT} AS weight, west, south, east, north
   FROM pieces INDEXED BY pieces_by_place
   WHERE south <= ?4 AND north >= ?2 AND ?5 BETWEEN coarsest AND finest
     AND (west <= ?3 AND east >= ?1
@@ -24,7 +25,7 @@ const IN_VIEW = `
 
 /** One piece stands for all that share its box on a grid. */
 const ON_GRID = `
-  SELECT min(pieceId) AS pieceId, weight FROM (${IN_VIEW})
+  SELECT min(pieceId) AS pieceId, itemId, weight FROM (${IN_VIEW})
   GROUP BY round(west / ?7), round(south / ?7), round(east / ?7), round(north / ?7)`;
 
 /**
@@ -34,8 +35,10 @@ const ON_GRID = `
 const withinBudget = (pieces: string) => `
   WITH found AS MATERIALIZED (${pieces}),
   parts AS (
-    SELECT pieceId, sum(weight) OVER (ORDER BY pieceId) / ${VERTICES_A_PARSE} AS part
-    FROM found WHERE (SELECT total(weight) - max(weight) FROM found) <= ${VIEW_BUDGET}
+    SELECT pieceId, items.rowid AS itemRow,
+      sum(weight) OVER (ORDER BY items.rowid, pieceId) / ${VERTICES_A_PARSE} AS part
+    FROM found CROSS JOIN items ON id = itemId
+    WHERE (SELECT total(weight) - max(weight) FROM found) <= ${VIEW_BUDGET}
   )
   SELECT '' AS body WHERE NOT EXISTS (SELECT 1 FROM found)
   UNION ALL
@@ -43,7 +46,7 @@ const withinBudget = (pieces: string) => `
     '{"id":' || json_quote(id) || ',"kind":' || json_quote(kind)
     || ',"name":' || json_quote(name) || coalesce(',"style":' || style, '')
     || ',"geometry":' || geometry || '}')
-  FROM parts CROSS JOIN pieces USING (pieceId) CROSS JOIN items ON id = itemId
+  FROM parts CROSS JOIN pieces USING (pieceId) CROSS JOIN items ON items.rowid = itemRow
   GROUP BY part`;
 
 /** The pieces in a box, at the most detail that the budget allows. */
@@ -52,12 +55,16 @@ export const readOutlines = async (
   {west, south, east, north}: Bounds,
   zoom: number,
   onlyId: string | null = null,
+  job?: Job,
 ) => {
-  const read = (pieces: string, level: number, ...more: SqlValue[]) =>
-    sql.all<{body: string}>(withinBudget(pieces), [
+  const read = async (pieces: string, level: number, ...more: SqlValue[]) => {
+    const rows = await sql.all<{body: string}>(withinBudget(pieces), [
       ...[west, south, east, north],
       ...[level, onlyId, ...more],
     ]);
+    throwIfCancelled(job?.signal);
+    return rows;
+  };
 
   let rows: {body: string}[] = [];
   for (let level = levelAt(zoom); level >= 0 && !rows.length; level--) {
@@ -68,7 +75,7 @@ export const readOutlines = async (
     rows = await read(ON_GRID, 0, cell * pointDeg);
   }
 
-  const pace = createPacer();
+  const pace = createPacer(job);
   const outlines: Outline[] = [];
   for (const {body} of rows) {
     outlines.push(...JSON.parse(`[${body}]`));
