@@ -1,9 +1,11 @@
 import {exifTime} from '@/model/playback/exifTime';
 import {
+  elapsedUntil,
   matchPhotos,
   photosAt,
   placeAt,
   spanOf,
+  timeAfter,
   timelineOf,
 } from '@/model/playback/timeline';
 
@@ -22,6 +24,18 @@ test('moves between points, the short way, and waits out a pause', async () => {
   expect(placeAt(timeline, 150_000)).toEqual({lat: 1, lon: -179, ele: 20});
   expect(placeAt(timeline, 700_000)).toMatchObject({lat: 2, lon: -177});
   expect(placeAt(timeline, 900_000)).toMatchObject({lat: 6, lon: 0});
+});
+
+test('skips a break between segments, but no photo at its ends', async () => {
+  const timeline = (await timelineOf(PAUSED))!;
+  expect(elapsedUntil(timeline, spanOf(timeline).to)).toBe(320_000);
+  expect(
+    [0, 160, 161, 320].map(second => timeAfter(timeline, second * 1000) / 1000),
+  ).toEqual([100, 260, 741, 900]);
+  const matched = matchPhotos(timeline, photosOf([259, 741]));
+  const shownAt = (second: number) =>
+    photosAt(matched, second * 1000, 1).map(({uri}) => uri);
+  expect([160, 161].map(shownAt)).toEqual([['259'], ['259', '741']]);
 });
 
 test('plays a track with times out of order by its times', async () => {
@@ -50,7 +64,7 @@ test('matches photos within the track and 60 s of a point', async () => {
 test('shows a photo from its time on, for longer at a higher speed', async () => {
   const matched = matchPhotos((await timelineOf(PAUSED))!, photosOf([150]));
   const countAt = (second: number, speed: number) =>
-    photosAt(matched, second * 1000, speed).length;
+    photosAt(matched, (second - 100) * 1000, speed).length;
   expect([149, 150, 210, 211].map(s => countAt(s, 1))).toEqual([0, 1, 1, 0]);
   expect(countAt(400, 64)).toBe(1);
 });

@@ -15,10 +15,27 @@ export type Timeline = {
   times: number[];
   /** False where the times are those of an imagined walk, from 0. */
   isTimed: boolean;
+  /** What playback leaves out of the breaks between segments, in order. */
+  skips: {from: number; to: number}[];
 };
 
 export type TimedPhoto = {uri: string; takenAt?: number};
-export type MatchedPhoto = Required<TimedPhoto> & {place: LatLon};
+export type MatchedPhoto = Required<TimedPhoto> & {
+  place: LatLon;
+  elapsedMs: number;
+};
+
+/** A break keeps its two ends, where a photo can still match. */
+const skipsOf = (places: Place[], times: number[]) => {
+  const skips: Timeline['skips'] = [];
+  for (let at = 1; at < places.length; at++) {
+    if (places[at].segment === places[at - 1].segment) continue;
+    const from = times[at - 1] + PHOTO_REACH_MS;
+    const to = times[at] - PHOTO_REACH_MS;
+    if (to > from) skips.push({from, to});
+  }
+  return skips;
+};
 
 export const timelineOf = async (
   points: readonly Place[],
@@ -33,7 +50,8 @@ export const timelineOf = async (
   }
   const stamps = timed.map(timeOf);
   if (stamps[stamps.length - 1] > stamps[0]) {
-    return {places: timed, times: stamps, isTimed: true};
+    const skips = skipsOf(timed, stamps);
+    return {places: timed, times: stamps, isTimed: true, skips};
   }
 
   const times = [0];
@@ -43,13 +61,28 @@ export const timelineOf = async (
     times.push(times[at - 1] + stepM * WALKING_MS_A_METRE);
     if (at % 1000 === 0) await pace();
   }
-  return {places: points.slice(), times, isTimed: false};
+  return {places: points.slice(), times, isTimed: false, skips: []};
 };
 
 export const spanOf = ({times}: Timeline) => ({
   from: times[0],
   to: times[times.length - 1],
 });
+
+/** The track's time once playback has run this long. */
+export const timeAfter = ({times, skips}: Timeline, elapsedMs: number) =>
+  skips.reduce(
+    (time, {from, to}) => (time > from ? time + to - from : time),
+    times[0] + elapsedMs,
+  );
+
+/** How long playback runs until a time that it does not skip. */
+export const elapsedUntil = ({times, skips}: Timeline, time: number) =>
+  skips.reduce(
+    (elapsedMs, {from, to}) =>
+      time >= to ? elapsedMs - (to - from) : elapsedMs,
+    time - times[0],
+  );
 
 /** The index of the first place of the step that `time` falls in. */
 const stepAt = ({times}: Timeline, time: number) => {
@@ -90,7 +123,9 @@ export const matchPhotos = (timeline: Timeline, photos: TimedPhoto[]) => {
       const isNear = timeline.times
         .slice(step, step + 2)
         .some(time => Math.abs(time - takenAt) <= PHOTO_REACH_MS);
-      return isNear ? [{uri, takenAt, place: placeAt(timeline, takenAt)}] : [];
+      if (!isNear) return [];
+      const elapsedMs = elapsedUntil(timeline, takenAt);
+      return [{uri, takenAt, elapsedMs, place: placeAt(timeline, takenAt)}];
     })
     .sort((a, b) => a.takenAt - b.takenAt);
 };
@@ -102,11 +137,11 @@ const SHOWN_AT_ONCE = 3;
 /** A photo appears at its time, and stays long enough to be seen at any speed. */
 export const photosAt = (
   photos: MatchedPhoto[],
-  time: number,
+  elapsedMs: number,
   speed: number,
 ) => {
   const stayMs = Math.max(SHOWN_ON_TRACK_MS, SHOWN_ON_SCREEN_MS * speed);
   return photos
-    .filter(({takenAt}) => takenAt <= time && time - takenAt <= stayMs)
+    .filter(({elapsedMs: at}) => at <= elapsedMs && elapsedMs - at <= stayMs)
     .slice(-SHOWN_AT_ONCE);
 };

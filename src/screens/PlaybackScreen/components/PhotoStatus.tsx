@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
@@ -9,7 +9,7 @@ import {colors, spacing} from '@/theme';
 
 type Props = ReturnType<typeof useTrackPhotos>;
 
-export const PhotoStatus = ({access, photos, read}: Props) => {
+export const PhotoStatus = ({access, photos, read, openSettings}: Props) => {
   const {t} = useTranslation();
   const count = photos.length;
   const messages = {
@@ -32,7 +32,7 @@ export const PhotoStatus = ({access, photos, read}: Props) => {
         <Button
           variant="text"
           label={t('common.tabs.SETTINGS')}
-          onPress={() => Linking.openSettings()}
+          onPress={openSettings}
         />
       )}
     </View>

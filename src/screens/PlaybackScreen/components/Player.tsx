@@ -15,9 +15,11 @@ import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useUnits} from '@/hooks/useUnits';
 import {contains} from '@/model/geo/bounds';
 import {
+  elapsedUntil,
   photosAt,
   placeAt,
   spanOf,
+  timeAfter,
   type Timeline,
 } from '@/model/playback/timeline';
 import {viewportOf} from '@/model/scene/camera';
@@ -46,9 +48,9 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [is3d, setIs3d] = useState(false);
-  const {from, to} = spanOf(timeline);
-  const clock = useClock(to - from);
-  const time = from + clock.elapsedMs;
+  const lengthMs = elapsedUntil(timeline, spanOf(timeline).to);
+  const clock = useClock(lengthMs);
+  const time = timeAfter(timeline, clock.elapsedMs);
   const {lat, lon, ele} = placeAt(timeline, time);
   const library = useTrackPhotos(timeline);
   const scene = usePlaybackScene(id, viewport, library.photos, {lat, lon});
@@ -82,18 +84,20 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
         scene={scene}
         is3d={is3d}
         onSettle={setViewport}>
-        <PhotoPopUps photos={photosAt(library.photos, time, clock.speed)} />
+        <PhotoPopUps
+          photos={photosAt(library.photos, clock.elapsedMs, clock.speed)}
+        />
       </FramedMap>
       <MapPanel>
         <Slider
           testID="playback-position"
-          label={`${formatDuration(clock.elapsedMs)} / ${formatDuration(to - from)}`}
+          label={`${formatDuration(clock.elapsedMs)} / ${formatDuration(lengthMs)}`}
           valueText={facts.filter(Boolean).join(' · ')}
-          value={clock.elapsedMs / (to - from || 1)}
+          value={clock.elapsedMs / (lengthMs || 1)}
           min={0}
           max={1}
           step={0.001}
-          onChange={share => clock.seek(share * (to - from))}
+          onChange={share => clock.seek(share * lengthMs)}
         />
         <View style={styles.controls}>
           <IconButton

@@ -21,7 +21,7 @@ export const useClock = (lengthMs: number) => {
     if (!isPlaying || !isFocused || !isForeground) return;
     let lastTick = Date.now();
     const timer = setInterval(() => {
-      const stepMs = (Date.now() - lastTick) * speed;
+      const stepMs = Math.max(0, Date.now() - lastTick) * speed;
       lastTick = Date.now();
       setElapsedMs(before => Math.min(lengthMs, before + stepMs));
     }, TICK_MS);
