@@ -89,6 +89,11 @@ const expectHandles = (page: Page, count: number) =>
     )
     .toBe(count);
 
+// None of this needs a signal, and real terrain is slow on a software GPU.
+test.beforeEach(({network}) => {
+  network.isCut = true;
+});
+
 test('organises the tree, and keeps it over a reload', async ({page}) => {
   await openApp(page, TAKAO);
   await openTab(page, 'Data');
@@ -107,17 +112,18 @@ test('organises the tree, and keeps it over a reload', async ({page}) => {
   await choose(page, 'Spring');
   await act(page, 'Ridge', 'Rename');
   await submit(page, 'Name', '<b>尾根</b>');
-  await act(page, 'Trips', 'Reorder');
-  await button(page, 'Move Trips up').click();
-  await button(page, 'Done').click();
   await expectTree(page, ['Trips', ' Spring', '  <b>尾根</b>', '高尾山 hut']);
+  await act(page, 'Trips', 'Reorder');
+  await button(page, 'Move Trips down').click();
+  await button(page, 'Done').click();
+  await expectTree(page, ['高尾山 hut', 'Trips', ' Spring', '  <b>尾根</b>']);
 
   await button(page, 'Hide Trips').click();
   await expect(button(page, 'Show Trips')).toBeVisible();
   await page.reload();
   await expectOnMap(page, ['高尾山 hut']);
   await openTab(page, 'Data');
-  await expectTree(page, ['Trips', '高尾山 hut']);
+  await expectTree(page, ['高尾山 hut', 'Trips']);
   await page.getByLabel('Search by name').fill('尾根');
   await expectTree(page, ['<b>尾根</b>']);
   await act(page, '<b>尾根</b>', 'Show on map');
@@ -202,8 +208,8 @@ test('draws an area and changes its style', async ({page}) => {
   await mapIsDrawn(page);
   await pressMap(page, near(0, -1));
   await choose(page, 'Green');
-  await expect(page.getByRole('radio', {name: 'Green'}).first()).toBeChecked();
   await page.getByRole('switch', {name: 'Dashed'}).click();
+  await expect(page.getByRole('radio', {name: 'Green'}).first()).toBeChecked();
   await button(page, 'Back').click();
   await expect
     .poll(() => featuresIn(page, 'records'))

@@ -36,8 +36,13 @@ export const freshBase = (name = '') => newItemBase(newId(), name, Date.now());
 
 export const editItem = (edit: ItemEdit) => records.apply({edits: [edit]});
 
-export const addFolder = (name: string) =>
-  records.apply({items: [{...freshBase(name), kind: 'folder'}]});
+/** At the top of the tree, since the end of a long one is out of sight. */
+export const addFolder = async (name: string) => {
+  const base = freshBase(name);
+  const [first = base] = await records.list({folderId: null, limit: 1});
+  const sort = first.sort - 1;
+  await records.apply({items: [{...base, kind: 'folder', sort}]});
+};
 
 export const saveDraft = async (draft: Draft) =>
   records.apply(await changeOfDraft(draft, groundHeights));

@@ -120,6 +120,37 @@ describe('vertices', () => {
     ]);
   });
 
+  it('adds on the side of the selected one where the place lies', () => {
+    const draft = draftOf(routeOf('r', 0, 2, 4));
+    const added = (index: number, lon: number) =>
+      lonsOf(addVertex(select(draft, index), at(lon, 0.1)));
+    expect(added(1, 1)).toEqual([0, 1, 2, 4]);
+    expect(added(1, 3)).toEqual([0, 2, 3, 4]);
+    expect(added(2, 3)).toEqual([0, 2, 3, 4]);
+    expect(added(2, 5)).toEqual([0, 2, 4, 5]);
+  });
+
+  it('keeps to the order of the taps while drawing, on the way back too', () => {
+    const drawn = [0, 4, 2].reduce(
+      (draft, lon) => addVertex(draft, at(lon)),
+      startDrawing('route', BASE),
+    );
+    expect(lonsOf(drawn)).toEqual([0, 4, 2]);
+  });
+
+  it("adds to a ring's closing edge, at a height between its ends", () => {
+    const [a, b, c] = [
+      [0, 0, 10],
+      [2, 4, 90],
+      [4, 0, 50],
+    ];
+    const shape = aShape('s', {type: 'Polygon', coordinates: [[a, b, c, a]]});
+    const added = itemOf(addVertex(select(draftOf(shape), 0), at(1)));
+    expect((added as Shape).geometry).toMatchObject({
+      coordinates: [[[1, 0, 20], a, b, c, [1, 0, 20]]],
+    });
+  });
+
   it('gives what the user placed a time between its neighbours and the ground height', async () => {
     const points = [0, 4, 8].map(lon => ({
       ...at(lon),
@@ -192,6 +223,25 @@ describe('vertices', () => {
         },
       ),
     );
+  });
+
+  it('keeps the handles of a winding line a finger apart', async () => {
+    const points = Array.from({length: 300}, (_, n) =>
+      at(n / 15_000, Math.sin(n / 45) / 300),
+    );
+    const view = {...points[150], zoom: 13, width: 400, height: 600};
+    const draft = draftOf(aRoute('r', {points}));
+    const handles = (await draftFeatures(draft, view as any, {}))
+      .flatMap(({properties}) => points[properties!.index] ?? [])
+      .slice(0, -1);
+    const pointsADegree = (512 * 2 ** 13) / 360;
+    const gaps = handles
+      .slice(1)
+      .map(({lat, lon}, n) =>
+        Math.hypot(lat - handles[n].lat, lon - handles[n].lon),
+      );
+    expect(gaps.length).toBeGreaterThan(5);
+    expect(Math.min(...gaps) * pointsADegree).toBeGreaterThanOrEqual(24);
   });
 
   it('has a bounded number of handles, and every vertex up close', async () => {

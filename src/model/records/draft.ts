@@ -3,12 +3,14 @@ import type {Geometry, Position} from 'geojson';
 import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {
+  isClosed,
   mapPaths,
   pathsOf,
   placeOf,
   placesOf,
   type PathRole,
 } from '@/model/records/geometry';
+import {insertionOf} from '@/model/records/insertion';
 import type {newItemBase} from '@/model/records/newItem';
 import {joinLines, splitLine, type Line} from '@/model/records/splitJoin';
 import type {Folder, Item, TrackPoint} from '@/model/records/types';
@@ -41,8 +43,6 @@ export type Draft = {
   /** Removed when the draft is saved. */
   joinedIds: string[];
 };
-
-export const isClosed = (role: PathRole) => role === 'ring' || role === 'hole';
 
 const MIN_VERTICES = {points: 1, line: 2, ring: 3, hole: 3};
 
@@ -186,38 +186,19 @@ export const moveVertex = (draft: Draft, {lat, lon}: LatLon): Draft => {
   return splice(draft, selected, 1, moved);
 };
 
-const timeBetween = (place: LatLon, before?: Vertex, after?: Vertex) => {
-  if (before?.time === undefined || after?.time === undefined) return;
-  const walkedM = distanceM(before, place);
-  const share = walkedM / (walkedM + distanceM(place, after)) || 0;
-  return before.time + Math.round(share * (after.time - before.time));
-};
-
-/** After the selected vertex, or the last; before the first if it lies beyond. */
+/** Beside the selected vertex, or after the last. */
 export const addVertex = (draft: Draft, {lat, lon}: LatLon): Draft => {
   const place = {lat, lon};
   const from = draft.selected ?? lastVertex(draft.paths);
   if (!from) {
     return splice(draft, {path: 0, index: 0}, 0, {...place, isPlaced: true});
   }
-  const {role, vertices} = draft.paths[from.path];
-  if (role === 'points') return moveVertex({...draft, selected: from}, place);
-
-  const [{segment}, second] = vertices;
-  const isBeyondStart =
-    role === 'line' &&
-    from.index === 0 &&
-    second !== undefined &&
-    distanceM(place, second) >
-      Math.max(distanceM(vertices[0], second), distanceM(place, vertices[0]));
-  const index = isBeyondStart ? 0 : from.index + 1;
-  return splice(draft, {...from, index}, 0, {
-    ...place,
-    segment,
-    time: timeBetween(place, vertices[index - 1], vertices[index]),
-    rest: vertices[from.index].rest,
-    isPlaced: true,
-  });
+  const path = draft.paths[from.path];
+  if (path.role === 'points') {
+    return moveVertex({...draft, selected: from}, place);
+  }
+  const {index, vertex} = insertionOf(path, from.index, place);
+  return splice(draft, {...from, index}, 0, vertex);
 };
 
 export const canRemoveVertex = ({item, paths, selected}: Draft) => {

@@ -2,16 +2,20 @@ import type {Feature, Geometry, Position} from 'geojson';
 
 import {createPacer, type Job} from '@/model/async/pacer';
 import {RADIANS, wrapDegrees} from '@/model/geo/sphere';
-import {isClosed, type Draft, type DraftPath} from '@/model/records/draft';
-import {placesOf, positionOf} from '@/model/records/geometry';
+import type {Draft, DraftPath} from '@/model/records/draft';
+import {isClosed, placesOf, positionOf} from '@/model/records/geometry';
 import type {Viewport} from '@/model/scene/types';
 
 /** In screen points. */
-const HANDLE_SPACING = 28;
+const HANDLE_SPACING = 24;
 const SPACING_IN_VIEW = 2;
 const SPACING_OUT_OF_VIEW = 30;
 /** Up to this many vertices, each has a handle however close they are. */
 const FEW_VERTICES = 50;
+const CELLS_A_COLUMN = 1000;
+const CELLS_AROUND = [-1, 0, 1].flatMap(column =>
+  [-1, 0, 1].map(row => column * CELLS_A_COLUMN + row),
+);
 
 export type DraftPart = 'line' | 'fill' | 'split' | 'handle' | 'selected';
 
@@ -29,10 +33,17 @@ export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
   const reach = Math.hypot(view.width, view.height) * 0.7;
   const lines: Feature[] = [];
   const handles: Feature[] = [];
-  const taken = new Set<number>();
+  const taken = new Map<number, [x: number, y: number]>();
   const isFew =
     draft.paths.reduce((sum, path) => sum + path.vertices.length, 0) <=
     FEW_VERTICES;
+
+  const isCrowded = (cell: number, x: number, y: number) =>
+    taken.has(cell) ||
+    CELLS_AROUND.some(step => {
+      const other = taken.get(cell + step);
+      return other && Math.hypot(other[0] - x, other[1] - y) < HANDLE_SPACING;
+    });
 
   const trace = async ({vertices}: DraftPath, path?: number) => {
     const kept: Position[] = [];
@@ -56,11 +67,13 @@ export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
       keptX = x;
       keptY = y;
 
-      const cell =
-        Math.round(x / HANDLE_SPACING) * 1000 + Math.round(y / HANDLE_SPACING);
       if (path === undefined || !isInView) continue;
-      if (taken.has(cell) && !isFew && !(isEnd && path === 0)) continue;
-      taken.add(cell);
+      const cell =
+        Math.round(x / HANDLE_SPACING) * CELLS_A_COLUMN +
+        Math.round(y / HANDLE_SPACING);
+      const isNeeded = isFew || (isEnd && path === 0);
+      if (!isNeeded && isCrowded(cell, x, y)) continue;
+      taken.set(cell, [x, y]);
       handles.push(
         feature('handle', {type: 'Point', coordinates}, {path, index}),
       );

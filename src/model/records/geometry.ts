@@ -6,6 +6,8 @@ import type {Item, TrackPoint} from '@/model/records/types';
 export type PathRole = 'points' | 'line' | 'ring' | 'hole';
 export type Path = {role: PathRole; positions: Position[]};
 
+export const isClosed = (role: PathRole) => role === 'ring' || role === 'hole';
+
 export const positionOf = ({lon, lat}: LatLon): Position => [lon, lat];
 export const placeOf = ([lon, lat]: Position): LatLon => ({lat, lon});
 

@@ -2,6 +2,7 @@ import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
 
 import {
   boxToLoad,
+  featureOfOutline,
   RECORD_SOURCE,
   recordLayers,
   sceneOfFeatures,
@@ -23,4 +24,14 @@ test('a slow pan seldom asks for a new box, and is always inside it', () => {
     return JSON.stringify(box);
   });
   expect(new Set(boxes).size).toBeLessThan(4);
+});
+
+test.each([
+  ['a'.repeat(36), 'a'.repeat(36)],
+  ['山'.repeat(19), `${'山'.repeat(18)}…`],
+  [`a${'𠮷'.repeat(30)}`, `a${'𠮷'.repeat(17)}…`],
+])('a label is cut between characters, and shows it: %s', (name, label) => {
+  const geometry = {type: 'Point' as const, coordinates: [0, 0]};
+  const feature = featureOfOutline({id: 'p', kind: 'point', name, geometry});
+  expect(feature.properties?.label).toBe(label);
 });

@@ -34,7 +34,8 @@ const KIND_COLORS: Record<ItemKind, string> = {
 
 const HALO = '#FFFFFF';
 const MAX_LINE_WIDTH = 20;
-const MAX_LABEL_LENGTH = 40;
+/** Two lines, in half-width characters. */
+const MAX_LABEL_WIDTH = 36;
 
 const DEFAULT_STYLE = {opacity: 1, width: 3, isDashed: false, fillOpacity: 0.2};
 
@@ -60,13 +61,24 @@ export const boxToLoad = ({bounds, zoom}: Viewport): Bounds => {
   };
 };
 
+const labelOf = (name: string) => {
+  if (name.length * 2 <= MAX_LABEL_WIDTH) return name;
+  let [label, width] = ['', 0];
+  for (const character of name) {
+    width += character >= '\u2E80' ? 2 : 1;
+    if (width > MAX_LABEL_WIDTH) return `${label}…`;
+    label += character;
+  }
+  return label;
+};
+
 export const featureOfOutline = (outline: Outline): Feature => ({
   type: 'Feature',
   geometry: outline.geometry,
   properties: {
     id: outline.id,
     kind: outline.kind,
-    label: outline.name.slice(0, MAX_LABEL_LENGTH),
+    label: labelOf(outline.name),
     // The layers fill in the rest, since every property is copied to the engine.
     ...outline.style,
   },

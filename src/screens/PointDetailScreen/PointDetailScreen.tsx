@@ -87,7 +87,7 @@ const PointDetail = ({point}: {point: Point}) => {
               grows
               variant="outlined"
               icon="open-with"
-              label={t('records.editor.move')}
+              label={t('records.edit_on_map')}
               onPress={() => edit(point.id)}
             />
           </ButtonRow>

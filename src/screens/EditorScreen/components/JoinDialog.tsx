@@ -65,7 +65,13 @@ export const JoinDialog = ({draft, onClose, onChoose}: Props) => {
           />
         ))}
       </View>
-      {others?.length === 0 && <Text>{t('records.editor.none_to_join')}</Text>}
+      {others?.length === 0 && (
+        <Text>
+          {search.trim()
+            ? t('records.tree.no_match', {search})
+            : t('records.editor.none_to_join')}
+        </Text>
+      )}
       {found?.length === MAX_LISTED && (
         <Text>{t('records.editor.search_for_more')}</Text>
       )}

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Slider} from '@/components/inputs/Slider';
@@ -11,12 +12,18 @@ import {ColorChoice} from '@/screens/ShapeDetailScreen/components/ColorChoice';
 
 export const StyleControls = ({shape}: {shape: Shape}) => {
   const {t} = useTranslation();
-  const style = styleOf(shape);
+  // A second change must not wait for a large shape to be read again.
+  const [chosen, setChosen] = useState(shape.style);
+  const style = styleOf({kind: 'shape', style: chosen});
   const roles = pathsOf(shape.geometry).map(path => path.role);
-  const change = (changed: ItemStyle) =>
-    editItem({id: shape.id, style: {...shape.style, ...changed}}).catch(
-      showError,
-    );
+  const change = (changed: ItemStyle) => {
+    const next = {...chosen, ...changed};
+    setChosen(next);
+    editItem({id: shape.id, style: next}).catch(error => {
+      setChosen(shape.style);
+      showError(error);
+    });
+  };
   const opacitySlider = (field: 'opacity' | 'fillOpacity', label: string) => {
     const percent = Math.round(style[field] * 100);
     return (
@@ -27,7 +34,7 @@ export const StyleControls = ({shape}: {shape: Shape}) => {
         min={0}
         max={100}
         step={5}
-        onRelease={chosen => change({[field]: chosen / 100})}
+        onRelease={value => change({[field]: value / 100})}
       />
     );
   };
