@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import {forward} from 'mgrs';
 
-import {gridLines} from '@/model/grid/gridLines';
+import {mercatorX, mercatorY} from '@/model/geo/mercator';
+import {gridLines, gridNames} from '@/model/grid/gridLines';
+import {gridScene} from '@/model/grid/gridScene';
+import {footprintOf, FUJI, viewportOf} from '@/model/scene/camera';
+import type {FeatureSource} from '@/model/scene/types';
 
 const boxAt = (lat: number, lon: number, reach = 0.03) => ({
   west: lon - reach,
@@ -54,4 +58,45 @@ test("Bergen lies in Norway's widened zone", () => {
   expect(gridLines(boxAt(60.39, 5.32)).map(({label}) => label)).toEqual([
     '32V',
   ]);
+});
+
+test('each 100 km square in a box is named', () => {
+  // Northing 3,900 km runs south of Fuji.
+  const names = gridNames(boxAt(35.22, 138.73), true).map(({name}) => name);
+  expect(names).toEqual(['54S TE', '54S TD']);
+});
+
+test.each([0, 40, 90, 200])('labels stay in a view turned to %i°', bearing => {
+  const view = viewportOf(
+    {...FUJI, zoom: 12, bearing},
+    {width: 360, height: 520},
+  );
+  const corners = footprintOf(view);
+  const isInView = ([lon, lat]: number[]) =>
+    corners.every(([x, y], at) => {
+      const [toX, toY] = corners[(at + 1) % 4];
+      return (
+        (toX - x) * (mercatorY(lat) - y) > (toY - y) * (mercatorX(lon) - x)
+      );
+    });
+  const {data} = gridScene(view).sources.grid as FeatureSource;
+  const labels = data.features.flatMap(({geometry, properties}) =>
+    geometry.type === 'Point' && isInView(geometry.coordinates)
+      ? properties!.label
+      : [],
+  );
+  // The lines within 2 km of the summit, which is 54S TE 935 154.
+  expect(labels).toEqual(
+    expect.arrayContaining([
+      '54S TE',
+      '92',
+      '93',
+      '94',
+      '95',
+      '14',
+      '15',
+      '16',
+      '17',
+    ]),
+  );
 });

@@ -1,7 +1,6 @@
 import {forward as toMgrs} from 'mgrs';
 import proj4 from 'proj4';
 
-import {centreOf} from '@/model/geo/bounds';
 import type {Bounds} from '@/model/geo/types';
 import {zonesIn, type GridZone} from '@/model/grid/zones';
 
@@ -18,7 +17,12 @@ export type GridLine = {
 const STEPS = 4;
 
 /** Cuts a nearly straight path to the span from `low` to `high` on an axis. */
-const cut = (path: Position[], axis: number, low: number, high: number) =>
+export const cut = (
+  path: Position[],
+  axis: number,
+  low: number,
+  high: number,
+) =>
   path.flatMap((to, index) => {
     const from = path[index - 1] ?? to;
     const edges = from[axis] < to[axis] ? [low, high] : [high, low];
@@ -91,13 +95,29 @@ export const gridLines = (box: Bounds, spacingM?: number): GridLine[] =>
     return [border, ...(spacingM ? linesOfZone(zone, part, spacingM) : [])];
   });
 
-/** The zone, and its 100 km square if asked, near the top of each zone's part. */
-export const gridNames = (box: Bounds, hasSquare: boolean) =>
-  zonesIn(box).map(({zone, part}) => {
-    const {lat, lon} = centreOf({
-      ...part,
-      south: (part.south + 3 * part.north) / 4,
-    });
-    const square = hasSquare ? ` ${toMgrs([lon, lat], 1).slice(-4, -2)}` : '';
-    return {at: [lon, lat], name: zone.number + zone.band + square};
-  });
+/** Where in a zone's part a name is tried, as shares across and down, best first. */
+const NAME_SPOTS = [0.25, 0.5, 0.75, 0.05, 0.95].flatMap(down =>
+  [0.5, 0.25, 0.75, 0.05, 0.95].map(across => ({across, down})),
+);
+
+/** Names each zone in a box, or each of its 100 km squares, at a place that `fits`. */
+export const gridNames = (
+  box: Bounds,
+  hasSquare: boolean,
+  fits: (at: Position) => boolean = () => true,
+) => {
+  const names = new Map<string, Position>();
+  for (const {zone, part} of zonesIn(box)) {
+    for (const {across, down} of NAME_SPOTS) {
+      const at: [number, number] = [
+        part.west + across * (part.east - part.west),
+        part.north - down * (part.north - part.south),
+      ];
+      if (!fits(at)) continue;
+      const square = hasSquare ? ` ${toMgrs(at, 1).slice(-4, -2)}` : '';
+      const name = zone.number + zone.band + square;
+      if (!names.has(name)) names.set(name, at);
+    }
+  }
+  return [...names].map(([name, at]) => ({at, name}));
+};
