@@ -4,6 +4,7 @@ import {openURL} from 'expo-linking';
 
 import {config} from '@/config';
 import {placeLinks, placeText} from '@/model/geo/placeLinks';
+import {showNotice} from '@/runtime/notices';
 import {sharing} from '@/services/sharing/sharing';
 import {store} from '@/store';
 import {i18n} from '@/translations/i18n';
@@ -17,5 +18,8 @@ export const sendCentre = async () => {
     // Opening fails where no app takes the link.
     if (await openURL(link).catch(() => false)) return;
   }
-  await sharing.shareText(placeText(camera));
+  const place = placeText(camera);
+  await sharing.shareText(place);
+  // A browser with no share sheet copies the text, and shows nothing of it.
+  if (Platform.OS === 'web') showNotice(i18n.t('tools.sent', {place}));
 };
