@@ -17,6 +17,14 @@ import {expect, needsSharedData, test} from '@e2e/support/test';
 
 const SLOW = {timeout: 90_000};
 
+/** For tests that read no terrain off the map: it is slow on a software GPU. */
+const openPlainMap = async (page: Page, view: typeof TAKAO) => {
+  await page.addInitScript(() => {
+    localStorage['state.1.layers'] = '{"baseId":"gsi-std"}';
+  });
+  await openApp(page, view);
+};
+
 const choose = (page: Page, name: string) =>
   page.getByRole('radio', {name, exact: true}).click();
 
@@ -117,7 +125,7 @@ test('the sample island has a panorama with no network', async ({
   network,
 }) => {
   network.isCut = true;
-  await openApp(page, SAMPLE_ISLAND);
+  await openPlainMap(page, SAMPLE_ISLAND);
   await openTool(page, 'Panorama');
   const names = SAMPLE_PEAKS.map(({name}) => name.en).join('|');
   await expect(page.getByTestId('panorama-aimed')).toContainText(
@@ -126,8 +134,24 @@ test('the sample island has a panorama with no network', async ({
   );
   await expect(page.getByText('Heights: generated sample')).toBeVisible();
   await expect(page.getByText('not available offline')).toBeHidden();
+
+  // The ground at one's feet is nearer than the first step of any ray.
+  const view = page.getByTestId('panorama');
+  await view.dragTo(view, {
+    sourcePosition: {x: 100, y: 300},
+    targetPosition: {x: 100, y: 10},
+  });
+  const pixels = PNG.sync.read(await view.screenshot());
+  expect(shareOf(pixels, (...rgb) => Math.max(...rgb) < 5)).toBeLessThan(0.001);
+
+  await button(page, 'Date: one step on').click();
   await button(page, 'Choose the spot').click();
-  await mapIsDrawn(page);
+  await expect(button(page, 'View from here')).toBeEnabled();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('slider', {name: 'Date'})).toHaveAttribute(
+    'aria-valuenow',
+    '1',
+  );
 });
 
 test('with no stored heights, no tool gives an answer', async ({
@@ -136,7 +160,7 @@ test('with no stored heights, no tool gives an answer', async ({
 }) => {
   network.isCut = true;
   const offline = page.getByText('Elevation not available offline here');
-  await openApp(page, TAKAO);
+  await openPlainMap(page, TAKAO);
   await openTool(page, 'Line of sight');
   await pressMap(page, {lat: 35.622, lon: 139.24});
   await pressMap(page, {lat: 35.628, lon: 139.247});
@@ -153,7 +177,7 @@ test.describe('on real ground', () => {
   test('a ridge blocks the line of sight and is marked @acceptance-08', async ({
     page,
   }) => {
-    await openApp(page, TAKAO);
+    await openPlainMap(page, TAKAO);
     await openTool(page, 'Line of sight');
     await pressMap(page, {lat: 35.6202, lon: TAKAO.lon});
     await pressMap(page, {lat: 35.6302, lon: TAKAO.lon});
@@ -188,7 +212,7 @@ test.describe('on real ground', () => {
   test('from Takao, names follow the compass and the sun sets over Fuji @acceptance-09', async ({
     page,
   }) => {
-    await openApp(page, TAKAO);
+    await openPlainMap(page, TAKAO);
     await openTool(page, 'Panorama');
     const fuji = flag(page, '富士山');
     await expect(fuji).toHaveAttribute(
@@ -249,7 +273,7 @@ test.describe('on real ground', () => {
   test('from Innsbruck, peaks in view are named and hidden ones are not', async ({
     page,
   }) => {
-    await openApp(page, {lat: 47.27, lon: 11.39, zoom: 11});
+    await openPlainMap(page, {lat: 47.27, lon: 11.39, zoom: 11});
     await openTool(page, 'Panorama');
     await expect(page.getByTestId('panorama-aimed')).toBeVisible(SLOW);
     await page.getByRole('switch', {name: 'Follow the compass'}).click();
@@ -278,7 +302,7 @@ test.describe('on real ground', () => {
   });
 
   test('a profile past Tokyo Station shows its buildings', async ({page}) => {
-    await openApp(page, {lat: 35.6812, lon: 139.765, zoom: 14});
+    await openPlainMap(page, {lat: 35.6812, lon: 139.765, zoom: 14});
     await openTool(page, 'Profile');
     await pressMap(page, {lat: 35.6815, lon: 139.761});
     await pressMap(page, {lat: 35.6808, lon: 139.77});
@@ -310,7 +334,7 @@ test.describe('on real ground', () => {
   }) => {
     const wet = async () =>
       shareOf(await mapPixels(page), (red, _, blue) => blue > red + 70);
-    await openApp(page, {lat: 35.315, lon: 139.5, zoom: 12});
+    await openPlainMap(page, {lat: 35.315, lon: 139.5, zoom: 12});
     await openTool(page, 'Simulation');
     await mapIsDrawn(page);
     const atFirst = await wet();

@@ -33,7 +33,12 @@ const LAYERS = {
     id: 'buildings',
     type: 'fill',
     source: 'buildings',
-    paint: {'fill-color': '#B4B8BA', 'fill-outline-color': '#7D878B'},
+    // The user's tracks and names lie under them.
+    paint: {
+      'fill-color': '#6B7479',
+      'fill-outline-color': '#1A202C',
+      'fill-opacity': 0.35,
+    },
   },
 } satisfies Record<string, SceneLayer>;
 

@@ -83,6 +83,15 @@ describeShared()('on the mirror', () => {
     expect(judgeSight(profile, {fromM: 250, toM: 250}).verdict).toBe('visible');
 
     const tower = placeAlong(profile.course, tallest.alongM);
+    const toTower = await traceProfile(city, [STATION[0], tower]);
+    expect(judgeSight(toTower, {fromM: 250, toM: 2})).toMatchObject({
+      obstacle: {end: 'to', excessM: expect.closeTo(tallest.eleM - 6)},
+    });
+    const fromTower = await traceProfile(city, [tower, STATION[0]]);
+    expect(judgeSight(fromTower, {fromM: 2, toM: 250})).toMatchObject({
+      obstacle: {end: 'from', alongM: 0},
+    });
+
     const [ring] = ringsAround(tower, {radiusM: 300, ringCells: 256});
     const heights = await loadRing(city, tower, ring, createBasisLog());
     await raiseBuildings(mirrorLandmarks, tower, heights, {});

@@ -48,7 +48,7 @@ float crest(float ray, float step, float gap, float angle) {
   float nearer = between(ray, max(0.0, step - gap)).x;
   float nearest = between(ray, max(0.0, step - 2.0 * gap)).x;
   float isBehind = 1.0 - smoothstep(0.0, 0.02, nearer - nearest);
-  return isBehind * max(0.0, 1.0 - (angle - nearer) * pointsPerDeg / 1.1);
+  return isBehind * max(0.0, 1.0 - abs(angle - nearer) * pointsPerDeg / 1.1);
 }
 
 half4 main(float2 p) {
@@ -87,8 +87,9 @@ half4 main(float2 p) {
   colour *= 1.0 + lit * mix(0.34, 0.13, depth);
   colour = mix(colour, haze, 0.62 * smoothstep(0.6, 1.05, depth));
 
-  // Mist lies behind each ridge, and so lifts it from the next.
-  float behind = angle - between(ray, max(0.0, high - 24.0)).x;
+  // Mist lies behind each ridge, and so lifts it from the next. The ground at
+  // one's feet is lower than the table's first step.
+  float behind = max(0.0, angle - between(ray, max(0.0, high - 24.0)).x);
   colour = mix(colour, haze, 0.34 * smoothstep(0.0, 0.4, depth)
     * exp(-behind / 0.7) * (1.0 - ground.z));
 

@@ -1,11 +1,12 @@
 import {bulgeM} from '@/model/sight/curvature';
-import type {Profile} from '@/model/sight/profile';
+import {readProfileAt, type Profile} from '@/model/sight/profile';
+import {METRES_PER_FOOT} from '@/model/units/format';
 
 /** Heights are held in whole centimetres, so less than this blocks nothing. */
 const GRAZE_M = 0.01;
 
 /** The height that each end starts at. */
-export const EYE_HEIGHT_M = 2;
+export const EYE_HEIGHT_M = {metric: 2, imperial: 6 * METRES_PER_FOOT};
 
 /** Above the ground at each end. */
 export type EndHeights = {fromM: number; toM: number};
@@ -16,6 +17,8 @@ export type Obstacle = {
   eleM: number;
   /** How far it reaches above the sight line. */
   excessM: number;
+  /** Set where the obstacle is the roof over one of the line's own ends. */
+  end?: 'from' | 'to';
 };
 
 export type Sight =
@@ -32,10 +35,24 @@ export const sightLineOf = ({course, groundM}: Profile, ends: EndHeights) => {
 
 /**
  * Known ground can block a line that also crosses unknown ground, but such a
- * line is never called visible. The obstacle is the one that intrudes most.
+ * line is never called visible. The obstacle is a roof over either end, or else
+ * the one that intrudes most.
  */
 export const judgeSight = (profile: Profile, ends: EndHeights): Sight => {
   const lineM = sightLineOf(profile, ends);
+  const ownEnds = [
+    ['from', 0],
+    ['to', profile.course.lengthM],
+  ] as const;
+  for (const [end, alongM] of ownEnds) {
+    const {roofM: eleM = NaN} = readProfileAt(profile, alongM);
+    const excessM = eleM - lineM(alongM);
+    if (excessM > GRAZE_M) {
+      const obstacle = {kind: 'building', alongM, eleM, excessM, end} as const;
+      return {verdict: 'blocked', obstacle};
+    }
+  }
+
   let obstacle: Obstacle | undefined;
   const consider = (kind: Obstacle['kind'], alongM: number, eleM: number) => {
     const excessM = eleM - lineM(alongM);

@@ -23,6 +23,8 @@ const MOST_PROBES = 256;
 const END_STEPS = 4;
 const END_PARTS = 5;
 const LONGEST_M = 1_000_000;
+/** A roof over the line's end may stop this short of it. */
+const ROUNDING_M = 1e-6;
 
 export type Roof = {fromM: number; toM: number; topM: number};
 
@@ -152,7 +154,7 @@ export const readProfileAt = (
   alongM = highestOf(profile).alongM,
 ) => {
   const tops = profile.roofs
-    .filter(({fromM, toM}) => fromM <= alongM && alongM <= toM)
+    .filter(({fromM, toM}) => fromM <= alongM && alongM <= toM + ROUNDING_M)
     .map(({topM}) => topM);
   return {
     alongM,

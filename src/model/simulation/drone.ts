@@ -5,36 +5,41 @@ import {UserError} from '@/model/errors/UserError';
 import {cellSizeM, TILE_CELLS} from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
 import {skslColour} from '@/model/pictures/skslColour';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Camera} from '@/model/scene/types';
 import {createBasisLog} from '@/model/sight/basis';
 import {highestOf, type Profile} from '@/model/sight/profile';
 import {heightPainter} from '@/model/simulation/heightPainter';
+import {METRES_PER_FOOT, type Units} from '@/model/units/format';
 
 /** Coarser cells average hilltops down by more than a clearance. */
 const DRONE_MIN_ZOOM = 13;
 
 /** By the height needed over the take-off point. The last has no upper end. */
-export const DRONE_BANDS = [
-  {upToM: 0, color: '#2C7BB6A6'},
-  {upToM: 50, color: '#7FCDBBA6'},
-  {upToM: 100, color: '#FFF176A6'},
-  {upToM: 150, color: '#FDAE61A6'},
-  {upToM: 300, color: '#E53935A6'},
-  {upToM: Infinity, color: '#6A1B9AA6'},
+export const DRONE_COLOURS = [
+  '#2C7BB6A6',
+  '#7FCDBBA6',
+  '#FFF176A6',
+  '#FDAE61A6',
+  '#E53935A6',
+  '#6A1B9AA6',
 ];
 
-const SKSL = `
+/** Where each colour ends. */
+export const DRONE_LIMITS_M = {
+  metric: [0, 50, 100, 150, 300],
+  imperial: [0, 100, 200, 400, 1000].map(feet => feet * METRES_PER_FOOT),
+};
+
+const skslOf = (limitsM: number[]) => `
 uniform shader heights;
 uniform float addedCm;
 ${PACKING_SKSL}
 half4 main(float2 p) {
   float cm = unpackCm(heights.eval(p));
   float neededCm = (cm == NO_DATA ? 0.0 : cm) + addedCm;
-  ${DRONE_BANDS.map(({upToM, color}) =>
-    Number.isFinite(upToM)
-      ? `if (neededCm <= ${upToM * 100}.0) return ${skslColour(color)};`
-      : `return ${skslColour(color)};`,
-  ).join('\n  ')}
+  return ${limitsM.map((upToM, at) => `neededCm <= ${Math.round(upToM * 100)}.0 ? ${skslColour(DRONE_COLOURS[at])} : `).join('')}
+    ${skslColour(DRONE_COLOURS[limitsM.length])};
 }`;
 
 /** Colours the ground by the height over the take-off point that clears it. */
@@ -42,16 +47,18 @@ export const dronePainter = (
   elevation: ElevationService,
   takeOffM: number,
   clearanceM: number,
+  units: Units = 'metric',
 ) => {
+  const sksl = skslOf(DRONE_LIMITS_M[units]);
   const addedCm = Math.round((clearanceM - takeOffM) * 100);
   return heightPainter(
     elevation,
-    {id: `drone-${addedCm}`, minZoom: DRONE_MIN_ZOOM},
+    {id: `drone-${units}-${addedCm}`, minZoom: DRONE_MIN_ZOOM},
     ({packed}) => ({
       kind: 'shaded',
       width: TILE_CELLS,
       height: TILE_CELLS,
-      sksl: SKSL,
+      sksl,
       uniforms: {addedCm},
       inputs: [{picture: packed, filter: 'nearest'}],
     }),
@@ -70,7 +77,7 @@ export const flightCeiling = (profile: Profile, clearanceM: number) => {
 
 /** The width of the map's cells in this view; none where it is not drawn. */
 export const droneCellM = ({lat, zoom}: Camera) => {
-  const z = Math.round(zoom + 1);
+  const z = tileZoomOf(zoom);
   return z < DRONE_MIN_ZOOM ? undefined : cellSizeM(lat, z);
 };
 

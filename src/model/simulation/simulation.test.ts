@@ -6,7 +6,7 @@ import type {Picture, TilePainter} from '@/model/pictures/types';
 import {viewportOf} from '@/model/scene/camera';
 import {traceProfile} from '@/model/sight/profile';
 import {
-  DRONE_BANDS,
+  DRONE_COLOURS,
   dronePainter,
   flightCeiling,
 } from '@/model/simulation/drone';
@@ -77,7 +77,12 @@ test('the preview turns with the map', async () => {
 test('the drone map shows the height needed over the take-off point', async () => {
   // From 28 m, keeping 30 m: 2, -1, 7 and 122 m.
   expect(await stripColours(dronePainter(strips.elevation, 28, 30))).toEqual(
-    [1, 0, 1, 3].map(band => near(DRONE_BANDS[band].color)),
+    [1, 0, 1, 3].map(band => near(DRONE_COLOURS[band])),
+  );
+  // In feet: 7, -3, 23 and 400.3.
+  const inFeet = dronePainter(strips.elevation, 28, 30, 'imperial');
+  expect(await stripColours(inFeet)).toEqual(
+    [1, 0, 1, 4].map(band => near(DRONE_COLOURS[band])),
   );
 });
 

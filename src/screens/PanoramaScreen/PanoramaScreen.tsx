@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {usePreventRemove} from '@react-navigation/native';
+
 import {IconButton} from '@/components/buttons/IconButton';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
@@ -26,11 +28,17 @@ import {
 import {useSky} from '@/screens/PanoramaScreen/hooks/useSky';
 import {spacing} from '@/theme';
 
-const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
+type Props = {
+  spot: Spot;
+  onMove: () => void;
+  time: Date;
+  onTime: (time: Date) => void;
+};
+
+const Lookout = ({spot, onMove, time, onTime}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const nameOf = useName();
-  const [time, setTime] = useState(() => new Date());
   const work = usePanorama(spot);
   const panorama = work.value;
   const sky = useSky(spot.centre, time);
@@ -69,7 +77,7 @@ const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
         <GapBanner work={work} message={t('tools.panorama.gaps')} />
         <TimeControls
           time={time}
-          onChange={setTime}
+          onChange={onTime}
           sky={sky}
           onLook={gaze.lookAt}
         />
@@ -80,6 +88,7 @@ const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
               t('tools.panorama.eye', {
                 height: formatHeight(panorama.eyeM, units),
               }),
+              t('tools.panorama.bare'),
               ...(panorama.lacksNames ? [t('tools.panorama.lacks_names')] : []),
               t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
             ].join(' ')}
@@ -93,15 +102,24 @@ const Lookout = ({spot, onMove}: {spot: Spot; onMove: () => void}) => {
 /** Opens from the given place, or else from the map's centre. */
 export const PanoramaScreen = ({from}: {from?: LatLon}) => {
   const camera = useAppSelector(state => state.map.camera);
+  const heightM = EYE_HEIGHT_M[useUnits()];
   const [spot, setSpot] = useState((): Spot | undefined => {
     const centre = from ?? camera;
     if (!centre) return undefined;
-    return {centre: {lat: centre.lat, lon: centre.lon}, heightM: EYE_HEIGHT_M};
+    return {centre: {lat: centre.lat, lon: centre.lon}, heightM};
   });
   const [isChoosing, setIsChoosing] = useState(false);
+  // Kept here, so that one sunset can be tried from several spots.
+  const [time, setTime] = useState(() => new Date());
+  usePreventRemove(isChoosing, () => setIsChoosing(false));
 
   return spot && !isChoosing ? (
-    <Lookout spot={spot} onMove={() => setIsChoosing(true)} />
+    <Lookout
+      spot={spot}
+      onMove={() => setIsChoosing(true)}
+      time={time}
+      onTime={setTime}
+    />
   ) : (
     <SpotPicker
       spot={spot}

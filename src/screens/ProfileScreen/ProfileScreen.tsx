@@ -12,13 +12,12 @@ import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ProfileChart} from '@/components/tools/ProfileChart';
 import {ResultArea} from '@/components/tools/ResultArea';
+import {useDot} from '@/hooks/tools/useDot';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useUnits} from '@/hooks/useUnits';
 import type {LatLon} from '@/model/geo/types';
-import {placeAlong} from '@/model/sight/course';
 import {readProfileAt, type Profile} from '@/model/sight/profile';
 import {formatDistance, formatHeight} from '@/model/units/format';
-import {colors} from '@/theme';
 
 export const ProfileScreen = () => {
   const {t} = useTranslation();
@@ -32,16 +31,7 @@ export const ProfileScreen = () => {
     () => profile && readProfileAt(profile, atM),
     [profile, atM],
   );
-  const mark = useMemo(
-    () =>
-      profile &&
-      reading && {
-        ...placeAlong(profile.course, reading.alongM),
-        label: '',
-        color: colors.secondary,
-      },
-    [profile, reading],
-  );
+  const mark = useDot(profile, reading?.alongM);
   const heightText = (metres: number) =>
     Number.isNaN(metres) ? t('tools.unknown') : formatHeight(metres, units, 1);
 

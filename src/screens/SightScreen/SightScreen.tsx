@@ -12,10 +12,14 @@ import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ResultArea} from '@/components/tools/ResultArea';
 import {useProfile} from '@/hooks/tools/useProfile';
+import {useUnits} from '@/hooks/useUnits';
 import type {LatLon} from '@/model/geo/types';
 import {placeAlong} from '@/model/sight/course';
 import {EYE_HEIGHT_M, judgeSight} from '@/model/sight/lineOfSight';
-import {SightResult} from '@/screens/SightScreen/components/SightResult';
+import {
+  END_LETTERS,
+  SightResult,
+} from '@/screens/SightScreen/components/SightResult';
 import {VisibilityControls} from '@/screens/SightScreen/components/VisibilityControls';
 import {useVisibility} from '@/screens/SightScreen/hooks/useVisibility';
 import {colors, spacing} from '@/theme';
@@ -26,7 +30,8 @@ export const SightScreen = () => {
   const {t} = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('line');
   const [tapped, setTapped] = useState<LatLon[]>([]);
-  const [ends, setEnds] = useState({fromM: EYE_HEIGHT_M, toM: EYE_HEIGHT_M});
+  const eyeM = EYE_HEIGHT_M[useUnits()];
+  const [ends, setEnds] = useState({fromM: eyeM, toM: eyeM});
   const isLine = mode === 'line';
   const path = useMemo(() => tapped.slice(0, isLine ? 2 : 1), [tapped, isLine]);
 
@@ -38,8 +43,9 @@ export const SightScreen = () => {
   );
   const mark = useMemo(() => {
     if (!profile || sight?.verdict !== 'blocked') return undefined;
-    const place = placeAlong(profile.course, sight.obstacle.alongM);
-    return {...place, label: '!', color: colors.error};
+    const {alongM, end} = sight.obstacle;
+    const label = end ? END_LETTERS[end] : '!';
+    return {...placeAlong(profile.course, alongM), label, color: colors.error};
   }, [profile, sight]);
   const visibility = useVisibility(isLine ? undefined : path[0], ends);
   const result = profile ?? visibility.work.value;

@@ -9,6 +9,7 @@ import {Screen} from '@/components/layout/Screen';
 import {AppMap} from '@/components/map/AppMap';
 import {HeightField} from '@/components/tools/HeightField';
 import {useAppSelector} from '@/hooks/useStore';
+import {useUnits} from '@/hooks/useUnits';
 import type {LatLon} from '@/model/geo/types';
 import {EYE_HEIGHT_M} from '@/model/sight/lineOfSight';
 import type {Spot} from '@/screens/PanoramaScreen/hooks/usePanorama';
@@ -19,7 +20,8 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
   const {t} = useTranslation();
   const fix = useAppSelector(state => state.position.fix);
   const [middle, setMiddle] = useState(spot?.centre);
-  const [heightM, setHeightM] = useState(spot?.heightM ?? EYE_HEIGHT_M);
+  const eyeM = EYE_HEIGHT_M[useUnits()];
+  const [heightM, setHeightM] = useState(spot?.heightM ?? eyeM);
   const choose = (place?: LatLon | null) =>
     place && onChoose({centre: {lat: place.lat, lon: place.lon}, heightM});
 

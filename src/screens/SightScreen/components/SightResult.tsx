@@ -13,6 +13,7 @@ import type {Profile} from '@/model/sight/profile';
 import {formatDistance, formatHeight} from '@/model/units/format';
 import {colors} from '@/theme';
 
+export const END_LETTERS = {from: 'A', to: 'B'};
 const CHORDS = 48;
 const TONES = {
   visible: 'success',
@@ -43,7 +44,9 @@ export const SightResult = ({profile, ends, sight, onRetry}: Props) => {
   const obstacle = sight.verdict === 'blocked' ? sight.obstacle : undefined;
   const explain = () => {
     if (obstacle) {
-      return t(`tools.sight.blocked_by_${obstacle.kind}`, {
+      const cause = obstacle.end ? 'roof' : obstacle.kind;
+      return t(`tools.sight.blocked_by_${cause}`, {
+        end: obstacle.end && END_LETTERS[obstacle.end],
         distance: formatDistance(obstacle.alongM, units),
         excess: formatHeight(
           obstacle.excessM,

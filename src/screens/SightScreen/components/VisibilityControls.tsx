@@ -7,14 +7,12 @@ import {ResultArea} from '@/components/tools/ResultArea';
 import {useUnits} from '@/hooks/useUnits';
 import {VISIBILITY_COLOURS} from '@/model/sight/visibilityPainter';
 import {formatDistance} from '@/model/units/format';
-import {
-  RADII_M,
-  type useVisibility,
-} from '@/screens/SightScreen/hooks/useVisibility';
+import type {useVisibility} from '@/screens/SightScreen/hooks/useVisibility';
 import {TOUCH_TARGET} from '@/theme';
 
 export const VisibilityControls = ({
   work,
+  radiiM,
   radiusM,
   setRadiusM,
 }: ReturnType<typeof useVisibility>) => {
@@ -37,7 +35,7 @@ export const VisibilityControls = ({
         label={t('tools.sight.radius')}
         value={radiusM}
         onChange={setRadiusM}
-        options={RADII_M.map(value => ({
+        options={radiiM.map(value => ({
           value,
           label: formatDistance(value, units).replace(/\.0+ /, ' '),
         }))}

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 
 import {useToolWork} from '@/hooks/tools/useToolWork';
+import {useUnits} from '@/hooks/useUnits';
 import type {Job} from '@/model/async/pacer';
 import type {LatLon} from '@/model/geo/types';
 import type {EndHeights} from '@/model/sight/lineOfSight';
@@ -8,13 +9,18 @@ import {overlayScene} from '@/model/sight/pathScene';
 import {boundsAround} from '@/model/sight/tilesAround';
 import {mapVisibility} from '@/model/sight/visibility';
 import {visibilityPainter} from '@/model/sight/visibilityPainter';
+import {METRES_PER_MILE} from '@/model/units/format';
 import {sightPorts} from '@/runtime/sight';
 
-export const RADII_M = [3000, 10_000, 30_000, 100_000];
+const RADII_M = {
+  metric: [3000, 10_000, 30_000, 100_000],
+  imperial: [2, 6, 20, 60].map(miles => miles * METRES_PER_MILE),
+};
 
 /** The visibility map from a spot, once there is one. */
 export const useVisibility = (spot: LatLon | undefined, ends: EndHeights) => {
-  const [radiusM, setRadiusM] = useState(RADII_M[0]);
+  const radiiM = RADII_M[useUnits()];
+  const [radiusM, setRadiusM] = useState(radiiM[0]);
   const work = useToolWork(
     useMemo(
       () =>
@@ -33,5 +39,5 @@ export const useVisibility = (spot: LatLon | undefined, ends: EndHeights) => {
     () => spot && boundsAround(spot, radiusM),
     [spot, radiusM],
   );
-  return {work, overlay, area, radiusM, setRadiusM};
+  return {work, overlay, area, radiiM, radiusM, setRadiusM};
 };

@@ -14,8 +14,8 @@ import {ResultArea} from '@/components/tools/ResultArea';
 import {WorkStatus} from '@/components/tools/WorkStatus';
 import {useUnits} from '@/hooks/useUnits';
 import {surfaceOf} from '@/model/sight/surface';
-import {DRONE_BANDS} from '@/model/simulation/drone';
-import {formatHeight} from '@/model/units/format';
+import {DRONE_COLOURS, DRONE_LIMITS_M} from '@/model/simulation/drone';
+import {formatHeight, METRES_PER_FOOT} from '@/model/units/format';
 import type {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
 import {colors, spacing} from '@/theme';
 
@@ -33,12 +33,14 @@ export const DroneControls = (props: Props) => {
     const lowest = ys.map(eleM => eleM + clearanceM);
     return [{xs, ys: lowest, color: colors.secondary}];
   }, [profile, clearanceM]);
-  const legend = DRONE_BANDS.map(({upToM, color}, at) => ({
+  const limits = DRONE_LIMITS_M[units].map(height);
+  const legend = DRONE_COLOURS.map((color, at) => ({
     color,
-    label: Number.isFinite(upToM)
-      ? `≤ ${height(upToM)}`
-      : `> ${height(DRONE_BANDS[at - 1].upToM)}`,
+    label: limits[at] ? `≤ ${limits[at]}` : `> ${limits[at - 1]}`,
   }));
+  // Rounded up, since a height that is too low is no clearance.
+  const unitM = units === 'metric' ? 1 : METRES_PER_FOOT;
+  const needed = ceiling && height(Math.ceil(ceiling.neededM / unitM) * unitM);
   const basis = profile ?? takeOff.value;
 
   return (
@@ -53,13 +55,14 @@ export const DroneControls = (props: Props) => {
           <Figure
             testID="drone-ceiling"
             label={t('tools.drone.ceiling')}
-            value={
-              // Rounded up, since a height that is too low is no clearance.
-              ceiling ? height(Math.ceil(ceiling.neededM)) : t('tools.unknown')
-            }
+            value={needed ?? t('tools.unknown')}
           />
         )}
       </View>
+      {ceiling && profile?.buildings.hasGaps && (
+        <Banner tone="warning" message={t('tools.drone.no_buildings')} />
+      )}
+      <Note>{t('tools.drone.caution')}</Note>
       {pointCount < 2 ? (
         <Banner
           tone="info"
@@ -95,7 +98,7 @@ export const DroneControls = (props: Props) => {
           </Note>
         </View>
       )}
-      {basis && <BasisNote {...basis} more={t('tools.drone.caution')} />}
+      {basis && <BasisNote {...basis} />}
     </>
   );
 };

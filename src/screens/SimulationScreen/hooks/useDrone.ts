@@ -1,11 +1,12 @@
 import {useMemo, useState} from 'react';
 
+import {useDot} from '@/hooks/tools/useDot';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useToolWork} from '@/hooks/tools/useToolWork';
+import {useUnits} from '@/hooks/useUnits';
 import type {Job} from '@/model/async/pacer';
 import type {LatLon} from '@/model/geo/types';
 import type {Viewport} from '@/model/scene/types';
-import {placeAlong} from '@/model/sight/course';
 import {overlayScene} from '@/model/sight/pathScene';
 import {
   droneCellM,
@@ -13,14 +14,15 @@ import {
   flightCeiling,
   readTakeOff,
 } from '@/model/simulation/drone';
+import {METRES_PER_FOOT} from '@/model/units/format';
 import {elevation} from '@/runtime/elevation';
-import {colors} from '@/theme';
 
-const FIRST_CLEARANCE_M = 30;
+const FIRST_CLEARANCE_M = {metric: 30, imperial: 100 * METRES_PER_FOOT};
 
 /** The path's first place is the take-off point. */
 export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
-  const [clearanceM, setClearanceM] = useState(FIRST_CLEARANCE_M);
+  const units = useUnits();
+  const [clearanceM, setClearanceM] = useState(FIRST_CLEARANCE_M[units]);
   const [start] = path;
   const takeOff = useToolWork(
     useMemo(
@@ -33,8 +35,8 @@ export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
     () =>
       takeOffM === undefined
         ? undefined
-        : overlayScene(dronePainter(elevation, takeOffM, clearanceM)),
-    [takeOffM, clearanceM],
+        : overlayScene(dronePainter(elevation, takeOffM, clearanceM, units)),
+    [takeOffM, clearanceM, units],
   );
 
   const flight = useProfile(path);
@@ -43,16 +45,7 @@ export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
     () => profile && flightCeiling(profile, clearanceM),
     [profile, clearanceM],
   );
-  const mark = useMemo(
-    () =>
-      profile &&
-      ceiling && {
-        ...placeAlong(profile.course, ceiling.alongM),
-        label: '',
-        color: colors.secondary,
-      },
-    [profile, ceiling],
-  );
+  const mark = useDot(profile, ceiling?.alongM);
   const cellM = viewport && droneCellM(viewport);
   return {
     ...{clearanceM, setClearanceM, takeOff, overlay, cellM},
