@@ -13,7 +13,6 @@ const app: ExpoConfig = {
   scheme: 'terrainmap',
   version: '1.0.0',
   icon: 'src/assets/icon.png',
-  userInterfaceStyle: 'light',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
