@@ -71,7 +71,7 @@ export const importDocument = async (
   try {
     checkSize(document.size);
     const file = {name: document.name, bytes: await document.read()};
-    const kind = kindOfFile(file);
+    const kind = await kindOfFile(file);
     if (kind !== 'kmz' && kind !== 'mbtiles') {
       return await importRecords(file, folderId, job);
     }

@@ -15,12 +15,12 @@ export const formatOfName = (name: string) =>
   FORMATS_BY_EXTENSION.get(extensionOf(name));
 
 /** Contents count before the name, since mail and browsers rename files. */
-export const kindOfFile = ({name, bytes}: NamedFile) => {
+export const kindOfFile = async ({name, bytes}: NamedFile) => {
   const opening = openingText(bytes);
   if (opening.startsWith(GDB_SIGNATURE)) return 'gdb';
   if (opening.startsWith('SQLite format 3')) return 'mbtiles';
   if (opening.startsWith('PK')) {
-    const names = [...listZip(bytes).keys()];
+    const names = (await listZip(bytes)).map(entry => entry.name);
     const hasKml = names.some(entry => extensionOf(entry) === 'kml');
     return hasKml && !names.some(formatOfName) ? 'kmz' : 'zip';
   }

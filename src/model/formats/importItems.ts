@@ -17,9 +17,9 @@ import {readZip} from '@/model/formats/zip';
 
 const READERS = {gpx: readGpx, gdb: readGdb, geojson: readGeoJson};
 
-const readFile = (file: NamedFile, collector: Collector, pace: Pace) => {
+const readFile = async (file: NamedFile, collector: Collector, pace: Pace) => {
   if (file.bytes.length === 0) throw new UserError('transfer.errors.empty');
-  const kind = kindOfFile(file);
+  const kind = await kindOfFile(file);
   if (kind === 'kmz' || kind === 'mbtiles') {
     throw new UserError('transfer.errors.is_map');
   }
@@ -34,7 +34,9 @@ const readArchive = async (
   pace: Pace,
 ) => {
   const entries = await readZip(bytes, stageOf(pace, 0, 2));
-  if (!entries.some(({name}) => formatOfName(name) || name.endsWith('/'))) {
+  // Empty folders export as directories alone, but other files are no import.
+  const files = entries.filter(({name}) => !name.endsWith('/'));
+  if (files.length > 0 && !files.some(({name}) => formatOfName(name))) {
     throw new UserError('transfer.errors.format');
   }
   const reading = stageOf(pace, 1, 2);
@@ -63,7 +65,7 @@ export const importItems = async (
   checkSize(file.bytes.length);
   const {collector, items} = collectItems(destination);
   const pace = createPacer(job);
-  await (kindOfFile(file) === 'zip'
+  await ((await kindOfFile(file)) === 'zip'
     ? readArchive(file.bytes, collector, pace)
     : readFile(file, collector, pace));
   return items();

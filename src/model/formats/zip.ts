@@ -1,83 +1,89 @@
-import {utf8toStringLoose} from '@exodus/bytes/utf8.js';
-import {Unzip, UnzipInflate, unzipSync, Zip, ZipDeflate} from 'fflate';
+import {buf as crc32} from 'crc-32';
+import {convert} from 'encoding-japanese';
+import {Zip, ZipDeflate} from 'fflate';
+import JSZip from 'jszip';
 
 import {UserError} from '@/model/errors/UserError';
 import {checkSize} from '@/model/formats/limits';
 import {joinBytes} from '@/model/formats/output';
 import type {NamedFile, Pace} from '@/model/formats/types';
 
-/** Small, because deflate can grow a thousandfold. */
-const UNZIP_CHUNK_BYTES = 4096;
+/** With what JSZip's types leave out. An empty entry states no size. */
+type Entry = JSZip.JSZipObject & {
+  _data: {uncompressedSize?: number; crc32?: number};
+  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+};
+
 const ZIP_CHUNK_BYTES = 16_384;
 
 /** macOS adds a hidden twin of each file. */
 const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.[^./])/.test(name);
 
-/** macOS writes UTF-8 names without marking them so. */
-const filenameDecoder = (name: Uint8Array) => utf8toStringLoose(name);
+/** Japanese Windows writes Shift_JIS and macOS UTF-8, and neither says so. */
+const decodeFileName = (name: unknown) =>
+  convert(name as Uint8Array, {to: 'UNICODE', type: 'string'});
 
 const damaged = () => new UserError('transfer.errors.zip');
 
-/** The unpacked size of each entry, as the archive's directory states it. */
-export const listZip = (bytes: Uint8Array) => {
-  const sizes = new Map<string, number>();
-  try {
-    unzipSync(bytes, {
-      filenameDecoder,
-      filter: ({name, originalSize}) => {
-        if (!isLitter(name)) sizes.set(name, originalSize);
-        return false;
-      },
-    });
-  } catch {
+/** Reads the archive's directory alone. fflate's reader hides the checksums. */
+export const listZip = async (bytes: Uint8Array) => {
+  const {files} = await JSZip.loadAsync(bytes, {decodeFileName}).catch(() => {
     throw damaged();
-  }
-  return sizes;
+  });
+  return (Object.values(files) as Entry[]).filter(({name}) => !isLitter(name));
 };
+
+/** JSZip reads sizes as signed, so those from 2 GB would pass the limit. */
+const sizeOf = (entry: Entry) => (entry._data.uncompressedSize ?? 0) >>> 0;
+
+/** JSZip's own check of checksums could be neither paced nor cancelled. */
+const unpack = (entry: Entry, pace: (filled: number) => Promise<void>) =>
+  new Promise<Uint8Array>((resolve, reject) => {
+    const bytes = new Uint8Array(sizeOf(entry));
+    let filled = 0;
+    let checksum = 0;
+    const stream = entry.internalStream('uint8array');
+    stream
+      .on('data', data => {
+        stream.pause();
+        if (filled + data.length > bytes.length) return reject(damaged());
+        bytes.set(data, filled);
+        filled += data.length;
+        checksum = crc32(data, checksum);
+        pace(filled).then(() => stream.resume(), reject);
+      })
+      .on('error', () => reject(damaged()))
+      .on('end', () =>
+        checksum === (entry._data.crc32 ?? 0)
+          ? resolve(bytes)
+          : reject(damaged()),
+      )
+      .resume();
+  });
 
 /** Unpacks into memory only. Names come back with forward slashes. */
 export const readZip = async (bytes: Uint8Array, pace: Pace) => {
-  const sizes = listZip(bytes);
-  checkSize([...sizes.values()].reduce((sum, size) => sum + size, 0));
+  const entries = await listZip(bytes);
+  const total = entries.reduce((sum, entry) => sum + sizeOf(entry), 0);
+  checkSize(total);
 
-  const files = new Map<string, NamedFile>();
-  let unpacked = 0;
-  const unzip = new Unzip(entry => {
-    const size = sizes.get(entry.name);
-    if (size === undefined) return;
-    const name = entry.name.replace(/\\/g, '/');
+  const files: NamedFile[] = [];
+  let done = 0;
+  for (const entry of entries) {
+    const name = (entry.unsafeOriginalName ?? entry.name).replace(/\\/g, '/');
     if (/^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name)) {
-      throw new UserError('transfer.errors.zip_path', {value: entry.name});
+      throw new UserError('transfer.errors.zip_path', {value: name});
     }
-    if (/\ufffd.*\//.test(name) || files.has(entry.name)) {
-      throw new UserError('transfer.errors.zip_names', {value: name});
-    }
-    checkSize((unpacked += size));
-    const file = {name, bytes: new Uint8Array(size)};
-    let filled = 0;
-    entry.ondata = (error, data, isLast) => {
-      if (error) throw damaged();
-      // Throws if the entry is larger than the directory says.
-      file.bytes.set(data, filled);
-      filled += data.length;
-      if (isLast && filled === size) files.set(entry.name, file);
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  unzip.filenameDecoder = filenameDecoder;
-
-  for (let start = 0; start < bytes.length; start += UNZIP_CHUNK_BYTES) {
-    const end = start + UNZIP_CHUNK_BYTES;
-    try {
-      unzip.push(bytes.subarray(start, end), end >= bytes.length);
-    } catch (error) {
-      throw error instanceof UserError ? error : damaged();
-    }
-    await pace(start / bytes.length);
+    const before = done;
+    files.push({
+      name: name.replace(/(^|\/)(\.\/)+/g, '$1').normalize(),
+      bytes: await unpack(entry, filled =>
+        pace((before + filled) / (total || 1)),
+      ),
+    });
+    done += sizeOf(entry);
   }
-  if (files.size < sizes.size) throw damaged();
-  return [...files.values()];
+  return files;
 };
 
 /** A name that ends in a slash makes a directory. */
