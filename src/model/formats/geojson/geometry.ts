@@ -2,6 +2,8 @@ import type {Geometry, Position} from 'geojson';
 
 import {UserError} from '@/model/errors/UserError';
 import {badValue} from '@/model/formats/faults';
+import {inBatches} from '@/model/formats/output';
+import type {Pace} from '@/model/formats/types';
 import {
   checkLatitude,
   checkLongitude,
@@ -35,7 +37,10 @@ export const checkCrs = ({crs}: Members) => {
   }
 };
 
-const readPosition = (values: unknown[]): Position => {
+const readPosition = (values: unknown, type: string): Position => {
+  if (!Array.isArray(values) || values.length < 2 || Array.isArray(values[0])) {
+    throw badValue('transfer.errors.nesting', type);
+  }
   // Programs write null for a height that they do not know.
   const known = values[2] === null ? values.slice(0, 2) : values;
   // Spreadsheets give numbers as text.
@@ -47,20 +52,25 @@ const readPosition = (values: unknown[]): Position => {
   return position;
 };
 
-const readCoordinates = (
+const readCoordinates = async (
   value: unknown,
   depth: number,
   type: string,
-): unknown => {
-  if (Array.isArray(value)) {
-    if (depth > 0) {
-      return value.map(part => readCoordinates(part, depth - 1, type));
-    }
-    if (value.length >= 2 && !Array.isArray(value[0])) {
-      return readPosition(value);
+  pace: Pace,
+): Promise<unknown> => {
+  if (depth === 0) return readPosition(value, type);
+  if (!Array.isArray(value)) throw badValue('transfer.errors.nesting', type);
+  const parts: unknown[] = [];
+  if (depth === 1) {
+    await inBatches(value, pace, batch =>
+      parts.push(...batch.map(part => readPosition(part, type))),
+    );
+  } else {
+    for (const part of value) {
+      parts.push(await readCoordinates(part, depth - 1, type, pace));
     }
   }
-  throw badValue('transfer.errors.nesting', type);
+  return parts;
 };
 
 const closeRing = (ring: Position[]) => {
@@ -71,7 +81,11 @@ const closeRing = (ring: Position[]) => {
 };
 
 /** Checks a geometry, closes its rings and drops its foreign members. */
-export const readGeometry = (value: unknown, level = 0): Geometry | null => {
+export const readGeometry = async (
+  value: unknown,
+  pace: Pace,
+  level = 0,
+): Promise<Geometry | null> => {
   if (value === null || value === undefined) return null;
   const type = String(isObject(value) ? value.type : value);
   if (!isObject(value)) throw badValue('transfer.errors.geometry', type);
@@ -81,9 +95,11 @@ export const readGeometry = (value: unknown, level = 0): Geometry | null => {
     if (!Array.isArray(value.geometries) || level > MAX_COLLECTION_DEPTH) {
       throw badValue('transfer.errors.nesting', type);
     }
-    const geometries = value.geometries.flatMap(
-      member => readGeometry(member, level + 1) ?? [],
-    );
+    const geometries: Geometry[] = [];
+    for (const member of value.geometries) {
+      const geometry = await readGeometry(member, pace, level + 1);
+      if (geometry) geometries.push(geometry);
+    }
     return {type, geometries};
   }
 
@@ -92,7 +108,12 @@ export const readGeometry = (value: unknown, level = 0): Geometry | null => {
   if (Array.isArray(value.coordinates) && value.coordinates.length === 0) {
     return null;
   }
-  const coordinates = readCoordinates(value.coordinates, depth, type);
+  const coordinates = await readCoordinates(
+    value.coordinates,
+    depth,
+    type,
+    pace,
+  );
   const geometry = {type, coordinates} as Geometry;
   if (geometry.type === 'Polygon') {
     geometry.coordinates = geometry.coordinates.map(closeRing);

@@ -8,6 +8,8 @@ import type {Pace} from '@/model/formats/types';
 /** A stand-in for the part at this index, as it ends in the outline. */
 type Part = {value: unknown; outlineEnd: number; textEnd: number};
 
+const PACED_CHARACTERS = 8192;
+
 const parsed = (text: string): unknown => {
   try {
     return JSON.parse(text);
@@ -50,8 +52,13 @@ export const parseJson = async (text: string, pace: Pace) => {
   let copied = 0;
   let start = 0;
   let depth = 0;
+  let pacedAt = 0;
   let isInString = false;
   for (let mark = marks.exec(text); mark; mark = marks.exec(text)) {
+    if (mark.index - pacedAt > PACED_CHARACTERS) {
+      pacedAt = mark.index;
+      await pace(pacedAt / text.length);
+    }
     if (mark[0] === '"') isInString = !isInString;
     if (isInString) continue;
     if (mark[0] === '{' && ++depth === 2) start = mark.index;
@@ -61,7 +68,6 @@ export const parseJson = async (text: string, pace: Pace) => {
       outline += `${text.slice(copied, start)}{"part":${parts.length}}`;
       copied = marks.lastIndex;
       parts.push({value, outlineEnd: outline.length, textEnd: copied});
-      await pace(copied / text.length);
     }
   }
   outline += text.slice(copied);

@@ -79,7 +79,7 @@ const readLines = async (lines: Position[][], given: Members, pace: Pace) => {
 
 const readFeature = async (feature: Members, pace: Pace) => {
   checkCrs(feature);
-  const geometry = readGeometry(feature.geometry);
+  const geometry = await readGeometry(feature.geometry, pace);
   const {
     [FOLDER_KEY]: folder,
     [EXTRAS_KEY]: given,

@@ -1,3 +1,5 @@
+import type {Geometry} from 'geojson';
+
 import type {Arrangement, Entry} from '@/model/formats/arrange';
 import type {ItemExtras} from '@/model/formats/extras';
 import {
@@ -14,6 +16,34 @@ import {segmentsOf} from '@/model/records/geometry';
 
 const positionOf = ({lon, lat, ele}: LinePoint, hasHeight = true) =>
   hasHeight && ele !== undefined ? [lon, lat, ele] : [lon, lat];
+
+const writeCoordinates = async (out: TextOutput, parts: unknown[]) => {
+  out.write('[');
+  const isFlat = parts.every(
+    part => !Array.isArray(part) || typeof part[0] === 'number',
+  );
+  if (isFlat) {
+    await out.writeEach(
+      parts,
+      (part, at) => (at ? ',' : '') + JSON.stringify(part),
+    );
+  } else {
+    for (const [index, part] of parts.entries()) {
+      if (index > 0) out.write(',');
+      await writeCoordinates(out, part as unknown[]);
+    }
+  }
+  out.write(']');
+};
+
+const writeGeometry = async (out: TextOutput, geometry: Geometry | null) => {
+  if (!geometry || geometry.type === 'GeometryCollection') {
+    return out.write(JSON.stringify(geometry));
+  }
+  out.write(`{"type":"${geometry.type}","coordinates":`);
+  await writeCoordinates(out, geometry.coordinates);
+  out.write('}');
+};
 
 /** Writes a value for each point, nested as the geometry's coordinates are. */
 const writeAlong = async (
@@ -34,10 +64,10 @@ const writeAlong = async (
 };
 
 /** Ends a feature whose last property has been written. */
-const writeLine = async (out: TextOutput, lines: LinePoint[][]) => {
+const writeLine = async (out: TextOutput, lines: LinePoint[][], pace: Pace) => {
   // Readers take a height that is missing from one position as 0 m.
   const hasHeights = lines.every(line => line.every(p => p.ele !== undefined));
-  const lists = Object.entries<(point: LinePoint) => unknown>({
+  const possible = Object.entries<(point: LinePoint) => unknown>({
     times: ({time}) => (time === undefined ? time : formatTime(time)),
     elevations: point => (hasHeights ? undefined : point.ele),
     speeds: point => point.speedMs,
@@ -47,9 +77,14 @@ const writeLine = async (out: TextOutput, lines: LinePoint[][]) => {
     symbols: point => point.symbol,
     icons: point => point.icon,
     bends: point => point.isShape,
-  }).filter(([, value]) =>
-    lines.some(line => line.some(point => value(point) !== undefined)),
-  );
+  });
+  const lists: typeof possible = [];
+  for (const [name, value] of possible) {
+    if (lines.some(line => line.some(point => value(point) !== undefined))) {
+      lists.push([name, value]);
+    }
+    await pace();
+  }
   for (const [index, [name, value]] of lists.entries()) {
     out.write(`${index ? ',' : `,"${POINTS_KEY}":{`}"${name}":`);
     await writeAlong(out, lines, value);
@@ -114,12 +149,13 @@ export const writeGeoJson = async (
       properties: propertiesOf(entry, hasFolders),
     };
     out.write(index > 0 ? ',\n' : '\n');
-    if (item.kind === 'point' || item.kind === 'shape') {
-      const geometry =
-        item.kind === 'shape'
-          ? item.geometry
-          : {type: 'Point', coordinates: positionOf(item)};
+    if (item.kind === 'point') {
+      const geometry = {type: 'Point', coordinates: positionOf(item)};
       out.write(JSON.stringify({...feature, geometry}));
+    } else if (item.kind === 'shape') {
+      out.write(`${JSON.stringify(feature).slice(0, -1)},"geometry":`);
+      await writeGeometry(out, item.geometry);
+      out.write('}');
     } else {
       out.write(JSON.stringify(feature).slice(0, -'}}'.length));
       await writeLine(
@@ -127,6 +163,7 @@ export const writeGeoJson = async (
         item.kind === 'track'
           ? segmentsOf(item.points)
           : [item.points].filter(line => line.length > 0),
+        pace,
       );
     }
     await pace(index / entries.length);
