@@ -93,7 +93,9 @@ const OpenExport = ({ids, onClose}: Props) => {
           title={t('transfer.export.losses', {
             format: t(`transfer.formats.${format}`),
           })}
-          message={losses.map(loss => t(`transfer.losses.${loss}`)).join('\n')}
+          message={losses
+            .map(loss => `• ${t(`transfer.losses.${loss}`)}`)
+            .join('\n')}
           testID="export-losses"
         />
       )}
