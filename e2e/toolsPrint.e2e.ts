@@ -130,20 +130,31 @@ test.describe('measured with poppler', () => {
   }
 });
 
-test('a sheet with missing tiles is saved only after a warning', async ({
+test('a sheet with missing tiles is printed only after a warning', async ({
   page,
+  context,
   network,
 }) => {
   network.isCut = true;
   await openApp(page, TAKAO);
   await openPrint(page);
-  await button(page, 'Save PDF').click();
-  await expect(page.getByText('Hatched areas have no map.')).toBeVisible(
-    PATIENT,
-  );
-  const {bytes} = await downloadedBy(page, () =>
-    button(page, 'Continue').click(),
-  );
+  const printPastWarning = async () => {
+    await button(page, 'Print').click();
+    await expect(page.getByText('Hatched areas have no map.')).toBeVisible(
+      PATIENT,
+    );
+    await button(page, 'Continue').click();
+  };
+
+  const [viewer] = await Promise.all([
+    context.waitForEvent('page', PATIENT),
+    printPastWarning(),
+  ]);
+  await viewer.close();
+
+  // As when pop-ups are blocked.
+  await page.evaluate('window.open = () => null');
+  const {bytes} = await downloadedBy(page, printPastWarning);
   expect(`${bytes.subarray(0, 5)}`).toBe('%PDF-');
 });
 

@@ -1,6 +1,8 @@
 import {readFile} from 'node:fs/promises';
 
-import {expect, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
+
+import {expect} from '@e2e/support/app';
 
 /** Long work on a software GPU is bounded by the test's own time limit. */
 export const PATIENT = {timeout: 0};

@@ -55,6 +55,7 @@ const DRAWERS = {fill: drawFill, line: drawLine, circle: drawCircles};
 
 /** Where a label may go, best first: on a point, or along what shows of a line. */
 const spotsOf = ({role, points}: PagePath, sheet: Sheet) => {
+  if (role === 'hole') return [];
   if (role === 'points') return points.map(at => [{...at, angle: 0}]);
   const steps = points.flatMap((to, index) => {
     const from = points[index - 1] ?? to;
@@ -97,7 +98,11 @@ const labelPlacer = (pen: Pen, sheet: Sheet) => {
     !taken.some(other => collide(box, other));
 
   return (paths: PagePath[], style: FeatureStyle) => {
-    const text = `${style.value('text-field')}`.replace(/\s+/g, ' ').trim();
+    // macOS writes a voiced kana as two characters, which the font sets apart.
+    const text = `${style.value('text-field')}`
+      .normalize()
+      .replace(/\s+/g, ' ')
+      .trim();
     const size = style.length('text-size');
     const width = pen.widthOf(text, size);
     const isHanging = style.value('text-anchor') === 'top';

@@ -99,7 +99,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
     const pin = featureOfOutline({
       id: 'pin',
       kind: 'point',
-      name: '髙尾山\n(Höhe) \\',
+      name: '髙尾山\nタ\u3099ム (Höhe) \\',
       geometry: {type: 'MultiPoint', coordinates: [[lon, lat + 0.02]]},
     });
     const scene = composeScene([
@@ -130,7 +130,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
     expect(coverage).toBe('missing');
 
     const text = `${execFileSync('pdftotext', ['-', '-'], {input: bytes})}`;
-    for (const words of ['髙尾山 (Höhe) \\', '地理院タイル', 'missing'])
+    for (const words of ['髙尾山 ダム (Höhe) \\', '地理院タイル', 'missing'])
       expect(text).toContain(words);
 
     const {data, width, height} = PNG.sync.read(

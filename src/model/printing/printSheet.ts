@@ -11,7 +11,7 @@ import {
 } from 'pdf-lib/cjs/index.js';
 
 import {throwIfCancelled} from '@/model/async/cancellation';
-import type {Job} from '@/model/async/pacer';
+import {createPacer, type Job} from '@/model/async/pacer';
 import type {Drawing} from '@/model/pictures/types';
 import {BLACK, createPen} from '@/model/printing/pen';
 import {printFeatures} from '@/model/printing/printFeatures';
@@ -36,21 +36,24 @@ export type PrintContent = {
 /** `font` is a TrueType file that holds Japanese. */
 type Tools = {drawing: Drawing; font: Uint8Array};
 
-const BALLAST_GLYPHS = 512;
-const FIRST_INTRICATE_KANJI = 0x9000;
+/** The part of fontkit's subset that lays out its glyphs. */
+type Subset = {loca: {version: number}; _addGlyph(id: number): number};
+
+const LONG_OFFSETS = 1;
 
 /**
  * fontkit halves the glyph offsets of a subset under 64 kB, which blanks every
- * glyph at an odd one. Some unused kanji take the subset past that size.
+ * glyph at an odd one. It has no option to keep them whole.
  */
 const embedSubset = async (pdf: PDFDocument, file: Uint8Array) => {
   pdf.registerFontkit(fontkit);
   const font = await pdf.embedFont(file, {subset: true});
-  const ballast = font
-    .getCharacterSet()
-    .filter(code => code >= FIRST_INTRICATE_KANJI)
-    .slice(0, BALLAST_GLYPHS);
-  font.encodeText(String.fromCodePoint(...ballast));
+  const {subset} = (font as unknown as {embedder: {subset: Subset}}).embedder;
+  const addGlyph = subset._addGlyph.bind(subset);
+  subset._addGlyph = id => {
+    subset.loca.version = LONG_OFFSETS;
+    return addGlyph(id);
+  };
   return font;
 };
 
@@ -63,9 +66,11 @@ export const printSheet = async (
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  const pace = createPacer({signal: job.signal});
   const page = pdf.addPage([sheet.width, sheet.height]);
   const pen = createPen(page, await embedSubset(pdf, font));
   const {x, y, width, height} = sheet.frame;
+  await pace();
 
   page.pushOperators(
     pushGraphicsState(),
@@ -74,13 +79,17 @@ export const printSheet = async (
     endPath(),
   );
   const coverage = await printPictures(page, sheet, scene, drawing, job);
+  await pace();
   if (hasGrid) printGridLines(pen, sheet);
+  await pace();
   await printFeatures(pen, sheet, scene, job);
   page.pushOperators(popGraphicsState());
 
   pen.stroke([rectangle(x, y, width, height)], {ink: BLACK, width: 0.6});
   if (hasGrid) printGridLabels(pen, sheet);
+  await pace();
   printFooter(pen, sheet, footerFor(coverage));
+  await pace();
 
   const bytes = await pdf.save({useObjectStreams: false, objectsPerTick: 2});
   throwIfCancelled(job.signal);

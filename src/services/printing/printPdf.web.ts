@@ -1,16 +1,18 @@
-let frame: HTMLIFrameElement | undefined;
+import {sharing} from '@/services/sharing/sharing';
 
-/** expo-print would print the page that shows the app. */
+const TYPE = 'application/pdf';
+
+let shown = '';
+
+/**
+ * Opens the browser's PDF viewer, or saves the file if pop-ups are blocked.
+ * expo-print would print the page that shows the app, and `print()` on a frame
+ * that holds a PDF can crash the app's tab, and a recording with it.
+ */
 export const printPdf = async (name: string, bytes: Uint8Array) => {
-  // The frame must outlive the print dialog, whose end is not reported.
-  if (frame) URL.revokeObjectURL(frame.src);
-  frame?.remove();
-  const file = new File([bytes as Uint8Array<ArrayBuffer>], name, {
-    type: 'application/pdf',
-  });
-  frame = document.createElement('iframe');
-  frame.hidden = true;
-  frame.src = URL.createObjectURL(file);
-  frame.onload = () => frame?.contentWindow?.print();
-  document.body.append(frame);
+  URL.revokeObjectURL(shown);
+  shown = URL.createObjectURL(
+    new File([bytes as Uint8Array<ArrayBuffer>], name, {type: TYPE}),
+  );
+  if (!window.open(shown)) await sharing.shareFile(name, TYPE, bytes);
 };
