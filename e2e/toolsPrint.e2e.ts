@@ -132,33 +132,29 @@ test.describe('measured with poppler', () => {
 
 test('a sheet with missing tiles is printed only after a warning', async ({
   page,
-  context,
   network,
 }) => {
   network.isCut = true;
   await openApp(page, TAKAO);
   await openPrint(page);
-  const printPastWarning = async () => {
-    await button(page, 'Print').click();
-    await expect(page.getByText('Hatched areas have no map.')).toBeVisible(
-      PATIENT,
-    );
-    await button(page, 'Continue').click();
-  };
-
-  const [viewer] = await Promise.all([
-    context.waitForEvent('page', PATIENT),
-    printPastWarning(),
-  ]);
-  await viewer.close();
-
-  // As when pop-ups are blocked.
-  await page.evaluate('window.open = () => null');
-  const {bytes} = await downloadedBy(page, printPastWarning);
+  // With pop-ups blocked, the file for the browser's viewer is saved instead.
+  await page.evaluate('window.open = url => void (window.asked = url)');
+  await button(page, 'Print').click();
+  await expect(page.getByText('Hatched areas have no map.')).toBeVisible(
+    PATIENT,
+  );
+  const {bytes} = await downloadedBy(page, () =>
+    button(page, 'Continue').click(),
+  );
+  expect(await page.evaluate('window.asked')).toMatch(/^blob:/);
   expect(`${bytes.subarray(0, 5)}`).toBe('%PDF-');
 });
 
-test('a map whose terms forbid copies cannot be printed', async ({page}) => {
+test('a map whose terms forbid copies cannot be printed', async ({
+  page,
+  network,
+}) => {
+  network.isCut = true;
   const {id} = CATALOGUE.find(layer => layer.keeping === 'view')!;
   await page.addInitScript(
     saved => (localStorage['state.1.layers'] = saved),
