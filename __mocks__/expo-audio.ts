@@ -7,6 +7,8 @@ export const speaker = {
   mode: {} as Partial<AudioMode>,
   isActive: true,
   alarms: 0,
+  /** As by a call: the alarm starts and never reports its end. */
+  cutsAlarmShort: false,
 };
 
 export const isAudible = () =>
@@ -36,6 +38,7 @@ export const createAudioPlayer = (
     play() {
       if (isAtEnd || !isAudible()) return;
       speaker.alarms++;
+      if (speaker.cutsAlarmShort) return;
       isAtEnd = true;
       void Promise.resolve().then(() => {
         if (!keepAudioSessionActive) speaker.isActive = false;

@@ -55,6 +55,8 @@ export const getProviderStatusAsync = async () => ({
   ...(isAndroid && {gpsAvailable: system.isSwitchedOn && system.hasGps}),
 });
 
+export const hasServicesEnabledAsync = async () => system.isSwitchedOn;
+
 export const watchPositionAsync = async (
   _options: unknown,
   watcher: (report: LocationObject) => unknown,

@@ -77,7 +77,7 @@ test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
   expect(gpx.match(/<trkseg>/g)?.length).toBeGreaterThan(10);
 });
 
-test('a pause draws no line, and poor fixes are reported', async ({page}) => {
+test('a pause draws no line, an error in a screen stops nothing, and poor fixes are reported', async ({page}) => {
   const walker = await createWalker(page, TAKAO);
   await openApp(page, TAKAO);
   await button(page, 'Record').click();
@@ -91,20 +91,7 @@ test('a pause draws no line, and poor fixes are reported', async ({page}) => {
   await expect(page.getByTestId('recording-badge')).toContainText('Recording');
   await expect(page.getByText('Waiting for GPS')).toBeHidden();
   await walker.walk([110, 130].map(north));
-  await walker.walk([140, 150, 160].map(m => ({...north(m), accuracyM: 80})));
-  await expect(page.getByText('GPS is too weak')).toBeVisible();
-
   expect(await metresIn(page, 'live-distance')).toBe(100);
-  await button(page, 'Stop').click();
-  expect(await metresIn(page, 'track-distance')).toBe(100);
-});
-
-test('an error in a screen never stops a recording', async ({page}) => {
-  const walker = await createWalker(page, TAKAO);
-  await openApp(page, TAKAO);
-  await button(page, 'Record').click();
-  await expect(page.getByTestId('recording-badge')).toBeVisible();
-  await expect(page.getByText('Waiting for GPS')).toBeHidden();
 
   // The panel pads its minutes, so its next render throws.
   await page.evaluate(`{
@@ -114,13 +101,18 @@ test('an error in a screen never stops a recording', async ({page}) => {
     navigator.geolocation.watchPosition(at => (window.latest = at.coords.latitude));
   }`);
   await expect(page.getByText('This screen could not be shown')).toBeVisible();
-  for (const place of [22, 44, 22, 0].map(north)) {
+  for (const place of [152, 174, 152, 130].map(north)) {
     await walker.send(place);
     await page.waitForFunction(`window.latest === ${place.lat}`);
   }
   await page.evaluate('mend()');
   await button(page, 'Try again').click();
-  await expect(page.getByTestId('live-distance')).toHaveText('88 m');
+  await expect(page.getByTestId('live-distance')).toHaveText('188 m');
+
+  await walker.walk([120, 110, 100].map(m => ({...north(m), accuracyM: 80})));
+  await expect(page.getByText('GPS is too weak')).toBeVisible();
+  await button(page, 'Stop').click();
+  expect(await metresIn(page, 'track-distance')).toBe(188);
 });
 
 test('a simulated walk needs no permission, speaks, and is labelled', async ({

@@ -44,6 +44,7 @@ export const launch = async (state: 'active' | 'background') => {
     speaker: require('expo-audio').speaker as {
       alarms: number;
       isActive: boolean;
+      cutsAlarmShort: boolean;
     },
     async turn(to: 'active' | 'background') {
       await settle();

@@ -1,13 +1,12 @@
 import {Platform} from 'react-native';
 
 import {geoidHeightM} from '@/model/geo/geoid';
+import type {RecordChange} from '@/model/records/RecordStore';
 import type {Track} from '@/model/records/types';
 import {changeSettings} from '@/store/settingsSlice';
 import {aPoint, aRoute} from '@testing/items';
 import {launch, settle, type Phone} from '@testing/pocketPhone';
 import {at, fixAt, fixesAlong, ORIGIN} from '@testing/walks';
-
-jest.setTimeout(120_000);
 
 const PLAN = aRoute('plan', {
   points: [at([0, 0, 500]), at([0, 1000, 700]), at([0, 0, 500])],
@@ -156,6 +155,68 @@ it('counts the climb to a point, and lets the receiver rest on arrival', async (
   expect(phone.location.system.tasks.size).toBe(0);
 });
 
+it('speaks after the alarm, and frees the speaker, even if a call cuts the alarm short', async () => {
+  await setOff({records: false});
+  phone.speaker.cutsAlarmShort = true;
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [55, 0],
+    ]),
+  );
+  expect(phone.speaker.alarms).toBe(1);
+  expect(spoken()).toEqual([]);
+
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(spoken()).toEqual(['Off track. The plan is 50 metres to the west.']);
+  expect(phone.speaker.isActive).toBe(false);
+});
+
+it('takes up edits of the plan, counts the way to it in the arrival, and ends when it is deleted', async () => {
+  const shown = () => phone.store.getState().guidance.current;
+  const change = async (what: RecordChange) => {
+    await phone.records.apply(what);
+    await settle();
+  };
+  const flat = (northM: number) =>
+    aRoute('flat', {points: [at([0, 0, 500]), at([0, northM, 500])]});
+  await change({items: [flat(1000)]});
+  await phone.guidance.start({targetId: 'flat'});
+  await phone.walk([fixAt([3000, 0], -3000)]);
+  expect(shown()!.timeLeftMs / 60_000).toBeCloseTo(60, 0);
+
+  await phone.walk(
+    fixesAlong([
+      [0, 0],
+      [0, 200],
+    ]),
+  );
+  const plan = phone.guidance.plan();
+  await change({edits: [{id: 'flat', name: 'Escape'}]});
+  expect(shown()?.name).toBe('Escape');
+  expect(phone.guidance.plan()).toBe(plan);
+
+  await change({items: [flat(500)]});
+  await phone.walk([fixAt([0, 201], 201)]);
+  expect(shown()?.remainingM).toBeCloseTo(299, -1);
+
+  await change({remove: ['flat']});
+  expect(shown()).toBeNull();
+  expect(phone.store.getState().status.notice).toContain('was deleted');
+});
+
+it('keeps the position still for a wild fix, and moves it for a real jump', async () => {
+  const steady = fixAt([0, 2], 2);
+  await phone.walk([fixAt([0, 0], 0), fixAt([900, 0], 1)], 1);
+  expect(position().fix).toMatchObject(at([0, 0]));
+  await phone.walk([steady, fixAt([900, 0], 3, 1500)], 1);
+  expect(position().fix).toMatchObject(steady);
+
+  await phone.walk([fixAt([0, 300], 4)]);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(position().fix).toMatchObject(at([0, 300]));
+});
+
 it('says so when a write fails, and loses nothing once the disk works again', async () => {
   await setOff({navigates: false});
   const write = jest
@@ -211,15 +272,15 @@ it('notices changes of permission on return, and keeps the recording open', asyn
   await phone.turn('active');
   expect(position().permission).toBe('denied');
 
-  await phone.turn('background');
+  // Switched on again with the app in front.
   system.permission = 'whileInUse';
-  await phone.turn('active');
   await phone.walk(
     fixesAlong([
       [0, 0],
       [0, 50],
     ]),
   );
+  expect(position().permission).toBe('whileInUse');
   expect(phone.store.getState().recording.current?.distanceM).toBeCloseTo(
     49,
     -1,

@@ -1,8 +1,8 @@
 import {I18nextProvider} from 'react-i18next';
-import {Platform} from 'react-native';
+import {PermissionsAndroid, Platform} from 'react-native';
 import {Provider} from 'react-redux';
 
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {askForLocation} from '@/runtime/position';
 import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
@@ -12,8 +12,7 @@ import {i18n} from '@/translations/i18n';
 
 jest.mock('@react-navigation/native', () => ({useNavigation: () => ({})}));
 
-it('hides Record and Navigate where the system can tell that there is no GPS', async () => {
-  require('expo-location').system.hasGps = false;
+const renderTools = () =>
   render(
     <Provider store={store}>
       <I18nextProvider i18n={i18n}>
@@ -22,6 +21,10 @@ it('hides Record and Navigate where the system can tell that there is no GPS', a
       </I18nextProvider>
     </Provider>,
   );
+
+it('hides Record and Navigate where the system can tell that there is no GPS', async () => {
+  require('expo-location').system.hasGps = false;
+  renderTools();
   await act(() => askForLocation('whileInUse'));
 
   const canTell = Platform.OS === 'android';
@@ -29,4 +32,22 @@ it('hides Record and Navigate where the system can tell that there is no GPS', a
   for (const name of ['Record', 'Navigate']) {
     expect(!screen.queryByRole('button', {name})).toBe(canTell);
   }
-}, 120_000);
+});
+
+it('asks Android 13 to show the notification, and records although it is refused', async () => {
+  const request = jest
+    .spyOn(PermissionsAndroid, 'request')
+    .mockResolvedValue('denied');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  require('expo-location').resetSystem();
+  await askForLocation('whileInUse');
+  renderTools();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Record'}));
+  await screen.findByText('Recording', {}, {timeout: 60_000});
+  expect(request.mock.calls).toEqual(
+    Platform.OS === 'android'
+      ? [['android.permission.POST_NOTIFICATIONS']]
+      : [],
+  );
+});

@@ -11,6 +11,7 @@ import {
 } from '@/model/guidance/plan';
 import {createPlanGuide} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
+import {isSameWay} from '@/model/guidance/sameWay';
 import type {
   GuidanceEvent,
   Guide,
@@ -25,9 +26,10 @@ import {
   type LineProfile,
 } from '@/model/recording/lineProfile';
 import type {Fix} from '@/model/recording/types';
+import type {Point, Route, Track} from '@/model/records/types';
 import {loadState, saveState} from '@/persistence/savedState';
 import {elevation} from '@/runtime/elevation';
-import {showError} from '@/runtime/notices';
+import {showError, showNotice} from '@/runtime/notices';
 import {records} from '@/runtime/records';
 import {soundAlarm, speak} from '@/services/voice/voice';
 import {store} from '@/store';
@@ -44,14 +46,13 @@ type Request = {
 
 type Session = {
   request: Request;
-  name: string;
+  target: Point | Route | Track;
   guide: Guide;
   gate: ReturnType<typeof createFixGate>;
   plan?: Plan;
   profile?: LineProfile;
   progress?: Progress;
-  /** A point has no profile: only its own height and the walker's. */
-  targetEleM?: number;
+  /** The walker's, for the climb to a point, which has no profile. */
   eleM?: number;
 };
 
@@ -65,9 +66,13 @@ const ALARMING: GuidanceEvent['type'][] = [
 let session: Session | undefined;
 const queue = new PQueue({concurrency: 1});
 
-const climbLeft = ({profile, progress, targetEleM, eleM}: Session) => {
-  if (targetEleM !== undefined && eleM !== undefined) {
-    const riseM = targetEleM - eleM;
+const climbLeft = ({profile, progress, target, eleM}: Session) => {
+  if (
+    target.kind === 'point' &&
+    target.ele !== undefined &&
+    eleM !== undefined
+  ) {
+    const riseM = target.ele - eleM;
     return {ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0)};
   }
   if (!profile || profile.heights === 'missing') return undefined;
@@ -89,22 +94,25 @@ const publish = () => {
       : {},
   );
   if (!session) return void store.dispatch(showGuidance(null));
-  const {request, name, plan, progress} = session;
+  const {request, target, plan, progress} = session;
   const remainingM =
     progress?.remainingM ??
-    (plan ? plan.course.lengthM - session.guide.memory().alongM : 0);
+    Math.max((plan?.course.lengthM ?? 0) - session.guide.memory().alongM, 0);
   const climb = climbLeft(session);
+  const isOffPlan =
+    progress?.phase === 'approaching' || progress?.phase === 'offTrack';
+  const toWalkM = remainingM + (isOffPlan ? progress.offM : 0);
   store.dispatch(
     showGuidance({
       targetId: request.targetId,
-      name,
+      name: target.name,
       isLine: !!plan,
       isReversed: !!request.isReversed,
       isSimulated: !!request.isSimulated,
       remainingM,
       progress: progress ?? null,
       ascentLeftM: climb?.ascentM ?? null,
-      timeLeftMs: hikingTimeMs(remainingM, climb),
+      timeLeftMs: hikingTimeMs(toWalkM, climb),
     }),
   );
 };
@@ -125,9 +133,9 @@ const begin = async (request: Request) => {
   if (!item || item.kind === 'folder' || item.kind === 'shape') {
     throw new UserError('common.errors.gone');
   }
-  const common = {request, name: item.name, gate: createFixGate()};
+  const common = {request, target: item, gate: createFixGate()};
   if (item.kind === 'point') {
-    session = {...common, guide: createPointGuide(item), targetEleM: item.ele};
+    session = {...common, guide: createPointGuide(item)};
   } else {
     const points = planPoints(item, !!request.isReversed, number =>
       i18n.t('guidance.waypoint', {number}),
@@ -163,6 +171,33 @@ const follow = (it: Session, fixes: readonly Fix[]) => {
   if (latest.length > 0) announce(latest).catch(showError);
 };
 
+const end = () => {
+  session = undefined;
+  publish();
+};
+
+/** Takes up an edit of the target, and keeps the walker's place. */
+const followEdits = async () => {
+  const it = session;
+  if (!it || it.progress?.phase === 'arrived') return;
+  // Read out of turn, since a long plan would hold up the fixes.
+  const item = await records.get(it.request.targetId);
+  await queue.add(async () => {
+    if (session?.request.targetId !== it.request.targetId) return;
+    if (!item || item.kind === 'folder' || item.kind === 'shape') {
+      end();
+      showNotice(i18n.t('guidance.target_gone'));
+    } else if (isSameWay(session.target, item)) {
+      session.target = {...session.target, name: item.name};
+      publish();
+    } else {
+      await begin({...session.request, memory: session.guide.memory()});
+    }
+  });
+};
+
+records.onChange(() => void followEdits().catch(showError));
+
 export const guidance = {
   restore: () =>
     queue.add(async () => {
@@ -190,11 +225,7 @@ export const guidance = {
       });
     }),
 
-  stop: () =>
-    queue.add(async () => {
-      session = undefined;
-      publish();
-    }),
+  stop: () => queue.add(end),
 
   addFixes: (fixes: readonly Fix[], areSimulated: boolean) =>
     queue.add(async () => {

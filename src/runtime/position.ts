@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import {declinationDeg} from '@/model/geo/declination';
 import {distanceM, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
+import {doubtMs} from '@/model/recording/fixGate';
 import type {Fix} from '@/model/recording/types';
 import {guidance} from '@/runtime/guidance';
 import {showError} from '@/runtime/notices';
@@ -29,20 +30,30 @@ const LATE_BATCH_MS = 30_000;
 
 const receiverCalls = new PQueue({concurrency: 1});
 let declination: {at: LatLon; degrees: number} | undefined;
+let doubt: ReturnType<typeof setTimeout> | undefined;
+
+const showFix = (fix: Fix, isSimulated: boolean) => {
+  const {fix: shown, simulation} = store.getState().position;
+  const lateMs = (shown?.time ?? 0) - fix.time;
+  if (isSimulated !== !!simulation) return;
+  if (lateMs > 0 && lateMs < LATE_BATCH_MS) return;
+  store.dispatch(changePosition({fix}));
+};
 
 /** Neither a full disk nor a fault in guidance stops the other. */
 export const deliverFixes = async (fixes: Fix[], areSimulated: boolean) => {
   if (fixes.length === 0) return;
+  // First, since Android wakes an overdue "no signal" timer with these fixes.
+  if (!areSimulated) judgeSignal(fixes);
   await Promise.all([
     recording.addFixes(fixes, areSimulated).catch(showError),
     guidance.addFixes(fixes, areSimulated).catch(showError),
   ]);
-  if (areSimulated !== !!store.getState().position.simulation) return;
   const fix = fixes.reduce((a, b) => (b.time >= a.time ? b : a));
-  const lateMs = (store.getState().position.fix?.time ?? 0) - fix.time;
-  if (lateMs > 0 && lateMs < LATE_BATCH_MS) return;
-  store.dispatch(changePosition({fix}));
-  judgeSignal(fixes);
+  clearTimeout(doubt);
+  const waitMs = doubtMs(store.getState().position.fix, fix);
+  if (waitMs === 0) showFix(fix, areSimulated);
+  else doubt = setTimeout(() => showFix(fix, areSimulated), waitMs);
 };
 
 const showHeading = (magneticDeg: number) => {
@@ -110,7 +121,11 @@ const demandOf = (state: AppState) =>
 export const startPosition = (): void => {
   const recheck = () => void checkAccess().catch(showError);
   location.listen({
-    onFixes: fixes => deliverFixes(fixes, false),
+    onFixes: fixes => {
+      // Android's quick settings switch location on with the app still in front.
+      if (store.getState().position.permission === 'denied') recheck();
+      return deliverFixes(fixes, false);
+    },
     onTrouble: recheck,
     onHeading: showHeading,
   });
@@ -134,6 +149,9 @@ export const askForLocation = async (level: 'whileInUse' | 'always') => {
   const permission = await checkAccess();
   return permission === 'always' || permission === level;
 };
+
+/** Without it Android hides the notification that shows a trip is under way. */
+export const askToNotify = () => location.askToNotify();
 
 export const openLocationSettings = () =>
   location.openSettings().catch(showError);

@@ -3,19 +3,26 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {showError} from '@/runtime/notices';
-import {askForLocation, openLocationSettings} from '@/runtime/position';
+import {
+  askForLocation,
+  askToNotify,
+  openLocationSettings,
+} from '@/runtime/position';
 
 /**
- * `withLocation` runs its action once location is allowed, asking if the system
+ * `withLocation` starts its trip once location is allowed, asking if the system
  * still permits that. Otherwise `dialog`, which must be rendered, offers the settings.
  */
 export const useLocationGate = () => {
   const {t} = useTranslation();
   const [isRefused, setRefused] = useState(false);
 
-  const withLocation = (action?: () => Promise<unknown>) =>
+  const withLocation = (startTrip?: () => Promise<unknown>) =>
     askForLocation('whileInUse')
-      .then(isAllowed => (isAllowed ? action?.() : setRefused(true)))
+      .then(async isAllowed => {
+        if (!isAllowed) setRefused(true);
+        else if (startTrip) await askToNotify().then(startTrip);
+      })
       .catch(showError);
 
   const dialog = (

@@ -5,6 +5,24 @@ const JUMP_M = 25;
 const JUMP_MS = 5;
 const LONG_SILENCE_MS = 600_000;
 const CLOCK_SLACK_MS = 30_000;
+const DOUBT_MS = 2500;
+
+/** Further than walking and both fixes' errors explain. */
+const isTooFar = (from: Fix, to: Fix, slackM = 0) =>
+  distanceM(from, to) >
+  Math.max(JUMP_M, from.accuracyM + to.accuracyM) +
+    (JUMP_MS * (to.time - from.time)) / 1000 +
+    slackM;
+
+/**
+ * How long to hold back a fix that would throw the position on the map, so that
+ * a better one can take its place.
+ */
+export const doubtMs = (shown: Fix | null, fix: Fix) => {
+  if (!shown || fix.time < shown.time) return 0;
+  const isDoubtful = isAccurate(fix) ? isTooFar(shown, fix) : isAccurate(shown);
+  return isDoubtful ? Math.max(DOUBT_MS - (fix.time - shown.time), 0) : 0;
+};
 
 /**
  * Turns a receiver's batches into fixes in strict order of time. A fix that
@@ -24,11 +42,7 @@ export const createFixGate = (afterTime = -Infinity) => {
   };
 
   const jumps = (from: Fix, to: Fix) =>
-    to.time - from.time > LONG_SILENCE_MS ||
-    distanceM(from, to) >
-      Math.max(JUMP_M, from.accuracyM + to.accuracyM) +
-        (JUMP_MS * (to.time - from.time)) / 1000 +
-        2 * lastStepM;
+    to.time - from.time > LONG_SILENCE_MS || isTooFar(from, to, 2 * lastStepM);
 
   const admit = (fix: Fix, now: number): Fix[] => {
     // Otherwise a clock that is set back an hour would cost an hour's fixes.

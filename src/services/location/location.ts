@@ -1,4 +1,4 @@
-import {Linking, Platform} from 'react-native';
+import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
 import * as Location from 'expo-location';
 import {defineTask} from 'expo-task-manager';
@@ -9,6 +9,7 @@ import {colors} from '@/theme/colors';
 
 const TASK = 'trip-location';
 const EACH_SECOND = {timeInterval: 1000, distanceInterval: 0};
+const FIRST_API_THAT_ASKS_TO_NOTIFY = 33;
 
 let events: LocationEvents | undefined;
 const watches: Location.LocationSubscription[] = [];
@@ -74,13 +75,32 @@ export const location: LocationService = {
   },
 
   async ask(level) {
-    const {granted} = await Location.requestForegroundPermissionsAsync();
+    const held = await Location.getForegroundPermissionsAsync();
+    // Even a request with no dialog can send an Android app to the background
+    // for a moment, where it may not start its service.
+    const {granted} =
+      held.granted && held.android?.accuracy !== 'coarse'
+        ? held
+        : await Location.requestForegroundPermissionsAsync();
     if (granted && level === 'always') {
       await Location.requestBackgroundPermissionsAsync();
     }
   },
 
-  openSettings: () => Linking.openSettings(),
+  async askToNotify() {
+    if (
+      Platform.OS === 'android' &&
+      Platform.Version >= FIRST_API_THAT_ASKS_TO_NOTIFY
+    ) {
+      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+    }
+  },
+
+  // Android's page for the app has no switch for location itself.
+  openSettings: async () =>
+    Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   async use(use) {
     for (const watch of watches.splice(0)) watch.remove();

@@ -34,6 +34,8 @@ export const location: LocationService = {
       });
     }),
 
+  askToNotify: async () => {},
+
   openSettings: () =>
     Promise.reject(new UserError('recording.position.browser_settings')),
 

@@ -28,6 +28,8 @@ export interface LocationService {
   listen(events: LocationEvents): void;
   readAccess(): Promise<Access>;
   ask(level: 'whileInUse' | 'always'): Promise<void>;
+  /** For the notification of a trip, which runs whatever the answer. */
+  askToNotify(): Promise<void>;
   openSettings(): Promise<void>;
   /** Starts afresh, so a fix follows. Calls must not overlap. */
   use(use: LocationUse): Promise<void>;

@@ -168,9 +168,22 @@ export const GuidancePanel = ({guidance}: Props) => {
   const {t} = useTranslation();
   const {progress, remainingM, targetId} = guidance;
   const [isExpanded, setExpanded] = useState(false);
+  const isOnline = useAppSelector(state => state.status.isOnline);
   const [firstM, setFirstM] = useState<number>();
+  const [hasSetOff, setHasSetOff] = useState(false);
   if (firstM === undefined && progress) setFirstM(remainingM);
-  const isAtStart = Math.abs((firstM ?? remainingM) - remainingM) < START_M;
+  if (!hasSetOff && Math.abs((firstM ?? remainingM) - remainingM) >= START_M) {
+    setHasSetOff(true);
+  }
+  // A walker who has strayed needs the map, which the details half cover.
+  const isAstray =
+    progress?.phase === 'offTrack' || progress?.phase === 'wrongWay';
+  const [wasAstray, setWasAstray] = useState(isAstray);
+  if (isAstray !== wasAstray) {
+    setWasAstray(isAstray);
+    if (isAstray) setExpanded(false);
+  }
+  const checksOffline = isExpanded || (isOnline && !hasSetOff && !isAstray);
   const hasArrived = progress?.phase === 'arrived';
   return (
     <>
@@ -188,7 +201,7 @@ export const GuidancePanel = ({guidance}: Props) => {
         )}
       </View>
       {isExpanded && !hasArrived && <Details guidance={guidance} />}
-      {(isAtStart || isExpanded) && !hasArrived && !guidance.isSimulated && (
+      {checksOffline && !hasArrived && !guidance.isSimulated && (
         <ReadyOffline itemId={targetId} isQuietWhenReady />
       )}
     </>
