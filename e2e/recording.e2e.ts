@@ -77,7 +77,9 @@ test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
   expect(gpx.match(/<trkseg>/g)?.length).toBeGreaterThan(10);
 });
 
-test('a pause draws no line, an error in a screen stops nothing, and poor fixes are reported', async ({page}) => {
+test('a pause draws no line, an error in a screen stops nothing, and poor fixes are reported', async ({
+  page,
+}) => {
   const walker = await createWalker(page, TAKAO);
   await openApp(page, TAKAO);
   await button(page, 'Record').click();

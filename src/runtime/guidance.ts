@@ -3,12 +3,7 @@ import PQueue from 'p-queue';
 import {UserError} from '@/model/errors/UserError';
 import {centreOf} from '@/model/geo/bounds';
 import {hikingTimeMs} from '@/model/guidance/forecast';
-import {
-  createPlan,
-  planPoints,
-  type Plan,
-  type PlanPoint,
-} from '@/model/guidance/plan';
+import {createPlan, planPoints, type Plan} from '@/model/guidance/plan';
 import {createPlanGuide} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
 import {isSameWay} from '@/model/guidance/sameWay';
@@ -32,7 +27,7 @@ import {elevation} from '@/runtime/elevation';
 import {showError, showNotice} from '@/runtime/notices';
 import {records} from '@/runtime/records';
 import {soundAlarm, speak} from '@/services/voice/voice';
-import {store} from '@/store';
+import {store, watchState} from '@/store';
 import {showGuidance} from '@/store/guidanceSlice';
 import {describeEvent} from '@/translations/describeGuidance';
 import {i18n} from '@/translations/i18n';
@@ -122,8 +117,7 @@ const landmarks = async () =>
     name && bounds ? [{...centreOf(bounds), name}] : [],
   );
 
-const addProfile = async (it: Session, points: PlanPoint[]) => {
-  const own = await measureLine(points);
+const addProfile = async (it: Session, own: LineProfile) => {
   it.profile = await withTerrainHeights(own, elevation);
   if (it === session) publish();
 };
@@ -143,7 +137,10 @@ const begin = async (request: Request) => {
     const plan = await createPlan(points, await landmarks());
     session = {...common, plan, guide: createPlanGuide(plan, request.memory)};
     // Guidance does not wait for heights, which may have to be fetched.
-    addProfile(session, points).catch(showError);
+    const it = session;
+    measureLine(points)
+      .then(own => addProfile(it, own))
+      .catch(showError);
   }
   publish();
 };
@@ -197,6 +194,16 @@ const followEdits = async () => {
 };
 
 records.onChange(() => void followEdits().catch(showError));
+
+// Heights that were missing may be there once online.
+watchState(
+  state => state.status.isOnline,
+  isOnline => {
+    if (isOnline && session?.profile?.heights === 'missing') {
+      addProfile(session, session.profile).catch(showError);
+    }
+  },
+);
 
 export const guidance = {
   restore: () =>

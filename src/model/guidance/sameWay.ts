@@ -9,12 +9,8 @@ const stopsOf = (target: Target): readonly Stop[] =>
     ? [{lat: target.lat, lon: target.lon}]
     : target.points;
 
-/**
- * Whether guidance that began on `followed` can go on unchanged. A track still
- * being recorded is followed as it was then, so that one can retrace one's steps.
- */
+/** Whether guidance that began on `followed` can go on unchanged. */
 export const isSameWay = (followed: Target, saved: Target) => {
-  if (followed.kind === 'track' && followed.state !== 'done') return true;
   const [before, after] = [stopsOf(followed), stopsOf(saved)];
   return (
     before.length === after.length &&

@@ -3,7 +3,7 @@ import {isOnEarth} from '@/model/geo/sphere';
 import type {Fix} from '@/model/recording/types';
 
 /** What phones and browsers report. */
-export type ReceiverReport = {
+type ReceiverReport = {
   timestamp: number;
   coords: {
     latitude: number;

@@ -71,8 +71,6 @@ export const createOdometer = (onCorner?: (corner: Reading) => void) => {
   };
 };
 
-export type Odometer = ReturnType<typeof createOdometer>;
-
 export const trackStats = async (
   points: readonly LinePoint[],
   job?: Job,

@@ -124,6 +124,8 @@ const Summary = ({guidance}: Props) => {
   const {isLate, arrival} = useForecast(guidance);
   const {progress, name, isLine, remainingM} = guidance;
   const isUnderWay = progress && progress.phase !== 'arrived';
+  const arrives =
+    guidance.ascentLeftM === null ? 'guidance.arrive_level' : 'guidance.arrive';
   const headline =
     progress?.phase === 'arrived'
       ? t('guidance.phase.arrived')
@@ -151,7 +153,7 @@ const Summary = ({guidance}: Props) => {
         </Text>
         {isUnderWay && (
           <Text variant="bodySmall" style={isLate ? styles.late : styles.quiet}>
-            {t(isLate ? 'guidance.arrive_late' : 'guidance.arrive', {
+            {t(isLate ? 'guidance.arrive_late' : arrives, {
               time: clock(arrival),
             })}
           </Text>
