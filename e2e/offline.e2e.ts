@@ -1,12 +1,15 @@
 import type {Page} from '@playwright/test';
 import fc from 'fast-check';
 
-import {boundsOfRange, rangeAround} from '@/model/downloads/blocks';
+import {BLOCK_ZOOM} from '@/model/downloads/blocks';
+import {centreOf} from '@/model/geo/bounds';
 import {
   latOfMercator,
   lonOfMercator,
   mercatorX,
   mercatorY,
+  tileAt,
+  tileBounds,
 } from '@/model/geo/mercator';
 import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
 import {
@@ -24,7 +27,6 @@ import {
 } from '@e2e/support/app';
 import {
   damageTile,
-  downloadAreaInView,
   downloadCompletes,
   openBlockPicker,
   startLightDownload,
@@ -92,22 +94,24 @@ test('a downloaded area works to its very edge, and is hatched outside @acceptan
   context,
   server,
 }) => {
-  await openApp(page, TAKAO);
-  await downloadAreaInView(page);
+  await openStandardMap(page);
+  await downloadOneBlock(page);
+  await downloadCompletes(page);
   await clearCache(page);
   server.fault = FAULTS.dropped;
-  await openApp(page, TAKAO);
+  const area = tileBounds(tileAt(TAKAO, BLOCK_ZOOM));
+  await openApp(page, {...centreOf(area), zoom: 14});
   await page.getByRole('switch', {name: 'Contours'}).click();
 
   // The app believes it is online, so it asks for whatever it lacks.
   server.requests.length = 0;
-  const area = boundsOfRange(rangeAround(TAKAO));
   const {width, height} = (await mapOf(page).boundingBox())!;
   for (const [at, style] of STYLES.entries()) {
     await button(page, 'Layers').click();
     await page.getByRole('radio', {name: style, exact: true}).click();
     await button(page, 'Close').click();
-    const zoom = 13 + at;
+    // At the first zoom, the block only just fills the screen.
+    const zoom = 13.4 + at;
     const [isEast, isSouth] = [at % 2 === 1, at % 4 > 1];
     const inset = (points: number, isBack: boolean) =>
       ((isBack ? -1 : 1) * (points / 2 + 1)) / (512 * 2 ** zoom);

@@ -2,8 +2,11 @@ import {setMaxListeners} from 'node:events';
 import {crc32, deflateSync} from 'node:zlib';
 
 import {createDownloader} from '@/model/downloads/createDownloader';
+import {setsOver} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
+import {tileAt} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
+import {tileUrl} from '@/model/tiles/address';
 import {createTileSource} from '@/model/tiles/createTileSource';
 import {createHosts} from '@/model/tiles/hosts';
 import {createTileServices} from '@/model/tiles/tileServices';
@@ -72,12 +75,19 @@ type Serve = (
 
 export const servePng: Serve = url => new Response(pngOf(url));
 
-/** GSI's standard map and 10 m heights everywhere, and no other tile. */
+/** The tiles that tell a sparse height service from one that has gone. */
+export const HEIGHT_PROBES = setsOver({
+  blocks: [tileAt({lat: 36, lon: 138}, 13)],
+  layerIds: [],
+  detail: 'full',
+}).flatMap(set => (set.probe ? [tileUrl(set.tileUrlTemplate, set.probe)] : []));
+
+/** GSI's standard map and 10 m heights everywhere, and little else. */
 export const serveJapan: Serve = (url, request) => {
   if (url.endsWith('/planet')) {
     return new Response(JSON.stringify({tiles: [`${url}/{z}/{x}/{y}.pbf`]}));
   }
-  return /\/(std|dem_png)\//.test(url)
+  return /\/(std|dem_png)\//.test(url) || HEIGHT_PROBES.includes(url)
     ? servePng(url, request)
     : new Response(null, {status: 404});
 };
@@ -93,9 +103,8 @@ export const createTileRig = (options?: {
   const disk = {
     files: new Map<string, Uint8Array>(),
     freeBytes: 1e10,
-    writes: 0,
   };
-  const death = {atWrite: Infinity, announce: () => {}};
+  let announceDeath: (() => void) | undefined;
   const sqlite = openMemoryDatabase(TILE_MIGRATIONS);
   const net = {serve: servePng, isOnline: true, requests: [] as string[]};
   const unavailable = new Set<string>();
@@ -104,9 +113,10 @@ export const createTileRig = (options?: {
   const restart = () => {
     let isDead = false;
     const beforeWrite = () => {
-      if (!isDead && ++disk.writes === death.atWrite) {
+      if (!isDead && announceDeath) {
         isDead = true;
-        death.announce();
+        announceDeath();
+        announceDeath = undefined;
       }
       if (isDead) throw new Error('Killed');
     };
@@ -140,11 +150,10 @@ export const createTileRig = (options?: {
     return {store, tiles, database};
   };
 
-  /** From that write on, nothing of the running app reaches the disk. */
-  const killAtWrite = (atWrite: number) =>
-    new Promise<void>(announce => Object.assign(death, {atWrite, announce}));
+  /** From its next write on, nothing of the running app reaches the disk. */
+  const kill = () => new Promise<void>(died => (announceDeath = died));
 
-  return {...restart(), restart, killAtWrite, disk, net, unavailable, heard};
+  return {...restart(), restart, kill, disk, net, unavailable, heard};
 };
 
 /** The real downloader over a rig. `until` waits for a job to have some fields. */

@@ -46,11 +46,11 @@ export const startTileServer = async (context: BrowserContext) => {
     createServer(async (request, response) => {
       const url = `https:/${request.url}`;
       server.requests.push(url);
-      await server.onRequest();
+      const [body] = await Promise.all([
+        readMirror(url.includes('/std/') ? SAMPLE_MAP_TILE : url),
+        server.onRequest(),
+      ]);
       const {fault} = server;
-      const body = await readMirror(
-        url.includes('/std/') ? SAMPLE_MAP_TILE : url,
-      );
       response.setHeader('access-control-allow-origin', '*');
       response.setHeader('access-control-expose-headers', 'retry-after');
       if (fault) fault(response, body);

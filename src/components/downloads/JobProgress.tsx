@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {setNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import type {DownloadJob} from '@/model/downloads/types';
@@ -14,7 +15,9 @@ type Props = {
 /** How far an unfinished download has come, and what holds it up. */
 export const JobProgress = ({job, subject}: Props) => {
   const {t} = useTranslation();
-  const {state, problem, timeLeftMs} = job;
+  const {state, problem, timeLeftMs, goneIds = []} = job;
+  const isStopped = state === 'paused' || state === 'failed';
+  const waitingTone = problem === 'landmarks' ? 'info' : 'warning';
   const share = Math.min(0.99, job.done / job.total);
   const words = [t(`downloads.states.${state}`), `${Math.floor(share * 100)}%`];
   if (subject) words.unshift(subject);
@@ -26,8 +29,10 @@ export const JobProgress = ({job, subject}: Props) => {
       <Progress label={words.join(' · ')} share={share} />
       {problem && (
         <Banner
-          tone={state === 'paused' || state === 'failed' ? 'error' : 'warning'}
-          message={t(`downloads.problems.${problem}`)}
+          tone={isStopped ? 'error' : waitingTone}
+          message={t(`downloads.problems.${problem}`, {
+            names: setNames(goneIds),
+          })}
         />
       )}
     </>

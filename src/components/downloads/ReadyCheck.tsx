@@ -8,6 +8,7 @@ import {useAsync} from '@/hooks/useAsync';
 import {findGaps} from '@/model/downloads/findGaps';
 import {layersOver} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
+import type {TileId} from '@/model/geo/types';
 import {showError} from '@/runtime/notices';
 import {tiles} from '@/runtime/tiles';
 import {describeError} from '@/translations/describeError';
@@ -15,7 +16,7 @@ import {describeError} from '@/translations/describeError';
 type Props = {
   /** Memoised: the disk is read again when it changes. */
   plan: DownloadPlan;
-  onFetch: () => Promise<void>;
+  onFetch: (gaps: TileId[]) => Promise<void>;
   isQuietWhenReady?: boolean;
 };
 
@@ -29,21 +30,23 @@ export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
     progress,
   } = useAsync(useCallback(job => findGaps(tiles, plan, job), [plan]));
 
+  const fetchGaps = {
+    label: t('downloads.ready.fetch'),
+    onPress: () => onFetch(gaps?.blocks ?? []).catch(showError),
+  };
+
   if (error) return <Banner tone="error" message={describeError(error)} />;
-  if (gaps?.length && !isLoading) {
+  if (gaps?.blocks.length && !isLoading) {
     return (
       <Banner
         tone="warning"
         icon="cloud-off"
         title={t('downloads.ready.no')}
         message={t('downloads.ready.gaps', {
-          gaps: gaps.length,
+          gaps: gaps.blocks.length,
           blocks: plan.blocks.length,
         })}
-        action={{
-          label: t('downloads.ready.fetch'),
-          onPress: () => onFetch().catch(showError),
-        }}
+        action={fetchGaps}
       />
     );
   }
@@ -54,9 +57,13 @@ export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
     <Banner
       tone="success"
       title={t('downloads.ready.yes')}
-      message={t('downloads.ready.yes_message', {
-        names: storedNames(layersOver(plan)),
-      })}
+      message={t(
+        gaps?.hasLandmarks
+          ? 'downloads.ready.yes_message'
+          : 'downloads.ready.no_landmarks',
+        {names: storedNames(layersOver(plan))},
+      )}
+      action={gaps?.hasLandmarks ? undefined : fetchGaps}
     />
   );
 };

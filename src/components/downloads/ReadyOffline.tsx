@@ -12,6 +12,7 @@ import {useItemBlocks} from '@/hooks/useItemBlocks';
 import {useAppSelector} from '@/hooks/useStore';
 import {barredLayers, estimate, isCoveredBy} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
+import type {TileId} from '@/model/geo/types';
 import {downloader} from '@/runtime/downloads';
 import {newId} from '@/services/ids/newId';
 import {describeError} from '@/translations/describeError';
@@ -48,14 +49,15 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   const covering = (jobs ?? []).filter(
     job => job.state !== 'deleting' && isCoveredBy(plan, job),
   );
-  const underWay = covering.find(
+  const unfinished = covering.filter(job => job.problem !== 'landmarks');
+  const underWay = unfinished.find(
     job => job.state === 'running' || job.state === 'queued',
   );
   const subject = t('downloads.ready.subject');
-  const stopped = covering.find(job => job.problem);
-  const fetchGaps = () =>
+  const stopped = unfinished.find(job => job.problem);
+  const fetchGaps = (gaps: TileId[]) =>
     covering.length > 0
-      ? downloader.repair(covering[0].id)
+      ? downloader.repair(covering[0].id, gaps)
       : downloader.add(newId(), itemName(value.item), plan);
 
   return (

@@ -1,9 +1,18 @@
 import {findGaps} from '@/model/downloads/findGaps';
+import {visitBlock} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import {tileAt} from '@/model/geo/mercator';
 import {catalogueLayer} from '@/model/layers/catalogue';
+import type {NeedHandler} from '@/model/tiles/types';
 import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
-import {createTileRig, serveJapan, startDownloader} from '@testing/tileRig';
+import {
+  createTileRig,
+  HEIGHT_PROBES,
+  serveJapan,
+  servePng,
+  settle,
+  startDownloader,
+} from '@testing/tileRig';
 
 jest.setTimeout(60_000);
 
@@ -23,11 +32,22 @@ const openApp = async () => {
   return {...rig, ...(await startDownloader(rig))};
 };
 
-const download = async (
-  app: Awaited<ReturnType<typeof openApp>>,
-  id = 'a',
-  plan = PLAN,
-) => {
+type App = Awaited<ReturnType<typeof openApp>>;
+
+const tileRequests = ({net}: App) =>
+  net.requests.filter(url => !HEIGHT_PROBES.includes(url));
+
+const gapsOf = async ({tiles}: App, plan = PLAN) =>
+  (await findGaps(tiles, plan)).blocks;
+
+const failWhere = ({net}: App, part: string, status: number) => {
+  net.serve = (url, request) =>
+    url.includes(part)
+      ? new Response(null, {status})
+      : serveJapan(url, request);
+};
+
+const download = async (app: App, id = 'a', plan = PLAN) => {
   await app.downloader.add(id, id, plan);
   return app.until(id, {state: 'complete'});
 };
@@ -42,7 +62,7 @@ test('a block brings its map at every zoom, each tile asked for once', async () 
   const perZoom = (z: number) =>
     files.filter(key => key.startsWith(`gsi-std/${z}/`)).length;
   expect([2, 12, 13, 14, 18].map(perZoom)).toEqual([1, 1, 1, 4, 1024]);
-  expect(new Set(app.net.requests).size).toBe(app.net.requests.length);
+  expect(new Set(tileRequests(app)).size).toBe(tileRequests(app).length);
   expect(app.net.requests.join()).not.toMatch(/openstreetmap|ktgis/);
   expect(job.hasTrails).toBe(true);
   expect(job.bytes).toBe(
@@ -56,13 +76,13 @@ test('deleting one of two overlapping downloads keeps what the other needs', asy
   await download(app);
   const filesOfOne = new Map(app.disk.files);
   await download(app, 'b', {...PLAN, blocks: [BLOCK, NEXT_BLOCK]});
-  expect(new Set(app.net.requests).size).toBe(app.net.requests.length);
+  expect(new Set(tileRequests(app)).size).toBe(tileRequests(app).length);
 
   await app.downloader.remove('b');
   await app.store.clearCache();
   expect(app.disk.files).toEqual(filesOfOne);
   const both = {...PLAN, blocks: [BLOCK, NEXT_BLOCK]};
-  expect(await findGaps(app.tiles, both)).toEqual([NEXT_BLOCK]);
+  expect(await gapsOf(app, both)).toEqual([NEXT_BLOCK]);
 
   await app.downloader.remove('a');
   expect(app.disk.files.size).toBe(0);
@@ -71,30 +91,27 @@ test('deleting one of two overlapping downloads keeps what the other needs', asy
 
 test('one failing tile keeps a download from completing until it is served', async () => {
   const app = await openApp();
-  app.net.serve = (url, request) =>
-    url.includes('/std/13/')
-      ? new Response(null, {status: 500})
-      : serveJapan(url, request);
+  failWhere(app, '/std/13/', 500);
   await app.downloader.add('a', 'a', PLAN);
   await app.until('a', {state: 'queued', problem: 'server'});
   app.net.serve = serveJapan;
   app.net.requests.length = 0;
   await app.until('a', {state: 'complete'});
-  expect(app.net.requests).toEqual([expect.stringContaining('/std/13/')]);
+  expect(tileRequests(app)).toEqual([expect.stringContaining('/std/13/')]);
 });
 
 test('the check finds a damaged tile, and a repair fetches only that', async () => {
   const app = await openApp();
   await download(app);
-  expect(await findGaps(app.tiles, PLAN)).toEqual([]);
+  expect(await gapsOf(app)).toEqual([]);
   app.disk.files.set(BLOCK_FILE, app.disk.files.get(BLOCK_FILE)!.slice(1));
-  expect(await findGaps(app.tiles, PLAN)).toEqual([BLOCK]);
+  expect(await gapsOf(app)).toEqual([BLOCK]);
 
   app.net.requests.length = 0;
-  await app.downloader.repair('a');
+  await app.downloader.repair('a', [BLOCK]);
   await app.until('a', {state: 'complete'});
-  expect(app.net.requests).toHaveLength(1);
-  expect(await findGaps(app.tiles, PLAN)).toEqual([]);
+  expect(tileRequests(app)).toHaveLength(1);
+  expect(await gapsOf(app)).toEqual([]);
 });
 
 test('a full disk pauses the download, across a restart, until it is resumed', async () => {
@@ -112,21 +129,85 @@ test('a full disk pauses the download, across a restart, until it is resumed', a
   expect(app.disk.files.has(BLOCK_FILE)).toBe(true);
 });
 
-test('a map that answers 404 for everything does not count as stored', async () => {
+test.each([
+  ['gsi-std', '/std/'],
+  ['dem_png', '/dem_png/'],
+])(
+  '%s answering 404 for everything does not count as stored',
+  async (id, part) => {
+    const app = await openApp();
+    failWhere(app, part, 404);
+    await app.downloader.add('a', 'a', PLAN);
+    const job = await app.until('a', {state: 'failed', problem: 'unavailable'});
+    expect(job.goneIds).toEqual([id]);
+    expect(await gapsOf(app)).toEqual([BLOCK]);
+
+    app.net.serve = serveJapan;
+    await app.downloader.resume('a');
+    await app.until('a', {state: 'complete'});
+    expect(app.disk.files.has(`${id}/13/${BLOCK.x}/${BLOCK.y}`)).toBe(true);
+  },
+);
+
+test('a map that comes back during a download leaves no hole in it', async () => {
   const app = await openApp();
-  await app.tiles.get(STANDARD_MAP, NEXT_BLOCK);
-  app.net.serve = (url, request) =>
-    url.includes('/std/')
-      ? new Response(null, {status: 404})
+  const plan = {...PLAN, blocks: [BLOCK, NEXT_BLOCK]};
+  app.net.serve = (url, request) => {
+    const isHeldUp = url.includes(`/std/13/${NEXT_BLOCK.x}/`);
+    return url.includes('/std/')
+      ? new Response(null, {status: isHeldUp ? 500 : 404})
       : serveJapan(url, request);
-  await app.downloader.add('a', 'a', PLAN);
-  await app.until('a', {state: 'failed', problem: 'unavailable'});
-  expect(await findGaps(app.tiles, PLAN)).toEqual([BLOCK]);
+  };
+  await app.downloader.add('a', 'a', plan);
+  const {doneBlocks} = await app.until('a', {
+    state: 'queued',
+    problem: 'server',
+  });
+  expect(doneBlocks).toHaveLength(1);
 
   app.net.serve = serveJapan;
-  await app.downloader.resume('a');
+  app.downloader.reconsider();
   await app.until('a', {state: 'complete'});
   expect(app.disk.files.has(BLOCK_FILE)).toBe(true);
+});
+
+test('while peak names cannot be had, the maps are known to be whole', async () => {
+  const app = await openApp();
+  failWhere(app, 'openfreemap', 503);
+  await app.downloader.add('a', 'a', PLAN);
+  await app.until('a', {state: 'queued', problem: 'landmarks'});
+  app.net.isOnline = false;
+  app.downloader.reconsider();
+  expect(await findGaps(app.tiles, PLAN)).toEqual({
+    blocks: [],
+    hasLandmarks: false,
+  });
+  await app.until('a', {state: 'queued', problem: 'landmarks'});
+
+  const read = jest.spyOn(app.disk.files, 'get');
+  Object.assign(app.net, {serve: serveJapan, isOnline: true});
+  app.downloader.reconsider();
+  await app.until('a', {state: 'complete'});
+  expect(read).not.toHaveBeenCalled();
+  expect((await findGaps(app.tiles, PLAN)).hasLandmarks).toBe(true);
+});
+
+test('a tile that is only cached is a gap, which is filled without fetching it', async () => {
+  const app = await openApp();
+  await download(app);
+  app.net.serve = servePng;
+  const plan = {...PLAN, layerIds: ['gsi-pale']};
+  const view: NeedHandler = async ({set, tile}) =>
+    (await app.tiles.get(set, tile)).status;
+  await visitBlock(BLOCK, plan, view, async () => {});
+  await settle();
+  expect(await gapsOf(app, plan)).toEqual([BLOCK]);
+
+  app.net.requests.length = 0;
+  await download(app, 'b', plan);
+  expect(tileRequests(app)).toEqual([]);
+  await app.store.clearCache();
+  expect(await gapsOf(app, plan)).toEqual([]);
 });
 
 test('a request past the limit is refused before anything is fetched', async () => {

@@ -1,5 +1,5 @@
 import {isCancellation} from '@/model/async/cancellation';
-import {estimate, layersOf, tooLargeError} from '@/model/downloads/plan';
+import {estimate, setsOver, tooLargeError} from '@/model/downloads/plan';
 import {runPass, type PassProgress} from '@/model/downloads/runPass';
 import {createTimeLeft} from '@/model/downloads/timeLeft';
 import type {
@@ -7,6 +7,8 @@ import type {
   DownloadPlan,
   JobStore,
 } from '@/model/downloads/types';
+import {tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
 import {DiskFullError, type TileStore} from '@/model/tiles/TileStore';
 
@@ -17,7 +19,10 @@ const LAST_RETRY_MS = 30_000;
 const TILES_SIZED_PER_REPORT = 20_000;
 
 type Ports = {
-  tiles: Pick<Tiles, 'keep' | 'recheckUnavailable' | 'confirmUnavailable'>;
+  tiles: Pick<
+    Tiles,
+    'keep' | 'onRecovery' | 'recheckUnavailable' | 'confirmUnavailable'
+  >;
   store: Pick<TileStore, 'heldBytes' | 'release' | 'roomBytes'>;
   jobStore: JobStore;
   isOnline: () => boolean;
@@ -27,6 +32,8 @@ type Ports = {
 };
 
 type Outcome = Partial<DownloadJob>;
+
+const FROM_THE_START: Outcome = {doneBlocks: [], done: 0, goneIds: undefined};
 
 /** Runs downloads one at a time, and keeps at them until they lack nothing. */
 export const createDownloader = (ports: Ports) => {
@@ -75,17 +82,22 @@ export const createDownloader = (ports: Ports) => {
     progress: PassProgress,
     signal: AbortSignal,
   ): Promise<Outcome> => {
-    const layers = layersOf(job);
-    await Promise.all(layers.map(tiles.recheckUnavailable));
-    await runPass({tiles, job, signal, progress});
-    // A service that has gone answers 404 for everything, like an empty area.
-    const gone = await Promise.all(layers.map(tiles.confirmUnavailable));
-    if (gone.includes(true)) {
-      return {state: 'failed', problem: 'unavailable', doneBlocks: [], done: 0};
+    const sets = setsOver(job);
+    await Promise.all(sets.map(tiles.recheckUnavailable));
+    const {hasLandmarks} = await runPass({tiles, job, signal, progress});
+    if (progress.doneBlocks.length < job.blocks.length) {
+      return {state: 'queued', problem: 'server'};
     }
-    return progress.doneBlocks.length === job.blocks.length
-      ? {state: 'complete', problem: undefined, done: job.total}
-      : {state: 'queued', problem: 'server'};
+    // A service that has gone answers 404 for everything, like an empty area.
+    const isGone = await Promise.all(sets.map(tiles.confirmUnavailable));
+    const goneIds = sets.filter((_, at) => isGone[at]).map(({id}) => id);
+    const done = job.total;
+    if (goneIds.length > 0) {
+      return {state: 'failed', problem: 'unavailable', goneIds, done};
+    }
+    return hasLandmarks
+      ? {state: 'complete', problem: undefined, done}
+      : {state: 'queued', problem: 'landmarks', done};
   };
 
   const outcomeOf = async (error: unknown): Promise<Outcome> => {
@@ -111,10 +123,9 @@ export const createDownloader = (ports: Ports) => {
     const bytes = await store.heldBytes(id).catch(() => job.bytes);
     const isStillOurs = jobs.get(id)?.state === 'running';
     await note(id, {
-      ...progress,
       bytes,
       timeLeftMs: undefined,
-      ...(isStillOurs && outcome),
+      ...(isStillOurs && {...progress, ...outcome}),
     });
   };
 
@@ -124,7 +135,9 @@ export const createDownloader = (ports: Ports) => {
     const queued = [...jobs.values()].filter(job => job.state === 'queued');
     if (!isOnline()) {
       for (const {id, problem} of queued) {
-        if (problem !== 'offline') void note(id, {problem: 'offline'});
+        // That the maps are whole matters more than why the rest is waiting.
+        if (problem === 'offline' || problem === 'landmarks') continue;
+        void note(id, {problem: 'offline'});
       }
       return setBusy(false);
     }
@@ -151,12 +164,37 @@ export const createDownloader = (ports: Ports) => {
   };
 
   const enqueue = async (id: string, fields?: Outcome) => {
-    await halt(id);
+    const saved = change(id, {
+      ...fields,
+      // Any of its blocks may have been judged by the 404s of an outage.
+      ...(jobs.get(id)?.goneIds && FROM_THE_START),
+      state: 'queued',
+      problem: undefined,
+    });
     retries.delete(id);
-    const saved = change(id, {...fields, state: 'queued', problem: undefined});
+    await Promise.all([saved, halt(id)]);
     advance();
-    await saved;
   };
+
+  const repair = async (id: string, gaps: TileId[]) => {
+    const job = jobs.get(id);
+    if (!job) return;
+    const keys = new Set(gaps.map(tileKey));
+    const doneBlocks = job.doneBlocks.filter(key => !keys.has(key));
+    const done = Math.floor(
+      (job.total * doneBlocks.length) / job.blocks.length,
+    );
+    await enqueue(id, {doneBlocks, done});
+  };
+
+  tiles.onRecovery(setId => {
+    for (const job of jobs.values()) {
+      if (job.state === 'complete') continue;
+      if (!setsOver(job).some(({id}) => id === setId)) continue;
+      if (job.state === 'paused') void note(job.id, FROM_THE_START);
+      else enqueue(job.id, FROM_THE_START).catch(() => {});
+    }
+  });
 
   const remove = async (id: string) => {
     // Saved first, so that a killed app finishes it. A full disk may refuse that.
@@ -207,8 +245,8 @@ export const createDownloader = (ports: Ports) => {
       advance();
     },
     resume: (id: string) => enqueue(id),
-    /** Goes over every block again, and fetches what is missing or damaged. */
-    repair: (id: string) => enqueue(id, {doneBlocks: [], done: 0}),
+    /** Goes over these blocks again, and fetches what is missing or damaged. */
+    repair,
     rename: (id: string, name: string) => change(id, {name}),
     remove,
     /** The connection came or went, or the app is in front again. */

@@ -4,9 +4,8 @@ import {visitBlock} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
-import type {NeedHandler} from '@/model/tiles/types';
 
-/** The blocks that lack a tile on disk, or hold a damaged one. */
+/** The blocks whose maps or heights are missing, damaged or merely cached. */
 export const findGaps = async (
   tiles: Pick<Tiles, 'look'>,
   plan: DownloadPlan,
@@ -16,18 +15,16 @@ export const findGaps = async (
     async need => (await tiles.look(need)).status,
     signal,
   );
-  const gaps: TileId[] = [];
+  const blocks: TileId[] = [];
   for (const [index, block] of plan.blocks.entries()) {
-    let hasGap = false;
-    const handle: NeedHandler = async need => {
-      const status = hasGap ? 'unreachable' : await needs.handle(need);
-      hasGap ||= status === 'unreachable';
-      return status;
-    };
-    await visitBlock(block, plan, handle, needs.pace);
+    const isWhole = await needs.isWhole(each =>
+      visitBlock(block, plan, each, needs.pace),
+    );
     needs.finish();
-    if (hasGap) gaps.push(block);
+    if (!isWhole) blocks.push(block);
     onProgress?.((index + 1) / plan.blocks.length);
   }
-  return gaps;
+  const hasLandmarks = await needs.hasLandmarks(plan.blocks);
+  needs.finish();
+  return {blocks, hasLandmarks};
 };

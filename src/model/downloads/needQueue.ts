@@ -3,6 +3,8 @@ import QuickLRU from 'quick-lru';
 
 import {throwIfCancelled} from '@/model/async/cancellation';
 import {createPacer} from '@/model/async/pacer';
+import {visitLandmarks} from '@/model/downloads/plan';
+import type {TileId} from '@/model/geo/types';
 import {hostOf, storeKey} from '@/model/tiles/address';
 import {REQUESTS_PER_HOST} from '@/model/tiles/hosts';
 import type {NeedHandler} from '@/model/tiles/types';
@@ -45,10 +47,29 @@ export const createNeedQueue = (work: NeedHandler, signal?: AbortSignal) => {
     return answer;
   };
 
+  /** Whether every tile that `visit` asks for is stored or known to be absent. */
+  const isWhole = async (visit: (each: NeedHandler) => Promise<void>) => {
+    let hasGap = false;
+    await visit(async need => {
+      const status = await handle(need);
+      hasGap ||= status === 'unreachable';
+      return status;
+    });
+    return !hasGap;
+  };
+
+  const hasLandmarks = (blocks: TileId[]) =>
+    isWhole(async each => {
+      for (const block of blocks) {
+        await pace();
+        if (!isStopped()) await visitLandmarks(block, each);
+      }
+    });
+
   const finish = () => {
     throwIfCancelled(signal);
     if (errors.length > 0) throw errors[0];
   };
 
-  return {handle, pace, isStopped, finish};
+  return {isWhole, hasLandmarks, pace, isStopped, finish};
 };

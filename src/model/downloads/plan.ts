@@ -1,6 +1,7 @@
 import {BLOCK_ZOOM} from '@/model/downloads/blocks';
 import type {DownloadPlan} from '@/model/downloads/types';
 import {storeHeights} from '@/model/elevation/needs';
+import {sourcesIn} from '@/model/elevation/sources';
 import {UserError} from '@/model/errors/UserError';
 import {centreOf, contains, overlaps} from '@/model/geo/bounds';
 import {ancestorAt, tileBounds, tileKey} from '@/model/geo/mercator';
@@ -10,7 +11,7 @@ import {STAND_IN_ZOOMS} from '@/model/layers/layerPainter';
 import type {MapLayer} from '@/model/layers/types';
 import {SAMPLE_WATERS} from '@/model/sample/island';
 import {storeSightData} from '@/model/sight/needs';
-import type {NeedHandler} from '@/model/tiles/types';
+import type {NeedHandler, TileNeed, TileSet} from '@/model/tiles/types';
 
 const MAX_TILES = 500_000;
 /** The scale of a 1:25,000 sheet. A light download never stops short of it. */
@@ -52,6 +53,30 @@ export const layersOver = (plan: DownloadPlan) =>
     ({bounds}) =>
       !bounds || plan.blocks.some(block => overlaps(bounds, tileBounds(block))),
   );
+
+const isInSample = (block: TileId) =>
+  contains(SAMPLE_WATERS, centreOf(tileBounds(block)));
+
+/** Tiles known to exist, which tell a patchy survey from a service that has gone. */
+const HEIGHT_PROBES: Record<string, TileId | undefined> = {
+  dem5a_png: {z: 11, x: 1811, y: 809},
+  dem_png: {z: 8, x: 229, y: 94},
+  mapterhorn: {z: 5, x: 16, y: 11},
+};
+
+/** The maps and height sources that a plan relies on. */
+export const setsOver = (plan: DownloadPlan): TileSet[] => {
+  const heights = plan.blocks
+    .flatMap(block => sourcesIn(tileBounds(block)))
+    .map(({set}) => set);
+  return [
+    ...layersOver(plan),
+    ...[...new Set(heights)].map(set => ({
+      ...set,
+      probe: HEIGHT_PROBES[set.id],
+    })),
+  ];
+};
 
 const zoomsOf = ({minZoom, maxZoom}: MapLayer, {detail}: Contents) => {
   const lightZoom = Math.max(WALKING_ZOOM, maxZoom - STAND_IN_ZOOMS);
@@ -98,7 +123,17 @@ export const trailsLack = (plan: DownloadPlan) => {
   return CATALOGUE.some(covers) ? 'trails_not_chosen' : 'trails_none';
 };
 
-/** Passes `handle`, which must not reject, every tile that a block needs offline. */
+const isLandmark = ({set}: TileNeed) => set.kind === 'vector';
+
+/** Passes `handle` a block's peak names and buildings, which no map waits for. */
+export const visitLandmarks = async (block: TileId, handle: NeedHandler) => {
+  if (isInSample(block)) return;
+  await storeSightData(block, async need =>
+    isLandmark(need) ? handle(need) : 'found',
+  );
+};
+
+/** Passes `handle`, which must not reject, every map and height tile of a block. */
 export const visitBlock = async (
   block: TileId,
   contents: Contents,
@@ -106,7 +141,7 @@ export const visitBlock = async (
   pace: () => Promise<void>,
 ) => {
   // The bundled sample needs nothing from outside.
-  if (contains(SAMPLE_WATERS, centreOf(tileBounds(block)))) return;
+  if (isInSample(block)) return;
 
   const visitLayer = async (set: MapLayer) => {
     const visits: Promise<unknown>[] = [];
@@ -125,7 +160,9 @@ export const visitBlock = async (
   await Promise.all([
     storeHeights(block, handle),
     ...layersOf(contents).map(visitLayer),
-    storeSightData(block, handle),
+    storeSightData(block, async need =>
+      isLandmark(need) ? 'found' : handle(need),
+    ),
   ]);
 };
 

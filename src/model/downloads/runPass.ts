@@ -4,7 +4,6 @@ import type {DownloadJob} from '@/model/downloads/types';
 import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
-import type {NeedHandler} from '@/model/tiles/types';
 
 /** The next block fills the lines while the last one's final tiles come in. */
 const BLOCKS_AT_ONCE = 2;
@@ -24,7 +23,7 @@ type Pass = {
   progress: PassProgress;
 };
 
-/** Tries once for every tile of the blocks that are not yet done. */
+/** Tries once for what the job lacks; peak names and buildings are judged apart. */
 export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const tilesPerBlock = job.total / job.blocks.length;
   const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
@@ -57,14 +56,9 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   }, signal);
 
   const storeBlock = async (block: TileId) => {
-    let hasGap = false;
-    const handle: NeedHandler = async need => {
-      const status = await needs.handle(need);
-      hasGap ||= status === 'unreachable';
-      return status;
-    };
-    await visitBlock(block, job, handle, needs.pace);
-    if (!hasGap) progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
+    if (await needs.isWhole(each => visitBlock(block, job, each, needs.pace))) {
+      progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
+    }
   };
 
   const done = new Set(progress.doneBlocks);
@@ -74,6 +68,10 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
       await storeBlock(waiting.shift()!);
     }
   };
-  await Promise.all(Array.from({length: BLOCKS_AT_ONCE}, lane));
+  const [hasLandmarks] = await Promise.all([
+    needs.hasLandmarks(job.blocks),
+    ...Array.from({length: BLOCKS_AT_ONCE}, lane),
+  ]);
   needs.finish();
+  return {hasLandmarks};
 };

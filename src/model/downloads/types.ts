@@ -8,9 +8,9 @@ export type DownloadPlan = {
   detail: 'full' | 'light';
 };
 
-/** Why a download is not running. `offline` and `server` pass by themselves. */
+/** Why a download is not running. The first three pass by themselves. */
 export type DownloadProblem =
-  'offline' | 'server' | 'disk_full' | 'unavailable' | 'storage';
+  'offline' | 'server' | 'landmarks' | 'disk_full' | 'unavailable' | 'storage';
 
 export type DownloadJob = DownloadPlan & {
   id: string;
@@ -22,7 +22,9 @@ export type DownloadJob = DownloadPlan & {
   total: number;
   done: number;
   bytes: number;
-  /** The keys of the blocks that lack nothing. */
+  /** The sets that had stopped serving, when the problem is `unavailable`. */
+  goneIds?: string[];
+  /** The keys of the blocks that have an answer for every map and height. */
   doneBlocks: string[];
   /** A map with trails had tiles at walking scale. */
   hasTrails: boolean;

@@ -10,10 +10,8 @@ export const searchLayers = (
   categoryName: (category: LayerCategory) => string,
 ) => {
   const words = folded(query).split(/\s+/);
-  return layers.filter(({id, name, category}) => {
-    const text = folded(
-      [id, name.en, name.ja, categoryName(category)].join(' '),
-    );
+  return layers.filter(({name, category}) => {
+    const text = folded([name.en, name.ja, categoryName(category)].join(' '));
     return words.every(word => text.includes(word));
   });
 };

@@ -1,3 +1,5 @@
+import {createNanoEvents} from 'nanoevents';
+
 import type {TileId} from '@/model/geo/types';
 import {tileOfKey} from '@/model/tiles/address';
 import type {Answer, TileServices} from '@/model/tiles/tileServices';
@@ -24,6 +26,7 @@ export const createAvailability = (
   store: TileStore,
   unavailable: UnavailableSets,
 ) => {
+  const events = createNanoEvents<{recovered(setId: string): void}>();
   const watches = new Map<string, Watch>();
   const watchOf = ({id}: TileSet) => {
     const watch = watches.get(id) ?? {absentRun: 0, trustedAt: 0};
@@ -37,6 +40,7 @@ export const createAvailability = (
     if (!unavailable.has(set.id)) return;
     await store.forgetAbsences(set.id);
     unavailable.mark(set.id, false);
+    events.emit('recovered', set.id);
   };
 
   /** Asks for the known tiles now, and says whether the set is unavailable. */
@@ -56,6 +60,9 @@ export const createAvailability = (
   };
 
   return {
+    /** A set serves again, and the 404s of its outage have been forgotten. */
+    onRecovery: (listener: (setId: string) => void) =>
+      events.on('recovered', listener),
     /** Asks only for a set that is marked, in case it is back. */
     recheck: async (set: TileSet) => unavailable.has(set.id) && check(set),
     /** Asks only when the set's last answer was no tile. */

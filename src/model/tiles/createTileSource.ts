@@ -197,18 +197,19 @@ export const createTileSource = (ports: Ports) => {
   return {
     get,
     keep,
-    /** What is really on disk. */
+    /** What is really on disk, and safe from eviction and Clear cache. */
     look: async ({set, tile}: TileNeed) => {
       if (!mayHold(set, tile)) return ABSENT;
       const stored = await store.read(storeKey(set, tile));
-      // The 404s of a map that has gone do not show that nothing is there.
-      const isGone = set.kind === 'raster' && unavailable.has(set.id);
-      return isGone && !stored?.bytes ? UNREACHABLE : resultOf(stored);
+      // The 404s of a set that has gone do not show that nothing is there.
+      const isDoubted = !stored?.bytes && unavailable.has(set.id);
+      return stored?.isHeld && !isDoubted ? resultOf(stored) : UNREACHABLE;
     },
     discard: (set: TileSet, tile: TileId) => {
       unsaved.delete(storeKey(set, tile));
       return store.drop(storeKey(set, tile));
     },
+    onRecovery: availability.onRecovery,
     recheckUnavailable: availability.recheck,
     confirmUnavailable: availability.confirm,
   };

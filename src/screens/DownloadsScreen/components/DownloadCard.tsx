@@ -26,7 +26,10 @@ const Completed = ({job}: {job: DownloadJob}) => {
         <Banner tone="info" message={t('downloads.no_trails')} />
       )}
       {checked?.id === job.id ? (
-        <ReadyCheck plan={checked} onFetch={() => downloader.repair(job.id)} />
+        <ReadyCheck
+          plan={checked}
+          onFetch={gaps => downloader.repair(job.id, gaps)}
+        />
       ) : (
         <Button
           variant="outlined"
