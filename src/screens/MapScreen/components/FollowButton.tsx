@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {MapButton} from '@/components/buttons/MapButton';
@@ -12,7 +12,7 @@ import {store} from '@/store';
 import {changeMap} from '@/store/mapSlice';
 
 const GLIDE_MS = 300;
-const WALKING_ZOOM = 14;
+const WALKING_ZOOM = 15;
 const NEAR = {width: 600, height: 600};
 
 /** Keeps the position in the middle until the user drags the map. */
@@ -25,15 +25,20 @@ export const FollowButton = ({map}: {map: MapHandle | null}) => {
     map.isFollowing && status.isForeground ? position.fix : null,
   );
 
+  const targetId = useAppSelector(state => state.guidance.current?.targetId);
+  const zoomedFor = useRef(targetId);
+
   useEffect(() => {
     const {camera} = store.getState().map;
-    if (!fix || !camera) return;
+    if (!fix || !camera || !map) return;
     const {lat, lon} = fix;
+    const isSettingOff = !!targetId && targetId !== zoomedFor.current;
+    zoomedFor.current = targetId;
     // A glide from afar would draw every tile on the way.
-    if (contains(viewportOf(camera, NEAR).bounds, fix))
-      map?.moveTo({lat, lon}, GLIDE_MS);
-    else map?.moveTo({lat, lon, zoom: Math.max(camera.zoom, WALKING_ZOOM)});
-  }, [map, fix]);
+    if (isSettingOff || !contains(viewportOf(camera, NEAR).bounds, fix)) {
+      map.moveTo({lat, lon, zoom: Math.max(camera.zoom, WALKING_ZOOM)});
+    } else map.moveTo({lat, lon}, GLIDE_MS);
+  }, [map, fix, targetId]);
 
   const toggle = () => {
     dispatch(changeMap({isFollowing: !(isFollowing && hasFix)}));
