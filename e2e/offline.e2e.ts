@@ -27,6 +27,7 @@ import {
 } from '@e2e/support/app';
 import {
   damageTile,
+  DOWNLOAD_TIMEOUT_MS,
   downloadCompletes,
   openBlockPicker,
   startLightDownload,
@@ -291,7 +292,15 @@ test('a plan is checked, fetched past a full disk, and mended when damaged', asy
 
   await page.reload();
   await openTab(page, 'Downloads');
+  server.fault = (response, body) =>
+    response.req.url?.includes('openfreemap')
+      ? FAULTS.serverError(response)
+      : response.writeHead(body ? 200 : 404).end(body);
   await button(page, 'Resume').click();
+  await expect(page.getByText('maps and heights are all stored')).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+  server.fault = null;
   await downloadCompletes(page);
 
   const whole = await storedTiles(page);

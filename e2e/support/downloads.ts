@@ -2,7 +2,7 @@ import {expect, type Page} from '@playwright/test';
 
 import {button, openTab} from '@e2e/support/app';
 
-const DOWNLOAD_TIMEOUT_MS = 240_000;
+export const DOWNLOAD_TIMEOUT_MS = 240_000;
 
 /** Opens the block picker on the four blocks around the map's centre. */
 export const openBlockPicker = async (page: Page) => {
