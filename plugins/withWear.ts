@@ -6,11 +6,10 @@ import {
   withAndroidManifest,
   withAppBuildGradle,
   withDangerousMod,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-const {Manifest, Permissions} = AndroidConfig;
+const {Manifest} = AndroidConfig;
 
 const KOTLIN_PACKAGE = 'org.offlineterrainmap.watch';
 const KOTLIN_FILE = 'RecordingComplication.kt';
@@ -50,24 +49,6 @@ const withServices: ConfigPlugin<Service[]> = (config, services) =>
     return mod;
   });
 
-/** The link's library starts this service for each message, and declares nothing. */
-const withLink: ConfigPlugin = config =>
-  withServices(
-    Permissions.withPermissions(config, [
-      'android.permission.WAKE_LOCK',
-      'android.permission.FOREGROUND_SERVICE',
-      'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
-      // That kind of service needs one of a few permissions; this one has no prompt.
-      'android.permission.CHANGE_NETWORK_STATE',
-    ]),
-    [
-      named('com.wearconnectivity.WearConnectivityTask', {
-        'android:exported': 'false',
-        'android:foregroundServiceType': 'connectedDevice',
-      }),
-    ],
-  );
-
 const withWatchApp: ConfigPlugin = config =>
   withAppBuildGradle(
     withAndroidManifest(config, mod => {
@@ -85,10 +66,6 @@ const withWatchApp: ConfigPlugin = config =>
         'com.google.android.wearable.standalone',
         'false',
       );
-      // The library listens until the activity ends, and a message that it gets
-      // in the background makes it start a service that Android then forbids.
-      Manifest.getMainActivityOrThrow(mod.modResults).$['android:noHistory'] =
-        'true';
       return mod;
     }),
     mod => {
@@ -144,13 +121,10 @@ const withComplication: ConfigPlugin = config =>
     ],
   );
 
-/** Adds the watch link. With APP_TARGET=watch, the Android project is the watch app. */
+/** With APP_TARGET=watch, the Android project is the watch app. */
 const withWear: ConfigPlugin = config =>
-  withPlugins(
-    config,
-    process.env.APP_TARGET === 'watch'
-      ? [withLink, withWatchApp, withComplication]
-      : [withLink],
-  );
+  process.env.APP_TARGET === 'watch'
+    ? withComplication(withWatchApp(config))
+    : config;
 
 export default withWear;

@@ -1,3 +1,4 @@
+import {AppRegistry} from 'react-native';
 import {sendMessage, watchEvents} from 'react-native-wear-connectivity';
 
 import {createJoiner, partsOf} from '@/model/watch/parts';
@@ -7,11 +8,11 @@ const ignore = () => {};
 
 let lastId = 0;
 
-/**
- * Wear OS's Data Layer, on the phone and on the watch. Send only to a device
- * that has been heard from: on a phone with no Wear app the library calls its
- * error callback twice, which React Native treats as fatal.
- */
+// The patched library starts this task for each message and ends it after 10 s.
+// Without one, Android runs no timer while the phone is in a pocket.
+AppRegistry.registerHeadlessTask('WatchLink', () => () => new Promise(ignore));
+
+/** Wear OS's Data Layer, on the phone and on the watch. */
 export const openWatchLink = <Sent, Received>(): WatchLink<Sent, Received> => ({
   send: message => {
     for (const part of partsOf(message, ++lastId)) {
