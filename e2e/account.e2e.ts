@@ -82,14 +82,16 @@ test.describe('the trial', () => {
     await expectGround(page, 'terrain');
     await expect(lockedNotice(page)).toBeHidden();
 
-    await reopenAt(73);
-    await expect(lockedNotice(page)).toBeVisible();
-    await expectGround(page, 'hillshade');
+    // The app stays open, so the tap itself must notice the date.
+    await setClockAhead(page, 73);
     await openTool(page, '3D');
     await expect(unlockSheet(page)).toContainText('3D view is locked');
+    await expect(button(page, 'Unlock (test purchase)')).toBeInViewport();
 
     // Turning the clock back gains nothing.
     await reopenAt(2);
+    await expect(lockedNotice(page)).toBeVisible();
+    await expectGround(page, 'hillshade');
     await button(page, 'Unlock').click();
     await button(page, 'Restore purchase').click();
     await expect(unlockSheet(page)).toContainText('No earlier purchase');

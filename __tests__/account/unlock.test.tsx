@@ -13,9 +13,11 @@ import {PurchaseButtons} from '@/components/account/PurchaseButtons';
 import {createLocalBilling, NO_STORE} from '@/model/entitlement/billing';
 import {TRIAL_MS} from '@/model/entitlement/entitlement';
 import type {Billing} from '@/model/entitlement/types';
+import {saveState} from '@/persistence/savedState';
 import {entitlement, gate, startEntitlement} from '@/runtime/entitlement';
 import {secureStore} from '@/services/secureStore/secureStore';
 import {store} from '@/store';
+import {selectIsLocked} from '@/store/entitlementSlice';
 import {i18n} from '@/translations/i18n';
 
 const {keychain} = require('expo-secure-store');
@@ -53,6 +55,15 @@ test('nothing is locked until the keychain is read, which a locked phone allows'
   await entitlement.tick();
   expect(opens()).toBe(false);
   expect(store.getState().entitlement.offer).toBe('view3d');
+});
+
+test("a restart keeps a trip's map while it resumes, but not if it never does", () => {
+  saveState('entitlement', {tripKeepsMap: true});
+  startEntitlement(NO_STORE);
+  expect(selectIsLocked(store.getState(), 'terrain')).toBe(false);
+  expect(opens()).toBe(false);
+  jest.advanceTimersByTime(60_000);
+  expect(selectIsLocked(store.getState(), 'terrain')).toBe(true);
 });
 
 test('a build with no store says so, and offers nothing', async () => {

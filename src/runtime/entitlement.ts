@@ -44,10 +44,13 @@ export const startEntitlement = (chosenBilling: Billing) => {
   );
   watchState(state => state.status.isForeground, tick);
   setInterval(tick, TICK_MS);
+  // A trip takes a moment to resume after a restart, and may not resume at all.
+  setTimeout(() => selectIsOnTrip(store.getState()) || keepMap(false), TICK_MS);
   tick();
 };
 
 export const gate = (feature: LockedFeature, action: () => void) => {
+  tick();
   if (selectIsLocked(store.getState(), feature)) {
     store.dispatch(changeEntitlement({offer: feature}));
   } else {

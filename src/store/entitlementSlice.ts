@@ -40,8 +40,4 @@ const PARTS_OF_THE_MAP: LockedFeature[] = ['terrain', 'palette'];
 
 export const selectIsLocked = (state: AppState, feature: LockedFeature) =>
   state.entitlement.access.kind === 'expired' &&
-  !(
-    PARTS_OF_THE_MAP.includes(feature) &&
-    state.entitlement.tripKeepsMap &&
-    selectIsOnTrip(state)
-  );
+  !(PARTS_OF_THE_MAP.includes(feature) && state.entitlement.tripKeepsMap);

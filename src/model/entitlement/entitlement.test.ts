@@ -67,6 +67,17 @@ it('counts running time once, with the date right or set back', async () => {
   expect(phone.access).toEqual({kind: 'trial', hoursLeft: 60});
 });
 
+it('ends without waiting for storage, so that a tap sees it', async () => {
+  const phone = aPhone();
+  const app = phone.launch();
+  await app.tick();
+  const saving = app.tick();
+  phone.date += 73 * HOUR_MS;
+  const ending = app.tick();
+  expect(phone.access.kind).toBe('expired');
+  await Promise.all([saving, ending]);
+});
+
 it('does not take a failed read for a first launch', async () => {
   const phone = aPhone();
   await phone.launchAt(0);

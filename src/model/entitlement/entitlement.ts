@@ -53,16 +53,20 @@ export const createEntitlement = (
     return {firstLaunchAt, latestSeenAt, receipt};
   };
 
-  const change = (edit: (current: Entitlement) => Partial<Entitlement>) =>
-    turns.add(async () => {
-      held ??= await load();
-      const changes = edit(held);
-      held = {...held, ...changes};
-      onAccess(accessOf(held));
+  /** Once storage has been read, a change takes effect at once, and is then saved. */
+  const change = async (
+    edit: (current: Entitlement) => Partial<Entitlement>,
+  ) => {
+    if (!held) await turns.add(async () => (held ??= await load()));
+    const changes = edit(held!);
+    held = {...held!, ...changes};
+    onAccess(accessOf(held));
+    await turns.add(async () => {
       for (const [key, value] of Object.entries(changes)) {
         await secureStore.set(key, String(value));
       }
     });
+  };
 
   return {
     /** Moves the trial on. With the date set back, running time still counts. */
