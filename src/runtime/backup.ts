@@ -41,6 +41,11 @@ export const startBackup = (server: BackupServer) => {
 
   backup.allow(selectMayUpload(store.getState()));
   watchState(selectMayUpload, backup.allow);
+  // A phone that is put away runs no timers, and may not be opened for days.
+  watchState(
+    ({status, backup: {hasChanges}}) => hasChanges && !status.isForeground,
+    isDue => isDue && void backup.backUpNow(),
+  );
   // Nothing is backed up until the user acts, and they may never open Settings.
   watchState(
     state => state.backup.problem,

@@ -13,7 +13,8 @@ const FORMAT = 'offline-terrain-map-backup';
 const FORMAT_VERSION = 1;
 const POINTS_A_LINE = 250;
 const PACKED_SLICE_BYTES = 4096;
-const PLAIN_SLICE_BYTES = 16_384;
+/** fflate compresses once 8 kB wait, so small slices keep each step near that. */
+const PLAIN_SLICE_BYTES = 2048;
 const GZIP_TRAILER_BYTES = 8;
 
 export type Archive = {
