@@ -9,6 +9,7 @@ import type {
 import {recording} from '@/runtime/recording';
 import {composeWatchMap, isCurrent} from '@/runtime/watchMap';
 import {store, watchState, type AppState} from '@/store';
+import {liveDurationMs} from '@/store/recordingSlice';
 import {describeError} from '@/translations/describeError';
 import {i18n} from '@/translations/i18n';
 
@@ -40,8 +41,7 @@ const statusOf = (state: AppState): WatchStatus => {
       state: current.state,
       distanceM: current.distanceM,
       ascentM: current.ascentM,
-      durationMs:
-        current.durationMs + (current.keptAt ? Date.now() - current.keptAt : 0),
+      durationMs: liveDurationMs(current, Date.now()),
     },
     eleM: (isCurrent(fix) ? fix?.ele : null) ?? null,
     remainingM: state.guidance.current?.remainingM ?? null,

@@ -13,6 +13,9 @@ export type Recording = {
   saveError: string | null;
 };
 
+export const liveDurationMs = ({durationMs, keptAt}: Recording, now: number) =>
+  durationMs + Math.max(now - (keptAt ?? now), 0);
+
 const initialState: {current: Recording | null} = {current: null};
 
 export const recordingSlice = createSlice({

@@ -41,6 +41,16 @@ const SOURCES = [
     name: PLATEAU_TOKYO.attribution,
     url: 'https://www.mlit.go.jp/plateau/',
   },
+  {
+    key: 'geoid',
+    name: 'EGM96 (NGA, NASA)',
+    url: 'https://earth-info.nga.mil/',
+  },
+  {
+    key: 'magnetic',
+    name: 'World Magnetic Model (NOAA, BGS)',
+    url: 'https://www.ncei.noaa.gov/products/world-magnetic-model',
+  },
 ] as const;
 
 export const CreditsScreen = () => {

@@ -10,14 +10,13 @@ import {
   formatDuration,
   formatHeight,
 } from '@/model/units/format';
-import type {Recording} from '@/store/recordingSlice';
+import {liveDurationMs, type Recording} from '@/store/recordingSlice';
 
 export const RecordingFigures = ({recording}: {recording: Recording}) => {
   const {t} = useTranslation();
   const units = useUnits();
   const now = useNow(1000);
   const eleM = useAppSelector(state => state.position.fix?.ele);
-  const sinceKeptMs = Math.max(now - (recording.keptAt ?? now), 0);
   return (
     <FigureRow>
       <Figure
@@ -27,7 +26,7 @@ export const RecordingFigures = ({recording}: {recording: Recording}) => {
       />
       <Figure
         label={t('recording.figures.duration')}
-        value={formatDuration(recording.durationMs + sinceKeptMs)}
+        value={formatDuration(liveDurationMs(recording, now))}
       />
       <Figure
         label={t('recording.figures.elevation')}
