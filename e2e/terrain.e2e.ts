@@ -128,6 +128,37 @@ test.describe('on real ground', () => {
     await expect(readout(page)).toHaveText(/0 m\s+Sea/);
   });
 
+  test('heights and relief are right after the GPU is lost', async ({page}) => {
+    await page.addInitScript(() => {
+      const contexts = new Set<any>();
+      const {getContext} = OffscreenCanvas.prototype as any;
+      Object.assign(OffscreenCanvas.prototype, {
+        getContext(...args: unknown[]) {
+          const context = getContext.apply(this, args);
+          if (args[0] === 'webgl2') contexts.add(context);
+          return context;
+        },
+      });
+      Object.assign(window, {contexts});
+    });
+    await openApp(page, OFF_ENOSHIMA);
+    await mapIsDrawn(page);
+    const lost = await page.evaluate(() =>
+      [...(window as any).contexts].map(context => {
+        context.getExtension('WEBGL_lose_context').loseContext();
+        return context.isContextLost();
+      }),
+    );
+    expect(lost).toContain(true);
+
+    await moveMap(page, {lat: 47.27, lon: 11.39, zoom: 12});
+    await expect(readout(page)).toHaveText(/^5[78]\d m/);
+    expect(await hatchShare(page)).toBeLessThan(0.005);
+    const isLand = (_: number, green: number, blue: number) =>
+      green - blue > 10;
+    expect(await shareOf(page, isLand)).toBeGreaterThan(0.5);
+  });
+
   test('contours and slope classes draw with no signal', async ({
     page,
     network,

@@ -39,8 +39,13 @@ export type Renderer = {
   toFile(steps: Step[], format: FileFormat): Uint8Array;
 };
 
-/** Draws pictures on the thread that created it. */
-export const createRenderer = (skia: typeof Skia): Renderer => {
+export type MakeSurface = (sidePx: number) => SkSurface | null;
+
+/** Draws pictures on the thread that created it; on its GPU, unless given a surface. */
+export const createRenderer = (
+  skia: typeof Skia,
+  makeSurface?: MakeSurface,
+): Renderer => {
   'worklet';
   const effects = new Map<string, SkRuntimeEffect>();
   const crc = createCrc();
@@ -87,7 +92,12 @@ export const createRenderer = (skia: typeof Skia): Renderer => {
     if (!scratch || scratch.width() < side) {
       scratch?.dispose();
       scratch = undefined;
-      scratch = need(skia.Surface.MakeOffscreen(side, side), 'no surface');
+      scratch = need(
+        makeSurface
+          ? makeSurface(side)
+          : skia.Surface.MakeOffscreen(side, side),
+        'no surface',
+      );
     }
     return scratch;
   };
