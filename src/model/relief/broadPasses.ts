@@ -111,7 +111,7 @@ half4 main(float2 p) {
   p.y += ${REACH_BLOCKS};
   float3 mean = ${blurredTexture(SOUTH)};
   float roughness = exp(7.0 * mean.r - 7.0);
-  float noise = 1.35 * (exp(7.0 * mean.g - 7.0) + 0.35 * roughness + 0.012);
+  float noise = 1.55 * (exp(7.0 * mean.g - 7.0) + 0.35 * roughness + 0.012);
   float steepness = 2.25 * mean.b * mean.b;
   float rough = roughness / 0.042, steep = steepness / 0.14;
   float calm = 1.0 / ((1.0 + rough * rough * rough) * (1.0 + steep * steep));

@@ -115,6 +115,10 @@ half4 main(float2 p) {
   float edge = limited(9.0 * size * clearance(signals.y, noise));
   float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.28 * (extra.x + extra.y)) / size - 1.14;
   float fine = help * edge * edgeTone - hollow * mix(0.26, 3.0, help * help * help);
+  // Paths on a hillside: a tread lighter than the slope, between darker banks.
+  float hillside = dot(outer.xy, outer.xy);
+  float steeper = dot(extra, outer.xy) * inversesqrt(hillside + 1e-4) / size;
+  fine -= scale.closeness * hillside / (hillside + 0.04) * (0.4 * edge * steeper + 0.35 * hollow);
 
   // Creases stay sharp, and overviews are smoothed as a cartographer would.
   slope = mix(slope, inner.xy, 0.5 - 0.5 * ground.calm);
@@ -126,7 +130,7 @@ half4 main(float2 p) {
   float gully = limited((outer.z - 0.5 * inner.z - 0.3 * middle.z) * boost * boost);
 
   float tone = (broad.x + dot(shade, float3(lit, -steep, -gully))) * (1.0 + 0.45 * scale.overview) +
-    detail * 1.6 * limited(fine / 1.6) * mix(1.0, 0.35, sqrt(scale.overview));
+    detail * 1.45 * limited(fine / 1.45) * mix(1.0, 0.35, sqrt(scale.overview));
   float warmth = land * (broad.y - fineWarmth * hollow * help);
 
   float stored = tone < 0.0

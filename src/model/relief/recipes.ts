@@ -16,11 +16,11 @@ export type Recipe = {
 };
 
 const STANDARD: Recipe = {
-  shade: [0.58, 0.33, 0.06],
-  broadShade: [0.22, 0.1, 0.15],
+  shade: [0.56, 0.3, 0.04],
+  broadShade: [0.23, 0.12, 0.19],
   detail: 1,
   flatBoost: 1,
-  broadWarmth: 0.7,
+  broadWarmth: 0.85,
   fineWarmth: 1,
 };
 
@@ -28,7 +28,13 @@ const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};
 
 const RECIPES: Record<TerrainLook['style'], Recipe> = {
   standard: STANDARD,
-  plains: {...STANDARD, shade: [0.65, 0.5, 0.12], detail: 0.8, flatBoost: 1.2, broadWarmth: 0.4},
+  plains: {
+    ...STANDARD,
+    shade: [0.65, 0.5, 0.12],
+    detail: 0.8,
+    flatBoost: 1.2,
+    broadWarmth: 0.4,
+  },
   mountains: {
     ...STANDARD,
     shade: [0.72, 0.3, 0.07],

@@ -52,6 +52,22 @@ test.each([0, 45, 90, 135])(
   },
 );
 
+test.each([45, 135, 225, 315])(
+  'a path 1.5 m wide shows on a 35° slope that rises towards %d°',
+  async degrees => {
+    const hillside = await draw(
+      surveyOf(32, 1, (x, y) => {
+        const up = across(x, y, degrees);
+        return 900 + 0.7 * up * (1 - Math.exp(-((up / 1.1) ** 2)));
+      }),
+    );
+    const row = [12, 13, 14, 15, 16, 17, 18, 19, 20].map(x =>
+      greyAt(hillside, x, 16),
+    );
+    expect(Math.max(...row) - Math.min(...row)).toBeGreaterThan(60);
+  },
+);
+
 test('the detail slider sets how strongly a ditch shows', async () => {
   const field = surveyOf(32, 1, x => 50 + ditchM(x - 16) / 2);
   const greys: number[] = [];
