@@ -38,7 +38,10 @@ test('the command draws a GeoTIFF with holes, by relative paths', async () => {
   const survey = surveyOf(50, 5, coastAt);
   const heights = Float32Array.from(survey.heights);
   const file = writeArrayBuffer(
-    heights.map(metres => (Number.isNaN(metres) ? -9999 : metres)),
+    // One value is tagged as no data, and the others are its usual stand-ins.
+    heights.map((metres, at) =>
+      Number.isNaN(metres) ? [-999, -9999, -3.4e38][at % 3] : metres,
+    ),
     {
       width: 50,
       height: 50,
@@ -46,7 +49,7 @@ test('the command draws a GeoTIFF with holes, by relative paths', async () => {
       ModelTiepoint: [0, 0, 0, 400000, 3900000, 0],
       GTModelTypeGeoKey: 1,
       ProjectedCSTypeGeoKey: 32654,
-      GDAL_NODATA: '-9999',
+      GDAL_NODATA: '-999',
     },
   );
   writeFileSync(join(folder, 'in.tif'), Buffer.from(file));

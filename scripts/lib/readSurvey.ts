@@ -5,6 +5,8 @@ import {fromArrayBuffer} from 'geotiff';
 import type {Survey} from '@scripts/lib/drawSurvey';
 
 const GEOGRAPHIC_MODEL = 2;
+/** Copies often lose the no-data tag, and keep its -9999, -32768 or -3.4e38. */
+const UNTAGGED_NO_DATA_M = 9999;
 
 /** Reads the first band of a projected GeoTIFF. */
 export const readSurvey = async (path: string): Promise<Survey> => {
@@ -17,7 +19,9 @@ export const readSurvey = async (path: string): Promise<Survey> => {
   const noData = Math.fround(image.getGDALNoData() ?? NaN);
   return {
     heights: Float32Array.from(band).map(metres =>
-      metres === noData ? NaN : metres,
+      metres === noData || Math.abs(metres) >= UNTAGGED_NO_DATA_M
+        ? NaN
+        : metres,
     ),
     width: image.getWidth(),
     height: image.getHeight(),
