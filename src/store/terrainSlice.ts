@@ -5,7 +5,12 @@ import {
 } from '@reduxjs/toolkit';
 
 import {TERRAIN_ID} from '@/model/layers/catalogue';
-import type {Palette, TerrainLook, TerrainStyle} from '@/model/relief/types';
+import {
+  DEFAULT_LOOK,
+  type Palette,
+  type TerrainLook,
+  type TerrainStyle,
+} from '@/model/relief/types';
 import type {AppState} from '@/store';
 import {selectIsLocked} from '@/store/entitlementSlice';
 
@@ -20,17 +25,13 @@ type TerrainState = {
 
 const initialState: TerrainState = {
   style: 'standard',
-  detail: 0.5,
+  detail: DEFAULT_LOOK.detail,
   palette: null,
   showsContours: false,
   showsMeshes: false,
 };
 
-const LOCKED_LOOK: TerrainLook = {
-  style: 'hillshade',
-  detail: 0.5,
-  palette: null,
-};
+const LOCKED_LOOK: TerrainLook = {...DEFAULT_LOOK, style: 'hillshade'};
 
 export const terrainSlice = createSlice({
   name: 'terrain',
