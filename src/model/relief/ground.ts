@@ -42,7 +42,7 @@ struct Scale {
   float overview;
   // Below 1 where cells are finer than a laser survey, whose noise they enlarge.
   float trust;
-  // Near 1 where cells are fine enough to hold a path, and 0 by 10 m.
+  // Near 1 where cells are fine enough to hold a path, and near 0 by 5 m.
   float closeness;
 };
 
@@ -50,9 +50,9 @@ Scale scaleAt(float row) {
   float cell = cellCm(row);
   float octaves = max(0.0, log2(cell / 1000.0));
   float fineness = min(1.0, cell / 80.0);
-  float coarseness = cell / 400.0;
+  float coarseness = cell * cell / (260.0 * 260.0);
   return Scale(exp2(0.3 * octaves) / cell, min(1.0, octaves / 4.0), fineness * sqrt(fineness),
-    1.0 / (1.0 + coarseness * coarseness * coarseness));
+    1.0 / (1.0 + coarseness * coarseness));
 }
 
 // Heights are read as unsigned codes and given their sign four at a time.
