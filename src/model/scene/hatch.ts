@@ -35,6 +35,10 @@ const hatched = (under: Picture): Picture => ({
   inputs: [{picture: under, filter: 'linear'}],
 });
 
+export const BARE_HATCH = hatched(CLEAR);
+
 /** What the map shows for a tile: its picture, hatched if it is missing. */
-export const shownPicture = ({picture, state}: PaintedTile): Picture =>
-  state === 'missing' ? hatched(picture ?? CLEAR) : (picture ?? CLEAR);
+export const shownPicture = ({picture, state}: PaintedTile): Picture => {
+  if (state !== 'missing') return picture ?? CLEAR;
+  return picture ? hatched(picture) : BARE_HATCH;
+};

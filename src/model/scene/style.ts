@@ -4,7 +4,12 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 
 import {TILE_CELLS} from '@/model/geo/mercator';
-import type {PaintedSource, Scene, SceneSource} from '@/model/scene/types';
+import type {
+  PaintedSource,
+  Scene,
+  SceneLayer,
+  SceneSource,
+} from '@/model/scene/types';
 
 /** What shows until a tile is drawn. */
 export const BLANK_STYLE: StyleSpecification = {
@@ -15,10 +20,14 @@ export const BLANK_STYLE: StyleSpecification = {
   ],
 };
 
-/** Parts run bottom first. */
+const isPicture = ({type}: SceneLayer) => Number(type === 'raster');
+
+/** Parts run bottom first, but every picture lies under all lines and labels. */
 export const composeScene = (parts: (Scene | undefined)[]): Scene => ({
   sources: Object.assign({}, ...parts.map(part => part?.sources)),
-  layers: parts.flatMap(part => part?.layers ?? []),
+  layers: parts
+    .flatMap(part => part?.layers ?? [])
+    .sort((a, b) => isPicture(b) - isPicture(a)),
   credits: parts.flatMap(part => part?.credits ?? []),
   terrain: parts.findLast(part => part?.terrain)?.terrain,
 });

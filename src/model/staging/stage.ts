@@ -1,6 +1,7 @@
 import {tileKey} from '@/model/geo/mercator';
-import type {Drawing} from '@/model/pictures/types';
+import type {Drawing, Picture} from '@/model/pictures/types';
 import {drawTile} from '@/model/scene/drawTile';
+import {BARE_HATCH} from '@/model/scene/hatch';
 import type {PaintQueue} from '@/model/scene/paintQueue';
 import type {PaintedSource} from '@/model/scene/types';
 import type {StagedTile} from '@/model/staging/cover';
@@ -31,6 +32,7 @@ export const createStage = (
 ) => {
   /** Least recently wanted first. `stale` files are drawn again when wanted. */
   const written = new Map<string, 'complete' | 'partial' | 'stale'>();
+  const hatchedKeys = new Set<string>();
   const underWay = new Map<string, AbortController>();
   const writes = new Set<Promise<unknown>>();
   let wanted: StagedTile[] = [];
@@ -38,21 +40,31 @@ export const createStage = (
 
   const pathOf = (key: string) => `${folder}/${key}.png`;
 
+  const encode = async (picture: Picture, isOpaque: boolean) =>
+    picture.kind === 'encoded'
+      ? picture.bytes
+      : drawing.toFile(picture, isOpaque ? 'jpeg' : 'png');
+
+  /** Tells whether the file changed. */
   const write = async ({tile}: StagedTile, signal: AbortSignal) => {
+    const key = tileKey(tile);
     const arrivalsBefore = arrivals;
-    const {drawn, isComplete} = await drawTile(
+    const {drawn: isChanged, isComplete} = await drawTile(
       source,
       tile,
       {scale, signal},
-      async (picture, isOpaque) =>
-        picture.kind === 'encoded'
-          ? picture.bytes
-          : drawing.toFile(picture, isOpaque ? 'jpeg' : 'png'),
+      async (picture, isOpaque) => {
+        // With a weak signal this is retried for hours, on battery.
+        if (picture === BARE_HATCH && hatchedKeys.has(key)) return false;
+        await files.write(pathOf(key), await encode(picture, isOpaque));
+        if (picture === BARE_HATCH) hatchedKeys.add(key);
+        else hatchedKeys.delete(key);
+        return true;
+      },
     );
-    await files.write(pathOf(tileKey(tile)), drawn);
     const unfinished = arrivals === arrivalsBefore ? 'partial' : 'stale';
-    written.set(tileKey(tile), isComplete ? 'complete' : unfinished);
-    return true;
+    written.set(key, isComplete ? 'complete' : unfinished);
+    return isChanged;
   };
 
   const begin = async (staged: StagedTile) => {
@@ -64,12 +76,12 @@ export const createStage = (
       .run({...staged, signal}, () => write(staged, signal))
       .catch(error => void (signal.aborted || onError(error)));
     writes.add(writing);
-    const isWritten = await writing;
+    const isChanged = await writing;
     writes.delete(writing);
     if (underWay.get(key) === job) underWay.delete(key);
-    if (!isWritten) return;
+    if (isChanged === undefined) return;
     if (written.get(key) === 'stale') want(wanted);
-    onWrite(underWay.size === 0);
+    if (isChanged) onWrite(underWay.size === 0);
   };
 
   const want = (tiles: StagedTile[]) => {
@@ -91,6 +103,7 @@ export const createStage = (
       if (written.size + underWay.size <= keys.size + SPARE_FILES) break;
       if (keys.has(key)) continue;
       written.delete(key);
+      hatchedKeys.delete(key);
       files.remove(pathOf(key)).catch(onError);
     }
   };

@@ -32,21 +32,26 @@ const rig = (paint = async (_tile): Promise<unknown> => {}) => {
       maxZoom: 20,
       paint: async tile => {
         painted.push(tileKey(tile));
-        await paint(tile);
-        return {state: 'complete', picture: {kind: 'encoded'}};
+        const whole = {state: 'complete', picture: {kind: 'encoded'}};
+        return (await paint(tile)) ?? whole;
       },
     },
   };
   const files = {
-    write: async path => void disk.add(path),
+    write: jest.fn(async path => void disk.add(path)),
     remove: async path => void disk.delete(path),
   };
-  const stage = createStage({files, queue} as any, source, 'a', () => {});
+  const stage = createStage(
+    {files, queue, drawing: {toFile: async () => {}}} as any,
+    source,
+    'a',
+    () => {},
+  );
   const show = view => {
     queue.centreOn(view);
     stage.want(coverOf(view, source));
   };
-  return {disk, painted, source, show};
+  return {disk, files, painted, source, show, stage};
 };
 
 beforeEach(() => jest.useFakeTimers());
@@ -118,4 +123,18 @@ test('the folder stays bounded over a pan of 1,000 tiles', async () => {
       coverOf({...VIEW, lon}, source).length + SPARE_FILES,
     );
   }
+});
+
+test('a tile that is still missing is tried again, but not written again', async () => {
+  const {files, painted, show, stage} = rig(async () => ({
+    state: 'missing',
+    picture: null,
+  }));
+  show(VIEW);
+  await jest.runAllTimersAsync();
+  const count = painted.length;
+  stage.heal();
+  await jest.runAllTimersAsync();
+  expect(painted).toHaveLength(2 * count);
+  expect(files.write).toHaveBeenCalledTimes(count);
 });

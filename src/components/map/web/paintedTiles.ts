@@ -77,8 +77,8 @@ export const createPaintedTiles = (engine: Engine) => {
     return `painted://${name}/{z}/{x}/{y}`;
   };
 
-  const retryAll = () => feeds.forEach(({retry}) => retry());
-  engine.on('idle', retryAll);
+  // Only when idle, or a slow device would never finish one round of retries.
+  engine.on('idle', () => feeds.forEach(({retry}) => retry()));
 
   return {
     /** Gives the tile address, which replaces this source's last. */
@@ -86,7 +86,7 @@ export const createPaintedTiles = (engine: Engine) => {
     drop,
     heal: () => {
       arrivals++;
-      retryAll();
+      engine.triggerRepaint();
     },
     close: () => [...feeds.keys()].forEach(drop),
   };
