@@ -92,6 +92,7 @@ test.describe('the trial', () => {
     await reopenAt(2);
     await expect(lockedNotice(page)).toBeVisible();
     await expectGround(page, 'hillshade');
+    await expect(page.getByRole('switch', {name: 'Contours'})).toBeChecked();
     await button(page, 'Unlock').click();
     await button(page, 'Restore purchase').click();
     await expect(unlockSheet(page)).toContainText('No earlier purchase');

@@ -1,6 +1,7 @@
+import {TextDecoder} from 'node:util';
+
 import type {Skia as RealSkia} from '@shopify/react-native-skia';
 
-import {TextDecoder} from 'node:util';
 import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
 
 /** Real Skia on the CPU, with the phone binding's own ways added. */

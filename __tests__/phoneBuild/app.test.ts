@@ -34,8 +34,12 @@ describe('prebuild', () => {
   });
 
   test("keeps tiles out of the phone's own backup", () => {
-    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('@xml/data_extraction_rules');
-    expect(read('ios/OfflineTerrainMap/AppDelegate.swift')).toContain('isExcludedFromBackup');
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+      '@xml/data_extraction_rules',
+    );
+    expect(read('ios/OfflineTerrainMap/AppDelegate.swift')).toContain(
+      'isExcludedFromBackup',
+    );
   });
 
   test('lets iOS locate and speak while locked, with no microphone', () => {
