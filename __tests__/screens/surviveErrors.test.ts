@@ -1,0 +1,12 @@
+import {surviveErrors} from '@/app/surviveErrors';
+import {store} from '@/store';
+
+test('an uncaught error is shown, and reaches the system as not fatal', () => {
+  const system = jest.fn();
+  const error = new Error('a bad press');
+  ErrorUtils.setGlobalHandler(system);
+  surviveErrors();
+  ErrorUtils.reportFatalError(error);
+  expect(system.mock.calls).toEqual([[error, false]]);
+  expect(store.getState().status.notice).toContain('a bad press');
+});
