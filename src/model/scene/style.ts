@@ -20,14 +20,21 @@ export const BLANK_STYLE: StyleSpecification = {
   ],
 };
 
-const isPicture = ({type}: SceneLayer) => Number(type === 'raster');
+const LEVELS: Record<SceneLayer['type'], number> = {
+  raster: 0,
+  fill: 1,
+  'fill-extrusion': 1,
+  line: 1,
+  circle: 2,
+  symbol: 2,
+};
 
-/** Parts run bottom first, but every picture lies under all lines and labels. */
+/** Parts run bottom first, with pictures under lines, and pins and labels on top. */
 export const composeScene = (parts: (Scene | undefined)[]): Scene => ({
   sources: Object.assign({}, ...parts.map(part => part?.sources)),
   layers: parts
     .flatMap(part => part?.layers ?? [])
-    .sort((a, b) => isPicture(b) - isPicture(a)),
+    .sort((a, b) => LEVELS[a.type] - LEVELS[b.type]),
   credits: parts.flatMap(part => part?.credits ?? []),
   terrain: parts.findLast(part => part?.terrain)?.terrain,
 });

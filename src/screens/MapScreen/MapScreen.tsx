@@ -30,6 +30,9 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   const dispatch = useAppDispatch();
   const {top, left, right} = useSafeAreaInsets();
   const {camera, showsGrid} = useAppSelector(state => state.map);
+  const isOnPosition = useAppSelector(
+    state => state.map.isFollowing && state.position.fix !== null,
+  );
   const [map, setMap] = useState<MapHandle | null>(null);
   const [showsLayers, setShowsLayers] = useState(false);
   const presses = useItemPresses();
@@ -41,7 +44,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
       {camera ? (
         <AppMap
           ref={setMap}
-          hasCentreCross
+          hasCentreCross={!isOnPosition}
           {...presses}
           onPan={() => dispatch(changeMap({isFollowing: false}))}
           onSettle={({lat, lon, zoom, bearing}) =>
