@@ -15,31 +15,41 @@ export const cameraOf = (engine: Engine): Camera => ({
 });
 
 export const watchGestures = (engine: Engine, props: () => MapViewProps) => {
-  let holding: ReturnType<typeof setTimeout> | undefined;
+  let held: {at: LngLat; since: number} | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let wasLongPress = false;
-  const letGo = () => clearTimeout(holding);
-  const hold = (at: LngLat) => {
+  const letGo = () => {
+    clearTimeout(timer);
+    held = undefined;
+  };
+  const longPress = () => {
+    if (!held) return;
+    wasLongPress = true;
+    props().onLongPress?.(placeOf(held.at));
+    letGo();
+  };
+  const hold = (at: LngLat, {timeStamp}: Event) => {
+    letGo();
     wasLongPress = false;
     if (!props().onLongPress) return;
-    holding = setTimeout(() => {
-      wasLongPress = true;
-      props().onLongPress?.(placeOf(at));
-    }, LONG_PRESS_MS);
+    held = {at, since: timeStamp};
+    timer = setTimeout(longPress, LONG_PRESS_MS);
   };
+  // A busy page handles the release before a timer that is already due.
+  const release = ({originalEvent}: {originalEvent: Event}) =>
+    held && originalEvent.timeStamp - held.since >= LONG_PRESS_MS
+      ? longPress()
+      : letGo();
 
   engine.on('mousedown', ({lngLat, originalEvent}) => {
-    if (originalEvent.button === 0) hold(lngLat);
+    if (originalEvent.button === 0) hold(lngLat, originalEvent);
   });
-  engine.on('touchstart', ({lngLat, points}) =>
-    points.length === 1 ? hold(lngLat) : letGo(),
+  engine.on('touchstart', ({lngLat, points, originalEvent}) =>
+    points.length === 1 ? hold(lngLat, originalEvent) : letGo(),
   );
-  for (const end of [
-    'mouseup',
-    'mouseout',
-    'touchend',
-    'touchcancel',
-    'remove',
-  ] as const) {
+  engine.on('mouseup', release);
+  engine.on('touchend', release);
+  for (const end of ['mouseout', 'touchcancel', 'remove'] as const) {
     engine.on(end, letGo);
   }
   engine.on('dragstart', () => {
