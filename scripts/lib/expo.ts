@@ -10,7 +10,7 @@ export const EXPO_ENV = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** What the page loads by address instead of through the bundle. */
+/** Loaded by address. Many servers know no type for .mjs, so it becomes .js. */
 const VENDOR_FILES = [
   'canvaskit-wasm/bin/full/canvaskit.wasm',
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
@@ -25,7 +25,10 @@ export const runExpo = (args: string[], env: Record<string, string> = {}) =>
 export const copyVendorFiles = () => {
   mkdirSync('public/vendor', {recursive: true});
   for (const file of VENDOR_FILES) {
-    copyFileSync(`node_modules/${file}`, `public/vendor/${basename(file)}`);
+    copyFileSync(
+      `node_modules/${file}`,
+      `public/vendor/${basename(file).replace('.mjs', '.js')}`,
+    );
   }
 };
 

@@ -24,7 +24,7 @@ import {BLANK_STYLE} from '@/model/scene/style';
 import {EMPTY_SCENE, type Camera, type Scene} from '@/model/scene/types';
 import {onTilesMayHaveArrived} from '@/runtime/tiles';
 
-setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+setWorkerUrl('/vendor/maplibre-gl-worker.js');
 // The paint queue orders the work; tiles that wait on the network must not
 // use up the engine's own limit.
 setMaxParallelImageRequests(1024);
