@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {format as formatDate} from 'date-fns';
 
 import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog, type Closable} from '@/components/dialogs/Dialog';
 import {Choice} from '@/components/inputs/Choice';
 import {SwitchRow} from '@/components/inputs/SwitchRow';
@@ -50,7 +51,7 @@ const OpenExport = ({ids, onClose}: Props) => {
       title={t('transfer.export.action')}
       actions={
         <>
-          <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+          <CancelButton onPress={onClose} />
           <Button
             label={t('transfer.export.action')}
             disabled={items.length === 0 || task.status === 'running'}

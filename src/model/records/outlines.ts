@@ -6,12 +6,12 @@ import type {Bounds, LatLon} from '@/model/geo/types';
 import {batchesOf} from '@/model/records/batches';
 import {placesOf, type PathRole} from '@/model/records/geometry';
 import type {Item} from '@/model/records/types';
+import {worldSize} from '@/model/scene/camera';
 
 /** Each level looks exact up to its zoom. Coarsest first. */
 export const LEVEL_ZOOMS = [5, 8, 11, 13, 15, 18];
 const FINEST_LEVEL = LEVEL_ZOOMS.length - 1;
 const TOLERANCE_POINTS = 0.7;
-const WORLD_POINTS_AT_ZOOM_0 = 512;
 const PIECE_VERTICES = 500;
 /** A polygon cannot be cut into pieces, so a huge one loses detail. */
 const MAX_RING_VERTICES = 10_000;
@@ -38,7 +38,7 @@ export const levelAt = (zoom: number) => {
 
 /** The width of a screen point as a share of the world's. */
 export const pointWidthAt = (level: number) =>
-  1 / (WORLD_POINTS_AT_ZOOM_0 * 2 ** LEVEL_ZOOMS[level]);
+  1 / worldSize(LEVEL_ZOOMS[level]);
 
 /** Each run starts where the one before ends. */
 const runsOf = <Entry>(entries: Entry[]) => {

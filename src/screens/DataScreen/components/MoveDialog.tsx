@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog} from '@/components/dialogs/Dialog';
 import {Icon} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
@@ -33,9 +33,7 @@ export const MoveDialog = ({item, onClose, onChoose}: Props) => {
       isOpen
       onClose={onClose}
       title={t('records.tree.move_title', {name: itemName(item)})}
-      actions={
-        <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-      }>
+      actions={<CancelButton onPress={onClose} />}>
       <View role="radiogroup">
         {choices.map(({id, title, depth}) => (
           <View key={id ?? ''} style={indentAt(depth)}>

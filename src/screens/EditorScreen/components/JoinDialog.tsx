@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {Button} from '@/components/buttons/Button';
+import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog} from '@/components/dialogs/Dialog';
 import {TextField} from '@/components/inputs/TextField';
 import {ListRow} from '@/components/lists/ListRow';
@@ -43,9 +43,7 @@ export const JoinDialog = ({draft, onClose, onChoose}: Props) => {
       isOpen
       onClose={onClose}
       title={t('records.editor.join_with')}
-      actions={
-        <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-      }>
+      actions={<CancelButton onPress={onClose} />}>
       <TextField
         label={t('records.search')}
         value={search}
