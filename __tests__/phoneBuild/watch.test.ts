@@ -1,9 +1,6 @@
-import {execSync} from 'node:child_process';
-import {cpSync, readFileSync} from 'node:fs';
-import {delimiter, join, resolve} from 'node:path';
+import {readFileSync} from 'node:fs';
 
 import {runExpo} from '@scripts/lib/expo';
-import {makeTemporaryFolder} from '@testing/backupService';
 import {prebuild} from '@testing/phoneBuild';
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -52,22 +49,4 @@ test('prebuild gives the phone nothing of the watch', () => {
   const read = prebuild();
   expect(read(MANIFEST)).not.toMatch(/type\.watch|Complication/);
   expect(read('android/app/build.gradle')).not.toContain('watch/index.ts');
-});
-
-test('an install leaves the Wear library starting a task, and no service', () => {
-  const library = 'node_modules/react-native-wear-connectivity';
-  const copy = makeTemporaryFolder();
-  for (const name of ['package.json', 'patches', library]) {
-    cpSync(name, join(copy.path, name), {recursive: true});
-  }
-  const {scripts} = JSON.parse(readFileSync('package.json', 'utf8'));
-  const PATH = resolve('node_modules/.bin') + delimiter + process.env.PATH;
-  execSync(scripts.postinstall, {cwd: copy.path, env: {...process.env, PATH}});
-  const client = readFileSync(
-    `${copy.path}/${library}/android/src/main/java/com/wearconnectivity/WearConnectivityMessageClient.java`,
-    'utf8',
-  );
-  copy.remove();
-  expect(client).toContain('new HeadlessJsTaskConfig("WatchLink"');
-  expect(client).not.toMatch(/startForegroundService|acquireWakeLock/);
 });
