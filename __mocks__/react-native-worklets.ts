@@ -3,6 +3,9 @@ type Worklet = ((...args: any[]) => unknown) & {
   __initData?: {code: string};
 };
 
+// A runtime has timers of its own, which go on when a test stops the app's.
+const runtimeTimeout = setTimeout;
+
 /**
  * What another runtime gets. Data is copied, and a worklet is rebuilt from its
  * source with nothing in scope but its closure. Host objects are shared.
@@ -12,7 +15,9 @@ const sent = (value: any, hosts: unknown[]): any => {
   if (typeof value === 'function') {
     const {__closure, __initData}: Worklet = value;
     if (!__initData) throw new Error(`${value.name} is not a worklet`);
-    const rebuilt = new Function(`return (${__initData.code})`)();
+    const rebuilt = new Function('setTimeout', `return (${__initData.code})`)(
+      runtimeTimeout,
+    );
     return rebuilt.bind({__closure: sent(__closure, hosts)});
   }
   if (typeof value !== 'object' || value === null) return value;
@@ -26,11 +31,19 @@ const sent = (value: any, hosts: unknown[]): any => {
   );
 };
 
+const scheduleOnRN = (remote: () => void) => queueMicrotask(remote);
+
 // Reanimated runs on the library's own JavaScript build, which has no runtimes.
 module.exports = {
   ...jest.requireActual('react-native-worklets'),
   __esModule: true,
   createWorkletRuntime: ({name}: {name: string}) => ({name}),
+  scheduleOnRN,
+  scheduleOnRuntime: (_: unknown, worklet: Worklet, ...args: unknown[]) => {
+    const remotes = args.filter(arg => typeof arg === 'function');
+    const [run, copies] = sent([worklet, args], [scheduleOnRN, ...remotes]);
+    run(...copies);
+  },
   runOnRuntimeAsync: async (
     _: unknown,
     worklet: Worklet,
