@@ -1,6 +1,7 @@
 import type {LocationObject} from 'expo-location';
 
 import type {Fix} from '@/model/recording/types';
+import {fixAt} from '@testing/walks';
 
 const reportOf = (fix: Fix): LocationObject => ({
   timestamp: fix.time,
@@ -66,6 +67,18 @@ export const launch = async (state: 'active' | 'background') => {
     await settle();
   }
   return phone;
+};
+
+/** A first launch, with fake timers so that none outlives the run that set it. */
+export const install = () => {
+  jest.useFakeTimers({
+    now: fixAt([0, 0], 86_400).time,
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+  require('expo-location').resetSystem();
+  require('expo-sqlite').eraseDatabases();
+  require('react-native-mmkv-storage').savedValues.clear();
+  return launch('active');
 };
 
 export type Phone = Awaited<ReturnType<typeof launch>>;

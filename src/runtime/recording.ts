@@ -11,6 +11,12 @@ import {createRecorder, type Recorder} from '@/model/recording/recorder';
 import type {Fix} from '@/model/recording/types';
 import {newItemBase} from '@/model/records/newItem';
 import type {Track, TrackPoint} from '@/model/records/types';
+import {
+  heldPoints,
+  holdPoints,
+  releasePoints,
+  reserveRoomForPoints,
+} from '@/persistence/unsavedPoints';
 import {records} from '@/runtime/records';
 import {newId} from '@/services/ids/newId';
 import {store} from '@/store';
@@ -52,30 +58,40 @@ const show = () => {
   );
 };
 
+const save = async (it: Open, state: Track['state']) => {
+  const {distanceM} = it.recorder.stats();
+  // Finishing is a second write, and its failure must not store these twice.
+  const next = state === 'done' ? it.state : state;
+  await records.extendTrack(it.trackId, it.unsaved, {state: next, distanceM});
+  it.unsaved = [];
+  releasePoints();
+  it.state = next;
+  it.saveError = null;
+  if (state === 'done') {
+    await records.extendTrack(it.trackId, [], {state, distanceM});
+  }
+};
+
+const saveOrHold = (it: Open) =>
+  save(it, it.state).catch(error => {
+    it.saveError = describeError(error);
+    holdPoints(it.trackId, it.line.count() - it.unsaved.length, it.unsaved);
+  });
+
 const take = async (track: Track) => {
+  const unsaved = heldPoints(track);
+  const points = track.points.concat(unsaved);
   open = {
     trackId: track.id,
     state: track.state === 'paused' ? 'paused' : 'recording',
     isSimulated: !!track.isSimulated,
     keptAt: null,
     saveError: null,
-    recorder: await createRecorder(track.points),
-    line: createLiveLine(track.points),
-    unsaved: [],
+    recorder: await createRecorder(points),
+    line: createLiveLine(points),
+    unsaved,
   };
-};
-
-const save = async (it: Open, state: Track['state']) => {
-  const {distanceM} = it.recorder.stats();
-  // Finishing is a second write, and its failure must not store these twice.
-  const next = state === 'done' ? it.state : state;
-  await records.extendTrack(it.trackId, it.unsaved, {state: next, distanceM});
-  it.line.add(it.unsaved.splice(0));
-  it.state = next;
-  it.saveError = null;
-  if (state === 'done') {
-    await records.extendTrack(it.trackId, [], {state, distanceM});
-  }
+  if (unsaved.length > 0) await saveOrHold(open);
 };
 
 const finish = async () => {
@@ -147,6 +163,7 @@ export const recording = {
       await records.apply({items: [track]});
       await take(track);
       show();
+      reserveRoomForPoints();
     }),
 
   pause: () => changeState('paused'),
@@ -165,12 +182,8 @@ export const recording = {
       if (kept.length === 0) return;
       for (const point of kept) open.unsaved.push(point);
       open.keptAt = Date.now();
-      try {
-        await save(open, 'recording');
-      } catch (error) {
-        open.saveError = describeError(error);
-      }
-      show();
+      open.line.add(kept);
+      await saveOrHold(open).finally(show);
     }),
 
   linePieces: (): LinePiece[] => open?.line.pieces() ?? NO_PIECES,
