@@ -10,6 +10,7 @@ import {
   isShownAt,
   listenTo,
   metresIn,
+  stopRecording,
 } from '@e2e/support/walking';
 
 const north = (metres: number) => travel(TAKAO, 0, metres);
@@ -63,7 +64,7 @@ test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
     await isShownAt(page, inFlight);
   }
 
-  await button(page, 'Stop').click();
+  await stopRecording(page);
   await button(page, /^Actions for Walk/).click();
   await button(page, 'Export').click();
   const {bytes} = await downloadedBy(page, () =>
@@ -77,7 +78,7 @@ test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
   expect(gpx.match(/<trkseg>/g)?.length).toBeGreaterThan(10);
 });
 
-test('a pause draws no line, an error in a screen stops nothing, and poor fixes are reported', async ({
+test('a pause draws no line, a stray Stop or an error in a screen stops nothing, and poor fixes are reported', async ({
   page,
 }) => {
   const walker = await createWalker(page, TAKAO);
@@ -85,7 +86,10 @@ test('a pause draws no line, an error in a screen stops nothing, and poor fixes 
   await button(page, 'Record').click();
   await expect(page.getByTestId('recording-badge')).toBeVisible();
   await expect(page.getByText('Waiting for GPS')).toBeHidden();
-  await walker.walk([15, 30, 45, 60].map(north));
+  await walker.walk([15, 30].map(north));
+  await button(page, 'Stop').click();
+  await button(page, 'Cancel').click();
+  await walker.walk([45, 60].map(north));
   await button(page, 'Pause').click();
   await expect(page.getByTestId('recording-badge')).toContainText('Paused');
   await walker.walk([75, 90].map(north));
@@ -113,7 +117,7 @@ test('a pause draws no line, an error in a screen stops nothing, and poor fixes 
 
   await walker.walk([120, 110, 100].map(m => ({...north(m), accuracyM: 80})));
   await expect(page.getByText('GPS is too weak')).toBeVisible();
-  await button(page, 'Stop').click();
+  await stopRecording(page);
   expect(await metresIn(page, 'track-distance')).toBe(188);
 });
 

@@ -13,7 +13,13 @@ import {
 import {downloadAreaInView} from '@e2e/support/downloads';
 import {expect, needsSharedData, test} from '@e2e/support/test';
 import {importFile} from '@e2e/support/transfer';
-import {createWalker, gpxOf, listenTo, metresIn} from '@e2e/support/walking';
+import {
+  createWalker,
+  gpxOf,
+  listenTo,
+  metresIn,
+  stopRecording,
+} from '@e2e/support/walking';
 
 needsSharedData();
 
@@ -93,7 +99,7 @@ test('a whole trip at Takao, with the signal lost @acceptance-01 @acceptance-04 
   });
 
   await test.step('the 200 m walk is saved, with its graph', async () => {
-    await button(page, 'Stop').click();
+    await stopRecording(page);
     const distanceM = await metresIn(page, 'track-distance');
     expect(Math.abs(distanceM - 200)).toBeLessThanOrEqual(10);
     // The fixes had no heights, so these come from the download.

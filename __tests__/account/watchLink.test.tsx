@@ -12,12 +12,14 @@ import {STANDARD_MAP_ID} from '@/model/layers/catalogue';
 import {SAMPLE_ISLAND} from '@/model/sample/island';
 import {createJoiner, partsOf} from '@/model/watch/parts';
 import type {ToPhone, ToWatch, WatchStatus} from '@/model/watch/types';
+import {recording} from '@/runtime/recording';
 import {startWatch} from '@/runtime/watch';
 import {drawing} from '@/services/drawing/drawing';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
 import {store} from '@/store';
 import {chooseBase} from '@/store/layersSlice';
 import {changePosition} from '@/store/positionSlice';
+import {changeStatus} from '@/store/statusSlice';
 import {WatchApp} from '@watch/WatchApp';
 
 const {otherDevice} = require('react-native-wear-connectivity');
@@ -112,5 +114,17 @@ onAndroid('the phone', () => {
     );
     expect(ofKind('face')[1]).toMatchObject({title: 'REC', text: '0 m'});
     expect(toFile).toHaveBeenCalledTimes(4);
+  });
+
+  test('starts no recording that would get no fixes', async () => {
+    await recording.stop();
+    startWatch(openWatchLink());
+    store.dispatch(changeStatus({isForeground: false}));
+    say({kind: 'command', command: 'start'});
+    await waitFor(() => expect(ofKind('status')).not.toEqual([]));
+    expect(ofKind('status').at(-1).status).toMatchObject({
+      recording: null,
+      warning: 'To record, open the app on your phone',
+    });
   });
 });

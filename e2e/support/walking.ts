@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
 import type {LatLon} from '@/model/geo/types';
-import {mapOf, withMap} from '@e2e/support/app';
+import {button, mapOf, withMap} from '@e2e/support/app';
 
 type Stand = LatLon & {ele?: number; accuracyM?: number};
 
@@ -69,6 +69,11 @@ export const gpxOf = (name: string, places: Stand[]) => ({
     .map(({lat, lon}) => `<trkpt lat="${lat}" lon="${lon}"/>`)
     .join('')}</trkseg></trk></gpx>`,
 });
+
+export const stopRecording = async (page: Page) => {
+  await button(page, 'Stop').click();
+  await button(page, 'Stop and save').click();
+};
 
 /** The metres in a figure such as "203 m". */
 export const metresIn = async (page: Page, testId: string) => {

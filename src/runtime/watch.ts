@@ -1,3 +1,4 @@
+import {UserError} from '@/model/errors/UserError';
 import {formatDistance} from '@/model/units/format';
 import type {
   ToPhone,
@@ -7,6 +8,7 @@ import type {
   WatchStatus,
 } from '@/model/watch/types';
 import {recording} from '@/runtime/recording';
+import {isNavigating} from '@/runtime/signal';
 import {composeWatchMap, isCurrent} from '@/runtime/watchMap';
 import {store, watchState, type AppState} from '@/store';
 import {liveDurationMs} from '@/store/recordingSlice';
@@ -60,6 +62,16 @@ const faceOf = ({recording: {current}, settings}: AppState): ToWatch => ({
 const selectFaceTurn = ({recording: {current}}: AppState) =>
   `${current?.state} ${Math.floor((current?.keptAt ?? 0) / FACE_EVERY_MS)}`;
 
+const carryOut = async (command: WatchCommand) => {
+  const state = store.getState();
+  // Android starts no location service for an app in the background.
+  const getsFixes = state.status.isForeground || isNavigating(state);
+  if (command === 'start' && !getsFixes && !state.recording.current) {
+    throw new UserError('watch.open_phone');
+  }
+  await recording[command]();
+};
+
 /** The watch asks and the phone answers, so with no watch nothing is drawn or sent. */
 export const startWatch = (link: WatchLink<ToWatch, ToPhone>) => {
   const tilesBeingDrawn = new Set<string>();
@@ -101,7 +113,8 @@ export const startWatch = (link: WatchLink<ToWatch, ToPhone>) => {
   };
 
   const obey = async (command: WatchCommand) => {
-    await recording[command]().catch(noteFailure);
+    failure.until = 0;
+    await carryOut(command).catch(noteFailure);
     sendStatus();
   };
 

@@ -48,7 +48,7 @@ export const RecordingPage = (props: Props) => {
   if (isConfirming) {
     return (
       <View style={styles.page}>
-        <Words isPadded>{t('watch.confirm_stop')}</Words>
+        <Words isPadded>{t('recording.confirm_stop')}</Words>
         <View style={styles.buttons}>
           <RoundButton
             icon="close"

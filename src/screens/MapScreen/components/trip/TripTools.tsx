@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useNavigation} from '@react-navigation/native';
 
 import {ToolbarButton} from '@/components/buttons/ToolbarButton';
+import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {showError, showNotice} from '@/runtime/notices';
@@ -18,6 +20,9 @@ export const TripTools = () => {
   const {withLocation, dialog} = useLocationGate();
   const hasGps = useAppSelector(state => state.position.hasGps);
   const state = useAppSelector(({recording: {current}}) => current?.state);
+  const [isConfirming, setConfirming] = useState(false);
+  // The watch, or the end of a simulation, may stop it first.
+  if (isConfirming && !state) setConfirming(false);
 
   const start = async () => {
     await recording.start();
@@ -58,7 +63,7 @@ export const TripTools = () => {
             icon="stop"
             color={colors.error}
             label={t('recording.stop')}
-            onPress={() => stop().catch(showError)}
+            onPress={() => setConfirming(true)}
           />
         </>
       )}
@@ -69,6 +74,14 @@ export const TripTools = () => {
           onPress={() => navigation.navigate('CHOOSE_TARGET')}
         />
       )}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        onClose={() => setConfirming(false)}
+        title={t('recording.confirm_stop')}
+        message={t('recording.confirm_stop_message')}
+        confirmLabel={t('recording.finish')}
+        onConfirm={() => stop().catch(showError)}
+      />
       {dialog}
     </>
   );
