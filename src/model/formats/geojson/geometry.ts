@@ -75,9 +75,7 @@ const readCoordinates = async (
 
 const closeRing = (ring: Position[]) => {
   const [first, last] = [ring[0], ring[ring.length - 1]];
-  return first && (first[0] !== last[0] || first[1] !== last[1])
-    ? [...ring, first]
-    : ring;
+  if (first && (first[0] !== last[0] || first[1] !== last[1])) ring.push(first);
 };
 
 /** Checks a geometry, closes its rings and drops its foreign members. */
@@ -115,12 +113,9 @@ export const readGeometry = async (
     pace,
   );
   const geometry = {type, coordinates} as Geometry;
-  if (geometry.type === 'Polygon') {
-    geometry.coordinates = geometry.coordinates.map(closeRing);
-  } else if (geometry.type === 'MultiPolygon') {
-    geometry.coordinates = geometry.coordinates.map(part =>
-      part.map(closeRing),
-    );
+  if (geometry.type === 'Polygon') geometry.coordinates.forEach(closeRing);
+  if (geometry.type === 'MultiPolygon') {
+    geometry.coordinates.flat().forEach(closeRing);
   }
   return geometry;
 };

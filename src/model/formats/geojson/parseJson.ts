@@ -5,17 +5,25 @@ import {faultAt} from '@/model/formats/faults';
 import {placeAfter} from '@/model/formats/text';
 import type {Pace} from '@/model/formats/types';
 
-/** A stand-in for the part at this index, as it ends in the outline. */
-type Part = {value: unknown; outlineEnd: number; textEnd: number};
+const PIECE_CHARACTERS = 16_384;
+const MAX_DEPTH = 64;
 
-const PACED_CHARACTERS = 8192;
+/** Stands in a piece for what is parsed in another. */
+const STAND_IN = '\0elsewhere';
+const STAND_IN_JSON = JSON.stringify(STAND_IN);
 
-const parsed = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+/** What makes valid JSON of a piece from the middle of an array or object. */
+const FRAMES: Record<string, [string, string] | undefined> = {
+  '[': [`[${STAND_IN_JSON}`, ']'],
+  '{': [`{${STAND_IN_JSON}:0`, '}'],
+};
+
+const syntaxFault = (text: string, at: number) => {
+  const isAtEnd = at >= text.trimEnd().length;
+  return faultAt(
+    new UserError(`transfer.errors.${isAtEnd ? 'truncated' : 'json'}`),
+    placeAfter(text.slice(0, at)),
+  );
 };
 
 /** `JSON.parse` names no position on Hermes. */
@@ -30,60 +38,101 @@ const faultOffset = (json: string) => {
   }
 };
 
-const syntaxFault = (text: string, outline: string, parts: Part[]) => {
-  const at = faultOffset(outline);
-  const before = parts.findLast(part => part.outlineEnd <= at);
-  const inText = before ? at - before.outlineEnd + before.textEnd : at;
-  const isAtEnd = inText >= text.trimEnd().length;
-  return faultAt(
-    new UserError(`transfer.errors.${isAtEnd ? 'truncated' : 'json'}`),
-    placeAfter(text.slice(0, inText)),
-  );
+const parsePiece = (
+  text: string,
+  [from, to]: [number, number],
+  before = '',
+  after = '',
+) => {
+  const json = before + text.slice(from, to) + after;
+  try {
+    return JSON.parse(json);
+  } catch {
+    const at = from + faultOffset(json) - before.length;
+    throw syntaxFault(text, Math.max(from, Math.min(at, to)));
+  }
 };
 
 /**
- * `JSON.parse` that hands the thread back. Each object directly inside the
- * outermost one, such as a feature, is parsed alone; then the outline is.
+ * Where a piece of an array or object ends: at the closing bracket, or once it
+ * is long enough, at a comma or at the opening bracket of a member.
  */
-export const parseJson = async (text: string, pace: Pace) => {
-  const parts: Part[] = [];
-  const marks = /[{}"]|\\./g;
-  let outline = '';
-  let copied = 0;
-  let start = 0;
+const endOfPiece = (text: string, from: number) => {
+  const limit = from + PIECE_CHARACTERS;
   let depth = 0;
-  let pacedAt = 0;
-  let isInString = false;
-  for (let mark = marks.exec(text); mark; mark = marks.exec(text)) {
-    if (mark.index - pacedAt > PACED_CHARACTERS) {
-      pacedAt = mark.index;
-      await pace(pacedAt / text.length);
+  let member = from;
+  for (let at = from; at < text.length; at++) {
+    const mark = text[at];
+    if (mark === '"') {
+      while (++at < text.length && text[at] !== '"') {
+        if (text[at] === '\\') at++;
+      }
+    } else if (mark === '[' || mark === '{') {
+      if (depth++ === 0) member = at;
+    } else if (mark === ']' || mark === '}') {
+      if (depth-- === 0) return at;
     }
-    if (mark[0] === '"') isInString = !isInString;
-    if (isInString) continue;
-    if (mark[0] === '{' && ++depth === 2) start = mark.index;
-    if (mark[0] === '}' && depth-- === 2) {
-      const value = parsed(text.slice(start, marks.lastIndex));
-      if (value === undefined) break;
-      outline += `${text.slice(copied, start)}{"part":${parts.length}}`;
-      copied = marks.lastIndex;
-      parts.push({value, outlineEnd: outline.length, textEnd: copied});
+    if (at > limit && depth > 0) return member;
+    if (at > limit && mark === ',') return at;
+  }
+  return text.length;
+};
+
+/** Parses the value at `start`, and says where it ends. */
+const parseValue = async (
+  text: string,
+  start: number,
+  pace: Pace,
+  depth = 0,
+): Promise<{value: unknown; end: number}> => {
+  const frame = FRAMES[text[start]];
+  if (!frame) {
+    return {value: parsePiece(text, [start, text.length]), end: text.length};
+  }
+  if (depth > MAX_DEPTH) throw syntaxFault(text, start);
+  const [lead, closer] = frame;
+  const members: unknown[] = [];
+  for (let from = start; ;) {
+    const isFirst = from === start;
+    const end = endOfPiece(text, isFirst ? from + 1 : from);
+    const isCut = text[end] === ',';
+    const isNested = !!FRAMES[text[end]];
+    const isLast = !isCut && !isNested;
+    const piece = parsePiece(
+      text,
+      [from, isLast ? end + 1 : end],
+      isFirst ? '' : lead,
+      isLast ? '' : (isNested ? STAND_IN_JSON : '') + closer,
+    );
+    if (isFirst && isLast) return {value: piece, end: end + 1};
+
+    const isArray = Array.isArray(piece);
+    if (!isFirst && isArray) piece.shift();
+    delete piece[STAND_IN];
+    from = end;
+    await pace(end / text.length);
+    if (isNested) {
+      const nested = await parseValue(text, end, pace, depth + 1);
+      const key = isArray
+        ? piece.length - 1
+        : Object.keys(piece).find(name => piece[name] === STAND_IN)!;
+      piece[key] = nested.value;
+      from = nested.end;
+    }
+    members.push(...(isArray ? piece : Object.entries(piece)));
+    if (isLast) {
+      const entries = members as [string, unknown][];
+      return {
+        value: isArray ? members : Object.fromEntries(entries),
+        end: end + 1,
+      };
     }
   }
-  outline += text.slice(copied);
+};
 
-  const root = parsed(outline);
-  if (root === undefined) throw syntaxFault(text, outline, parts);
-  if (typeof root !== 'object' || !root || Array.isArray(root))
-    return undefined;
-
-  const restore = (member: unknown): unknown => {
-    if (Array.isArray(member)) return member.map(restore);
-    return member && typeof member === 'object'
-      ? parts[(member as {part: number}).part].value
-      : member;
-  };
-  return Object.fromEntries(
-    Object.entries(root).map(([key, member]) => [key, restore(member)]),
-  );
+/** `JSON.parse` a piece at a time, handing the thread back between them. */
+export const parseJson = async (text: string, pace: Pace) => {
+  const {value, end} = await parseValue(text, text.search(/\S|$/), pace);
+  parsePiece(text, [end, text.length], STAND_IN_JSON);
+  return value;
 };

@@ -24,7 +24,6 @@ import {readText} from '@/model/formats/text';
 import type {LinePoint, Pace} from '@/model/formats/types';
 import {parseTime} from '@/model/formats/values';
 import {placeOfPosition} from '@/model/formats/withoutShapes';
-import type {TrackPoint} from '@/model/records/types';
 
 const asNumber = (value: unknown) =>
   typeof value === 'number' ? value : undefined;
@@ -53,21 +52,28 @@ const LISTS: Record<string, [keyof LinePoint, (value: unknown) => unknown]> = {
   bends: ['isShape', Boolean],
 };
 
-const readLines = async (lines: Position[][], given: Members, pace: Pace) => {
-  const lists = Object.entries(LISTS)
-    .filter(([name]) => Array.isArray(given[name]))
-    .map(([name, [field, read]]) => ({
-      field,
-      read,
-      values: [given[name]].flat(2),
-    }));
-  const points: TrackPoint[] = [];
+/** `start` gives a point what it needs to know of its line. */
+const readLines = async <Start>(
+  lines: Position[][],
+  given: Members,
+  start: (segment: number) => Start,
+  pace: Pace,
+) => {
+  const lists = Object.entries(LISTS).flatMap(([name, [field, read]]) => {
+    const values = given[name];
+    return Array.isArray(values) ? {field, read, values} : [];
+  });
+  const points: (Start & LinePoint)[] = [];
   for (const [segment, line] of lines.entries()) {
-    await inBatches(line, pace, batch => {
-      for (const position of batch) {
-        const point = {segment, ...placeOfPosition(position)};
+    await inBatches(line, pace, (batch, first) => {
+      for (let at = 0; at < batch.length; at++) {
+        const point = {...start(segment), ...placeOfPosition(batch[at])};
         for (const {field, read, values} of lists) {
-          const value = values[points.length] ?? null;
+          // A list is nested as the lines are, or runs on through them all.
+          const value =
+            (Array.isArray(values[0])
+              ? values[segment]?.[first + at]
+              : values[points.length]) ?? null;
           if (value !== null) Object.assign(point, {[field]: read(value)});
         }
         points.push(point);
@@ -109,15 +115,18 @@ const readFeature = async (feature: Members, pace: Pace) => {
     draft = {kind: 'point', ...common, ...place, symbol, time};
   } else if (lines && (kind === 'track' || kind === 'route')) {
     const {isSimulated} = extras;
-    const points = await readLines(lines, perPoint, pace);
-    draft =
-      kind === 'track'
-        ? {kind, ...common, state: 'done', isSimulated, points}
-        : {
-            kind,
-            ...common,
-            points: points.map(({segment: _, ...rest}) => rest),
-          };
+    if (kind === 'track') {
+      const points = await readLines(
+        lines,
+        perPoint,
+        at => ({segment: at}),
+        pace,
+      );
+      draft = {kind, ...common, state: 'done', isSimulated, points};
+    } else {
+      const points = await readLines(lines, perPoint, () => ({}), pace);
+      draft = {kind, ...common, points};
+    }
     // These are written afresh from the points, which the user may edit.
     delete properties[POINTS_KEY];
     delete properties.coordTimes;
@@ -142,10 +151,11 @@ export const readGeoJson = async (
   const third = (index: number) => stageOf(pace, index, 3);
   const pieces: string[] = [];
   await readText(bytes, 'utf-8', third(0), piece => pieces.push(piece));
-  const root = await parseJson(pieces.splice(0).join(''), third(1));
+  const value = await parseJson(pieces.splice(0).join(''), third(1));
 
-  const features = root?.type === 'FeatureCollection' ? root.features : [root];
-  if (typeof root?.type !== 'string' || !Array.isArray(features)) {
+  const root = isObject(value) ? value : {};
+  const features = root.type === 'FeatureCollection' ? root.features : [root];
+  if (typeof root.type !== 'string' || !Array.isArray(features)) {
     throw new UserError('transfer.errors.not_geojson');
   }
   if (root.terrainMapFolders) {

@@ -36,9 +36,18 @@ const writeCoordinates = async (out: TextOutput, parts: unknown[]) => {
   out.write(']');
 };
 
-const writeGeometry = async (out: TextOutput, geometry: Geometry | null) => {
-  if (!geometry || geometry.type === 'GeometryCollection') {
-    return out.write(JSON.stringify(geometry));
+const writeGeometry = async (
+  out: TextOutput,
+  geometry: Geometry | null,
+): Promise<void> => {
+  if (!geometry) return out.write('null');
+  if (geometry.type === 'GeometryCollection') {
+    out.write(`{"type":"${geometry.type}","geometries":[`);
+    for (const [index, member] of geometry.geometries.entries()) {
+      if (index > 0) out.write(',');
+      await writeGeometry(out, member);
+    }
+    return out.write(']}');
   }
   out.write(`{"type":"${geometry.type}","coordinates":`);
   await writeCoordinates(out, geometry.coordinates);
