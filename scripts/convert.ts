@@ -33,6 +33,12 @@ const convert = async (paths: string[]) => {
   const items = await importItems(
     {name: basename(from), bytes: await readFile(from)},
     {folderId: null, newId: randomUUID, now: Date.now()},
+    {
+      onSkip: file =>
+        console.error(
+          `${i18n.t('transfer.import.skipped_file', {count: 1})}: ${file}`,
+        ),
+    },
   );
   const choice = {name: withoutExtension(name), format, isZip};
   await writeFile(to, (await exportItems(items, choice)).bytes);

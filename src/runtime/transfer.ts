@@ -1,9 +1,11 @@
 import {createNanoEvents} from 'nanoevents';
 
 import {createPacer, type Job} from '@/model/async/pacer';
+import {partOf} from '@/model/async/partOf';
 import {readKmz} from '@/model/customMaps/readKmz';
 import {readMbtiles} from '@/model/customMaps/readMbtiles';
 import type {CustomMap} from '@/model/customMaps/types';
+import {countPlacemarks} from '@/model/formats/countPlacemarks';
 import {exportItems} from '@/model/formats/exportItems';
 import {kindOfFile} from '@/model/formats/fileKind';
 import {importItems} from '@/model/formats/importItems';
@@ -28,6 +30,8 @@ export type Imported = {
   counts: Partial<Record<ItemKind, number>>;
   map?: CustomMap;
   bounds?: Bounds;
+  /** What the file holds and the app does not read. */
+  skipped?: {files?: string[]; placemarks?: number};
 };
 
 const events = createNanoEvents<{request: (request: ImportRequest) => void}>();
@@ -41,26 +45,45 @@ export const chooseFileToImport = async (folderId: string | null) => {
   if (document) events.emit('request', {document, folderId});
 };
 
-const half = ({signal, onProgress}: Job, index: 0 | 1): Job => ({
-  signal,
-  onProgress: share => onProgress?.((index + share) / 2),
-});
-
 const importRecords = async (
   file: NamedFile,
   folderId: string | null,
   job: Job,
 ): Promise<Imported> => {
   const destination = {folderId, newId, now: Date.now()};
-  const items = await importItems(file, destination, half(job, 0));
-  if (items.length === 0) return {counts: {}};
-  await records.apply({items}, half(job, 1));
+  const files: string[] = [];
+  const items = await importItems(file, destination, {
+    ...partOf(job, 0, 0.5),
+    onSkip: name => files.push(name),
+  });
+  if (items.length === 0) return {counts: {}, skipped: {files}};
+  await records.apply({items}, partOf(job, 0.5, 1));
 
   const counts: Imported['counts'] = {};
   for (const {kind} of items) counts[kind] = (counts[kind] ?? 0) + 1;
   const saved = await records.list({ids: items.map(item => item.id)});
   const boxes = saved.flatMap(item => item.bounds ?? []);
-  return {counts, bounds: boxes.length > 0 ? unionOf(boxes) : undefined};
+  const bounds = boxes.length > 0 ? unionOf(boxes) : undefined;
+  return {counts, bounds, skipped: {files}};
+};
+
+const importMap = async (
+  file: NamedFile,
+  kind: 'kmz' | 'mbtiles',
+  job: Job,
+): Promise<Imported> => {
+  const pace = createPacer(job);
+  const isKmz = kind === 'kmz';
+  const placemarks = isKmz
+    ? await countPlacemarks(file.bytes, () => pace())
+    : 0;
+  const map = await customMaps.add(
+    newId(),
+    isKmz
+      ? readKmz(file, drawing, pace)
+      : readMbtiles(file, openSqliteFile, pace),
+  );
+  return {counts: {}, map, bounds: map.bounds, skipped: {placemarks}};
 };
 
 /** Saves all of the file or none of it. */
@@ -72,28 +95,20 @@ export const importDocument = async (
     checkSize(document.size);
     const file = {name: document.name, bytes: await document.read()};
     const kind = await kindOfFile(file);
-    if (kind !== 'kmz' && kind !== 'mbtiles') {
-      return await importRecords(file, folderId, job);
-    }
-    const pace = createPacer(job);
-    const map = await customMaps.add(
-      newId(),
-      kind === 'kmz'
-        ? readKmz(file, drawing, pace)
-        : readMbtiles(file, openSqliteFile, pace),
-    );
-    return {counts: {}, map, bounds: map.bounds};
+    return await (kind === 'kmz' || kind === 'mbtiles'
+      ? importMap(file, kind, job)
+      : importRecords(file, folderId, job));
   } finally {
     document.release();
   }
 };
 
 export const loadForExport = async (ids: string[] | undefined, job: Job) => {
-  const items = await records.getTrees(ids, half(job, 0));
+  const items = await records.getTrees(ids, partOf(job, 0, 0.5));
   const lossesIn = await findLosses(
     items,
     await records.photos(),
-    half(job, 1),
+    partOf(job, 0.5, 1),
   );
   return {items, lossesIn};
 };

@@ -8,10 +8,10 @@ import {Button} from '@/components/buttons/Button';
 import {Dialog} from '@/components/dialogs/Dialog';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
+import {ImportOutcome} from '@/components/transfer/ImportOutcome';
 import {useAppDispatch} from '@/hooks/useStore';
 import {useTask} from '@/hooks/useTask';
 import {customLayerId} from '@/model/layers/customLayer';
-import type {ItemKind} from '@/model/records/types';
 import {
   importDocument,
   onImportRequest,
@@ -21,31 +21,7 @@ import {addOverlay, setOverlayOpacity} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
 import {describeFault} from '@/translations/describeFault';
 
-const KINDS: ItemKind[] = ['track', 'route', 'point', 'shape', 'folder'];
-
 const NOTHING: Imported = {counts: {}};
-
-const Outcome = ({counts, map}: Imported) => {
-  const {t} = useTranslation();
-  const found = KINDS.filter(kind => counts[kind]).map(kind =>
-    t(`transfer.import.${kind}`, {count: counts[kind]}),
-  );
-  if (map) found.push(t('transfer.import.map', {name: map.name}));
-  return found.length > 0 ? (
-    <Banner
-      tone="success"
-      title={t('transfer.import.done')}
-      message={found.join('\n')}
-      testID="import-outcome"
-    />
-  ) : (
-    <Banner
-      tone="warning"
-      message={t('transfer.import.nothing')}
-      testID="import-outcome"
-    />
-  );
-};
 
 /** Runs each import and shows how it ended. Mounted once, above every screen. */
 export const ImportDialog = () => {
@@ -106,7 +82,7 @@ export const ImportDialog = () => {
       {task.status === 'running' && (
         <Progress label={t('transfer.import.running')} share={task.progress} />
       )}
-      {task.status === 'done' && <Outcome {...task.result} />}
+      {task.status === 'done' && <ImportOutcome {...task.result} />}
       {task.status === 'failed' && (
         <Banner
           tone="error"

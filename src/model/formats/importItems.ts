@@ -15,6 +15,11 @@ import {stageOf} from '@/model/formats/stage';
 import type {NamedFile, Pace} from '@/model/formats/types';
 import {readZip} from '@/model/formats/zip';
 
+export type ImportJob = Job & {
+  /** Takes the name of each file in an archive that is in no format of ours. */
+  onSkip?: (name: string) => void;
+};
+
 const READERS = {gpx: readGpx, gdb: readGdb, geojson: readGeoJson};
 
 const readFile = async (file: NamedFile, collector: Collector, pace: Pace) => {
@@ -27,29 +32,31 @@ const readFile = async (file: NamedFile, collector: Collector, pace: Pace) => {
   return READERS[kind](file.bytes, collector, pace);
 };
 
-/** Directories become folders. Files in no format of ours are passed over. */
+/** Directories become folders. */
 const readArchive = async (
   bytes: Uint8Array,
   collector: Collector,
   pace: Pace,
+  onSkip: ImportJob['onSkip'],
 ) => {
-  const entries = await readZip(bytes, stageOf(pace, 0, 2));
+  const skipped: string[] = [];
+  const entries = await readZip(bytes, stageOf(pace, 0, 2), name => {
+    const isWanted = /[/\\]$/.test(name) || !!formatOfName(name);
+    if (!isWanted) skipped.push(name);
+    return isWanted;
+  });
   // Empty folders export as directories alone, but other files are no import.
-  const files = entries.filter(({name}) => !name.endsWith('/'));
-  if (files.length > 0 && !files.some(({name}) => formatOfName(name))) {
+  if (skipped.length > 0 && !entries.some(({name}) => formatOfName(name))) {
     throw new UserError('transfer.errors.format');
   }
+  for (const name of skipped) onSkip?.(name);
   const reading = stageOf(pace, 1, 2);
   for (const [index, file] of entries.entries()) {
     const directory = file.name.replace(/[^/]*$/, '');
     try {
-      if (file.name === directory) collector.within(directory);
-      if (!formatOfName(file.name)) continue;
-      await readFile(
-        file,
-        collector.within(directory),
-        stageOf(reading, index, entries.length),
-      );
+      const inside = collector.within(directory);
+      if (file.name === directory) continue;
+      await readFile(file, inside, stageOf(reading, index, entries.length));
     } catch (error) {
       throw faultAt(error, {entry: file.name});
     }
@@ -60,13 +67,13 @@ const readArchive = async (
 export const importItems = async (
   file: NamedFile,
   destination: Destination,
-  job?: Job,
+  job?: ImportJob,
 ) => {
   checkSize(file.bytes.length);
   const {collector, items} = collectItems(destination);
   const pace = createPacer(job);
   await ((await kindOfFile(file)) === 'zip'
-    ? readArchive(file.bytes, collector, pace)
+    ? readArchive(file.bytes, collector, pace, job?.onSkip)
     : readFile(file, collector, pace));
   return items();
 };

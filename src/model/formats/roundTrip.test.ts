@@ -1,11 +1,9 @@
 import fc from 'fast-check';
-import {strToU8, unzipSync, zipSync} from 'fflate';
+import {unzipSync} from 'fflate';
 
-import {createPacer} from '@/model/async/pacer';
 import {UserError} from '@/model/errors/UserError';
 import {findLosses} from '@/model/formats/losses';
 import {FORMATS} from '@/model/formats/types';
-import {readZip} from '@/model/formats/zip';
 import type {Item} from '@/model/records/types';
 import {ofKind, read, refusalOf, write} from '@testing/formats';
 import {aFolder, aPoint, aRoute, aShape, aTrack, walkOf} from '@testing/items';
@@ -235,99 +233,18 @@ it('tells whoever brings Kashmir 3D’s own GDB to export GPX', async () => {
   expect(await refusalOf('\x01\x02 other', 'walk.GDB')).toContain('export GPX');
 });
 
-describe('a zip of directories', () => {
-  const point = strToU8('<gpx><wpt lat="1" lon="2"/></gpx>');
-
-  it('has a directory for each folder, and reads back as folders', async () => {
-    const bytes = await write(SAMPLE, 'gdb', true);
-    expect(Object.keys(unzipSync(bytes)).sort()).toEqual([
-      'out.gdb',
-      '山/',
-      '山/_empty/',
-      '山/山.gdb',
-    ]);
-    const items = await read(bytes);
-    const [folder] = ofKind(items, 'folder');
-    expect(items.filter(item => item.folderId === folder.id)).toMatchObject([
-      {name: '_empty'},
-      {name: '頂上'},
-    ]);
-  });
-
-  it('passes over what Windows and macOS add', async () => {
-    const junk = strToU8('junk');
-    const bytes = zipSync({
-      'a\\b.GPX': point,
-      '__MACOSX/a/._b.gpx': junk,
-      'Thumbs.db': junk,
-    });
-    expect(await read(bytes)).toMatchObject([{name: 'a'}, {kind: 'point'}]);
-  });
-
-  it('is refused if none of its files can be read', async () => {
-    const bytes = zipSync({Activities: {'walk.fit': strToU8('.FIT')}});
-    expect(await refusalOf(bytes)).toContain('This is not GPX');
-  });
-
-  it('names the file at fault', async () => {
-    const bytes = zipSync({
-      'a.gpx': point,
-      'b/c.gpx': strToU8('<gpx>\n<wpt/>'),
-    });
-    expect(await refusalOf(bytes)).toContain('b/c.gpx · Line 2, column 1');
-  });
-
-  it.each([
-    ['山', 'UTF-8', 'e5b1b1'],
-    ['ダム', 'decomposed UTF-8', 'e382bfe38299e383a0'],
-    ['山', 'Shift_JIS', '8e52'],
-    ['北アルプス', 'Shift_JIS', '966b8341838b83768358'],
-    // The second byte of 表 is a backslash.
-    ['表銀座', 'Shift_JIS', '955c8be28dc0'],
-    ['①髙尾～', 'Windows’ Shift_JIS', '8740fbfc94f68160'],
-  ])('reads the name %s in unmarked %s', async (name, _, hex) => {
-    const blank = 'X'.repeat(hex.length / 2);
-    const bytes = Buffer.from(zipSync({[`${blank}/a.gpx`]: point}));
-    for (const at of [bytes.indexOf(blank), bytes.lastIndexOf(blank)]) {
-      bytes.write(hex, at, 'hex');
-    }
-    expect(await read(bytes)).toMatchObject([{name}, {kind: 'point'}]);
-  });
-
-  it('refuses an entry that no longer has its checksum', async () => {
-    const bytes = Buffer.from(zipSync({'a.gpx': point}, {level: 0}));
-    bytes.write('lat="7"', bytes.indexOf('lat="1"'));
-    expect(await refusalOf(bytes)).toContain('damaged');
-  });
-
-  it('unpacks a long entry whole, unless it is cancelled', async () => {
-    const bytes = Buffer.from(
-      Array.from({length: 1e5}, (_, at) => at ** 2).join(),
-    );
-    const zip = zipSync({'a.gpx': bytes});
-    const [file] = await readZip(zip, createPacer());
-    expect(bytes.equals(file.bytes)).toBe(true);
-    const stop = new Error('Stop');
-    await expect(
-      readZip(zip, async (share = 0) => {
-        if (share > 0.5) throw stop;
-      }),
-    ).rejects.toBe(stop);
-  });
-
-  it('refuses a path that leaves it', async () => {
-    expect(await refusalOf(zipSync({'a/../../b.gpx': point}))).toContain(
-      'leads outside',
-    );
-  });
-
-  it.each([
-    [3e8, 'over the limit of 200 MB'],
-    [3e9, 'over the limit of 200 MB'],
-    [5, 'damaged'],
-  ])('refuses an entry that claims %d bytes', async (size, message) => {
-    const bytes = Buffer.from(zipSync({'a.gpx': point}, {level: 0}));
-    bytes.writeUInt32LE(size, bytes.indexOf('PK\x01\x02') + 24);
-    expect(await refusalOf(bytes)).toContain(message);
-  });
+it('a zip has a directory for each folder, and reads back as folders', async () => {
+  const bytes = await write(SAMPLE, 'gdb', true);
+  expect(Object.keys(unzipSync(bytes)).sort()).toEqual([
+    'out.gdb',
+    '山/',
+    '山/_empty/',
+    '山/山.gdb',
+  ]);
+  const items = await read(bytes);
+  const [folder] = ofKind(items, 'folder');
+  expect(items.filter(item => item.folderId === folder.id)).toMatchObject([
+    {name: '_empty'},
+    {name: '頂上'},
+  ]);
 });

@@ -1,5 +1,5 @@
 import {buf as crc32} from 'crc-32';
-import {convert} from 'encoding-japanese';
+import {convert, orders as encodings} from 'encoding-japanese';
 import {Zip, ZipDeflate} from 'fflate';
 import JSZip from 'jszip';
 
@@ -16,10 +16,14 @@ type Entry = JSZip.JSZipObject & {
 
 const ZIP_CHUNK_BYTES = 16_384;
 
-/** macOS adds a hidden twin of each file. */
-const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.[^./])/.test(name);
+/** What macOS and Windows add to a folder unasked. */
+const isLitter = (name: string) =>
+  /(^|[/\\])(__MACOSX\/|\.[^./\\]|(Thumbs\.db|desktop\.ini)$)/.test(name);
 
-/** Japanese Windows writes Shift_JIS and macOS UTF-8, and neither says so. */
+// Japanese Windows writes Shift_JIS and macOS UTF-8, and neither says so. With
+// its whole list, the library takes some Shift_JIS names for EUC-JP.
+encodings.splice(0, Infinity, 'UTF8', 'SJIS');
+
 const decodeFileName = (name: unknown) =>
   convert(name as Uint8Array, {to: 'UNICODE', type: 'string'});
 
@@ -62,8 +66,12 @@ const unpack = (entry: Entry, pace: (filled: number) => Promise<void>) =>
   });
 
 /** Unpacks into memory only. Names come back with forward slashes. */
-export const readZip = async (bytes: Uint8Array, pace: Pace) => {
-  const entries = await listZip(bytes);
+export const readZip = async (
+  bytes: Uint8Array,
+  pace: Pace,
+  isWanted: (name: string) => boolean = () => true,
+) => {
+  const entries = (await listZip(bytes)).filter(({name}) => isWanted(name));
   const total = entries.reduce((sum, entry) => sum + sizeOf(entry), 0);
   checkSize(total);
 
