@@ -9,10 +9,13 @@ import type {
 } from '@/model/records/types';
 import {createRecordStore} from '@/persistence/records/createRecordStore';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
+import type {Database} from '@/services/database/types';
 import {openMemoryDatabase} from '@testing/memoryDatabase';
 
+export const recordsOn = (database: Database) => createRecordStore(database);
+
 export const openMemoryRecords = () =>
-  createRecordStore(openMemoryDatabase(RECORD_MIGRATIONS));
+  recordsOn(openMemoryDatabase(RECORD_MIGRATIONS));
 
 export const WALK_START = Date.UTC(2026, 4, 3, 0, 0);
 

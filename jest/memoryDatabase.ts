@@ -6,9 +6,10 @@ import type {SqlConnection} from '@/services/database/types';
 /** Real SQLite in memory. */
 export const openMemoryConnection = async (
   contents?: Uint8Array,
-): Promise<SqlConnection> => {
+): Promise<SqlConnection & {toFile(): Uint8Array}> => {
   const sqlite = new (await initSqlJs()).Database(contents);
   return {
+    toFile: () => sqlite.export(),
     exec: async sql => void sqlite.exec(sql),
     run: async (sql, values = []) => void sqlite.run(sql, values),
     all: async <Row>(sql: string, values = []) => {

@@ -2,8 +2,9 @@ import {gunzipSync, gzipSync} from 'node:zlib';
 
 import fc from 'fast-check';
 
-import {packArchive, unpackArchive, type Archive} from '@/model/backup/archive';
+import {FORMAT_VERSION, packArchive, unpackArchive, type Archive} from '@/model/backup/archive';
 import {parseRecoveryCode} from '@/model/backup/identity';
+import {FROZEN_RECORDS, readFrozen} from '@testing/frozenRecords';
 import {aFolder, aPoint, aRoute, aShape, aTrack, walkOf} from '@testing/items';
 
 const ARCHIVE: Archive = {
@@ -25,6 +26,17 @@ const ARCHIVE: Archive = {
 it('comes back as it went in', async () => {
   expect(await unpackArchive(await packArchive(ARCHIVE))).toEqual(ARCHIVE);
 });
+
+it.each(Array.from({length: FORMAT_VERSION}, (_, at) => at + 1))(
+  'opens an archive that was written as version %i',
+  async version => {
+    const archive = {...ARCHIVE, ...FROZEN_RECORDS};
+    const bytes = await readFrozen(`archive-${version}.gz`, () =>
+      packArchive(archive),
+    );
+    expect(await unpackArchive(bytes)).toEqual(archive);
+  },
+);
 
 it('keeps any text', () =>
   fc.assert(

@@ -10,7 +10,7 @@ import type {Item, Photo, TrackPoint} from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';
 
 const FORMAT = 'offline-terrain-map-backup';
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 const POINTS_A_LINE = 250;
 const PACKED_SLICE_BYTES = 4096;
 /** fflate compresses once 8 kB wait, so small slices keep each step near that. */
