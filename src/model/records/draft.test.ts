@@ -4,112 +4,23 @@ import type {Geometry} from 'geojson';
 import {
   addVertex,
   canRemoveVertex,
-  canSplit,
   draftOf,
   DRAWINGS,
   isComplete,
   itemOf,
-  joinDraft,
   moveVertex,
   removeVertex,
-  splitDraft,
   startDrawing,
-  type Draft,
 } from '@/model/records/draft';
 import {draftFeatures} from '@/model/records/draftFeatures';
 import {pathsOf} from '@/model/records/geometry';
 import {newItemBase} from '@/model/records/newItem';
 import {changeOfDraft} from '@/model/records/saveDraft';
-import {joinLines, splitLine} from '@/model/records/splitJoin';
 import type {Shape, Track} from '@/model/records/types';
-import {
-  aPoint,
-  aRoute,
-  aShape,
-  aTrack,
-  openMemoryRecords,
-  walkOf,
-} from '@testing/items';
+import {at, lonsOf, places, routeOf, select} from '@testing/drafts';
+import {aPoint, aRoute, aShape, aTrack, walkOf} from '@testing/items';
 
 const BASE = newItemBase('new', 'New', 0);
-const at = (lon: number, lat = 0) => ({lat, lon});
-const select = (draft: Draft, index: number, path = 0): Draft => ({
-  ...draft,
-  selected: {path, index},
-});
-const lonsOf = (draft: Draft) => draft.paths[0].vertices.map(({lon}) => lon);
-const routeOf = (id: string, ...lons: number[]) =>
-  aRoute(id, {points: lons.map(lon => at(lon))});
-
-const places = fc.record({
-  lat: fc.integer({min: -80, max: 80}),
-  lon: fc.integer({min: -179, max: 179}),
-});
-const optional = fc.option(fc.nat(), {nil: undefined});
-const tracks = fc
-  .array(fc.tuple(places, optional, optional, fc.boolean()), {minLength: 3})
-  .map(entries => {
-    let segment = 0;
-    return aTrack('t', {
-      note: 'A note',
-      points: entries.map(([place, ele, time, isBreak], index) => ({
-        ...place,
-        ele,
-        time,
-        segment: index > 0 && isBreak ? ++segment : segment,
-      })),
-    });
-  });
-const routes = fc
-  .array(places, {minLength: 3})
-  .map(points => aRoute('r', {points}));
-
-describe('splitting and joining', () => {
-  it('joins the halves of a split into the line that it was', () => {
-    fc.assert(
-      fc.property(fc.oneof(tracks, routes), fc.nat(), (line, cut) => {
-        const index = 1 + (cut % (line.points.length - 2));
-        const [head, tail] = splitLine(line, index);
-        expect(head.points.length + tail.points.length).toBe(
-          line.points.length + 1,
-        );
-        expect(joinLines(head, tail)).toEqual(line);
-      }),
-    );
-  });
-
-  it('joins recordings in the order of time, with no line over the gap', () => {
-    const points = walkOf(6);
-    const late = aTrack('late', {points: points.slice(3), note: 'b'});
-    const early = aTrack('early', {points: points.slice(0, 3), note: 'a'});
-    expect(joinLines(late, {...early, isSimulated: true})).toMatchObject({
-      id: 'late',
-      note: 'b\na',
-      isSimulated: true,
-      points: points.map((point, n) => ({...point, segment: n < 3 ? 0 : 1})),
-    });
-  });
-
-  it.each([[[3, 4]], [[4, 3]]])('joins a plan %p at its nearest end', lons => {
-    const draft = joinDraft(draftOf(routeOf('a', 1, 2)), routeOf('b', ...lons));
-    expect(lonsOf(draft)).toEqual([1, 2, 3, 4]);
-  });
-
-  it('saves a join and a split as one change', async () => {
-    const records = openMemoryRecords();
-    const items = [routeOf('a', 1, 2), routeOf('b', 3, 4)];
-    await records.apply({items});
-    const joined = joinDraft(draftOf(items[0]), items[1]);
-    expect(canSplit(select(joined, 3))).toBe(false);
-    const draft = splitDraft(select(joined, 2), {id: 'c', name: 'c'});
-    await records.apply(await changeOfDraft(draft, async () => []));
-    expect(await records.getTrees()).toEqual([
-      routeOf('a', 1, 2, 3),
-      routeOf('c', 3, 4),
-    ]);
-    expect(await records.revision()).toBe(2);
-  });
-});
 
 describe('vertices', () => {
   it('adds after the selected one, or before the first when beyond it', () => {

@@ -12,7 +12,7 @@ import {
 } from '@/model/records/geometry';
 import {insertionOf} from '@/model/records/insertion';
 import type {newItemBase} from '@/model/records/newItem';
-import {joinLines, splitLine, type Line} from '@/model/records/splitJoin';
+import type {Line} from '@/model/records/splitJoin';
 import type {Folder, Item, TrackPoint} from '@/model/records/types';
 
 export type Drawable = Exclude<Item, Folder>;
@@ -141,7 +141,7 @@ export const itemOf = ({item, paths}: Draft): Drawable => {
   return {...item, points: points as TrackPoint[]};
 };
 
-const countOf = (paths: DraftPath[]) =>
+export const countOf = (paths: DraftPath[]) =>
   paths.reduce((count, path) => count + path.vertices.length, 0);
 
 export const isComplete = ({paths}: Draft) =>
@@ -213,39 +213,3 @@ export const removeVertex = (draft: Draft): Draft =>
   draft.selected && canRemoveVertex(draft)
     ? splice(draft, draft.selected, 1)
     : draft;
-
-export const isLine = (item: Item): item is Line =>
-  item.kind === 'track' || item.kind === 'route';
-
-const selectedIndex = ({paths, selected}: Draft) =>
-  selected ? countOf(paths.slice(0, selected.path)) + selected.index : -1;
-
-export const canSplit = (draft: Draft) =>
-  isLine(draft.item) &&
-  selectedIndex(draft) > 0 &&
-  selectedIndex(draft) < countOf(draft.paths) - 1;
-
-/** The draft goes on with the part before the selected vertex. */
-export const splitDraft = (
-  draft: Draft,
-  second: Pick<Item, 'id' | 'name'>,
-): Draft => {
-  const line = itemOf(draft);
-  if (!isLine(line) || !canSplit(draft)) return draft;
-  const [head, tail] = splitLine(line, selectedIndex(draft));
-  return {
-    ...draftOf(head),
-    splitOff: [{...tail, ...second}, ...draft.splitOff],
-    joinedIds: draft.joinedIds,
-  };
-};
-
-export const joinDraft = (draft: Draft, other: Item): Draft => {
-  const line = itemOf(draft);
-  if (!isLine(line) || !isLine(other) || other.kind !== line.kind) return draft;
-  return {
-    ...draftOf(joinLines(line, other)),
-    splitOff: draft.splitOff,
-    joinedIds: [...draft.joinedIds, other.id],
-  };
-};

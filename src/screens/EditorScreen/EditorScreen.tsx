@@ -18,21 +18,23 @@ import type {LatLon} from '@/model/geo/types';
 import {
   addVertex,
   canRemoveVertex,
-  canSplit,
   draftOf,
   drawingOf,
   DRAWINGS,
-  isLine,
-  joinDraft,
   moveVertex,
   nearestVertex,
   removeVertex,
-  splitDraft,
   startDrawing,
   type Drawable,
   type Drawing,
   type VertexRef,
 } from '@/model/records/draft';
+import {
+  canSplit,
+  isLine,
+  joinDraft,
+  splitDraft,
+} from '@/model/records/splitJoinDraft';
 import type {Viewport} from '@/model/scene/types';
 import {freshBase} from '@/runtime/recordEdits';
 import {JoinDialog} from '@/screens/EditorScreen/components/JoinDialog';
