@@ -2,7 +2,12 @@ import {gunzipSync, gzipSync} from 'node:zlib';
 
 import fc from 'fast-check';
 
-import {FORMAT_VERSION, packArchive, unpackArchive, type Archive} from '@/model/backup/archive';
+import {
+  FORMAT_VERSION,
+  packArchive,
+  unpackArchive,
+  type Archive,
+} from '@/model/backup/archive';
 import {parseRecoveryCode} from '@/model/backup/identity';
 import {FROZEN_RECORDS, readFrozen} from '@testing/frozenRecords';
 import {aFolder, aPoint, aRoute, aShape, aTrack, walkOf} from '@testing/items';
@@ -49,7 +54,9 @@ it('keeps any text', () =>
 it('is plain gzip, whose newer versions are refused', async () => {
   const text = gunzipSync(await packArchive(ARCHIVE)).toString();
   expect(await unpackArchive(gzipSync(text))).toEqual(ARCHIVE);
-  const newer = gzipSync(text.replace('"version":1', '"version":2'));
+  const newer = gzipSync(
+    text.replace(/"version":\d+/, `"version":${FORMAT_VERSION + 1}`),
+  );
   await expect(unpackArchive(newer)).rejects.toMatchObject({problem: 'newer'});
 });
 

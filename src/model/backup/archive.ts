@@ -1,18 +1,23 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {buf as crc32} from 'crc-32';
-import {Gunzip, Gzip, strToU8} from 'fflate';
+import {Gunzip, Gzip} from 'fflate';
 
 import {isCancellation} from '@/model/async/cancellation';
 import {createPacer, type Job} from '@/model/async/pacer';
+import {
+  createLineReader,
+  linesOf,
+  type Line,
+} from '@/model/backup/archiveLines';
 import {BackupError} from '@/model/backup/types';
 import {joinBytes} from '@/model/formats/output';
-import type {Item, Photo, TrackPoint} from '@/model/records/types';
+import type {Item, Photo} from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';
 
 const FORMAT = 'offline-terrain-map-backup';
-export const FORMAT_VERSION = 1;
-const POINTS_A_LINE = 250;
-const PACKED_SLICE_BYTES = 4096;
+export const FORMAT_VERSION = 2;
+const PACKED_SLICE_BYTES = 2048;
 /** fflate compresses once 8 kB wait, so small slices keep each step near that. */
 const PLAIN_SLICE_BYTES = 2048;
 const GZIP_TRAILER_BYTES = 8;
@@ -34,30 +39,14 @@ type Header = Pick<Archive, 'stamp' | 'savedAt' | 'firstLaunchAt'> & {
   version: number;
 };
 
-type Line =
-  | {item: Item}
-  /** More of the item before. */
-  | {points: TrackPoint[]}
-  | {photo: Photo}
-  | {palette: Palette};
-
-/** An item in pieces that are each quick to encode. */
-export function* linesOf(item: Item): Generator<Line> {
-  if (item.kind !== 'track' && item.kind !== 'route') return yield {item};
-  yield {item: {...item, points: []}};
-  for (let at = 0; at < item.points.length; at += POINTS_A_LINE) {
-    yield {points: item.points.slice(at, at + POINTS_A_LINE) as TrackPoint[]};
-  }
-}
-
 /** Gzip of one JSON object a line, so that it is made and read in small steps. */
 export const packArchive = async (archive: Archive, job?: Job) => {
   const {items, photos, palettes, ...identity} = archive;
   const pace = createPacer(job);
   const parts: Uint8Array[] = [];
-  const gzip = new Gzip({level: 3, mtime: 0}, part => parts.push(part));
+  const gzip = new Gzip({level: 1, mem: 4, mtime: 0}, part => parts.push(part));
   const write = async (line: Header | Line) => {
-    const bytes = strToU8(`${JSON.stringify(line)}\n`);
+    const bytes = utf8fromStringLoose(`${JSON.stringify(line)}\n`);
     for (let at = 0; at < bytes.length; at += PLAIN_SLICE_BYTES) {
       gzip.push(bytes.subarray(at, at + PLAIN_SLICE_BYTES));
       await pace();
@@ -65,6 +54,8 @@ export const packArchive = async (archive: Archive, job?: Job) => {
   };
 
   await write({format: FORMAT, version: FORMAT_VERSION, ...identity});
+  // Until its first block, fflate saves up 96 kB and compresses that at once.
+  gzip.flush();
   for (const item of items) for (const line of linesOf(item)) await write(line);
   for (const photo of photos) await write({photo});
   for (const palette of palettes) await write({palette});
@@ -100,32 +91,27 @@ const readLines = async (
   }
 };
 
-const startArchive = ({format, version, ...identity}: Header) => {
+const identityIn = ({format, version, ...identity}: Header) => {
   if (format !== FORMAT) throw new BackupError('damaged');
   if (version > FORMAT_VERSION) throw new BackupError('newer');
-  return {...identity, items: [], photos: [], palettes: []};
+  return identity;
 };
 
-const addLine = ({items, photos, palettes}: Archive, line: Line) => {
-  const last = items.at(-1);
-  if ('item' in line) items.push(line.item);
-  else if ('photo' in line) photos.push(line.photo);
-  else if ('palette' in line) palettes.push(line.palette);
-  else if (last && 'points' in last) last.points.push(...line.points);
-  else throw new BackupError('damaged');
-};
-
-export const unpackArchive = async (bytes: Uint8Array, job?: Job) => {
-  let archive: Archive | undefined;
+export const unpackArchive = async (
+  bytes: Uint8Array,
+  job?: Job,
+): Promise<Archive> => {
+  const reader = createLineReader();
+  let identity: ReturnType<typeof identityIn> | undefined;
   try {
     await readLines(bytes, job, line => {
-      if (archive) addLine(archive, JSON.parse(line));
-      else archive = startArchive(JSON.parse(line));
+      if (identity) reader.add(JSON.parse(line));
+      else identity = identityIn(JSON.parse(line));
     });
   } catch (error) {
     if (error instanceof BackupError || isCancellation(error)) throw error;
     throw new BackupError('damaged');
   }
-  if (!archive) throw new BackupError('damaged');
-  return archive;
+  if (!identity) throw new BackupError('damaged');
+  return {...identity, ...reader.finish()};
 };

@@ -1,5 +1,6 @@
 import {createPacer, type Job} from '@/model/async/pacer';
-import {linesOf, type Archive} from '@/model/backup/archive';
+import type {Archive} from '@/model/backup/archive';
+import {linesOf} from '@/model/backup/archiveLines';
 import type {BackupPorts} from '@/model/backup/types';
 import type {Item} from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';

@@ -57,6 +57,28 @@ export const pathsOf = (geometry: Geometry | null) => {
   return paths;
 };
 
+/** A geometry without its positions, so that those can be stored in parts. */
+export type Skeleton = {geometry: Geometry | null; pathLengths: number[]};
+
+export const takeApart = (geometry: Geometry | null) => {
+  const paths = pathsOf(geometry).map(path => path.positions);
+  const skeleton: Skeleton = {
+    geometry: geometry && mapPaths(geometry, () => []),
+    pathLengths: paths.map(path => path.length),
+  };
+  return {skeleton, positions: paths.length === 1 ? paths[0] : paths.flat()};
+};
+
+export const putTogether = (
+  {geometry, pathLengths}: Skeleton,
+  positions: Position[],
+) => {
+  let path = 0;
+  let taken = 0;
+  const nextPath = () => positions.slice(taken, (taken += pathLengths[path++]));
+  return geometry && mapPaths(geometry, nextPath);
+};
+
 export const segmentsOf = (points: readonly TrackPoint[]) => {
   const segments: TrackPoint[][] = [];
   let start = 0;

@@ -1,9 +1,9 @@
-import type {Geometry, Position} from 'geojson';
+import type {Position} from 'geojson';
 
 import {distanceM} from '@/model/geo/sphere';
 import {unionOf} from '@/model/geo/union';
 import {trackStats} from '@/model/recording/trackStats';
-import {mapPaths, pathsOf} from '@/model/records/geometry';
+import {putTogether, takeApart} from '@/model/records/geometry';
 import {piecesOf, type Piece} from '@/model/records/outlines';
 import type {ItemEdit} from '@/model/records/RecordStore';
 import type {Item, ItemSummary, TrackPoint} from '@/model/records/types';
@@ -15,9 +15,6 @@ export const SUMMARY_COLUMNS = `id, folderId, kind, name, note, sort, isVisible,
   createdAt, state, isSimulated, distanceM, startedAt, endedAt, bounds, style`;
 
 export type ItemRows = {items: Row[]; chunks: Row[]; pieces: Row[]};
-
-/** A shape's geometry without its positions, which are stored in chunks. */
-type Skeleton = {geometry: Geometry | null; pathLengths: number[]};
 
 /** Matches across case, full and half width, and hiragana and katakana. */
 export const searchForm = (text: string) =>
@@ -70,12 +67,8 @@ const contentOf = (item: Item): {detail: object; vertices: unknown[]} => {
     case 'route':
       return {detail: {}, vertices: item.points};
     case 'shape': {
-      const paths = pathsOf(item.geometry).map(path => path.positions);
-      const skeleton: Skeleton = {
-        geometry: item.geometry && mapPaths(item.geometry, () => []),
-        pathLengths: paths.map(path => path.length),
-      };
-      return {detail: {source: item.source, skeleton}, vertices: paths.flat()};
+      const {skeleton, positions} = takeApart(item.geometry);
+      return {detail: {source: item.source, skeleton}, vertices: positions};
     }
   }
 };
@@ -146,11 +139,5 @@ export const itemOfRow = ({detail, ...row}: Row, vertices: unknown[]): Item => {
     return {...item, points: vertices};
   }
   if (fields.kind !== 'shape') return item;
-
-  const {geometry, pathLengths} = skeleton as Skeleton;
-  let path = 0;
-  let taken = 0;
-  const nextPath = () =>
-    vertices.slice(taken, (taken += pathLengths[path++])) as Position[];
-  return {...item, geometry: geometry && mapPaths(geometry, nextPath)};
+  return {...item, geometry: putTogether(skeleton, vertices as Position[])};
 };
