@@ -4,6 +4,7 @@ import {
   RECORD_PRAGMAS,
 } from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
+import {loadState, saveState} from '@/persistence/savedState';
 import {showError} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
 import {openFileStore} from '@/services/files/openFileStore';
@@ -12,7 +13,10 @@ const database = openDatabase('records.db', RECORD_MIGRATIONS, {
   pragmas: RECORD_PRAGMAS,
 });
 
-export const records = createRecordStore(database);
+export const records = createRecordStore(database, {
+  load: () => loadState('spooledFixes', {entries: []}).entries,
+  save: entries => saveState('spooledFixes', {entries}),
+});
 
 /** Holds the file at each photo's `path`, for as long as the photo exists. */
 export const photoFiles = openFileStore('photos');

@@ -4,7 +4,8 @@ import {createPacer} from '@/model/async/pacer';
 import type {RecordStore} from '@/model/records/RecordStore';
 import type {Photo} from '@/model/records/types';
 import {applyChange} from '@/persistence/records/applyChange';
-import {extendTrack} from '@/persistence/records/extendTrack';
+import {appendPoints, finishTrack} from '@/persistence/records/extendTrack';
+import {createFixSpool, type SavedSpool} from '@/persistence/records/fixSpool';
 import {
   listItems,
   readItems,
@@ -16,8 +17,13 @@ import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
 import type {Database} from '@/services/database/types';
 
 /** The database is opened with `RECORD_MIGRATIONS`. */
-export const createRecordStore = (database: Database): RecordStore => {
+export const createRecordStore = (
+  database: Database,
+  savedSpool: SavedSpool,
+): RecordStore => {
   const events = createNanoEvents<{change: () => void}>();
+  const spool = createFixSpool(database, savedSpool);
+  let changesUnderWay = 0;
 
   return {
     list: query => listItems(database, query),
@@ -47,12 +53,19 @@ export const createRecordStore = (database: Database): RecordStore => {
       return rows.map(row => JSON.parse(row.body));
     },
     apply: async (change, job) => {
-      await applyChange(database, change, job);
+      changesUnderWay++;
+      await applyChange(database, change, job).finally(() => changesUnderWay--);
       events.emit('change');
     },
     extendTrack: async (id, points, progress) => {
-      const isCounted = await extendTrack(database, id, points, progress);
-      if (isCounted) events.emit('change');
+      const isFix = points.length > 0 && progress.state === 'recording';
+      if (isFix && changesUnderWay > 0) return spool.add(id, points, progress);
+      const hasNewState = await spool.afterEmptying(sql =>
+        appendPoints(sql, id, points, progress),
+      );
+      const isDone = progress.state === 'done';
+      if (isDone) await finishTrack(database, id);
+      if (hasNewState || isDone) events.emit('change');
     },
     revision: () => readRevision(database),
     onChange: listener => events.on('change', listener),

@@ -47,7 +47,9 @@ describe.each(VERSIONS)('a database that was written as version %i', number => {
       {distanceM: expect.closeTo(4000, -4), bounds: {south: 35.62}},
     ]);
     for (const zoom of [3, 12, 18]) {
-      const drawn = new Set((await records.outlines(TAKAO, zoom)).map(o => o.id));
+      const drawn = new Set(
+        (await records.outlines(TAKAO, zoom)).map(o => o.id),
+      );
       expect([...drawn]).toEqual(['hut', 'plan', 'survey', 'walk']);
     }
   });
