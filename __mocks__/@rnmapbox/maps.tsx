@@ -87,6 +87,13 @@ export const Terrain = ({sourceID}: any) => {
   return null;
 };
 
+export const Images = ({images}: any) => {
+  for (const {url} of Object.values<any>(images)) {
+    if (!url.startsWith('file://')) throw new Error('Mapbox: no such image');
+  }
+  return null;
+};
+
 const layerOf = (type: string) =>
   function Layer({id, belowLayerID, style}: any) {
     const source = useContext(SourceId);

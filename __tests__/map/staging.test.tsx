@@ -59,7 +59,7 @@ const mapWith = (scene, extra = {}) => (
 
 const engine = () => FakeMapEngine.open[0];
 const stagedTiles = () =>
-  [...fakeDisk.files.keys()].filter(uri => uri.endsWith('.png'));
+  [...fakeDisk.files.keys()].filter(uri => /\d\.png$/.test(uri));
 
 const expectToShow = (word: string) =>
   waitFor(() => {

@@ -11,12 +11,9 @@ import {gridSpacingM} from '@/model/printing/printGrid';
 import type {Coverage} from '@/model/printing/printPictures';
 import {printSheet} from '@/model/printing/printSheet';
 import {formatScale, type Sheet} from '@/model/printing/sheet';
-import {
-  featureOfOutline,
-  RECORD_SOURCE,
-  recordLayers,
-  sceneOfFeatures,
-} from '@/model/records/recordScene';
+import {featureOfOutline} from '@/model/records/recordFeatures';
+import {RECORD_SOURCE, recordLayers} from '@/model/records/recordLayers';
+import {sceneOfFeatures} from '@/model/scene/featureScene';
 import {composeScene} from '@/model/scene/style';
 import type {Scene} from '@/model/scene/types';
 import {records} from '@/runtime/records';

@@ -7,7 +7,7 @@ import {customLayer} from '@/model/layers/customLayer';
 import {resolveStack} from '@/model/layers/stack';
 import {linesOf} from '@/model/recording/lineFeatures';
 import type {Fix} from '@/model/recording/types';
-import {ITEM_COLORS, styleOf} from '@/model/records/recordScene';
+import {ITEM_COLORS, styleOf} from '@/model/records/itemStyle';
 import {FUJI} from '@/model/scene/camera';
 import {drawWatchTile, watchTileKey} from '@/model/watch/tile';
 import type {WatchMap} from '@/model/watch/types';

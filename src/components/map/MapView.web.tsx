@@ -1,3 +1,5 @@
+import {PIN, pinImage} from '@/model/scene/pinImage';
+
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
@@ -73,7 +75,15 @@ export const MapView = (props: MapViewProps) => {
     const painted = createPaintedTiles(map);
     const stopHealing = onTilesMayHaveArrived(painted.heal);
     watchGestures(map, () => latest.current);
-    map.once('style.load', () => setTiles(painted));
+    map.once('style.load', () => {
+      const {rgba: data, ...pin} = pinImage();
+      map.addImage(
+        PIN.name,
+        {...pin, data},
+        {sdf: true, pixelRatio: PIN.scale},
+      );
+      setTiles(painted);
+    });
     return () => {
       stopHealing();
       painted.close();

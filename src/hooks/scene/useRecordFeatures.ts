@@ -4,20 +4,16 @@ import {useStored} from '@/hooks/useRecords';
 import {createPacer} from '@/model/async/pacer';
 import {batchesOf} from '@/model/records/batches';
 import {LEVEL_ZOOMS, levelAt} from '@/model/records/outlines';
-import {
-  boxToLoad,
-  featureOfOutline,
-  RECORD_SOURCE,
-  recordLayers,
-  sceneOfFeatures,
-} from '@/model/records/recordScene';
+import {boxToLoad, featureOfOutline} from '@/model/records/recordFeatures';
+import {RECORD_SOURCE, recordLayers} from '@/model/records/recordLayers';
+import {sceneOfFeatures} from '@/model/scene/featureScene';
 import type {Scene, Viewport} from '@/model/scene/types';
 import {showError} from '@/runtime/notices';
 import {records} from '@/runtime/records';
 
 const ITEM_SOURCE = 'item';
-const RECORD_LAYERS = recordLayers(RECORD_SOURCE);
-const ITEM_LAYERS = recordLayers(ITEM_SOURCE);
+const RECORD_LAYERS = recordLayers(RECORD_SOURCE, {hasTeardrops: true});
+const ITEM_LAYERS = recordLayers(ITEM_SOURCE, {hasTeardrops: true});
 
 const useFeatures = (viewport: Viewport | null, onlyId?: string) => {
   const view = JSON.stringify(

@@ -9,11 +9,9 @@ import {tileBounds} from '@/model/geo/mercator';
 import type {PaintedTile, TilePainter} from '@/model/pictures/types';
 import {printSheet} from '@/model/printing/printSheet';
 import {MM, SCALES, sheetOf} from '@/model/printing/sheet';
-import {
-  featureOfOutline,
-  recordLayers,
-  sceneOfFeatures,
-} from '@/model/records/recordScene';
+import {featureOfOutline} from '@/model/records/recordFeatures';
+import {recordLayers} from '@/model/records/recordLayers';
+import {sceneOfFeatures} from '@/model/scene/featureScene';
 import {rasterScene} from '@/model/scene/rasterScene';
 import {composeScene} from '@/model/scene/style';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';

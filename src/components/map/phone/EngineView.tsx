@@ -10,6 +10,7 @@ import {
   engineLayerId,
 } from '@/components/map/phone/engineLayers';
 import {FeatureLayers} from '@/components/map/phone/FeatureLayers';
+import {PinImage} from '@/components/map/phone/PinImage';
 import {StagedLayers, type Staging} from '@/components/map/phone/StagedLayers';
 import {pictureScale} from '@/components/map/pictureScale';
 import {PRESS_REACH, type MapViewProps} from '@/components/map/types';
@@ -143,6 +144,7 @@ export const EngineView = (props: MapViewProps & {stagingUri: string}) => {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
+      <PinImage />
       {Object.entries(scene.sources).map(([id, source]) => {
         const layers = placed.filter(({layer}) => layer.source === id);
         return source.type === 'geojson' ? (

@@ -7,7 +7,7 @@ import type {IconName} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
 import {formatDay, itemName} from '@/components/records/itemName';
 import {useUnits} from '@/hooks/useUnits';
-import {styleOf} from '@/model/records/recordScene';
+import {styleOf} from '@/model/records/itemStyle';
 import type {TreeRow} from '@/model/records/tree';
 import type {ItemKind, ItemSummary} from '@/model/records/types';
 import {formatDistance} from '@/model/units/format';

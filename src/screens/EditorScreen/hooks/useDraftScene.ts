@@ -5,11 +5,8 @@ import type {FilterSpecification} from '@maplibre/maplibre-gl-style-spec';
 import {useAsync} from '@/hooks/useAsync';
 import type {Draft} from '@/model/records/draft';
 import {draftFeatures, type DraftPart} from '@/model/records/draftFeatures';
-import {
-  ROUND_LINE,
-  sceneOfFeatures,
-  styleOf,
-} from '@/model/records/recordScene';
+import {styleOf} from '@/model/records/itemStyle';
+import {ROUND_LINE, sceneOfFeatures} from '@/model/scene/featureScene';
 import type {SceneLayer, Viewport} from '@/model/scene/types';
 import {colors} from '@/theme';
 

@@ -4,7 +4,7 @@ import type {AppMapProps} from '@/components/map/types';
 import {nameForNew} from '@/components/records/itemName';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
 import {startDrawing} from '@/model/records/draft';
-import {PRESSABLE_RECORD_LAYERS} from '@/model/records/recordScene';
+import {PRESSABLE_RECORD_LAYERS} from '@/model/records/recordLayers';
 import type {Outline} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {freshBase, saveDraft} from '@/runtime/recordEdits';

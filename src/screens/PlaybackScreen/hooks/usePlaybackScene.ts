@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
 import type {LatLon} from '@/model/geo/types';
 import type {MatchedPhoto} from '@/model/playback/timeline';
-import {dotScene} from '@/model/records/recordScene';
+import {dotScene} from '@/model/scene/featureScene';
 import {composeScene} from '@/model/scene/style';
 import type {Scene, Viewport} from '@/model/scene/types';
 import {colors} from '@/theme';

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '@/components/icons/Icon';
-import {ITEM_COLORS} from '@/model/records/recordScene';
+import {ITEM_COLORS} from '@/model/records/itemStyle';
 import {colors, radii, TOUCH_TARGET} from '@/theme';
 
 const NAMES = Object.keys(ITEM_COLORS) as (keyof typeof ITEM_COLORS)[];

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Slider} from '@/components/inputs/Slider';
 import {SwitchRow} from '@/components/inputs/SwitchRow';
 import {pathsOf} from '@/model/records/geometry';
-import {styleOf} from '@/model/records/recordScene';
+import {styleOf} from '@/model/records/itemStyle';
 import type {ItemStyle, Shape} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {editItem} from '@/runtime/recordEdits';

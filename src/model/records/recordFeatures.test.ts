@@ -1,16 +1,16 @@
 import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
 
-import {
-  boxToLoad,
-  featureOfOutline,
-  RECORD_SOURCE,
-  recordLayers,
-  sceneOfFeatures,
-} from '@/model/records/recordScene';
+import {boxToLoad, featureOfOutline} from '@/model/records/recordFeatures';
+import {RECORD_SOURCE, recordLayers} from '@/model/records/recordLayers';
 import {viewportOf} from '@/model/scene/camera';
+import {sceneOfFeatures} from '@/model/scene/featureScene';
 
 test('the layers follow the style specification', () => {
-  const scene = sceneOfFeatures(RECORD_SOURCE, [], recordLayers(RECORD_SOURCE));
+  const scene = sceneOfFeatures(
+    RECORD_SOURCE,
+    [],
+    recordLayers(RECORD_SOURCE, {hasTeardrops: true}),
+  );
   expect(validateStyleMin({version: 8, ...scene} as any)).toEqual([]);
 });
 
