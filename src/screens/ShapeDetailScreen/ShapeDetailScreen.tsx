@@ -9,24 +9,18 @@ import {DetailActions} from '@/components/records/DetailActions';
 import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
+import {PropertyList} from '@/components/transfer/PropertyList';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
 import type {Shape} from '@/model/records/types';
 import type {Viewport} from '@/model/scene/types';
 import {StyleControls} from '@/screens/ShapeDetailScreen/components/StyleControls';
 
-const propertyLines = ({properties = {}}: Shape) =>
-  Object.entries(properties).map(
-    ([key, value]) =>
-      `${key}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
-  );
-
 const ShapeDetail = ({shape}: {shape: Shape}) => {
   const {t} = useTranslation();
   const {edit} = useItemNavigation();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const scene = useItemFeatures(viewport, shape.id);
-  const properties = propertyLines(shape).join('\n');
   return (
     <Screen title={itemName(shape)} actions={<DetailActions item={shape} />}>
       <FramedMap itemId={shape.id} scene={scene} onSettle={setViewport} />
@@ -36,6 +30,7 @@ const ShapeDetail = ({shape}: {shape: Shape}) => {
             {shape.note}
           </Text>
         )}
+        <PropertyList properties={shape.properties} />
         {shape.geometry && (
           <>
             <Button
@@ -45,12 +40,6 @@ const ShapeDetail = ({shape}: {shape: Shape}) => {
               onPress={() => edit(shape.id)}
             />
             <StyleControls shape={shape} />
-          </>
-        )}
-        {!!properties && (
-          <>
-            <Text variant="titleSmall">{t('records.properties')}</Text>
-            <Text selectable>{properties}</Text>
           </>
         )}
       </MapPanel>

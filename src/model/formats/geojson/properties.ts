@@ -7,6 +7,8 @@ import type {ItemStyle} from '@/model/records/types';
 export const FOLDER_KEY = '_folder';
 export const EXTRAS_KEY = '_terrainMap';
 export const POINTS_KEY = 'coordinateProperties';
+/** Where the lists that the app does not read, such as heart rates, are kept. */
+export const OTHER_LISTS_KEY = `_${POINTS_KEY}`;
 /** Where a feature's `id` waits among the properties until it is exported. */
 export const ID_KEY = '_terrainMapFeatureId';
 
@@ -74,6 +76,12 @@ const fieldsFor = (isPoint: boolean) =>
 /** The keys that give a field a value. */
 const keysInUse = ({keys, read}: Field, properties: Members) =>
   keys.filter(key => key in properties && read(properties[key]) !== undefined);
+
+/** Whether the app takes an item's name, note or style from this property. */
+export const isMeaningKey = (key: string, properties: Members) =>
+  [...fieldsFor(false), ...fieldsFor(true)].some(
+    ([, field]) => keysInUse(field, properties)[0] === key,
+  );
 
 export const readMeaning = (properties: Members, isPoint: boolean): Meaning =>
   Object.fromEntries(

@@ -1,3 +1,4 @@
+import {shownProperties} from '@/model/formats/shownProperties';
 import {ofKind, read, refusalOf, write} from '@testing/formats';
 
 const LINE = {
@@ -84,6 +85,16 @@ it('exports untouched features as they came', async () => {
     {name: '<b>x</b>', style: {color: '#ff0000', width: 4}},
   ]);
   expect(await featuresOf(items)).toEqual(features);
+});
+
+it('lists the attributes that are not shown as a name, note or style', async () => {
+  const properties = {name: 'A', title: 'B', stroke: 'red', lot: {n: 1}, x: null};
+  const [shape] = await read(collection([{...feature(LINE, properties), id: 7}]));
+  expect(shownProperties(shape.properties)).toEqual([
+    {name: 'title', text: 'B'},
+    {name: 'lot', text: '{"n":1}'},
+    {name: 'ID', text: '7'},
+  ]);
 });
 
 it('writes edits over the properties that they came from, but never as markup', async () => {

@@ -15,6 +15,7 @@ import {
   EXTRAS_KEY,
   FOLDER_KEY,
   ID_KEY,
+  OTHER_LISTS_KEY,
   POINTS_KEY,
   readMeaning,
 } from '@/model/formats/geojson/properties';
@@ -130,12 +131,11 @@ const readFeature = async (feature: Members, pace: Pace) => {
     // These are written afresh from the points, which the user may edit.
     delete properties[POINTS_KEY];
     delete properties.coordTimes;
-    // The rest, such as heart rates, are kept apart as they came.
     const others = Object.entries(perPoint).filter(
       ([name]) => !(name in LISTS),
     );
     if (others.length > 0)
-      properties[`_${POINTS_KEY}`] = Object.fromEntries(others);
+      properties[OTHER_LISTS_KEY] = Object.fromEntries(others);
   } else {
     const source = extras.isDrawn ? 'drawn' : 'imported';
     draft = {kind: 'shape', ...common, geometry, source};

@@ -7,14 +7,13 @@ import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
 import {GapBanner} from '@/components/tools/GapBanner';
 import {HeightField} from '@/components/tools/HeightField';
-import {Legend} from '@/components/tools/Legend';
+import {DroneLegend} from '@/screens/SimulationScreen/components/DroneLegend';
 import {Note} from '@/components/tools/Note';
 import {ProfileChart} from '@/components/tools/ProfileChart';
 import {ResultArea} from '@/components/tools/ResultArea';
 import {WorkStatus} from '@/components/tools/WorkStatus';
 import {useUnits} from '@/hooks/useUnits';
 import {surfaceOf} from '@/model/sight/surface';
-import {DRONE_COLOURS, DRONE_LIMITS_M} from '@/model/simulation/drone';
 import {formatHeight, METRES_PER_FOOT} from '@/model/units/format';
 import type {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
 import {colors, spacing} from '@/theme';
@@ -33,11 +32,6 @@ export const DroneControls = (props: Props) => {
     const lowest = ys.map(eleM => eleM + clearanceM);
     return [{xs, ys: lowest, color: colors.secondary}];
   }, [profile, clearanceM]);
-  const limits = DRONE_LIMITS_M[units].map(height);
-  const legend = DRONE_COLOURS.map((color, at) => ({
-    color,
-    label: limits[at] ? `≤ ${limits[at]}` : `> ${limits[at - 1]}`,
-  }));
   // Rounded up, since a height that is too low is no clearance.
   const unitM = units === 'metric' ? 1 : METRES_PER_FOOT;
   const needed = ceiling && height(Math.ceil(ceiling.neededM / unitM) * unitM);
@@ -85,7 +79,7 @@ export const DroneControls = (props: Props) => {
       {pointCount === 1 && <WorkStatus work={takeOff} />}
       {takeOff.value && (
         <View>
-          <Legend entries={legend} />
+          <DroneLegend />
           <Note>
             {cellM === undefined
               ? t('tools.drone.zoom_in')
