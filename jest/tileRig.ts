@@ -1,17 +1,15 @@
 import {setMaxListeners} from 'node:events';
 import {crc32, deflateSync} from 'node:zlib';
 
-import {createDownloader} from '@/model/downloads/createDownloader';
-import {setsOver} from '@/model/downloads/plan';
-import type {DownloadJob} from '@/model/downloads/types';
-import {tileAt} from '@/model/geo/mercator';
+import {sourcesIn} from '@/model/elevation/sources';
+import {JAPAN} from '@/model/geo/japan';
 import type {TileId} from '@/model/geo/types';
 import {tileUrl} from '@/model/tiles/address';
 import {createTileSource} from '@/model/tiles/createTileSource';
 import {createHosts} from '@/model/tiles/hosts';
+import {probeOf} from '@/model/tiles/probes';
 import {createTileServices} from '@/model/tiles/tileServices';
 import type {HttpRequest, TileSet} from '@/model/tiles/types';
-import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
 import type {Database} from '@/services/database/types';
@@ -76,11 +74,10 @@ type Serve = (
 export const servePng: Serve = url => new Response(pngOf(url));
 
 /** The tiles that tell a sparse height service from one that has gone. */
-export const HEIGHT_PROBES = setsOver({
-  blocks: [tileAt({lat: 36, lon: 138}, 13)],
-  layerIds: [],
-  detail: 'full',
-}).flatMap(set => (set.probe ? [tileUrl(set.tileUrlTemplate, set.probe)] : []));
+const HEIGHT_PROBES = sourcesIn(JAPAN).flatMap(({set}) => {
+  const probe = probeOf(set);
+  return probe ? [tileUrl(set.tileUrlTemplate, probe)] : [];
+});
 
 /** GSI's standard map and 10 m heights everywhere, and little else. */
 export const serveJapan: Serve = (url, request) => {
@@ -106,7 +103,13 @@ export const createTileRig = (options?: {
   };
   let announceDeath: (() => void) | undefined;
   const sqlite = openMemoryDatabase(TILE_MIGRATIONS);
-  const net = {serve: servePng, isOnline: true, requests: [] as string[]};
+  const net = {
+    serve: servePng,
+    isOnline: true,
+    requests: [] as string[],
+    /** Those that check a 404, or that a service is alive. */
+    checks: [] as string[],
+  };
   const unavailable = new Set<string>();
   const heard = {arrivals: 0, misses: 0};
 
@@ -131,6 +134,7 @@ export const createTileRig = (options?: {
     const store = createTileStore(fileStore, database, options?.capBytes);
     const hosts = createHosts(async (url, request) => {
       net.requests.push(url);
+      if (request.isUncached) net.checks.push(url);
       return net.serve(url, request);
     }, options?.stallMs);
     const tiles = createTileSource({
@@ -154,43 +158,6 @@ export const createTileRig = (options?: {
   const kill = () => new Promise<void>(died => (announceDeath = died));
 
   return {...restart(), restart, kill, disk, net, unavailable, heard};
-};
-
-/** The real downloader over a rig. `until` waits for a job to have some fields. */
-export const startDownloader = async ({
-  tiles,
-  store,
-  database,
-  net,
-}: ReturnType<typeof createTileRig>) => {
-  const busy: boolean[] = [];
-  let jobs: DownloadJob[] = [];
-  let look = () => {};
-  const downloader = createDownloader({
-    tiles,
-    store,
-    jobStore: createJobStore(database),
-    isOnline: () => net.isOnline,
-    onBusy: isBusy => isBusy !== busy.at(-1) && busy.push(isBusy),
-    onChange: changed => {
-      jobs = changed;
-      look();
-    },
-  });
-  await downloader.start();
-
-  const until = (id: string, fields: Partial<DownloadJob>) =>
-    new Promise<DownloadJob>(resolve => {
-      const names = Object.keys(fields) as (keyof DownloadJob)[];
-      look = () => {
-        const job = jobs.find(each => each.id === id);
-        if (job && names.every(name => job[name] === fields[name])) {
-          setTimeout(resolve, 0, job);
-        }
-      };
-      look();
-    });
-  return {downloader, until, busy};
 };
 
 /** Lets writes behind a reply, and checks behind them, finish. */

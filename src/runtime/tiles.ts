@@ -53,7 +53,7 @@ export const onTilesMayHaveArrived = arrivals.listen;
 export const recheckUnavailableLayers = () => {
   for (const id of store.getState().layers.unavailableIds) {
     const layer = catalogueLayer(id);
-    if (layer) tiles.recheckUnavailable(layer).catch(() => {});
+    if (layer) void tiles.checkService(layer);
   }
 };
 

@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {setNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
+import {canDoWithout} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {formatDuration} from '@/model/units/format';
+import {downloader} from '@/runtime/downloads';
+import {showError} from '@/runtime/notices';
 
 type Props = {
   job: DownloadJob;
@@ -24,6 +27,11 @@ export const JobProgress = ({job, subject}: Props) => {
   if (state === 'running' && timeLeftMs) {
     words.push(t('downloads.time_left', {time: formatDuration(timeLeftMs)}));
   }
+  const finishWithout = {
+    label: t('downloads.finish_without'),
+    onPress: () => downloader.finishWithoutGone(job.id).catch(showError),
+  };
+  const mayFinish = problem === 'unavailable' && canDoWithout(job, goneIds);
   return (
     <>
       <Progress label={words.join(' · ')} share={share} />
@@ -33,6 +41,7 @@ export const JobProgress = ({job, subject}: Props) => {
           message={t(`downloads.problems.${problem}`, {
             names: setNames(goneIds),
           })}
+          action={mayFinish ? finishWithout : undefined}
         />
       )}
     </>

@@ -29,6 +29,12 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   const {maps} = useChosenLayers();
   const jobs = useAppSelector(state => state.downloads.jobs);
   const layerIds = maps.map(({id}) => id).join(' ');
+  // What the user has chosen to do without is not asked for again here.
+  const skippedIds = (jobs ?? []).flatMap(job => job.skippedIds ?? []);
+  const unavailableIds = useAppSelector(state => state.layers.unavailableIds);
+  const forgone = skippedIds
+    .filter(id => unavailableIds.includes(id))
+    .join(' ');
   // Enough never to be hatched, and the least to fetch at a trailhead.
   const plan = useMemo(
     (): DownloadPlan | undefined =>
@@ -36,8 +42,9 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
         blocks: value.blocks,
         layerIds: layerIds.split(' '),
         detail: 'light',
+        skippedIds: forgone ? forgone.split(' ') : undefined,
       },
-    [value, layerIds],
+    [value, layerIds, forgone],
   );
 
   if (error) return <Banner tone="error" message={describeError(error)} />;

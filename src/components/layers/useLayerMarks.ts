@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {useAsync} from '@/hooks/useAsync';
 import {useAppSelector} from '@/hooks/useStore';
 import {BLOCK_ZOOM} from '@/model/downloads/blocks';
-import type {DownloadJob} from '@/model/downloads/types';
 import {contains} from '@/model/geo/bounds';
 import {tileAt, tileKey} from '@/model/geo/mercator';
 import {CATALOGUE} from '@/model/layers/catalogue';
@@ -42,9 +41,7 @@ export const useLayerMarks = () => {
     if (camera && layer.bounds && !contains(layer.bounds, camera)) {
       return 'elsewhere';
     }
-    const holdsLayer = ({layerIds, goneIds}: DownloadJob) =>
-      layerIds.includes(layer.id) && !goneIds?.includes(layer.id);
-    if (downloads.some(holdsLayer)) {
+    if (downloads.some(job => job.layerIds.includes(layer.id))) {
       return 'downloaded';
     }
     return cached?.includes(layer) && 'cached';

@@ -1,6 +1,5 @@
 import type {Job} from '@/model/async/pacer';
 import {createNeedQueue} from '@/model/downloads/needQueue';
-import {visitBlock} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
@@ -11,17 +10,12 @@ export const findGaps = async (
   plan: DownloadPlan,
   {signal, onProgress}: Job = {},
 ) => {
-  const needs = createNeedQueue(
-    async need => (await tiles.look(need)).status,
-    signal,
-  );
+  const needs = createNeedQueue(tiles.look, signal);
   const blocks: TileId[] = [];
   for (const [index, block] of plan.blocks.entries()) {
-    const isWhole = await needs.isWhole(each =>
-      visitBlock(block, plan, each, needs.pace),
-    );
+    const lacking = await needs.lackedIn(block, plan);
     needs.finish();
-    if (!isWhole) blocks.push(block);
+    if (lacking.length > 0) blocks.push(block);
     onProgress?.((index + 1) / plan.blocks.length);
   }
   const hasLandmarks = await needs.hasLandmarks(plan.blocks);

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import type {DownloadPlan} from '@/model/downloads/types';
 import {tileAt} from '@/model/geo/mercator';
-import {createTileRig, serveJapan, startDownloader} from '@testing/tileRig';
+import {startDownloader} from '@testing/downloadRig';
+import {createTileRig, serveJapan} from '@testing/tileRig';
 
 const PLAN: DownloadPlan = {
   blocks: [tileAt({lat: 35.3606, lon: 138.7274}, 13)],
@@ -34,7 +35,7 @@ const downloadKilledAt = async (fatalRequest: number) => {
   const {bytes, hasTrails} = await last.until('a', {state: 'complete'});
   const index = await rig
     .restart()
-    .database.all('SELECT key, size, checksum, holds FROM tiles');
+    .database.all('SELECT key, size, checksum, holds, isDoubted FROM tiles');
   return {
     isKilled,
     requests: rig.net.requests.length,

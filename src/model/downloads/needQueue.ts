@@ -3,37 +3,45 @@ import QuickLRU from 'quick-lru';
 
 import {throwIfCancelled} from '@/model/async/cancellation';
 import {createPacer} from '@/model/async/pacer';
-import {visitLandmarks} from '@/model/downloads/plan';
+import {visitBlock, visitLandmarks} from '@/model/downloads/plan';
+import type {DownloadPlan} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import {hostOf, storeKey} from '@/model/tiles/address';
 import {REQUESTS_PER_HOST} from '@/model/tiles/hosts';
-import type {NeedHandler} from '@/model/tiles/types';
+import type {
+  KeptStatus,
+  NeedHandler,
+  TileNeed,
+  TileSet,
+} from '@/model/tiles/types';
 
 /** More than a host takes, so that its line stays busy while others are written. */
 const NEEDS_AT_ONCE = 16 * REQUESTS_PER_HOST;
 /** Neighbouring blocks share their margins, overviews and panoramas. */
 const ANSWERS_KEPT = 20_000;
 
+type Work = (need: TileNeed) => Promise<KeptStatus>;
+
 /**
  * Runs `work` once for each distinct tile, a few at a time. After an error or a
  * cancellation the rest answer `unreachable`, and `finish` throws it.
  */
-export const createNeedQueue = (work: NeedHandler, signal?: AbortSignal) => {
+export const createNeedQueue = (work: Work, signal?: AbortSignal) => {
   const pace = createPacer();
   const queues = new Map<string, PQueue>();
-  const answers = new QuickLRU<string, ReturnType<NeedHandler>>({
+  const answers = new QuickLRU<string, Promise<KeptStatus>>({
     maxSize: ANSWERS_KEPT,
   });
   const errors: unknown[] = [];
   const isStopped = () => errors.length > 0 || !!signal?.aborted;
 
-  const run: NeedHandler = async need => {
+  const run: Work = async need => {
     await pace();
     if (isStopped()) return 'unreachable';
     return work(need).catch(error => (errors.push(error), 'unreachable'));
   };
 
-  const handle: NeedHandler = need => {
+  const handle: Work = need => {
     const key = storeKey(need.set, need.tile);
     let answer = answers.get(key);
     if (!answer) {
@@ -47,29 +55,38 @@ export const createNeedQueue = (work: NeedHandler, signal?: AbortSignal) => {
     return answer;
   };
 
-  /** Whether every tile that `visit` asks for is stored or known to be absent. */
-  const isWhole = async (visit: (each: NeedHandler) => Promise<void>) => {
-    let hasGap = false;
+  /** The sets of which `visit` asks for a tile neither stored nor proven absent. */
+  const lackedBy = async (visit: (each: NeedHandler) => Promise<void>) => {
+    const lacking = new Set<TileSet>();
     await visit(async need => {
       const status = await handle(need);
-      hasGap ||= status === 'unreachable';
-      return status;
+      if (status === 'found' || status === 'absent') return status;
+      lacking.add(need.set);
+      // A reader takes a doubted tile as absent, and goes on to a coarser one.
+      return status === 'doubted' ? 'absent' : status;
     });
-    return !hasGap;
+    return [...lacking];
   };
 
-  const hasLandmarks = (blocks: TileId[]) =>
-    isWhole(async each => {
+  const lackedIn = async (block: TileId, plan: DownloadPlan) => {
+    const sets = await lackedBy(each => visitBlock(block, plan, each, pace));
+    return sets.filter(({id}) => !plan.skippedIds?.includes(id));
+  };
+
+  const hasLandmarks = async (blocks: TileId[]) => {
+    const sets = await lackedBy(async each => {
       for (const block of blocks) {
         await pace();
         if (!isStopped()) await visitLandmarks(block, each);
       }
     });
+    return sets.length === 0;
+  };
 
   const finish = () => {
     throwIfCancelled(signal);
     if (errors.length > 0) throw errors[0];
   };
 
-  return {isWhole, hasLandmarks, pace, isStopped, finish};
+  return {lackedIn, hasLandmarks, isStopped, finish};
 };

@@ -57,25 +57,22 @@ export const layersOver = (plan: DownloadPlan) =>
 const isInSample = (block: TileId) =>
   contains(SAMPLE_WATERS, centreOf(tileBounds(block)));
 
-/** Tiles known to exist, which tell a patchy survey from a service that has gone. */
-const HEIGHT_PROBES: Record<string, TileId | undefined> = {
-  dem5a_png: {z: 11, x: 1811, y: 809},
-  dem_png: {z: 8, x: 229, y: 94},
-  mapterhorn: {z: 5, x: 16, y: 11},
-};
+const heightsOf = (block: TileId) => sourcesIn(tileBounds(block));
 
 /** The maps and height sources that a plan relies on. */
-export const setsOver = (plan: DownloadPlan): TileSet[] => {
-  const heights = plan.blocks
-    .flatMap(block => sourcesIn(tileBounds(block)))
-    .map(({set}) => set);
-  return [
-    ...layersOver(plan),
-    ...[...new Set(heights)].map(set => ({
-      ...set,
-      probe: HEIGHT_PROBES[set.id],
-    })),
-  ];
+export const setsOver = (plan: DownloadPlan): TileSet[] => [
+  ...layersOver(plan),
+  ...new Set(plan.blocks.flatMap(heightsOf).map(({set}) => set)),
+];
+
+/** Whether every block would still have heights without these sets. */
+export const canDoWithout = (plan: DownloadPlan, setIds: string[]) => {
+  const lost = [...setIds, ...(plan.skippedIds ?? [])];
+  return plan.blocks.every(block =>
+    heightsOf(block).some(
+      ({set, isPartial}) => !isPartial && !lost.includes(set.id),
+    ),
+  );
 };
 
 const zoomsOf = ({minZoom, maxZoom}: MapLayer, {detail}: Contents) => {

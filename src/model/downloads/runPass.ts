@@ -1,9 +1,10 @@
 import {createNeedQueue} from '@/model/downloads/needQueue';
-import {layersOf, visitBlock, WALKING_ZOOM} from '@/model/downloads/plan';
+import {layersOf, WALKING_ZOOM} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
+import type {TileSet} from '@/model/tiles/types';
 
 /** The next block fills the lines while the last one's final tiles come in. */
 const BLOCKS_AT_ONCE = 2;
@@ -23,16 +24,21 @@ type Pass = {
   progress: PassProgress;
 };
 
-/** Tries once for what the job lacks; peak names and buildings are judged apart. */
+/**
+ * Tries once for what the job lacks, and gives the sets that it still lacks.
+ * Peak names and buildings are judged apart.
+ */
 export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const tilesPerBlock = job.total / job.blocks.length;
   const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
   const failures = new Map<string, number>();
-  let counted = progress.doneBlocks.length * tilesPerBlock;
+  const lacking = new Set<TileSet>();
+  let blocksSeen = progress.doneBlocks.length;
+  let counted = blocksSeen * tilesPerBlock;
 
-  // The total is an estimate, so the count is kept in step with the blocks done.
+  // The total is an estimate, so the count is kept in step with the blocks.
   const countTile = () => {
-    const least = progress.doneBlocks.length * tilesPerBlock;
+    const least = blocksSeen * tilesPerBlock;
     const most = Math.min(
       job.total,
       least + 2 * BLOCKS_AT_ONCE * tilesPerBlock,
@@ -44,7 +50,7 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const needs = createNeedQueue(async need => {
     const {id} = need.set;
     if ((failures.get(id) ?? 0) >= FAILURES_IN_A_ROW) return 'unreachable';
-    const {status} = await tiles.keep(job.id, need, signal);
+    const status = await tiles.keep(job, need, signal);
     const run = status === 'unreachable' ? (failures.get(id) ?? 0) + 1 : 0;
     failures.set(id, run);
     if (status !== 'unreachable') countTile();
@@ -56,9 +62,12 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   }, signal);
 
   const storeBlock = async (block: TileId) => {
-    if (await needs.isWhole(each => visitBlock(block, job, each, needs.pace))) {
-      progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
-    }
+    const sets = await needs.lackedIn(block, job);
+    sets.forEach(set => lacking.add(set));
+    if (needs.isStopped()) return;
+    if (sets.every(({id}) => !failures.get(id))) blocksSeen++;
+    if (sets.length > 0) return;
+    progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
   };
 
   const done = new Set(progress.doneBlocks);
@@ -73,5 +82,5 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     ...Array.from({length: BLOCKS_AT_ONCE}, lane),
   ]);
   needs.finish();
-  return {hasLandmarks};
+  return {lacking: [...lacking], hasLandmarks};
 };

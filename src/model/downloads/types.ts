@@ -6,16 +6,20 @@ export type DownloadPlan = {
   layerIds: string[];
   /** `light` leaves out each layer's last zooms, which can be enlarged. */
   detail: 'full' | 'light';
+  /** Height sources that had gone, and that the user chose to do without. */
+  skippedIds?: string[];
 };
 
-/** Why a download is not running. The first three pass by themselves. */
+/** Why a download is not running. The first four pass by themselves. */
 export type DownloadProblem =
-  'offline' | 'server' | 'landmarks' | 'disk_full' | 'unavailable' | 'storage';
+  'offline' | 'server' | 'landmarks' | 'unavailable' | 'disk_full' | 'storage';
 
 export type DownloadJob = DownloadPlan & {
   id: string;
   name: string;
   createdAt: number;
+  /** When the user last asked for its tiles to be brought up to date. */
+  updatedAt?: number;
   state: 'queued' | 'running' | 'paused' | 'failed' | 'complete' | 'deleting';
   problem?: DownloadProblem;
   /** Tiles, estimated: which heights are needed depends on the answers. */

@@ -1,4 +1,7 @@
+import {centreOf} from '@/model/geo/bounds';
 import {JAPAN} from '@/model/geo/japan';
+import {tileAt} from '@/model/geo/mercator';
+import type {Bounds} from '@/model/geo/types';
 import layerData from '@/model/layers/data/layers.json';
 import providerData from '@/model/layers/data/providers.json';
 import {
@@ -15,6 +18,8 @@ export const STANDARD_MAP_ID = 'gsi-std';
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 /** GSI's national maps cover the world up to here. */
 const WORLD_OVERVIEW_ZOOM = 8;
+const PROBE_ZOOM = 7;
+const CENTRAL_JAPAN = {lat: 36, lon: 138.5};
 
 const TERMS = {
   allowed: {keeping: 'download'},
@@ -51,6 +56,13 @@ const PROVIDERS: Record<string, Provider | undefined> = providerData;
 const ENTRIES: Partial<Record<LayerCategory, Record<string, Entry>>> =
   layerData;
 
+/** A layer that covers its whole area has a tile in the middle of it. */
+const middleTile = ({zooms}: Entry, box?: Bounds) =>
+  tileAt(
+    box ? centreOf(box) : CENTRAL_JAPAN,
+    Math.min(zooms[1], Math.max(zooms[0], PROBE_ZOOM)),
+  );
+
 const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
   const {en, ja, path, format = 'png', box, probe, credit} = entry;
   const provider = PROVIDERS[entry.provider ?? ''];
@@ -60,6 +72,14 @@ const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
     credits.push({text: credit, ...(has('osm') && {url: OSM_COPYRIGHT_URL})});
   }
   const region = has('world') ? undefined : JAPAN;
+  const area = box && {
+    west: box[0],
+    south: box[1],
+    east: box[2],
+    north: box[3],
+  };
+  const middle =
+    has('opaque') || has('whole') ? middleTile(entry, area) : undefined;
   const bulk = entry.bulk ?? provider?.bulk ?? 'unknown';
   return {
     id,
@@ -71,11 +91,9 @@ const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
     isTms: provider?.isTms,
     minZoom: entry.zooms[0],
     maxZoom: entry.zooms[1],
-    bounds: box
-      ? {west: box[0], south: box[1], east: box[2], north: box[3]}
-      : region,
+    bounds: area ?? region,
     boundedFromZoom: has('worldOverview') ? WORLD_OVERVIEW_ZOOM + 1 : undefined,
-    probe: probe && {z: probe[0], x: probe[1], y: probe[2]},
+    probe: probe ? {z: probe[0], x: probe[1], y: probe[2]} : middle,
     ...TERMS[bulk as keyof typeof TERMS],
     requiresUnlock: false,
     supports3d: !has('flatOnly'),

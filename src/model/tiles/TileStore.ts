@@ -3,7 +3,11 @@ import type {Freshness} from '@/model/tiles/cacheHeaders';
 export type StoredTile = Omit<Freshness, 'isStorable'> & {
   /** Undefined where the service is known to have no tile. */
   bytes: Uint8Array | undefined;
+  /** The service said once that it has no tile, as it would in an outage. */
+  isDoubted?: boolean;
 };
+
+export type KnownTile = StoredTile & {storedAt: number; isHeld?: boolean};
 
 export type StoreUsage = {cacheBytes: number; downloadBytes: number};
 
@@ -13,9 +17,11 @@ export type StoreUsage = {cacheBytes: number; downloadBytes: number};
  */
 export interface TileStore {
   /** A damaged tile is dropped, and reads as one that was never stored. */
-  read(key: string): Promise<(StoredTile & {isHeld: boolean}) | undefined>;
+  read(key: string): Promise<KnownTile | undefined>;
   /** Whether the index lists a tile with contents. Reads no file. */
   lists(key: string): Promise<boolean>;
+  /** Whether there is no tile, beyond doubt. Reads no file. */
+  provesAbsent(key: string): Promise<boolean>;
   /** Rejects with `DiskFullError` rather than use the room kept for recording. */
   write(key: string, tile: StoredTile): Promise<void>;
   drop(key: string): Promise<void>;
@@ -26,8 +32,6 @@ export interface TileStore {
   heldBytes(downloadId: string): Promise<number>;
   /** The keys of a few tiles that the set has served. */
   served(setId: string): Promise<string[]>;
-  /** Drops each "no tile" noted since the set last served one. */
-  forgetAbsences(setId: string): Promise<void>;
   usage(): Promise<StoreUsage>;
   /** What tiles may still take. */
   roomBytes(): Promise<number>;

@@ -1,13 +1,16 @@
-import {createNanoEvents} from 'nanoevents';
+import PQueue from 'p-queue';
 
-import type {TileId} from '@/model/geo/types';
-import {tileOfKey} from '@/model/tiles/address';
-import type {Answer, TileServices} from '@/model/tiles/tileServices';
+import {createBatcher} from '@/model/async/batcher';
+import {hostOf, storeKey, tileOfKey} from '@/model/tiles/address';
+import {hostProbes, probeOf} from '@/model/tiles/probes';
+import type {TileServices} from '@/model/tiles/tileServices';
 import type {TileStore} from '@/model/tiles/TileStore';
-import type {TileSet} from '@/model/tiles/types';
+import type {TileNeed, TileSet} from '@/model/tiles/types';
 
-const SUSPICIOUS_RUN = 4;
-const CHECK_INTERVAL_MS = 5 * 60_000;
+const HOST_PROBES_TRIED = 4;
+/** How long a verdict stands for a 404 that is shown as sea, and for any other. */
+const LATELY_MS = 5_000;
+const SUSPICION_MS = 60_000;
 
 /** Which sets have stopped serving. It outlives the app's run. */
 export type UnavailableSets = {
@@ -15,65 +18,114 @@ export type UnavailableSets = {
   mark(setId: string, isUnavailable: boolean): void;
 };
 
-type Watch = {absentRun: number; trustedAt: number; lastServed?: TileId};
+export type Verdict = 'serving' | 'gone' | 'unreachable';
+
+/** A tile known to exist. With its `etag`, asking again costs no body. */
+type Witness = TileNeed & {etag?: string | null};
+
+type Watch = {
+  lastServed?: Witness;
+  /** The keys of a few tiles that earlier runs stored. */
+  stored?: Promise<string[]>;
+  last?: {verdict: Verdict; at: number};
+  /** Takes whether the caller is in a hurry. */
+  check: (isUrgent: boolean) => Promise<Verdict>;
+};
 
 /**
- * Most sets are sparse, so a 404 says nothing by itself. A set is unavailable
- * only when the tiles known to exist have gone too.
+ * Most sets are sparse, so a 404 says nothing by itself. A set has gone only
+ * when tiles known to exist have gone too: its own, or else its host's.
  */
 export const createAvailability = (
   services: TileServices,
   store: TileStore,
   unavailable: UnavailableSets,
 ) => {
-  const events = createNanoEvents<{recovered(setId: string): void}>();
   const watches = new Map<string, Watch>();
-  const watchOf = ({id}: TileSet) => {
-    const watch = watches.get(id) ?? {absentRun: 0, trustedAt: 0};
-    watches.set(id, watch);
+  const lastOfHost = new Map<string, Witness>();
+
+  const noteServed = (witness: Witness) => {
+    const {set} = witness;
+    const last = {verdict: 'serving', at: Date.now()} as const;
+    Object.assign(watchOf(set), {lastServed: witness, last});
+    lastOfHost.set(hostOf(set.tileUrlTemplate), witness);
+    if (unavailable.has(set.id)) unavailable.mark(set.id, false);
+  };
+
+  const hear = async (
+    witnesses: (Witness | undefined)[],
+    isUrgent: boolean,
+  ): Promise<Verdict> => {
+    const asked = new Set<string>();
+    for (const {set, tile, etag} of witnesses.filter(each => !!each)) {
+      if (asked.has(storeKey(set, tile))) continue;
+      asked.add(storeKey(set, tile));
+      const request = {isUrgent, isUncached: true, etag};
+      const answer = await services.ask(set, tile, request);
+      if (answer.status === 'unreachable') return 'unreachable';
+      if (answer.status === 'absent') continue;
+      noteServed({set, tile, etag: answer.freshness.etag ?? etag});
+      return 'serving';
+    }
+    return asked.size > 0 ? 'gone' : 'serving';
+  };
+
+  const ownWitnesses = async (set: TileSet) => {
+    const watch = watchOf(set);
+    watch.stored ??= store.served(set.id).catch(() => []);
+    const known = [probeOf(set), ...(await watch.stored).map(tileOfKey)];
+    return [watch.lastServed, ...known.map(tile => tile && {set, tile})].filter(
+      witness => !!witness,
+    );
+  };
+
+  const judge = async (set: TileSet, isUrgent: boolean) => {
+    const own = await ownWitnesses(set);
+    const ofHost = () => [
+      lastOfHost.get(hostOf(set.tileUrlTemplate)),
+      ...hostProbes(set).slice(0, HOST_PROBES_TRIED),
+    ];
+    const verdict = await hear(own.length > 0 ? own : ofHost(), isUrgent);
+    watchOf(set).last = {verdict, at: Date.now()};
+    if (verdict === 'gone' && own.length > 0 && !unavailable.has(set.id)) {
+      unavailable.mark(set.id, true);
+    }
+    return verdict;
+  };
+
+  const watchOf = (set: TileSet): Watch => {
+    const watch = watches.get(set.id) ?? {
+      check: createBatcher(new PQueue({concurrency: 1}), (hurries: boolean[]) =>
+        judge(set, hurries.includes(true)),
+      ),
+    };
+    watches.set(set.id, watch);
     return watch;
   };
 
-  const noteServed = async (set: TileSet, lastServed: TileId) => {
-    Object.assign(watchOf(set), {absentRun: 0, lastServed});
-    watchOf(set).trustedAt = Date.now();
-    if (!unavailable.has(set.id)) return;
-    await store.forgetAbsences(set.id);
-    unavailable.mark(set.id, false);
-    events.emit('recovered', set.id);
-  };
+  /** By a request that is sent after this call. Callers share it. */
+  const check = (set: TileSet, isUrgent = false) =>
+    watchOf(set).check(isUrgent);
 
-  /** Asks for the known tiles now, and says whether the set is unavailable. */
-  const check = async (set: TileSet) => {
-    const watch = watchOf(set);
-    watch.trustedAt = Date.now();
-    const stored = (await store.served(set.id)).map(tileOfKey);
-    const known = [watch.lastServed, set.probe, ...stored].filter(t => !!t);
-    for (const tile of known) {
-      const request = {isUrgent: false, isUncached: true};
-      const {status} = await services.ask(set, tile, request);
-      if (status === 'found') await noteServed(set, tile);
-      if (status !== 'absent') return unavailable.has(set.id);
-    }
-    if (known.length > 0) unavailable.mark(set.id, true);
-    return unavailable.has(set.id);
+  const verdictWithin = (set: TileSet, ageMs: number) => {
+    const {last} = watchOf(set);
+    const isRecent = last && Math.abs(Date.now() - last.at) < ageMs;
+    return isRecent && last.verdict !== 'unreachable'
+      ? last.verdict
+      : undefined;
   };
 
   return {
-    /** A set serves again, and the 404s of its outage have been forgotten. */
-    onRecovery: (listener: (setId: string) => void) =>
-      events.on('recovered', listener),
-    /** Asks only for a set that is marked, in case it is back. */
-    recheck: async (set: TileSet) => unavailable.has(set.id) && check(set),
-    /** Asks only when the set's last answer was no tile. */
-    confirm: async (set: TileSet) =>
-      watchOf(set).absentRun > 0 ? check(set) : unavailable.has(set.id),
-    note: async (set: TileSet, tile: TileId, {status}: Answer) => {
-      if (status === 'unreachable') return;
-      if (status !== 'absent') return noteServed(set, tile);
-      const watch = watchOf(set);
-      const isDue = Date.now() - watch.trustedAt > CHECK_INTERVAL_MS;
-      if (++watch.absentRun >= SUSPICIOUS_RUN && isDue) await check(set);
+    noteServed,
+    check,
+    checkLately: async (set: TileSet, isUrgent?: boolean) =>
+      verdictWithin(set, LATELY_MS) ?? check(set, isUrgent),
+    /** After a 404: marks the set if it has gone. */
+    suspect: async (set: TileSet) => {
+      const own = await ownWitnesses(set);
+      if (own.length > 0 && !verdictWithin(set, SUSPICION_MS)) await check(set);
     },
   };
 };
+
+export type Availability = ReturnType<typeof createAvailability>;

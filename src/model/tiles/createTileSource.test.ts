@@ -12,7 +12,6 @@ import {
 const MAP = aSet();
 const URL = 'https://map.test/13/0/0.png';
 const FOUND = {status: 'found', bytes: pngOf(URL)};
-const DAY_MS = 24 * 3600_000;
 
 const reply =
   (status: number, body: BodyInit | null = null, headers = {}) =>
@@ -75,9 +74,9 @@ test.each([
   net.serve = fault;
   expect(await tiles.get(MAP, aTile())).toEqual({status: 'unreachable'});
   await settle();
-  expect((await tiles.look({set: MAP, tile: aTile()})).status).toBe(
-    'unreachable',
-  );
+  expect(await tiles.get(MAP, aTile(), {storedOnly: true})).toEqual({
+    status: 'unreachable',
+  });
   expect(heard.misses).toBe(1);
   net.serve = servePng;
   expect(await tiles.get(MAP, aTile())).toEqual(FOUND);
@@ -186,41 +185,4 @@ test('a vector set takes its template from TileJSON, and refuses a cut-off tile'
     {status: 'unreachable'},
     {status: 'absent'},
   ]);
-});
-
-describe('"Unavailable"', () => {
-  const browse = async (
-    {tiles}: ReturnType<typeof createTileRig>,
-    set = MAP,
-  ) => {
-    for (let x = 10; x < 16; x++) await tiles.get(set, aTile(x));
-    await settle();
-  };
-
-  test('is not said of a sparse layer', async () => {
-    const rig = await openRig();
-    rig.net.serve = (url, request) =>
-      url === URL ? servePng(url, request) : reply(404)();
-    await browse(rig, aSet({probe: aTile()}));
-    await browse(rig, aSet({id: 'no-known-tile'}));
-    expect(rig.net.requests).toContain(URL);
-    expect(rig.unavailable.size).toBe(0);
-  });
-
-  test('follows the loss of tiles served before, keeps them, and clears itself', async () => {
-    const rig = await openRig();
-    await rig.tiles.get(MAP, aTile());
-    await settle();
-    advanceClock(8 * DAY_MS);
-    rig.net.serve = reply(410);
-    await browse(rig);
-    expect([...rig.unavailable]).toEqual(['map']);
-    await rig.tiles.get(MAP, aTile());
-    await settle();
-    expect(await rig.tiles.get(MAP, aTile())).toEqual(FOUND);
-
-    rig.net.serve = servePng;
-    expect(await rig.tiles.recheckUnavailable(MAP)).toBe(false);
-    expect((await rig.tiles.get(MAP, aTile(10))).status).toBe('found');
-  });
 });

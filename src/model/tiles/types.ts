@@ -29,6 +29,9 @@ export type TileResult =
   /** Not stored, and the service could not be asked. */
   | {status: 'unreachable'};
 
+/** `doubted` is a 404 that an outage could explain. */
+export type KeptStatus = TileResult['status'] | 'doubted';
+
 export type TileRequest = {
   signal?: AbortSignal;
   /** Never waits on the network. */

@@ -72,12 +72,13 @@ export const createTileStore = (
     await claimRoom(writes.reduce((sum, w) => sum + (w.bytes?.length ?? 0), 0));
     await Promise.all(writes.map(w => w.bytes && files.write(w.key, w.bytes)));
     await index.put(
-      writes.map(({key, bytes, etag, expiresAt}) => ({
+      writes.map(({key, bytes, etag, expiresAt, isDoubted}) => ({
         key,
         size: bytes?.length ?? 0,
         checksum: bytes ? checksum(bytes) : 0,
         etag,
         expiresAt,
+        isDoubted: Number(!!isDoubted),
       })),
     );
     while (await evictDownTo(capBytes));
@@ -114,12 +115,17 @@ export const createTileStore = (
       const {row, bytes} = loaded.isSound ? loaded : await loadOrDrop(key);
       if (!row) return undefined;
       noteUse(row);
-      const {etag, expiresAt, holds} = row;
-      return {bytes, etag, expiresAt, isHeld: holds > 0};
+      const {etag, expiresAt, storedAt} = row;
+      const flags = {isDoubted: !!row.isDoubted, isHeld: row.holds > 0};
+      return {bytes, etag, expiresAt, storedAt, ...flags};
     },
     lists: async key => {
       await writesEnd(key);
       return !!(await index.find(key))?.size;
+    },
+    provesAbsent: async key => {
+      const row = await index.find(key);
+      return row?.size === 0 && !row.isDoubted;
     },
     write: (key, tile) => write({...tile, key}),
     drop: key => inTurn(() => erase([{key, size: 1}])),
@@ -136,7 +142,6 @@ export const createTileStore = (
       }),
     heldBytes: index.heldBytes,
     served: index.served,
-    forgetAbsences: setId => inTurn(() => index.forgetAbsences(setId)),
     usage: index.usage,
     roomBytes,
     clearCache: () => repeat(() => evictDownTo(0)),

@@ -55,4 +55,11 @@ export const TILE_MIGRATIONS = [
   CREATE TRIGGER hold_removed AFTER DELETE ON holds BEGIN
     UPDATE tiles SET holds = holds - 1 WHERE key = old.key;
   END`,
+  // Until this, a 404 was stored as it came. Unfinished downloads check theirs.
+  `ALTER TABLE tiles ADD COLUMN isDoubted INTEGER NOT NULL DEFAULT 0;
+  UPDATE tiles SET isDoubted = 1 WHERE size = 0 AND key NOT IN (
+    SELECT key FROM holds JOIN downloads ON id = downloadId
+    WHERE job ->> 'state' = 'complete');
+  UPDATE downloads SET job = json_set(job, '$.doneBlocks', json('[]'))
+    WHERE job ->> 'state' != 'complete'`,
 ];

@@ -6,8 +6,6 @@ import type {Database} from '@/services/database/types';
 
 const ROWS_IN_MEMORY = 4096;
 const KEYS_IN = 'key IN (SELECT value FROM json_each(?))';
-/** Every key that starts with the set's id and a slash; '0' follows '/'. */
-const IN_SET = `key > ?1 || '/' AND key < ?1 || '0'`;
 
 export type TileEntry = {
   key: string;
@@ -15,8 +13,13 @@ export type TileEntry = {
   checksum: number;
   etag: string | null;
   expiresAt: number;
+  isDoubted: number;
 };
-export type TileRow = TileEntry & {usedAt: number; holds: number};
+export type TileRow = TileEntry & {
+  storedAt: number;
+  usedAt: number;
+  holds: number;
+};
 export type Hold = {downloadId: string; key: string};
 
 /** The SQL of the tile store. A statement takes a whole batch, as JSON. */
@@ -31,7 +34,8 @@ export const createTileIndex = (database: Database) => {
     new PQueue({concurrency: 1}),
     async (keys: string[]) => {
       const rows = await database.all<TileRow>(
-        `SELECT key, size, checksum, etag, expiresAt, usedAt, holds
+        `SELECT key, size, checksum, etag, expiresAt, isDoubted, storedAt,
+           usedAt, holds
          FROM tiles WHERE ${KEYS_IN}`,
         [JSON.stringify(keys)],
       );
@@ -48,14 +52,17 @@ export const createTileIndex = (database: Database) => {
     put: async (entries: TileEntry[]) => {
       await database.run(
         `INSERT INTO tiles
-           (key, size, checksum, etag, expiresAt, storedAt, usedAt, holds)
+           (key, size, checksum, etag, expiresAt, isDoubted, storedAt, usedAt,
+            holds)
          SELECT value ->> 'key', value ->> 'size', value ->> 'checksum',
-           value ->> 'etag', value ->> 'expiresAt', ?2, ?2,
+           value ->> 'etag', value ->> 'expiresAt', value ->> 'isDoubted',
+           ?2, ?2,
            (SELECT count(*) FROM holds WHERE holds.key = entry.value ->> 'key')
          FROM json_each(?1) AS entry WHERE true
          ON CONFLICT (key) DO UPDATE SET size = excluded.size,
            checksum = excluded.checksum, etag = excluded.etag,
-           expiresAt = excluded.expiresAt, storedAt = ?2, usedAt = ?2`,
+           expiresAt = excluded.expiresAt, isDoubted = excluded.isDoubted,
+           storedAt = ?2, usedAt = ?2`,
         [JSON.stringify(entries), Date.now()],
       );
       forget(keysOf(entries));
@@ -113,23 +120,15 @@ export const createTileIndex = (database: Database) => {
         [limit],
       ),
 
+    /** Keys in a set start with its id and a slash, and '0' follows '/'. */
     served: async (setId: string) =>
       keysOf(
         await database.all(
-          `SELECT key FROM tiles WHERE ${IN_SET} AND size > 0 LIMIT 2`,
+          `SELECT key FROM tiles
+           WHERE key > ?1 || '/' AND key < ?1 || '0' AND size > 0 LIMIT 2`,
           [setId],
         ),
       ),
-
-    forgetAbsences: async (setId: string) => {
-      await database.run(
-        `DELETE FROM tiles WHERE ${IN_SET} AND size = 0 AND storedAt >=
-           (SELECT ifnull(max(storedAt), 0) FROM tiles
-            WHERE ${IN_SET} AND size > 0)`,
-        [setId],
-      );
-      recent.clear();
-    },
 
     usage: async () => {
       const [usage] = await database.all<{

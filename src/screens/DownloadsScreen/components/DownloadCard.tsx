@@ -25,6 +25,9 @@ const Completed = ({job}: {job: DownloadJob}) => {
       {!job.hasTrails && (
         <Banner tone="info" message={t('downloads.no_trails')} />
       )}
+      {!!job.skippedIds?.length && (
+        <Banner tone="info" message={t('downloads.heights_skipped')} />
+      )}
       {checked?.id === job.id ? (
         <ReadyCheck
           plan={checked}

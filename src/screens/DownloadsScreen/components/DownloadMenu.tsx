@@ -39,6 +39,11 @@ export const DownloadMenu = ({job}: Props) => {
         title={job.name}
         actions={[
           {label: t('downloads.show'), icon: 'map', onPress: show},
+          job.state === 'complete' && {
+            label: t('downloads.update'),
+            icon: 'refresh',
+            onPress: () => downloader.update(job.id).catch(showError),
+          },
           {
             label: t('common.rename'),
             icon: 'edit',
