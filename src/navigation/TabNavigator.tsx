@@ -38,7 +38,7 @@ export const TabNavigator = () => {
         tabBarActiveTintColor: colors.surface,
         tabBarInactiveTintColor: colors.surface,
         tabBarActiveBackgroundColor: colors.primaryDark,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: paperTheme.fonts.labelMedium,
         tabBarStyle: [styles.bar, {height: 56 + bottom}],
       })}>
       <Tabs.Screen name="MAP">
@@ -53,5 +53,4 @@ export const TabNavigator = () => {
 
 const styles = StyleSheet.create({
   bar: {backgroundColor: colors.primary, borderTopWidth: 0},
-  label: {...paperTheme.fonts.labelMedium, letterSpacing: 0},
 });

@@ -6,12 +6,15 @@ type Status = {
   isForeground: boolean;
   /** The snackbar's text. */
   notice: string | null;
+  /** How far down the window the map in front ends; the snackbar stays above. */
+  noticeFloor: number | null;
 };
 
 const initialState: Status = {
   isOnline: false,
   isForeground: true,
   notice: null,
+  noticeFloor: null,
 };
 
 export const statusSlice = createSlice({

@@ -7,6 +7,8 @@ export {colors};
 export const spacing = {xs: 4, sm: 8, md: 16, lg: 24, xl: 36} as const;
 export const radii = {control: 4, dialog: 24, round: 999} as const;
 export const TOUCH_TARGET = 48;
+/** As wide as a small phone, so that one layout serves both. */
+export const SIDE_PANEL_WIDTH = 360;
 
 const type = (fontSize: number, lineHeight: number, weight = '400') => ({
   fontSize,
@@ -28,6 +30,8 @@ export const paperTheme: MD3Theme = {
       bodyLarge: type(16, 24),
       bodyMedium: type(14, 20),
       bodySmall: type(12, 20),
+      labelMedium: type(12, 16, '500'),
+      labelSmall: type(11, 16, '500'),
     },
   }),
   colors: {

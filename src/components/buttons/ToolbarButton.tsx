@@ -1,8 +1,8 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon, type IconName} from '@/components/icons/Icon';
-import {colors, spacing} from '@/theme';
+import {colors} from '@/theme';
 
 type Props = {
   icon: IconName;
@@ -10,6 +10,8 @@ type Props = {
   onPress: () => void;
   color?: string;
   disabled?: boolean;
+  /** Adds a padlock. The press still comes, to offer the unlock. */
+  isLocked?: boolean;
   testID?: string;
 };
 
@@ -20,6 +22,7 @@ export const ToolbarButton = ({
   onPress,
   color = colors.primaryDark,
   disabled,
+  isLocked,
   testID,
 }: Props) => (
   <Pressable
@@ -33,7 +36,14 @@ export const ToolbarButton = ({
       pressed && styles.pressed,
       disabled && styles.disabled,
     ]}>
-    <Icon name={icon} color={color} />
+    <View>
+      <Icon name={icon} color={isLocked ? colors.outline : color} />
+      {isLocked && (
+        <View testID="padlock" style={styles.padlock}>
+          <Icon name="lock" size={14} color={colors.secondary} />
+        </View>
+      )}
+    </View>
     <Text
       variant="labelMedium"
       style={styles.label}
@@ -47,11 +57,11 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: 52,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     alignItems: 'center',
-    justifyContent: 'center',
   },
-  label: {textAlign: 'center', letterSpacing: 0},
+  padlock: {position: 'absolute', top: -2, right: -14},
+  label: {textAlign: 'center'},
   pressed: {backgroundColor: colors.pressed},
   disabled: {opacity: 0.38},
 });

@@ -1,6 +1,13 @@
 import {createContext, useContext, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, Pressable, StyleSheet, View} from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,7 +15,8 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 
 import {IconButton} from '@/components/buttons/IconButton';
 import type {Closable} from '@/components/dialogs/Dialog';
-import {colors, radii, spacing} from '@/theme';
+import {useIsWide} from '@/components/layout/MapDock';
+import {colors, radii, SIDE_PANEL_WIDTH, spacing} from '@/theme';
 
 const SNAP_POINTS = {half: ['55%', '92%'], full: ['92%'], fitted: undefined};
 
@@ -49,8 +57,24 @@ const Head = () => {
   );
 };
 
+const WIDEST = 560;
+
+/** In landscape a half sheet stands at the side, so that the map still shows. */
+const usePlacing = (size: Props['size']) => {
+  const {width} = useWindowDimensions();
+  const {left} = useSafeAreaInsets();
+  const isAside = useIsWide() && size === 'half';
+  const spare = Math.max(0, width - (isAside ? SIDE_PANEL_WIDTH : WIDEST));
+  const marginLeft = isAside ? left + spacing.sm : spare / 2;
+  return {
+    snapPoints: SNAP_POINTS[isAside ? 'full' : size],
+    style: {marginLeft, marginRight: spare - marginLeft},
+  };
+};
+
 const OpenSheet = ({title, size, onClose, children}: Props) => {
   const {top, bottom} = useSafeAreaInsets();
+  const placing = usePlacing(size);
   useBackButton(onClose);
   return (
     <Portal>
@@ -65,7 +89,7 @@ const OpenSheet = ({title, size, onClose, children}: Props) => {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          snapPoints={SNAP_POINTS[size]}
+          {...placing}
           enableDynamicSizing={size === 'fitted'}
           enablePanDownToClose
           // Sliders in the sheet would otherwise lose their drags to it.

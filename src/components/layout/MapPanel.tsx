@@ -1,27 +1,31 @@
-import type {PropsWithChildren} from 'react';
+import {useContext, type PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {colors, spacing} from '@/theme';
+import {IsPanelBeside} from '@/components/layout/MapDock';
+import {colors, SIDE_PANEL_WIDTH, spacing} from '@/theme';
 
-/** Controls docked under a map. It scrolls before it takes over the screen. */
-export const MapPanel = ({children}: PropsWithChildren) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    style={styles.panel}
-    contentContainerStyle={styles.content}>
-    {children}
-  </ScrollView>
-);
+/** Controls docked to a map. It scrolls before it takes over the screen. */
+export const MapPanel = ({children}: PropsWithChildren) => {
+  const isBeside = useContext(IsPanelBeside);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.panel, isBeside ? styles.beside : styles.below]}
+      contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: '55%',
     backgroundColor: colors.surface,
-    borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  below: {maxHeight: '55%', borderTopWidth: 1},
+  beside: {width: SIDE_PANEL_WIDTH, borderLeftWidth: 1},
   content: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

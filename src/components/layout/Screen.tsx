@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNavigation} from '@react-navigation/native';
 
 import {IconButton, IconColor} from '@/components/buttons/IconButton';
+import {MapDock} from '@/components/layout/MapDock';
 import {colors, spacing} from '@/theme';
 
 type Props = {
@@ -17,10 +18,19 @@ type Props = {
   isTab?: boolean;
   /** Puts the content in a padded, spaced column that scrolls. */
   scrolls?: boolean;
+  /** The children are a map and its MapPanel, which share a MapDock. */
+  hasMap?: boolean;
   children: ReactNode;
 };
 
-export const Screen = ({title, actions, isTab, scrolls, children}: Props) => {
+export const Screen = ({
+  title,
+  actions,
+  isTab,
+  scrolls,
+  hasMap,
+  children,
+}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {top, bottom, left, right} = useSafeAreaInsets();
@@ -54,6 +64,8 @@ export const Screen = ({title, actions, isTab, scrolls, children}: Props) => {
             contentContainerStyle={styles.column}>
             {children}
           </ScrollView>
+        ) : hasMap ? (
+          <MapDock>{children}</MapDock>
         ) : (
           children
         )}

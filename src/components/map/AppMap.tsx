@@ -8,6 +8,7 @@ import {CentreCross} from '@/components/map/overlays/CentreCross';
 import {MapCredits} from '@/components/map/overlays/MapCredits';
 import {ScaleBar} from '@/components/map/overlays/ScaleBar';
 import type {AppMapProps, CameraHandle} from '@/components/map/types';
+import {useNoticesAbove} from '@/components/messages/useNoticesAbove';
 import {useMapScene} from '@/hooks/scene/useMapScene';
 import {useLatest} from '@/hooks/useLatest';
 import {useAppSelector} from '@/hooks/useStore';
@@ -80,9 +81,9 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
     };
     return {
       moveTo,
-      frame: bounds =>
+      frame: (bounds, padding) =>
         moveTo({
-          ...cameraFraming(bounds, latest.current.size),
+          ...cameraFraming(bounds, latest.current.size, padding),
           pitch: undefined,
         }),
     };
@@ -118,8 +119,11 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
 /** The map of every screen: the user's layers, data and position, plus `scene`. */
 export const AppMap = (props: AppMapProps) => {
   const [size, setSize] = useState<Size>();
+  const frame = useRef<View>(null);
+  useNoticesAbove(frame, useIsFocused() ? size : undefined);
   return (
     <View
+      ref={frame}
       style={styles.map}
       onLayout={({nativeEvent: {layout}}) => {
         const {width, height} = layout;

@@ -7,7 +7,7 @@ import type {Camera, Scene, Viewport} from '@/model/scene/types';
 export type MapHandle = {
   /** Ignores coordinates that are not finite. */
   moveTo(camera: Partial<Camera>, durationMs?: number): void;
-  frame(bounds: Bounds): void;
+  frame(bounds: Bounds, padding?: number): void;
 };
 
 export type MapPress = LatLon & {

@@ -3,6 +3,7 @@ import {Portal, Snackbar} from 'react-native-paper';
 
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {changeStatus} from '@/store/statusSlice';
+import {spacing} from '@/theme';
 
 const MS_PER_CHARACTER = 50;
 
@@ -10,6 +11,7 @@ const MS_PER_CHARACTER = 50;
 export const NoticeBar = () => {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(state => state.status.notice);
+  const floor = useAppSelector(state => state.status.noticeFloor);
   return (
     !!notice && (
       <Portal key={notice}>
@@ -19,7 +21,10 @@ export const NoticeBar = () => {
           onDismiss={() => dispatch(changeStatus({notice: null}))}
           pointerEvents="none"
           testID="notice"
-          wrapperStyle={styles.aboveTabs}>
+          style={styles.bar}
+          wrapperStyle={
+            floor === null ? styles.aboveTabs : [styles.onMap, {height: floor}]
+          }>
           {notice}
         </Snackbar>
       </Portal>
@@ -27,4 +32,9 @@ export const NoticeBar = () => {
   );
 };
 
-const styles = StyleSheet.create({aboveTabs: {bottom: 108}});
+const styles = StyleSheet.create({
+  bar: {width: '95%', maxWidth: 560, alignSelf: 'center'},
+  aboveTabs: {bottom: 64},
+  // Clear of the scale bar and the credits.
+  onMap: {top: 0, justifyContent: 'flex-end', paddingBottom: spacing.lg},
+});

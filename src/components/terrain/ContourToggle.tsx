@@ -10,7 +10,7 @@ export const ContourToggle = () => {
   const isOn = useAppSelector(state => state.terrain.showsContours);
   return (
     <MapButton
-      icon="waves"
+      icon="contours"
       label={t('terrain.contours')}
       isOn={isOn}
       onPress={() => dispatch(changeTerrain({showsContours: !isOn}))}

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   body: {flexDirection: 'row', gap: spacing.xs},
-  text: {letterSpacing: 0, fontVariant: ['tabular-nums']},
+  text: {fontVariant: ['tabular-nums']},
   label: {height: ROW_HEIGHT, lineHeight: ROW_HEIGHT},
 });

@@ -6,7 +6,6 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {Choice} from '@/components/inputs/Choice';
-import {useGate} from '@/hooks/useEntitlement';
 import {useStored} from '@/hooks/useRecords';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {records} from '@/runtime/records';
@@ -18,19 +17,17 @@ export const PaletteChoice = ({onLeave}: {onLeave?: () => void}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const gate = useGate();
   const chosenId = useAppSelector(state => state.terrain.palette?.id);
   const {value: saved = []} = useStored(readPalettes);
 
   const choose = (id?: string) => {
     const palette = saved.find(each => each.id === id) ?? null;
-    gate('palette', () => dispatch(changeTerrain({palette})));
+    dispatch(changeTerrain({palette}));
   };
-  const edit = (paletteId?: string) =>
-    gate('palette', () => {
-      onLeave?.();
-      navigation.navigate('PALETTE_EDITOR', {paletteId});
-    });
+  const edit = (paletteId?: string) => {
+    onLeave?.();
+    navigation.navigate('PALETTE_EDITOR', {paletteId});
+  };
 
   return (
     <View>

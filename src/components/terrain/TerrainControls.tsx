@@ -5,17 +5,19 @@ import {Text} from 'react-native-paper';
 import {Choice} from '@/components/inputs/Choice';
 import {Slider} from '@/components/inputs/Slider';
 import {SwitchRow} from '@/components/inputs/SwitchRow';
+import {Banner} from '@/components/messages/Banner';
 import {PaletteChoice} from '@/components/terrain/PaletteChoice';
-import {useGate} from '@/hooks/useEntitlement';
+import {useIsLocked} from '@/hooks/useEntitlement';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {TERRAIN_STYLES} from '@/model/relief/types';
+import {changeEntitlement} from '@/store/entitlementSlice';
 import {changeTerrain} from '@/store/terrainSlice';
 
 /** `onLeave` is called before another screen opens, so that a sheet can close. */
 export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const gate = useGate();
+  const isLocked = useIsLocked('terrain');
   const {style, detail, showsContours, showsMeshes} = useAppSelector(
     state => state.terrain,
   );
@@ -23,31 +25,43 @@ export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
     void dispatch(changeTerrain(changes));
   return (
     <>
-      <View>
-        <Choice
-          label={t('terrain.style')}
-          options={TERRAIN_STYLES.map(value => ({
-            value,
-            label: t(`terrain.styles.${value}`),
-          }))}
-          value={style}
-          onChange={value => gate('terrain', () => change({style: value}))}
+      {isLocked ? (
+        <Banner
+          tone="info"
+          icon="lock-outline"
+          message={t('terrain.locked')}
+          action={{
+            label: t('account.unlock.open'),
+            onPress: () => dispatch(changeEntitlement({offer: 'terrain'})),
+          }}
         />
-        <Text variant="bodySmall">{t(`terrain.style_hints.${style}`)}</Text>
-      </View>
-      <Slider
-        label={t('terrain.detail')}
-        valueText={`${Math.round(detail * 100)}%`}
-        value={Math.round(detail * 100)}
-        min={0}
-        max={100}
-        step={5}
-        onRelease={value =>
-          gate('terrain', () => change({detail: value / 100}))
-        }
-        testID="terrain-detail"
-      />
-      {style !== 'slope' && <PaletteChoice onLeave={onLeave} />}
+      ) : (
+        <>
+          <View>
+            <Choice
+              label={t('terrain.style')}
+              options={TERRAIN_STYLES.map(value => ({
+                value,
+                label: t(`terrain.styles.${value}`),
+              }))}
+              value={style}
+              onChange={value => change({style: value})}
+            />
+            <Text variant="bodySmall">{t(`terrain.style_hints.${style}`)}</Text>
+          </View>
+          <Slider
+            label={t('terrain.detail')}
+            valueText={`${Math.round(detail * 100)}%`}
+            value={Math.round(detail * 100)}
+            min={0}
+            max={100}
+            step={5}
+            onRelease={value => change({detail: value / 100})}
+            testID="terrain-detail"
+          />
+          {style !== 'slope' && <PaletteChoice onLeave={onLeave} />}
+        </>
+      )}
       <View>
         <SwitchRow
           isFlush

@@ -28,6 +28,11 @@ test('a fit covers its range in distinct whole centimetres', () =>
     ),
   ));
 
+test('a fit takes whole metres where they waste little', () => {
+  const stops = fitStops(SPECTRUM, {lowM: 2.4, highM: 31.2}, false);
+  expect(stops.map(({eleM}) => eleM)).toEqual([2, 7, 12, 17, 22, 27, 32]);
+});
+
 test('centimetre steps stay exact on a summit', () => {
   const stops = evenStops(['#000000', '#ff8040'], 3775.99, 0.01, 3);
   expect(stops).toEqual([

@@ -20,6 +20,8 @@ export const SPECTRUM = [
 
 /** Too few to show at the ends of a ramp: a pit or a mast. */
 const OUTLIER_SHARE = 0.005;
+/** Rounder heights may cost this much of the colours' spread. */
+const LOOSEST_FIT = 1.15;
 const MOST_CELLS_READ = 20_000;
 const FINEST_ZOOM = 18;
 
@@ -48,10 +50,15 @@ export const fitStops = (
   const steps = colors.length - (isBanded ? 0 : 1);
   const [lowCm, highCm] = [lowM, highM].map(eleM => Math.round(eleM * 100));
   const digits = Math.floor(Math.log10((highCm - lowCm) / steps));
-  const unitCm = 10 ** Math.max(0, digits - 1);
-  const fromCm = Math.floor(lowCm / unitCm) * unitCm;
-  const stepCm =
-    Math.max(1, Math.ceil((highCm - fromCm) / steps / unitCm)) * unitCm;
+  const roundedTo = (power: number) => {
+    const unitCm = 10 ** Math.max(0, power);
+    const fromCm = Math.floor(lowCm / unitCm) * unitCm;
+    const units = Math.max(1, Math.ceil((highCm - fromCm) / steps / unitCm));
+    return {fromCm, stepCm: units * unitCm};
+  };
+  const round = roundedTo(digits);
+  const isSnug = round.stepCm * steps <= LOOSEST_FIT * (highCm - lowCm);
+  const {fromCm, stepCm} = isSnug ? round : roundedTo(digits - 1);
   return evenStops(colors, fromCm / 100, stepCm / 100, colors.length);
 };
 

@@ -74,10 +74,14 @@ export const viewportOf = (camera: Camera, {width, height}: Size): Viewport => {
   return {...camera, width, height, bounds};
 };
 
-export const cameraFraming = (box: Bounds, size: Size): Camera => {
+export const cameraFraming = (
+  box: Bounds,
+  size: Size,
+  padding = FRAME_PADDING,
+): Camera => {
   const top = mercatorY(box.north);
   const bottom = mercatorY(box.south);
-  const room = (side: number) => Math.max(side / 2, side - 2 * FRAME_PADDING);
+  const room = (side: number) => Math.max(side / 2, side - 2 * padding);
   const fit = Math.min(
     room(size.width) / ((box.east - box.west) / 360),
     room(size.height) / (bottom - top),

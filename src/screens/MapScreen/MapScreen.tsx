@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TerrainLockedNotice} from '@/components/account/TerrainLockedNotice';
 import {MapButton} from '@/components/buttons/MapButton';
+import {MapDock} from '@/components/layout/MapDock';
 import {AppMap} from '@/components/map/AppMap';
 import {MapCorner} from '@/components/map/overlays/MapCorner';
 import {NorthButton} from '@/components/map/overlays/NorthButton';
@@ -33,6 +34,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   const isOnPosition = useAppSelector(
     state => state.map.isFollowing && state.position.fix !== null,
   );
+  const isGuiding = useAppSelector(state => !!state.guidance.current);
   const [map, setMap] = useState<MapHandle | null>(null);
   const [showsLayers, setShowsLayers] = useState(false);
   const presses = useItemPresses();
@@ -41,47 +43,49 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   return (
     <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <View style={[styles.statusBar, {height: top}]} />
-      {camera ? (
-        <AppMap
-          ref={setMap}
-          hasCentreCross={!isOnPosition}
-          {...presses}
-          onPan={() => dispatch(changeMap({isFollowing: false}))}
-          onSettle={({lat, lon, zoom, bearing}) =>
-            dispatch(changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}))
-          }>
-          <View style={styles.notices}>
-            <CentreReadout place={camera} />
-            <TripBanners />
-            <TerrainLockedNotice />
-          </View>
-          <View style={styles.legend}>
-            <TerrainLegend />
-          </View>
-          <MapCorner>
-            <MapButton
-              icon="layers"
-              label={t('map.layers')}
-              onPress={() => setShowsLayers(true)}
-            />
-            <FollowButton map={map} />
-            <ContourToggle />
-            <MapButton
-              icon="grid-on"
-              label={t('map.grid')}
-              isOn={showsGrid}
-              onPress={() => dispatch(changeMap({showsGrid: !showsGrid}))}
-            />
-            <NorthButton
-              bearing={camera.bearing}
-              onPress={() => map?.moveTo({bearing: 0}, 300)}
-            />
-          </MapCorner>
-        </AppMap>
-      ) : (
-        <Loading />
-      )}
-      <TripPanel />
+      <MapDock keepsPanelBelow={!isGuiding}>
+        {camera ? (
+          <AppMap
+            ref={setMap}
+            hasCentreCross={!isOnPosition}
+            {...presses}
+            onPan={() => dispatch(changeMap({isFollowing: false}))}
+            onSettle={({lat, lon, zoom, bearing}) =>
+              dispatch(changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}))
+            }>
+            <View style={styles.notices}>
+              <CentreReadout place={camera} />
+              <TripBanners />
+              <TerrainLockedNotice />
+            </View>
+            <View style={styles.legend}>
+              <TerrainLegend />
+            </View>
+            <MapCorner>
+              <MapButton
+                icon="layers"
+                label={t('map.layers')}
+                onPress={() => setShowsLayers(true)}
+              />
+              <FollowButton map={map} />
+              <ContourToggle />
+              <MapButton
+                icon="grid-on"
+                label={t('map.grid')}
+                isOn={showsGrid}
+                onPress={() => dispatch(changeMap({showsGrid: !showsGrid}))}
+              />
+              <NorthButton
+                bearing={camera.bearing}
+                onPress={() => map?.moveTo({bearing: 0}, 300)}
+              />
+            </MapCorner>
+          </AppMap>
+        ) : (
+          <Loading />
+        )}
+        <TripPanel />
+      </MapDock>
       <Toolbar onGoTo={goTo} />
       <LayerSheet isOpen={showsLayers} onClose={() => setShowsLayers(false)} />
     </View>

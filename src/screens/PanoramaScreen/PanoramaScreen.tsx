@@ -46,6 +46,7 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
 
   return (
     <Screen
+      hasMap
       title={
         panorama?.underfoot
           ? nameOf(panorama.underfoot)

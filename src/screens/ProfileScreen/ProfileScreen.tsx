@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {Figure} from '@/components/layout/Figure';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
@@ -12,6 +11,7 @@ import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ProfileChart} from '@/components/tools/ProfileChart';
 import {ResultArea} from '@/components/tools/ResultArea';
+import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
 import {useDot} from '@/hooks/tools/useDot';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useUnits} from '@/hooks/useUnits';
@@ -37,6 +37,7 @@ export const ProfileScreen = () => {
 
   return (
     <Screen
+      hasMap
       title={t('tools.profile.title')}
       actions={<PathActions path={path} onChange={setPath} />}>
       <PathMap
@@ -56,7 +57,7 @@ export const ProfileScreen = () => {
             {profile && reading && (
               <>
                 <GapBanner work={work} />
-                <ButtonRow>
+                <FigureRow>
                   <Figure
                     label={t('tools.profile.length')}
                     value={formatDistance(profile.course.lengthM, units)}
@@ -68,14 +69,18 @@ export const ProfileScreen = () => {
                     })}
                     value={heightText(reading.groundM)}
                   />
-                  {reading.roofM !== undefined && (
+                  {profile.roofs.length > 0 && (
                     <Figure
                       testID="profile-roof"
                       label={t('tools.profile.roof')}
-                      value={heightText(reading.roofM)}
+                      value={
+                        reading.roofM === undefined
+                          ? UNKNOWN_FIGURE
+                          : heightText(reading.roofM)
+                      }
                     />
                   )}
-                </ButtonRow>
+                </FigureRow>
                 <ProfileChart
                   profile={profile}
                   cursorX={reading.alongM}

@@ -9,10 +9,13 @@ import {viewportOf} from '@/model/scene/camera';
 import {showError} from '@/runtime/notices';
 import {askForLocation} from '@/runtime/position';
 import {store} from '@/store';
+import {selectIsOnTrip} from '@/store/entitlementSlice';
 import {changeMap} from '@/store/mapSlice';
 
 const GLIDE_MS = 300;
 const WALKING_ZOOM = 15;
+/** Any closer, level ground fills the view and shows no relief. */
+const ARRIVAL_ZOOM = 13;
 const NEAR = {width: 600, height: 600};
 
 /** Keeps the position in the middle until the user drags the map. */
@@ -30,13 +33,15 @@ export const FollowButton = ({map}: {map: MapHandle | null}) => {
 
   useEffect(() => {
     const {camera} = store.getState().map;
+    const isOnTrip = selectIsOnTrip(store.getState());
     if (!fix || !camera || !map) return;
     const {lat, lon} = fix;
     const isSettingOff = !!targetId && targetId !== zoomedFor.current;
     zoomedFor.current = targetId;
     // A glide from afar would draw every tile on the way.
     if (isSettingOff || !contains(viewportOf(camera, NEAR).bounds, fix)) {
-      map.moveTo({lat, lon, zoom: Math.max(camera.zoom, WALKING_ZOOM)});
+      const least = isOnTrip ? WALKING_ZOOM : ARRIVAL_ZOOM;
+      map.moveTo({lat, lon, zoom: Math.max(camera.zoom, least)});
     } else map.moveTo({lat, lon}, GLIDE_MS);
   }, [map, fix, targetId]);
 

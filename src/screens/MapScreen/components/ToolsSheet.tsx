@@ -6,9 +6,10 @@ import {useNavigation} from '@react-navigation/native';
 import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import type {Closable} from '@/components/dialogs/Dialog';
 import {Sheet} from '@/components/dialogs/Sheet';
-import {useGate} from '@/hooks/useEntitlement';
+import {useGate, useIsLocked} from '@/hooks/useEntitlement';
 import {showError} from '@/runtime/notices';
 import {sendCentre} from '@/runtime/sendCentre';
+import {spacing} from '@/theme';
 
 const LOCKABLE_TOOLS = [
   ['profile', 'area-chart', 'PROFILE'],
@@ -26,10 +27,13 @@ export const ToolsSheet = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const gate = useGate();
+  // The tools lock together.
+  const isLocked = useIsLocked('profile');
   const tools = [
     ...LOCKABLE_TOOLS.map(([name, icon, route]) => ({
       name,
       icon,
+      isLocked,
       run: () => gate(name, () => navigation.navigate(route)),
     })),
     {
@@ -47,10 +51,10 @@ export const ToolsSheet = ({
   return (
     <Sheet {...sheet} size="fitted" title={t('map.tools.title')}>
       <View style={styles.grid}>
-        {tools.map(({name, icon, run}) => (
+        {tools.map(({name, run, ...look}) => (
           <View key={name} style={styles.cell}>
             <ToolbarButton
-              icon={icon}
+              {...look}
               label={t(`map.tools.${name}`)}
               onPress={() => {
                 sheet.onClose();
@@ -65,6 +69,6 @@ export const ToolsSheet = ({
 };
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {width: '33.3%', minHeight: 72, flexDirection: 'row'},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.sm},
+  cell: {width: '33.3%', minHeight: 68, flexDirection: 'row'},
 });

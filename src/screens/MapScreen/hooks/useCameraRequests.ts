@@ -12,6 +12,9 @@ import type {Camera} from '@/model/scene/types';
 import {linkedCamera} from '@/runtime/firstView';
 import {chooseBase} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
+import {spacing, TOUCH_TARGET} from '@/theme';
+
+const CLEAR_OF_BUTTONS = TOUCH_TARGET + spacing.lg;
 
 /** Moves the map for links and other screens; the result moves it on demand. */
 export const useCameraRequests = (map: MapHandle | null, frame?: Bounds) => {
@@ -38,7 +41,7 @@ export const useCameraRequests = (map: MapHandle | null, frame?: Bounds) => {
   useEffect(() => {
     if (!map || !frame) return;
     dispatch(changeMap({isFollowing: false}));
-    map.frame(frame);
+    map.frame(frame, CLEAR_OF_BUTTONS);
   }, [frame, map, dispatch]);
 
   return goTo;

@@ -1,6 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
@@ -10,11 +9,11 @@ import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {LeaveGuard} from '@/components/dialogs/LeaveGuard';
 import {Choice} from '@/components/inputs/Choice';
 import {FormTextField} from '@/components/inputs/FormTextField';
+import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
-import {Banner} from '@/components/messages/Banner';
 import type {View} from '@/model/palette/stops';
 import type {Palette} from '@/model/relief/types';
-import {showError} from '@/runtime/notices';
+import {showError, showNotice} from '@/runtime/notices';
 import {deletePalette, savePalette} from '@/runtime/palettes';
 import {
   fieldsOfStops,
@@ -25,7 +24,6 @@ import {
 import {PalettePreview} from '@/screens/PaletteEditorScreen/components/PalettePreview';
 import {SpreadButtons} from '@/screens/PaletteEditorScreen/components/SpreadButtons';
 import {StopList} from '@/screens/PaletteEditorScreen/components/StopList';
-import {spacing} from '@/theme';
 
 type Props = {palette: Palette; isNew: boolean; firstView: View};
 
@@ -47,6 +45,11 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
     onSubmit: fields =>
       finish(savePalette(paletteOfFields(palette.id, fields))),
   });
+  const save = () => {
+    // The field at fault may be scrolled out of sight.
+    if (!form.isValid) showNotice(t('terrain.palette.mend'));
+    void form.submitForm();
+  };
   const draft = useMemo(
     () => paletteOfFields(palette.id, form.values),
     [palette.id, form.values],
@@ -54,6 +57,7 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
 
   return (
     <Screen
+      hasMap
       title={t('terrain.palette.title')}
       actions={
         <>
@@ -68,7 +72,7 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
             icon="check"
             label={t('common.save')}
             disabled={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={save}
           />
         </>
       }>
@@ -76,12 +80,7 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
         palette={draft}
         onSettle={({lat, lon, zoom}) => setView({...view, lat, lon, zoom})}
       />
-      {form.submitCount > 0 && !form.isValid && (
-        <Banner tone="error" message={t('terrain.palette.mend')} />
-      )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}>
+      <MapPanel>
         <FormikProvider value={form}>
           <SpreadButtons view={view} />
           <Choice
@@ -97,7 +96,7 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
           <FormTextField name="name" label={t('common.name')} />
           <StopList />
         </FormikProvider>
-      </ScrollView>
+      </MapPanel>
       <ConfirmDialog
         isDangerous
         isOpen={isDeleting}
@@ -111,13 +110,3 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  fields: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
-    padding: spacing.md,
-    gap: spacing.sm,
-  },
-});

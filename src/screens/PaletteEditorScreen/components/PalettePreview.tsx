@@ -32,17 +32,14 @@ export const PalettePreview = ({palette, onSettle}: Props) => {
     [look, drawn],
   );
   return (
-    <View style={styles.preview}>
-      <AppMap scene={scene} onSettle={onSettle}>
-        <View style={styles.legend}>
-          <PaletteLegend palette={palette} />
-        </View>
-      </AppMap>
-    </View>
+    <AppMap scene={scene} onSettle={onSettle}>
+      <View style={styles.legend}>
+        <PaletteLegend palette={palette} />
+      </View>
+    </AppMap>
   );
 };
 
 const styles = StyleSheet.create({
-  preview: {height: '36%', overflow: 'hidden'},
   legend: {margin: spacing.xs, pointerEvents: 'none'},
 });

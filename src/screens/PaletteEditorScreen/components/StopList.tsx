@@ -30,11 +30,13 @@ export const StopList = () => {
     <>
       {stops.map(({color}, n) => (
         <View key={n} style={styles.row}>
-          <Swatch
-            color={color}
-            label={t('terrain.palette.color', {number: n + 1})}
-            onPress={() => setColouring(n)}
-          />
+          <View style={styles.besideField}>
+            <Swatch
+              color={color}
+              label={t('terrain.palette.color', {number: n + 1})}
+              onPress={() => setColouring(n)}
+            />
+          </View>
           <FormTextField
             grows
             name={`stops[${n}].height`}
@@ -42,12 +44,14 @@ export const StopList = () => {
             label={t('terrain.palette.height', {number: n + 1})}
             onSubmit={undefined}
           />
-          <IconButton
-            icon="close"
-            label={t('terrain.palette.remove_stop', {number: n + 1})}
-            disabled={stops.length <= FEWEST_STOPS}
-            onPress={() => replace(stops.filter((_, other) => other !== n))}
-          />
+          <View style={styles.besideField}>
+            <IconButton
+              icon="close"
+              label={t('terrain.palette.remove_stop', {number: n + 1})}
+              disabled={stops.length <= FEWEST_STOPS}
+              onPress={() => replace(stops.filter((_, other) => other !== n))}
+            />
+          </View>
         </View>
       ))}
       <Button
@@ -75,5 +79,7 @@ export const StopList = () => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  // A field's label stands this far above its box.
+  besideField: {marginTop: 6},
 });

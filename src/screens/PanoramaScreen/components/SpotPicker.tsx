@@ -26,7 +26,7 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
     place && onChoose({centre: {lat: place.lat, lon: place.lon}, heightM});
 
   return (
-    <Screen title={t('tools.panorama.choose_spot')}>
+    <Screen hasMap title={t('tools.panorama.choose_spot')}>
       <AppMap hasCentreCross start={spot?.centre} onSettle={setMiddle} />
       <MapPanel>
         <View style={styles.row}>
