@@ -112,6 +112,24 @@ describe.each(Object.entries(BACKENDS))('%s', (_, start) => {
     }
   });
 
+  it('drops a photo once no archive that it keeps names it', async () => {
+    let version = await a.putArchive(user, Buffer.of(0), null);
+    await a.putPhotoList(user, version, ['kept', 'deleted']);
+    for (const key of ['kept', 'deleted']) {
+      await a.putPhoto(user, key, Buffer.of(1));
+    }
+    const first = version;
+    for (let n = 0; n < 6; n++) {
+      version = await b.putArchive(user, Buffer.of(1), version);
+      await b.putPhotoList(user, version, ['kept']);
+    }
+    await expect(a.putPhotoList(user, first, [])).rejects.toMatchObject({
+      problem: 'changed',
+    });
+    expect(await a.getPhoto(user, 'deleted')).toBeUndefined();
+    expect(await a.getPhoto(user, 'kept')).toBeDefined();
+  });
+
   it('keeps photos by user and key', async () => {
     const [first, second] = [randomBytes(300_000), randomBytes(10)];
     await a.putPhoto(user, 'one.jpg', second);

@@ -1,7 +1,7 @@
 import type {Entry} from '@server/storage/types';
 
 const DAY_MS = 86_400_000;
-const KEPT_NEWEST = 5;
+export const KEPT_NEWEST = 5;
 const KEPT_DAYS = 7;
 
 export type Generation = Entry & {number: number};

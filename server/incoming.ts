@@ -1,14 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {createWriteStream} from 'node:fs';
-import {mkdir, readdir, rm, stat} from 'node:fs/promises';
+import {mkdir, readdir, rm, stat, unlink} from 'node:fs/promises';
 import type {IncomingMessage} from 'node:http';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
 import {on, Refusal} from '@server/errors';
-import type {Upload} from '@server/storage/types';
+import type {Storage, Upload} from '@server/storage/types';
 
 export const LONGEST_UPLOAD_MS = 3_600_000;
+/** Each write is a trip to another thread, so chunks gather up to this size. */
+const WRITE_BYTES = 512 * 1024;
 
 /** Clears what a killed instance left, sparing uploads that others are receiving. */
 export const prepareIncoming = async (folder: string) => {
@@ -24,7 +26,7 @@ export const prepareIncoming = async (folder: string) => {
 /** Streams the body to a file, and calls `store` only if all of it arrived. */
 export const receive = async <Result>(
   request: IncomingMessage,
-  folder: string,
+  {incomingFolder, keepsIncoming}: Storage,
   limitBytes: number,
   store: (upload: Upload) => Promise<Result>,
 ) => {
@@ -35,7 +37,11 @@ export const receive = async <Result>(
   };
   checkSize(Number(request.headers['content-length']));
 
-  const upload = {path: join(folder, randomUUID()), size: 0};
+  const upload = {path: join(incomingFolder, randomUUID()), size: 0};
+  const file = createWriteStream(upload.path, {
+    flush: keepsIncoming,
+    highWaterMark: WRITE_BYTES,
+  });
   try {
     await pipeline(async function* () {
       // The connection has to outlive a refusal in order to carry it.
@@ -44,12 +50,12 @@ export const receive = async <Result>(
         checkSize(upload.size);
         yield chunk;
       }
-    }, createWriteStream(upload.path));
+    }, file);
     if (upload.size === 0)
       throw new Refusal('bad_request', 'The body is empty');
     return await store(upload);
   } finally {
     request.resume();
-    await rm(upload.path, {force: true});
+    await unlink(upload.path).catch(on('ENOENT', undefined));
   }
 };

@@ -84,10 +84,11 @@ describe('the service', () => {
     expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(
       2,
     );
-    await expect(client.putArchive(user, bytes, null)).rejects.toMatchObject({
-      problem: 'storage_full',
-    });
-    await client.putArchive(user, bytes.subarray(500), null);
+    // Tracks still get through, and so can the news that photos were deleted.
+    await client.putArchive(user, bytes, null);
+    await expect(
+      client.putPhoto(user, 'e', Buffer.of(1)),
+    ).rejects.toMatchObject({problem: 'storage_full'});
     await client.putPhoto(randomUUID(), 'a', bytes);
   });
 

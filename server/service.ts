@@ -10,6 +10,8 @@ import type {Download, Storage} from '@server/storage/types';
 import {createVault} from '@server/vault';
 
 const LONGEST_SILENCE_MS = 120_000;
+/** Room for 100,000 keys. */
+const PHOTO_LIST_BYTES = 4_000_000;
 const BACKUP = '/backup/:userId';
 const PHOTO = '/photo/:userId/:remoteKey';
 
@@ -46,9 +48,8 @@ type ServiceOptions = {
 
 export const createService = async (options: ServiceOptions) => {
   const {storage, limits, log} = options;
-  const {incomingFolder} = storage;
   const vault = createVault(storage, limits.userBytes);
-  await prepareIncoming(incomingFolder);
+  await prepareIncoming(storage.incomingFolder);
 
   const service = fastify({
     trustProxy: options.trustedProxies,
@@ -109,11 +110,20 @@ export const createService = async (options: ServiceOptions) => {
         : noneMatch !== '*' && [undefined, '*', tagOf(newest)].includes(match);
     const number = await receive(
       request.raw,
-      incomingFolder,
+      storage,
       limits.archiveBytes,
       upload => vault.addArchive(request.params.userId, upload, mayFollow),
     );
     return reply.header('etag', tagOf(number)).code(204).send();
+  });
+
+  service.put<Route>(`${BACKUP}/photos`, route, async (request, reply) => {
+    const isMeant = (newest: number) =>
+      request.headers['if-match'] === tagOf(newest);
+    await receive(request.raw, storage, PHOTO_LIST_BYTES, upload =>
+      vault.putPhotoList(request.params.userId, upload, isMeant),
+    );
+    return reply.code(204).send();
   });
 
   service.get<Route>(PHOTO, route, async (request, reply) => {
@@ -123,7 +133,7 @@ export const createService = async (options: ServiceOptions) => {
 
   service.put<Route>(PHOTO, route, async (request, reply) => {
     const {userId, remoteKey} = request.params;
-    await receive(request.raw, incomingFolder, limits.photoBytes, upload =>
+    await receive(request.raw, storage, limits.photoBytes, upload =>
       vault.putPhoto(userId, remoteKey, upload),
     );
     return reply.code(204).send();

@@ -2,10 +2,11 @@ import {createHash} from 'node:crypto';
 
 import {Refusal} from '@server/errors';
 import {generationsIn, nameOf, outdated} from '@server/generations';
+import {checkPhotoList, dropUnnamedPhotos} from '@server/photoLists';
 import type {Entry, Storage, Upload} from '@server/storage/types';
 
 /** The id is the user's only secret, so storage knows them by its hash. */
-const folderOf = (userId: string, part: 'archives' | 'photos') =>
+const folderOf = (userId: string, part: 'archives' | 'photos' | 'photo-lists') =>
   `${createHash('sha256').update(userId.toLowerCase()).digest('hex')}/${part}`;
 
 /** Each user's archives and photos, on any storage. */
@@ -43,10 +44,8 @@ export const createVault = (storage: Storage, userBytes: number) => {
     ) =>
       inTurn(userId, async () => {
         const folder = folderOf(userId, 'archives');
-        checkRoom([
-          upload,
-          ...(await storage.list(folderOf(userId, 'photos'))),
-        ]);
+        // Photos do not count here, since only newer archives can free their room.
+        checkRoom([upload]);
         // Another instance may take the next number first.
         for (let number = 0; ;) {
           const held = await generations(userId);
@@ -63,6 +62,24 @@ export const createVault = (storage: Storage, userBytes: number) => {
           }
           return number;
         }
+      }),
+
+    /** For the newest generation, if `isMeant` agrees. Drops unnamed photos. */
+    putPhotoList: (
+      userId: string,
+      upload: Upload,
+      isMeant: (newest: number) => boolean,
+    ) =>
+      inTurn(userId, async () => {
+        await checkPhotoList(upload);
+        const kept = await generations(userId);
+        if (kept.length === 0 || !isMeant(kept[0].number)) {
+          throw new Refusal('changed', 'The server holds another archive');
+        }
+        const lists = folderOf(userId, 'photo-lists');
+        await storage.replace(`${lists}/${kept[0].name}`, upload);
+        const photos = folderOf(userId, 'photos');
+        await dropUnnamedPhotos(storage, {lists, photos}, kept);
       }),
 
     openPhoto: (userId: string, remoteKey: string) =>

@@ -59,12 +59,18 @@ test("the first release's settings, purchase and backup identity are kept", asyn
   }
 
   // The store reads what was saved as it is first imported.
-  const {store} = require('@/store');
+  const {createStore, store} = require('@/store');
   const {entitlement, startEntitlement} = require('@/runtime/entitlement');
   startEntitlement(NO_STORE);
   require('@/runtime/backup').startBackup(createMemoryServer());
 
   await waitFor(() => expect(store.getState()).toMatchObject(MEANT));
+  // A field that was renamed would be loaded, and then read by nothing.
+  for (const [name, defaults] of Object.entries(createStore().getState())) {
+    expect(Object.keys(store.getState()[name])).toEqual(
+      Object.keys(defaults as object),
+    );
+  }
   expect(entitlement.firstLaunchAt()).toBe(Date.UTC(2027, 0, 1));
   expect(catalogueLayer(store.getState().layers.baseId)).toBeDefined();
 });

@@ -1,4 +1,4 @@
-import {link, mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import {link, mkdir, open, readdir, rename, stat, unlink} from 'node:fs/promises';
 import {dirname, join, resolve} from 'node:path';
 
 import {on} from '@server/errors';
@@ -12,24 +12,24 @@ const flush = async (path: string) => {
 export const createFolderStorage = (folder: string): Storage => {
   const root = resolve(folder);
 
-  // The bytes reach the disk before their name does, so a power cut leaves the
+  // The bytes reached the disk before their name does, so a power cut leaves the
   // key whole or absent.
   const place = async (key: string, upload: Upload, name: typeof link) => {
     const path = join(root, key);
-    const [firstMade] = await Promise.all([
-      mkdir(dirname(path), {recursive: true}),
-      flush(upload.path),
-    ]);
-    await name(upload.path, path);
-    for (let entry = path; ; entry = dirname(entry)) {
-      await flush(dirname(entry));
-      if (entry === (firstMade ?? path)) return;
-    }
+    const changed = [dirname(path)];
+    await name(upload.path, path).catch(async (error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+      await mkdir(dirname(path), {recursive: true});
+      await name(upload.path, path);
+      while (changed.at(-1) !== root) changed.push(dirname(changed.at(-1)!));
+    });
+    await Promise.all(changed.map(flush));
   };
 
   return {
     // A link cannot cross file systems.
     incomingFolder: join(root, 'incoming'),
+    keepsIncoming: true,
     create: (key, upload) =>
       place(key, upload, link).then(() => true, on('EEXIST', false)),
     replace: (key, upload) => place(key, upload, rename),
@@ -53,6 +53,6 @@ export const createFolderStorage = (folder: string): Storage => {
       );
       return entries.flat();
     },
-    remove: key => rm(join(root, key), {force: true}),
+    remove: key => unlink(join(root, key)).catch(on('ENOENT', undefined)),
   };
 };

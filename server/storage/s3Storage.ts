@@ -62,6 +62,7 @@ export const createS3Storage = (settings: S3Settings): Storage => {
 
   return {
     incomingFolder: join(tmpdir(), 'terrain-backup-incoming'),
+    keepsIncoming: false,
     create: (key, upload) =>
       put(key, upload, '*')
         .then(() => true, on('PreconditionFailed', false))

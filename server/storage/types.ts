@@ -1,6 +1,6 @@
 import type {Readable} from 'node:stream';
 
-/** A whole request body on the local disk. */
+/** A whole request body on the local disk, flushed if the storage keeps that file. */
 export type Upload = {path: string; size: number};
 
 export type Entry = {name: string; size: number; storedAt: number};
@@ -11,6 +11,8 @@ export type Download = {body: Readable; size: number};
 export interface Storage {
   /** Where bodies are received before they are stored. */
   incomingFolder: string;
+  /** The received file itself becomes the stored one. */
+  keepsIncoming: boolean;
   /** Durable once it resolves. False, storing nothing, if the key is taken. */
   create(key: string, upload: Upload): Promise<boolean>;
   /** Durable once it resolves. */

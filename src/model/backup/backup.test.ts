@@ -121,6 +121,24 @@ describe('uploading', () => {
     expect([sent('putArchive'), server.photos.size]).toEqual([1, 3]);
   });
 
+  it('has the server drop a deleted photo, and sends it again if it returns', async () => {
+    const phone = await aUsedPhone();
+    const other = launchDevice(server);
+    await other.restore(phone.state.userId!);
+    await phone.records.apply({remove: ['door']});
+    await phone.backUpNow();
+    expect(server.photos.size).toBe(1);
+    await other.restore();
+    await other.backUpNow();
+    expect(server.photos.size).toBe(2);
+  });
+
+  it('backs up to a server that takes no photo lists', async () => {
+    server.failures.putPhotoList = 'refused';
+    await aUsedPhone();
+    expect(server.photos.size).toBe(2);
+  });
+
   it('knows its own upload when the answer was lost', async () => {
     const phone = await aUsedPhone();
     const lossy = launchDevice(

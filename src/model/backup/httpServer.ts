@@ -120,6 +120,12 @@ export const createHttpServer = (address: string): BackupServer => {
         accepted(await ask({method: 'PUT', path, body, headers, signal})),
       );
     },
+    putPhotoList: async (userId, version, remoteKeys, signal) => {
+      const path = `${backup(userId)}/photos`;
+      const body = new TextEncoder().encode(JSON.stringify(remoteKeys));
+      const headers = {'if-match': version};
+      accepted(await ask({method: 'PUT', path, body, headers, signal}));
+    },
     getPhoto: async (userId, remoteKey, signal) => {
       const path = photo(userId, remoteKey);
       return (await read({method: 'GET', path, signal}))?.bytes;

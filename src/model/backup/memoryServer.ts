@@ -32,6 +32,17 @@ export const createMemoryServer = () => {
         archives.set(userId, {bytes: bytes.slice(), version});
         return version;
       }),
+    // It keeps one generation, and so only that one's photos.
+    putPhotoList: (userId, version, keys) =>
+      answer('putPhotoList', () => {
+        if (version !== versionOf(userId)) throw new BackupError('changed');
+        const named = new Set(keys.map(key => `${userId}/${key}`));
+        for (const path of photos.keys()) {
+          if (path.startsWith(`${userId}/`) && !named.has(path)) {
+            photos.delete(path);
+          }
+        }
+      }),
     getPhoto: (userId, key) =>
       answer('getPhoto', () => photos.get(`${userId}/${key}`)),
     putPhoto: (userId, key, bytes) =>

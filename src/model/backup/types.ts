@@ -37,6 +37,13 @@ export interface BackupServer {
     after: Version,
     signal?: AbortSignal,
   ): Promise<string>;
+  /** Tells which photos an archive names, so that the server can drop the rest. */
+  putPhotoList(
+    userId: string,
+    version: string,
+    remoteKeys: string[],
+    signal?: AbortSignal,
+  ): Promise<void>;
   getPhoto(
     userId: string,
     remoteKey: string,

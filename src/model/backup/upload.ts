@@ -42,7 +42,7 @@ export const createUploader = (ports: BackupPorts, book: LedgerBook) => {
   };
 
   const sendArchive = async (signal: AbortSignal) => {
-    const {userId, version, unansweredStamps} = await book.read();
+    const {userId, version, unansweredStamps, sentPhotoIds} = await book.read();
     const revision = await records.revision();
     const stamp = ports.newId();
     const items = await records.getTrees(undefined, {signal});
@@ -60,11 +60,16 @@ export const createUploader = (ports: BackupPorts, book: LedgerBook) => {
     await book.change({
       unansweredStamps: [...unansweredStamps, stamp].slice(-REMEMBERED_STAMPS),
     });
+    const stored = await server.putArchive(userId, bytes, version, signal);
+    const named = new Set(archive.photos.map(photo => photo.id));
     await book.change({
-      version: await server.putArchive(userId, bytes, version, signal),
+      version: stored,
       revision,
       unansweredStamps: [],
+      sentPhotoIds: sentPhotoIds.filter(id => named.has(id)),
     });
+    // Without the list, the server only keeps deleted photos for longer.
+    await server.putPhotoList(userId, stored, [...named], signal).catch(() => {});
   };
 
   const sendPhotos = async (signal: AbortSignal) => {
