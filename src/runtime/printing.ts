@@ -1,6 +1,6 @@
 import japaneseFont from '@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf';
 
-import {format as formatDate} from 'date-fns';
+import {format as formatDate} from 'date-fns/format';
 
 import type {Job} from '@/model/async/pacer';
 import {contourLabelScene} from '@/model/contours/contourScene';
@@ -8,7 +8,6 @@ import {formatLatLon} from '@/model/geo/coordinates';
 import {declinationDeg} from '@/model/geo/declination';
 import {gridNames} from '@/model/grid/gridLines';
 import {gridSpacingM} from '@/model/printing/printGrid';
-import type {Coverage} from '@/model/printing/printPictures';
 import {printSheet} from '@/model/printing/printSheet';
 import {formatScale, type Sheet} from '@/model/printing/sheet';
 import {featureOfOutline} from '@/model/records/recordFeatures';
@@ -22,8 +21,6 @@ import {readAsset} from '@/services/assets/readAsset';
 import {drawing} from '@/services/drawing/drawing';
 import {store} from '@/store';
 import {i18n} from '@/translations/i18n';
-
-export type Printout = {name: string; bytes: Uint8Array; coverage: Coverage};
 
 /** The map shows these when they arrive, but paper has to wait for them. */
 const loadFeatures = async ({viewport}: Sheet, {signal}: Job) => {
@@ -69,7 +66,7 @@ export const makePrintout = async (
   layers: Scene,
   credits: string[],
   job: Job,
-): Promise<Printout> => {
+) => {
   const {map, settings} = store.getState();
   const date = formatDate(Date.now(), 'yyyy-MM-dd');
   const notes = [

@@ -21,12 +21,12 @@ import {
   showText,
   stroke,
   TextRenderingMode,
-  type PDFFont,
   type PDFName,
   type PDFPage,
 } from 'pdf-lib/cjs/index.js';
 
 import type {PagePoint} from '@/model/printing/sheet';
+import type {Typeface} from '@/model/printing/typeface';
 
 /** Red, green, blue and opacity, from 0 to 1. */
 export type Ink = readonly [number, number, number, number];
@@ -48,11 +48,16 @@ export type Lettering = {
 /** The middle of a line of text lies this many sizes over its baseline. */
 const MIDDLE = 0.36;
 /** Each stream is compressed in one go, so a long one would hold the thread. */
-const STEPS_PER_STREAM = 500;
+const OPERATORS_PER_STREAM = 200;
+const POINTS_AT_ONCE = 100;
 
-/** The few marks that a map is made of, in page points. */
-export const createPen = (page: PDFPage, font: PDFFont) => {
-  const fontKey = page.node.newFontDictionary(font.name, font.ref);
+/**
+ * The few marks that a map is made of, in page points. They reach the page at
+ * `flush`, which takes its time.
+ */
+export const createPen = (page: PDFPage, typeface: Typeface) => {
+  const fontKey = page.node.newFontDictionary('Text', typeface.ref);
+  const waiting: (() => PDFOperator[])[] = [];
   const opacities = new Map<number, PDFName>();
 
   const inked = ([red, green, blue, opacity]: Ink) => {
@@ -79,45 +84,45 @@ export const createPen = (page: PDFPage, font: PDFFont) => {
     setDashPattern(dashes, 0),
   ];
 
-  let stepCount = 0;
   const trace = (paths: PagePoint[][]) => {
     const round = (points: number) => Math.round(points * 100) / 100;
-    const steps = paths.flatMap(path =>
-      path.map(({x, y}, at) => (at ? lineTo : moveTo)(round(x), round(y))),
-    );
-    for (const step of steps) {
-      // This starts a new stream, in which the path carries on.
-      if (++stepCount % STEPS_PER_STREAM === 0) page.resetPosition();
-      page.pushOperators(step);
+    for (const path of paths) {
+      for (let start = 0; start < path.length; start += POINTS_AT_ONCE) {
+        waiting.push(() =>
+          path
+            .slice(start, start + POINTS_AT_ONCE)
+            .map(({x, y}, at) =>
+              (start + at ? lineTo : moveTo)(round(x), round(y)),
+            ),
+        );
+      }
     }
   };
 
-  const widthOf = (text: string, size: number) =>
-    font.widthOfTextAtSize(text, size);
-
   return {
-    widthOf,
+    widthOf: typeface.widthOf,
 
     stroke: (paths: PagePoint[][], how: Stroke) => {
-      page.pushOperators(...stroked(how));
+      waiting.push(() => stroked(how));
       trace(paths);
-      page.pushOperators(stroke(), popGraphicsState());
+      waiting.push(() => [stroke(), popGraphicsState()]);
     },
 
     /** A ring inside another is a hole. */
     fill: (rings: PagePoint[][], ink: Ink) => {
-      page.pushOperators(...inked(ink));
+      waiting.push(() => inked(ink));
       trace(rings);
-      page.pushOperators(
+      waiting.push(() => [
         PDFOperator.of(PDFOperatorNames.FillEvenOdd),
         popGraphicsState(),
-      );
+      ]);
     },
 
     /** One line of text, whose middle height is at the point. */
     write: (text: string, at: PagePoint, how: Lettering) => {
       const {size, ink = BLACK, halo, angle = 0, align = 0} = how;
-      const [back, down] = [align * widthOf(text, size), MIDDLE * size];
+      const back = align * typeface.widthOf(text, size);
+      const down = MIDDLE * size;
       const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
       const x = at.x - back * cos + down * sin;
       const y = at.y - back * sin - down * cos;
@@ -126,17 +131,31 @@ export const createPen = (page: PDFPage, font: PDFFont) => {
         setFontAndSize(fontKey, size),
         setTextRenderingMode(mode),
         rotateAndSkewTextRadiansAndTranslate(angle, 0, 0, x, y),
-        showText(font.encodeText(text)),
+        showText(typeface.encode(text)),
         endText(),
         popGraphicsState(),
       ];
       if (halo) {
-        page.pushOperators(
+        waiting.push(() => [
           ...stroked(halo),
           ...letters(TextRenderingMode.Outline),
-        );
+        ]);
       }
-      page.pushOperators(...inked(ink), ...letters(TextRenderingMode.Fill));
+      waiting.push(() => [...inked(ink), ...letters(TextRenderingMode.Fill)]);
+    },
+
+    flush: async (pace: () => Promise<void>) => {
+      let count = 0;
+      for (const operatorsOf of waiting.splice(0)) {
+        const operators = operatorsOf();
+        page.pushOperators(...operators);
+        count += operators.length;
+        if (count < OPERATORS_PER_STREAM) continue;
+        // This starts a new stream, in which a path carries on.
+        page.resetPosition();
+        count = 0;
+        await pace();
+      }
     },
   };
 };

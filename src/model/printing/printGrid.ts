@@ -10,22 +10,23 @@ const LABEL_GAP = 3;
 export const gridSpacingM = (sheet: Sheet) =>
   1000 * sheet.pointsPerMetre >= CLOSEST ? 1000 : 10_000;
 
-const linesOf = (sheet: Sheet) =>
+export const gridOf = (sheet: Sheet) =>
   gridLines(sheet.viewport.bounds, gridSpacingM(sheet)).map(line => ({
     ...line,
     points: line.path.map(sheet.place),
   }));
 
-export const printGridLines = (pen: Pen, sheet: Sheet) => {
-  for (const {kind, points} of linesOf(sheet)) {
+type Grid = ReturnType<typeof gridOf>;
+
+export const printGridLines = (pen: Pen, grid: Grid) => {
+  for (const {kind, points} of grid) {
     pen.stroke([points], {ink: INK, width: kind === 'zone' ? 1.2 : 0.35});
   }
 };
 
 /** Numbers each MGRS line in the margins where it meets the frame. */
-export const printGridLabels = (pen: Pen, sheet: Sheet) => {
-  const {frame} = sheet;
-  for (const {kind, points, label} of linesOf(sheet)) {
+export const printGridLabels = (pen: Pen, {frame}: Sheet, grid: Grid) => {
+  for (const {kind, points, label} of grid) {
     if (kind === 'zone') continue;
     [points[0], points[points.length - 1]].forEach((end, index) => {
       const outward = index ? 1 : -1;

@@ -97,7 +97,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
     const pin = featureOfOutline({
       id: 'pin',
       kind: 'point',
-      name: '髙尾山\nタ\u3099ム (Höhe) \\',
+      name: '髙尾山\nタ\u3099ム (Höhe) \\ 𠮷서🏔\ufe0f',
       geometry: {type: 'MultiPoint', coordinates: [[lon, lat + 0.02]]},
     });
     const scene = composeScene([
@@ -108,7 +108,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
       ),
       sceneOfFeatures('own', [pin], recordLayers('own')),
     ]);
-    const {bytes, coverage} = await printSheet(
+    const {bytes, coverage, lacking} = await printSheet(
       sheet,
       {
         title: '',
@@ -126,6 +126,7 @@ describeShared('pdftoppm', 'pdftotext')('a printed sheet', () => {
       },
     );
     expect(coverage).toBe('missing');
+    expect(lacking).toEqual(['𠮷', '서', '🏔']);
 
     const text = `${execFileSync('pdftotext', ['-', '-'], {input: bytes})}`;
     for (const words of ['髙尾山 ダム (Höhe) \\', '地理院タイル', 'missing'])

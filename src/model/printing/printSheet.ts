@@ -1,5 +1,4 @@
 // Metro cannot load the tslib that pdf-lib's ES build imports, hence `cjs`.
-import fontkit from '@pdf-lib/fontkit';
 import {
   clip,
   endPath,
@@ -20,9 +19,14 @@ import {
   rectangle,
   type Footer,
 } from '@/model/printing/printFooter';
-import {printGridLabels, printGridLines} from '@/model/printing/printGrid';
+import {
+  gridOf,
+  printGridLabels,
+  printGridLines,
+} from '@/model/printing/printGrid';
 import {printPictures, type Coverage} from '@/model/printing/printPictures';
 import type {Sheet} from '@/model/printing/sheet';
+import {createTypeface} from '@/model/printing/typeface';
 import type {Scene} from '@/model/scene/types';
 
 export type PrintContent = {
@@ -33,29 +37,8 @@ export type PrintContent = {
   footerFor: (coverage: Coverage) => Footer;
 };
 
-/** `font` is a TrueType file that holds Japanese. */
+/** `font` is BIZ UDPGothic's TrueType file. */
 type Tools = {drawing: Drawing; font: Uint8Array};
-
-/** The part of fontkit's subset that lays out its glyphs. */
-type Subset = {loca: {version: number}; _addGlyph(id: number): number};
-
-const LONG_OFFSETS = 1;
-
-/**
- * fontkit halves the glyph offsets of a subset under 64 kB, which blanks every
- * glyph at an odd one. It has no option to keep them whole.
- */
-const embedSubset = async (pdf: PDFDocument, file: Uint8Array) => {
-  pdf.registerFontkit(fontkit);
-  const font = await pdf.embedFont(file, {subset: true});
-  const {subset} = (font as unknown as {embedder: {subset: Subset}}).embedder;
-  const addGlyph = subset._addGlyph.bind(subset);
-  subset._addGlyph = id => {
-    subset.loca.version = LONG_OFFSETS;
-    return addGlyph(id);
-  };
-  return font;
-};
 
 export const printSheet = async (
   sheet: Sheet,
@@ -68,7 +51,8 @@ export const printSheet = async (
   pdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
   const pace = createPacer({signal: job.signal});
   const page = pdf.addPage([sheet.width, sheet.height]);
-  const pen = createPen(page, await embedSubset(pdf, font));
+  const typeface = createTypeface(pdf.context, font);
+  const pen = createPen(page, typeface);
   const {x, y, width, height} = sheet.frame;
   await pace();
 
@@ -80,18 +64,21 @@ export const printSheet = async (
   );
   const coverage = await printPictures(page, sheet, scene, drawing, job);
   await pace();
-  if (hasGrid) printGridLines(pen, sheet);
+  const grid = hasGrid ? gridOf(sheet) : [];
+  printGridLines(pen, grid);
   await pace();
   await printFeatures(pen, sheet, scene, job);
+  await pen.flush(pace);
   page.pushOperators(popGraphicsState());
 
   pen.stroke([rectangle(x, y, width, height)], {ink: BLACK, width: 0.6});
-  if (hasGrid) printGridLabels(pen, sheet);
+  printGridLabels(pen, sheet, grid);
   await pace();
   printFooter(pen, sheet, footerFor(coverage));
-  await pace();
+  await pen.flush(pace);
+  await typeface.embed(pace);
 
   const bytes = await pdf.save({useObjectStreams: false, objectsPerTick: 2});
   throwIfCancelled(job.signal);
-  return {bytes, coverage};
+  return {bytes, coverage, lacking: typeface.lacking()};
 };

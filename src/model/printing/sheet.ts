@@ -1,6 +1,7 @@
 import {mercatorX, mercatorY, TILE_CELLS} from '@/model/geo/mercator';
 import {RADIANS} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
+import type {PathRole} from '@/model/records/geometry';
 import {viewportOf} from '@/model/scene/camera';
 
 export const SCALES = [5000, 10_000, 25_000, 50_000, 100_000, 200_000] as const;
@@ -16,7 +17,7 @@ export type PrintChoice = {
 /** PDF lengths are in points. */
 export const MM = 72 / 25.4;
 const MARGIN = 11 * MM;
-export const FOOTER_HEIGHT = 20 * MM;
+const FOOTER_HEIGHT = 20 * MM;
 
 /**
  * Tiles are painted at two pixels a cell, so this gives 280 dpi or more. At a
@@ -96,6 +97,7 @@ export const sheetOf = (centre: LatLon, choice: PrintChoice) => {
 
 export type Sheet = ReturnType<typeof sheetOf>;
 export type PagePoint = {x: number; y: number};
+export type PagePath = {role: PathRole; points: PagePoint[]};
 
 export const isInFrame = ({frame}: Sheet, {x, y}: PagePoint, slack = 0) =>
   Math.abs(x - frame.x - frame.width / 2) <= frame.width / 2 + slack &&

@@ -9,6 +9,8 @@ import {describeError} from '@/translations/describeError';
 
 type Props = {task: ReturnType<typeof usePrinting>['task']};
 
+const LISTED_LETTERS = 20;
+
 /** Shows progress, and asks before a sheet with gaps goes out. */
 export const PrintDialog = ({task}: Props) => {
   const {t} = useTranslation();
@@ -42,7 +44,16 @@ export const PrintDialog = ({task}: Props) => {
       {task.status === 'failed' && (
         <Banner tone="error" message={describeError(task.error)} />
       )}
-      {doubt && (
+      {doubt && doubt.lacking.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('print.lacking.title')}
+          message={t('print.lacking.advice', {
+            letters: doubt.lacking.slice(0, LISTED_LETTERS).join(' '),
+          })}
+        />
+      )}
+      {doubt && doubt.coverage !== 'complete' && (
         <Banner
           tone="warning"
           title={t(`print.gap.${doubt.coverage}`)}

@@ -4,6 +4,7 @@ import {useLayers} from '@/hooks/useLayers';
 import {useAppSelector} from '@/hooks/useStore';
 import {useTask} from '@/hooks/useTask';
 import {resolveStack} from '@/model/layers/stack';
+import type {Coverage} from '@/model/printing/printPictures';
 import type {Sheet} from '@/model/printing/sheet';
 import {composeScene} from '@/model/scene/style';
 import {makePrintout} from '@/runtime/printing';
@@ -11,7 +12,12 @@ import {printPdf} from '@/services/printing/printPdf';
 import {sharing} from '@/services/sharing/sharing';
 
 /** A finished sheet with gaps, which goes out only if the user says so. */
-type Doubt = {coverage: 'missing' | 'standIn'; send: () => Promise<undefined>};
+type Doubt = {
+  coverage: Coverage;
+  /** Characters that the font does not hold. */
+  lacking: string[];
+  send: () => Promise<undefined>;
+};
 
 export const usePrinting = (sheet: Sheet) => {
   const task = useTask<Doubt | undefined>();
@@ -24,7 +30,7 @@ export const usePrinting = (sheet: Sheet) => {
     task.start(async job => {
       const scene = composeScene([layers, overlays]);
       const owed = [...credits.map(({text}) => text), ...(scene.credits ?? [])];
-      const {name, bytes, coverage} = await makePrintout(
+      const {name, bytes, coverage, lacking} = await makePrintout(
         sheet,
         scene,
         owed,
@@ -36,7 +42,8 @@ export const usePrinting = (sheet: Sheet) => {
           : sharing.shareFile(name, 'application/pdf', bytes));
         return undefined;
       };
-      return coverage === 'complete' ? send() : {coverage, send};
+      const isWhole = coverage === 'complete' && lacking.length === 0;
+      return isWhole ? send() : {coverage, lacking, send};
     });
 
   return {
