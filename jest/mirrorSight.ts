@@ -45,28 +45,84 @@ export const mirrorSight = async (
   elevation: await createMirrorElevation(tiles),
 });
 
-/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot. */
-export const gdalViewshed = async (
+type Reach = EndHeights & {z: number; radiusM: number};
+
+/** The square of cells at zoom `z` that holds the circle. */
+const heightsAround = async (
   {elevation}: SightPorts,
   centre: LatLon,
-  {z, radiusM, fromM, toM}: EndHeights & {z: number; radiusM: number},
-  /** GDAL's cells to a side of the data's. */
-  fineness = 1,
+  {z, radiusM}: Reach,
 ) => {
-  const cellM = cellSizeM(centre.lat, z) / fineness;
-  const reach = Math.ceil(radiusM / cellM) + 2;
   const world = TILE_CELLS * 2 ** z;
-  const side = 2 * Math.ceil(reach / fineness) + 16;
+  const side = 2 * Math.ceil(radiusM / cellSizeM(centre.lat, z)) + 20;
   const left = Math.floor(mercatorX(centre.lon) * world) - side / 2;
   const top = Math.floor(mercatorY(centre.lat) * world) - side / 2;
   const grid = await elevation.grid({z, left, top, width: side, height: side});
+  return {world, side, left, top, metres: unpackHeights(grid)};
+};
+
+/** Verdicts by brute force: every 25 cm of the ray, over the bilinear surface. */
+export const exactViewshed = async (
+  ports: SightPorts,
+  centre: LatLon,
+  reach: Reach,
+) => {
+  const {world, side, left, top, metres} = await heightsAround(
+    ports,
+    centre,
+    reach,
+  );
+  const cellOf = ({lat, lon}: LatLon) => [
+    mercatorX(lon) * world - left - 0.5,
+    mercatorY(lat) * world - top - 0.5,
+  ];
+  const mix = (from: number, to: number, share: number) =>
+    from + (to - from) * share;
+  const heightAt = (x: number, y: number) => {
+    const at = Math.floor(y) * side + Math.floor(x);
+    return mix(
+      mix(metres[at], metres[at + 1], x % 1),
+      mix(metres[at + side], metres[at + side + 1], x % 1),
+      y % 1,
+    );
+  };
+  const [eyeX, eyeY] = cellOf(centre);
+  const eyeM = heightAt(eyeX, eyeY) + reach.fromM;
+  return (target: LatLon) => {
+    const [x, y] = cellOf(target);
+    const targetM = heightAt(x, y) + reach.toM;
+    const lengthM = distanceM(centre, target);
+    for (let alongM = 0.25; alongM < lengthM; alongM += 0.25) {
+      const share = alongM / lengthM;
+      const groundM = heightAt(mix(eyeX, x, share), mix(eyeY, y, share));
+      const bulgeM = (0.87 * alongM * (lengthM - alongM)) / 2 / EARTH_RADIUS_M;
+      if (groundM + bulgeM > mix(eyeM, targetM, share)) return false;
+    }
+    return true;
+  };
+};
+
+/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot. */
+export const gdalViewshed = async (
+  ports: SightPorts,
+  centre: LatLon,
+  wanted: Reach,
+) => {
+  const {z, radiusM, fromM, toM} = wanted;
+  const cellM = cellSizeM(centre.lat, z);
+  const reach = Math.ceil(radiusM / cellM) + 2;
+  const {world, side, left, top, metres} = await heightsAround(
+    ports,
+    centre,
+    wanted,
+  );
 
   const folder = mkdtempSync(join(tmpdir(), 'viewshed-'));
   const run = (program: string, ...words: (string | number)[]) =>
     execFileSync(program, ['-q', ...words.map(String)], {cwd: folder});
   try {
     const unit = (2 * Math.PI * EARTH_RADIUS_M) / world;
-    writeFileSync(join(folder, 'heights.raw'), unpackHeights(grid));
+    writeFileSync(join(folder, 'heights.raw'), metres);
     writeFileSync(
       join(folder, 'heights.vrt'),
       `<VRTDataset rasterXSize="${side}" rasterYSize="${side}">

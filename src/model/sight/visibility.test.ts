@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
+import {centreOf} from '@/model/geo/bounds';
 import {
   mercatorX,
   mercatorY,
   TILE_CELLS,
   tileAt,
+  tileBounds,
   tileKey,
 } from '@/model/geo/mercator';
 import {travel} from '@/model/geo/sphere';
@@ -20,8 +22,14 @@ import {
 } from '@/model/sight/visibilityPainter';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {madeGround, tilesThatAre} from '@testing/madeGround';
-import {gdalViewshed, mirrorSight} from '@testing/mirrorSight';
+import {exactViewshed, gdalViewshed, mirrorSight} from '@testing/mirrorSight';
 import {describeShared} from '@testing/sharedData';
+
+const PAINTED_ZOOM = 13;
+
+/** A pixel is 15 m wide, and answers for its centre. */
+const pixelCentreAt = (place: LatLon) =>
+  centreOf(tileBounds(tileAt(place, PAINTED_ZOOM + Math.log2(TILE_CELLS))));
 
 /** What the painted map shows at places, by the nearest of its colours. */
 const paintedAt = async (map: Visibility, places: LatLon[], z: number) => {
@@ -86,29 +94,25 @@ test('there is no map from a spot whose height is not stored', async () => {
   ).rejects.toThrow('elevation_offline');
 });
 
-describeShared('gdal_viewshed', 'gdalwarp')('beside gdal_viewshed', () => {
-  // On a rounded summit, GDAL's planes through the eight nearest cells hide too
-  // much. On finer cells it converges on the true surface.
+describeShared('gdal_viewshed', 'gdalwarp')('on real ground', () => {
   test.each([
-    ['Takao', {lat: 35.6252, lon: 139.2436}, 1],
-    ['Kitadake', {lat: 35.674, lon: 138.239}, 4],
+    ['Takao', {lat: 35.6252, lon: 139.2436}],
+    ['Kitadake', {lat: 35.674, lon: 138.239}],
+    ['a slope of Kitadake', {lat: 35.6706, lon: 138.2386}],
   ])(
-    'lines and the map from %s agree at 97% of 1,000 seeded targets',
-    async (_, centre, fineness) => {
+    'lines and the map from %s match an exact ray at 99 in 100 targets, and more often than GDAL',
+    async (_, centre) => {
       const ports = {...(await mirrorSight()), tiles: tilesThatAre('absent')};
-      const reach = {radiusM: 1800, fromM: 2, toM: 2};
-      const gdal = await gdalViewshed(
-        ports,
-        centre,
-        {...reach, z: 14},
-        fineness,
-      );
+      const reach = {radiusM: 1800, fromM: 2, toM: 2, z: 14};
+      const gdal = await gdalViewshed(ports, centre, reach);
+      const sees = await exactViewshed(ports, centre, reach);
       const share = fc.noBias(fc.integer({min: 1, max: 1e6}).map(n => n / 1e6));
       const targets = fc
         .sample(fc.tuple(share, share), {seed: 7, numRuns: 1000})
         .map(([turn, area]) =>
           travel(centre, turn * 360, Math.sqrt(area) * (reach.radiusM - 20)),
-        );
+        )
+        .map(pixelCentreAt);
 
       const lines: string[] = [];
       for (const target of targets) {
@@ -120,15 +124,20 @@ describeShared('gdal_viewshed', 'gdalwarp')('beside gdal_viewshed', () => {
       const painted = await paintedAt(
         await mapVisibility(ports, centre, reach),
         targets,
-        13,
+        PAINTED_ZOOM,
       );
-      const agreeing = (verdicts: string[]) =>
-        targets.filter(
-          (target, at) => gdal.sees(target) === (verdicts[at] === 'visible'),
-        ).length;
-      expect(targets.filter(gdal.sees).length).toBeGreaterThan(100);
-      expect(agreeing(lines)).toBeGreaterThanOrEqual(970);
-      expect(agreeing(painted)).toBeGreaterThanOrEqual(970);
+      const exact = targets.map(sees);
+      const agreeing = (verdicts: boolean[]) =>
+        verdicts.filter((isSeen, at) => isSeen === exact[at]).length;
+      const ours = [lines, painted].map(verdicts =>
+        agreeing(verdicts.map(verdict => verdict === 'visible')),
+      );
+      const peer = agreeing(targets.map(gdal.sees));
+      expect(exact.filter(Boolean).length).toBeGreaterThan(100);
+      expect(Math.min(...ours)).toBeGreaterThanOrEqual(990);
+      expect(Math.min(...ours)).toBeGreaterThan(peer);
+      // An independent program confirms that the exact ray is itself sound.
+      expect(peer).toBeGreaterThan(850);
     },
     120_000,
   );
