@@ -62,6 +62,21 @@ it('makes a track of a line with times', async () => {
   ]);
 });
 
+it('reads times since 1970 and speeds in quotes, and drops no value unread', async () => {
+  const time = Date.UTC(2025, 4, 3);
+  const lineWith = (coordinateProperties: object) =>
+    collection([feature(LINE, {coordinateProperties})]);
+  expect(
+    await read(lineWith({times: [time / 1000, time + 5], speeds: ['1.5', '']})),
+  ).toMatchObject([{points: [{time, speedMs: 1.5}, {time: time + 5}]}]);
+  expect(await refusalOf(lineWith({times: [time * 1e6]}))).toContain(
+    'not a time',
+  );
+  expect(await refusalOf(lineWith({times: [], speeds: ['1,5']}))).toContain(
+    'not a number',
+  );
+});
+
 it('exports untouched features as they came', async () => {
   const features = [
     {
@@ -88,8 +103,16 @@ it('exports untouched features as they came', async () => {
 });
 
 it('lists the attributes that are not shown as a name, note or style', async () => {
-  const properties = {name: 'A', title: 'B', stroke: 'red', lot: {n: 1}, x: null};
-  const [shape] = await read(collection([{...feature(LINE, properties), id: 7}]));
+  const properties = {
+    name: 'A',
+    title: 'B',
+    stroke: 'red',
+    lot: {n: 1},
+    x: null,
+  };
+  const [shape] = await read(
+    collection([{...feature(LINE, properties), id: 7}]),
+  );
   expect(shownProperties(shape.properties)).toEqual([
     {name: 'title', text: 'B'},
     {name: 'lot', text: '{"n":1}'},

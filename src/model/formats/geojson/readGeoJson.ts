@@ -3,7 +3,7 @@ import type {Geometry, Position} from 'geojson';
 import {UserError} from '@/model/errors/UserError';
 import type {Collector, Draft} from '@/model/formats/collector';
 import {readFolderExtras, readItemExtras} from '@/model/formats/extras';
-import {faultAt} from '@/model/formats/faults';
+import {badValue, faultAt} from '@/model/formats/faults';
 import {
   checkCrs,
   isObject,
@@ -23,14 +23,21 @@ import {inBatches} from '@/model/formats/output';
 import {stageOf} from '@/model/formats/stage';
 import {readText} from '@/model/formats/text';
 import type {LinePoint, Pace} from '@/model/formats/types';
-import {parseTime} from '@/model/formats/values';
+import {parseMeasure, parseTime} from '@/model/formats/values';
 import {placeOfPosition} from '@/model/formats/withoutShapes';
 
 const asNumber = (value: unknown) =>
-  typeof value === 'number' ? value : undefined;
+  typeof value === 'number' ? value : parseMeasure(String(value).trim());
 
-const asTime = (value: unknown) =>
-  typeof value === 'string' ? parseTime(value) : undefined;
+/** As seconds this is in the year 5138, and as milliseconds in 1973. */
+const LEAST_EPOCH_MS = 1e11;
+
+const asTime = (value: unknown) => {
+  if (typeof value !== 'number') return parseTime(String(value).trim());
+  if (value < 0 || value > Date.UTC(9999))
+    throw badValue('transfer.errors.time', value);
+  return Math.round(value < LEAST_EPOCH_MS ? value * 1000 : value);
+};
 
 /** The lines of a geometry that can be a track or a route. */
 const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
@@ -112,7 +119,10 @@ const readFeature = async (feature: Members, pace: Pace) => {
   let draft: Draft;
   if (isSpot && kind !== 'shape' && geometry.coordinates.length <= 3) {
     const place = placeOfPosition(geometry.coordinates);
-    const time = kind === 'point' ? asTime(properties.time) : undefined;
+    const time =
+      kind === 'point' && typeof properties.time === 'string'
+        ? parseTime(properties.time)
+        : undefined;
     draft = {kind: 'point', ...common, ...place, symbol, time};
   } else if (lines && (kind === 'track' || kind === 'route')) {
     const {isSimulated} = extras;
