@@ -8,6 +8,7 @@ import {records} from '@/runtime/records';
 import {
   chooseFileToImport,
   importDocument,
+  loadForExport,
   onImportRequest,
   shareItems,
   type ImportRequest,
@@ -52,6 +53,18 @@ it('imports a picked Shift_JIS file, drops its copy and shares it as UTF-8', asy
   const shared = new File(fakeShareSheet.shared.at(-1).url);
   expect(shared.name).toBe('山_道.gpx');
   expect(await shared.text()).toContain('<name>山</name>');
+});
+
+it('offers GeoJSON first for a survey, and GPX once there is a walk too', async () => {
+  const formatAfter = async (text: string) => {
+    const bytes = new Uint8Array(Buffer.from(text));
+    await importDocument((await pick({name: 'a', bytes}))!, {});
+    return (await loadForExport(undefined, {})).firstFormat;
+  };
+  expect(await formatAfter('{"type":"MultiPoint","coordinates":[[1,2]]}')).toBe(
+    'geojson',
+  );
+  expect(await formatAfter('<gpx><trk/></gpx>')).toBe('gpx');
 });
 
 it('refuses a file over the limit without reading it', async () => {

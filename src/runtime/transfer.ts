@@ -11,7 +11,7 @@ import {kindOfFile} from '@/model/formats/fileKind';
 import {importItems} from '@/model/formats/importItems';
 import {checkSize} from '@/model/formats/limits';
 import {findLosses} from '@/model/formats/losses';
-import type {ExportChoice, NamedFile} from '@/model/formats/types';
+import type {ExportChoice, Format, NamedFile} from '@/model/formats/types';
 import type {Bounds} from '@/model/geo/types';
 import {unionOf} from '@/model/geo/union';
 import type {Item, ItemKind} from '@/model/records/types';
@@ -110,7 +110,14 @@ export const loadForExport = async (ids: string[] | undefined, job: Job) => {
     await records.photos(),
     partOf(job, 0.5, 1),
   );
-  return {items, lossesIn};
+  // GPX suits walks, but would strip a survey of its areas and attributes.
+  const isSurvey =
+    !items.some(({kind}) => kind === 'track' || kind === 'route') &&
+    lossesIn({format: 'gpx', isZip: false}).some(
+      loss => loss === 'shapes' || loss === 'properties',
+    );
+  const firstFormat: Format = isSurvey ? 'geojson' : 'gpx';
+  return {items, lossesIn, firstFormat};
 };
 
 export const shareItems = async (

@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {format as formatDate} from 'date-fns';
+import {format as formatDate} from 'date-fns/format';
 
 import {Button} from '@/components/buttons/Button';
 import {CancelButton} from '@/components/dialogs/CancelButton';
@@ -22,7 +22,7 @@ type Props = Closable & {ids?: string[]};
 const OpenExport = ({ids, onClose}: Props) => {
   const {t} = useTranslation();
   const [chosenIds] = useState(ids);
-  const [format, setFormat] = useState<Format>('gpx');
+  const [chosenFormat, setFormat] = useState<Format>();
   const [isZip, setIsZip] = useState(false);
   const loaded = useAsync(
     useCallback((job: Job) => loadForExport(chosenIds, job), [chosenIds]),
@@ -30,6 +30,7 @@ const OpenExport = ({ids, onClose}: Props) => {
   const task = useTask<void>();
 
   const {items = [], lossesIn} = loaded.value ?? {};
+  const format = chosenFormat ?? loaded.value?.firstFormat ?? 'gpx';
   const losses = lossesIn?.({format, isZip}) ?? [];
   const error = task.status === 'failed' ? task.error : loaded.error;
 
