@@ -1,6 +1,7 @@
 import type {ExpoConfig} from 'expo/config';
 
 const APP_ID = 'org.offlineterrainmap.app';
+const ICON = 'src/assets/icon.png';
 
 const LOCATION_REASON =
   'Shows where you are, records your track and guides you along a plan.';
@@ -12,7 +13,9 @@ const app: ExpoConfig = {
   slug: 'offline-terrain-map',
   scheme: 'terrainmap',
   version: '1.0.0',
-  icon: 'src/assets/icon.png',
+  icon: ICON,
+  // The name under the icon, and the reasons in the system's permission prompts.
+  locales: {ja: 'src/translations/ja/system.json'},
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -20,12 +23,13 @@ const app: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {foregroundImage: ICON},
     // Tracks go to the user's chosen backup alone, and tiles to none.
     allowBackup: false,
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
     blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },
-  web: {output: 'single', favicon: 'src/assets/icon.png'},
+  web: {output: 'single', favicon: ICON},
   plugins: [
     '@rnmapbox/maps',
     'expo-asset',
@@ -33,7 +37,10 @@ const app: ExpoConfig = {
     'expo-font',
     './plugins/withTilesOutOfBackup',
     './plugins/withWear.ts',
-    ['expo-secure-store', {configureAndroidBackup: false}],
+    [
+      'expo-secure-store',
+      {configureAndroidBackup: false, faceIDPermission: false},
+    ],
     'expo-sqlite',
     ['expo-localization', {supportedLocales: ['en', 'ja']}],
     [

@@ -1,10 +1,4 @@
-import {
-  cpSync,
-  existsSync,
-  mkdtempSync,
-  readFileSync,
-  symlinkSync,
-} from 'node:fs';
+import {cpSync, mkdtempSync, readFileSync, symlinkSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 
@@ -43,8 +37,9 @@ export const prebuild = (env: Env = {}) => {
     'plugins',
     'watch',
     'src/assets',
+    'src/translations',
   ]) {
-    if (existsSync(name)) cpSync(name, join(copy, name), {recursive: true});
+    cpSync(name, join(copy, name), {recursive: true});
   }
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'));
   runExpo(['prebuild', copy, '--no-install'], release(env));

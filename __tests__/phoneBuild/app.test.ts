@@ -1,3 +1,4 @@
+import {ja} from '@/translations/ja';
 import {exportBundle, prebuild} from '@testing/phoneBuild';
 
 test.each(['android', 'ios'])('%s exports as Hermes bytecode', platform => {
@@ -57,5 +58,21 @@ describe('prebuild', () => {
       expect(plist).toContain(`NS${use}UsageDescription`);
     }
     expect(plist).not.toContain('NSMicrophoneUsageDescription');
+  });
+
+  test('names the app and asks for each permission in Japanese too', () => {
+    const folder = 'ios/OfflineTerrainMap';
+    const reasonsIn = (path: string) =>
+      read(`${folder}/${path}`)
+        .match(/NS\w+UsageDescription/g)!
+        // Only the development client looks for a server on the local network.
+        .filter(key => key !== 'NSLocalNetworkUsageDescription')
+        .sort();
+    expect(reasonsIn('Supporting/ja.lproj/InfoPlist.strings')).toEqual(
+      reasonsIn('Info.plist'),
+    );
+    expect(read('android/app/src/main/res/values-b+ja/strings.xml')).toContain(
+      ja.common.app_name,
+    );
   });
 });
