@@ -7,7 +7,7 @@ import {Provider} from 'react-redux';
 
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 
-import {startAccount} from '@/app/startAccount';
+import {startServices} from '@/app/startServices';
 import {UnlockSheet} from '@/components/account/UnlockSheet';
 import {Icon, type IconName} from '@/components/icons/Icon';
 import {ErrorBoundary} from '@/components/messages/ErrorBoundary';
@@ -39,7 +39,7 @@ let hasStarted = false;
 const startWithScreen = () => {
   if (hasStarted) return;
   hasStarted = true;
-  startAccount();
+  startServices();
   startDownloads();
   startFirstView();
 };

@@ -7,7 +7,7 @@ import {startWatch} from '@/runtime/watch';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
 
 /** Chooses billing and the backup server, and starts the trial clock, backup and the watch link. */
-export const startAccount = () => {
+export const startServices = () => {
   startEntitlement(config.hasLocalBilling ? createLocalBilling() : NO_STORE);
   if (config.backupUrl) startBackup(createHttpServer(config.backupUrl));
   startWatch(openWatchLink());
