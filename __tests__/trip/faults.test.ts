@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-describe('a database that refuses writes', () => {
+describe('a failing database', () => {
   const fillDisk = () =>
     jest
       .spyOn(phone.records, 'extendTrack')
@@ -63,6 +63,20 @@ describe('a database that refuses writes', () => {
 
     write.mockRestore();
     expectWhole(await stopAndListNorths(), 101);
+  });
+
+  it('builds no backlog while it is slow', async () => {
+    const write = jest.spyOn(phone.records, 'extendTrack');
+    const fixes = fixesAlong(
+      [
+        [0, 50],
+        [0, 200],
+      ],
+      50,
+    );
+    await Promise.all(fixes.map(fix => phone.recording.addFixes([fix], false)));
+    expect(write.mock.calls.length).toBeLessThanOrEqual(2);
+    expectWhole(await stopAndListNorths(), 201);
   });
 
   it('loses nothing when the app dies meanwhile, and stores nothing twice', async () => {

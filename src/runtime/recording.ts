@@ -34,10 +34,15 @@ type Open = Pick<
   unsaved: TrackPoint[];
 };
 
+type Batch = {fixes: readonly Fix[]; receivedAt: number};
+
 const NO_PIECES: LinePiece[] = [];
 
 let open: Open | undefined;
 let hasLooked = false;
+/** Fixes that come during a write share the next, so a slow disk builds no backlog. */
+let waiting:
+  {batches: Batch[]; areSimulated: boolean; written: Promise<void>} | undefined;
 const queue = new PQueue({concurrency: 1});
 
 const show = () => {
@@ -120,14 +125,29 @@ const findOpenTrack = async () => {
 };
 
 /** One at a time, and never before an open track has been looked for. */
-const inTurn = <Result>(work: () => Promise<Result>) =>
-  queue.add(
+const inTurn = <Result>(work: () => Promise<Result>) => {
+  waiting = undefined;
+  return queue.add(
     async () => {
       if (!hasLooked) await findOpenTrack();
       return work();
     },
     {throwOnTimeout: true},
   );
+};
+
+const keep = async (batches: Batch[], areSimulated: boolean) => {
+  const it = open;
+  if (it?.state !== 'recording' || it.isSimulated !== areSimulated) return;
+  const kept = batches.flatMap(({fixes, receivedAt}) =>
+    it.recorder.take(fixes, receivedAt),
+  );
+  if (kept.length === 0) return;
+  for (const point of kept) it.unsaved.push(point);
+  it.keptAt = Date.now();
+  it.line.add(kept);
+  await saveOrHold(it).finally(show);
+};
 
 const changeState = (state: Open['state']) =>
   inTurn(async () => {
@@ -172,19 +192,22 @@ export const recording = {
   /** Gives the saved track's id. One with no points is dropped. */
   stop: () => inTurn(finish),
 
-  /** The kept fixes are on disk before they are shown. */
-  addFixes: (fixes: readonly Fix[], areSimulated: boolean) =>
-    inTurn(async () => {
-      if (open?.state !== 'recording' || open.isSimulated !== areSimulated) {
-        return;
-      }
-      const kept = open.recorder.take(fixes, Date.now());
-      if (kept.length === 0) return;
-      for (const point of kept) open.unsaved.push(point);
-      open.keptAt = Date.now();
-      open.line.add(kept);
-      await saveOrHold(open).finally(show);
-    }),
+  /** Resolves once the kept fixes are on disk. */
+  addFixes: (fixes: readonly Fix[], areSimulated: boolean) => {
+    const batch = {fixes, receivedAt: Date.now()};
+    if (waiting?.areSimulated === areSimulated) {
+      waiting.batches.push(batch);
+      return waiting.written;
+    }
+    const batches = [batch];
+    const written = inTurn(() => {
+      if (waiting?.batches === batches) waiting = undefined;
+      return keep(batches, areSimulated);
+    });
+    // In an idle queue the work has begun already.
+    if (queue.size > 0) waiting = {batches, areSimulated, written};
+    return written;
+  },
 
   linePieces: (): LinePiece[] => open?.line.pieces() ?? NO_PIECES,
 };
