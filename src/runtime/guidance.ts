@@ -199,7 +199,7 @@ records.onChange(() => void followEdits().catch(showError));
 watchState(
   state => state.status.isOnline,
   isOnline => {
-    if (isOnline && session?.profile?.heights === 'missing') {
+    if (isOnline && session?.profile) {
       addProfile(session, session.profile).catch(showError);
     }
   },

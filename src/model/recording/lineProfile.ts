@@ -21,9 +21,12 @@ export type LineProfile = {
   samples: ProfileSample[];
   /** `missing`: the line has none, and the terrain's are not all to be had. */
   heights: 'own' | 'terrain' | 'missing';
+  /** A plan whose points are so far apart that hills lie unseen between them. */
+  isSparse: boolean;
 };
 
 const MOST_SAMPLES = 500;
+const SPARSE_STEP_M = 100;
 const SPEED_SPAN_MS = 15_000;
 const FINEST_SPACING_M = 10;
 /** A tile of zoom 0 is this wide; about 30 samples share each tile that is read. */
@@ -101,21 +104,28 @@ export const measureLine = async (
     });
   };
   await forEachPaced(points, visit, job);
+  const stats = odometer.stats();
   return {
-    stats: odometer.stats(),
+    stats,
+    isSparse:
+      stats.durationMs === 0 &&
+      stats.distanceM > SPARSE_STEP_M * (points.length - 1),
     samples: withSpeeds(samples),
     heights: withHeight > points.length / 2 ? 'own' : 'missing',
   };
 };
 
-/** Gives a line that has no heights those of the ground, between its points too. */
+const wantsTerrain = ({heights, isSparse}: LineProfile) =>
+  heights === 'missing' || (heights === 'own' && isSparse);
+
+/** Gives a line with no heights, or few, those of the ground, between its points too. */
 export const withTerrainHeights = async (
   profile: LineProfile,
   elevation: Pick<ElevationService, 'sample'>,
   job?: Job,
 ): Promise<LineProfile> => {
   const {stats, samples: sparse} = profile;
-  if (profile.heights !== 'missing' || sparse.length === 0) return profile;
+  if (!wantsTerrain(profile) || sparse.length === 0) return profile;
   const spacingM = Math.max(FINEST_SPACING_M, stats.distanceM / MOST_SAMPLES);
   const dense = sparse.flatMap((sample, index) => {
     const next = sparse[index + 1] ?? sample;
@@ -128,17 +138,18 @@ export const withTerrainHeights = async (
     maxZoom: Math.min(zoom, FINEST_ZOOM),
   });
 
+  if (ground.some(({eleM}) => Number.isNaN(eleM))) return profile;
+
   const climb = createClimbMeter();
   const samples = dense.map((sample, index) => {
     const {eleM} = ground[index];
-    if (!Number.isNaN(eleM)) climb.add(eleM, EXACT_STEP);
+    climb.add(eleM, EXACT_STEP);
     return {...sample, ...climb.total(), eleM};
   });
   return {
+    ...profile,
     stats: {...stats, ...climb.total()},
     samples,
-    heights: ground.some(({eleM}) => Number.isNaN(eleM))
-      ? 'missing'
-      : 'terrain',
+    heights: 'terrain',
   };
 };

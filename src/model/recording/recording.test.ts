@@ -252,6 +252,22 @@ describe('a profile', () => {
     expect(sampleAt(samples, 'alongM', 255).eleM).toBeCloseTo(51);
   });
 
+  it('finds the hill between two drawn points, and keeps their heights offline', async () => {
+    const drawn = await measureLine(line.map(point => ({...point, ele: 10})));
+    const hill = groundOf(northM => 110 - Math.abs(northM - 500) / 5);
+    expect((await withTerrainHeights(drawn, hill)).stats.ascentM).toBeCloseTo(
+      100,
+    );
+    expect(
+      (
+        await withTerrainHeights(
+          drawn,
+          groundOf(() => NaN),
+        )
+      ).heights,
+    ).toBe('own');
+  });
+
   it('claims no heights where some of the ground is unknown', async () => {
     const half = groundOf(northM => (northM < 500 ? 10 : NaN));
     expect(
