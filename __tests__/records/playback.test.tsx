@@ -2,10 +2,10 @@ import {Linking} from 'react-native';
 
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {records} from '@/runtime/records';
+import {photoFiles, records} from '@/runtime/records';
 import {store} from '@/store';
 import {changeStatus} from '@/store/statusSlice';
-import {aFolder, aTrack, WALK_START, walkOf} from '@testing/items';
+import {aFolder, aPoint, aTrack, WALK_START, walkOf} from '@testing/items';
 import {layOut, renderApp} from '@testing/renderApp';
 
 const {fakeLibrary} = require('expo-media-library');
@@ -17,11 +17,22 @@ const scrubTo = (share: number) =>
     fireEvent(screen.getByTestId('playback-position'), 'valueChange', share),
   );
 
-test("playback shows the library's photo at its time, once allowed", async () => {
+test("playback shows the points' and the library's photos at their times, once allowed", async () => {
   const track = aTrack('Ridge', {folderId: 'Trips', points: walkOf(121)});
-  await records.apply({items: [aFolder('Trips'), track]});
+  // One was taken with the app's camera, and one is a copy from the library.
+  const photos = [500_000, 300_000].map(ms => ({
+    id: `${ms}`,
+    pointId: 'Hut',
+    path: `${ms}.jpeg`,
+    takenAt: WALK_START + ms,
+  }));
+  for (const {path} of photos) await photoFiles.write(path, Uint8Array.of(1));
+  await records.apply({
+    items: [aFolder('Trips'), track, aPoint('Hut')],
+    photos,
+  });
   fakeLibrary.assets = [
-    {id: 'ph://mid', mediaType: 'image', creationTime: WALK_START + 300_000},
+    {id: 'ph://mid', mediaType: 'image', creationTime: WALK_START + 300_400},
     {id: 'ph://eve', mediaType: 'image', creationTime: WALK_START - 1000},
   ];
   fakeLibrary.answer = 'none';
@@ -37,12 +48,12 @@ test("playback shows the library's photo at its time, once allowed", async () =>
   for (const isForeground of [false, true]) {
     await act(async () => store.dispatch(changeStatus({isForeground})));
   }
-  await screen.findByText('1 photo was taken on this track.');
+  await screen.findByText('2 photos were taken on this track.');
   await screen.findByText('0:00:00 / 0:10:00');
   await layOut();
 
   await scrubTo(0.49);
   expect(screen.queryByLabelText(/^Photo taken/)).toBeNull();
-  await scrubTo(0.5);
+  await scrubTo(0.51);
   expect(await screen.findByLabelText(/^Photo taken/)).toBeTruthy();
 }, 120_000);

@@ -112,6 +112,19 @@ export const placeAt = (timeline: Timeline, time: number) => {
   };
 };
 
+/** The library's photos, and the attached ones that were not picked from among them. */
+export const withoutCopies = (
+  library: TimedPhoto[],
+  attached: TimedPhoto[],
+) => {
+  // EXIF, which times the copies, counts whole seconds.
+  const secondOf = ({takenAt = NaN}: TimedPhoto) => Math.floor(takenAt / 1000);
+  const seconds = new Set(library.map(secondOf));
+  return library.concat(
+    attached.filter(photo => !seconds.has(secondOf(photo))),
+  );
+};
+
 /** Those taken during the track, at most 60 s from one of its points. */
 export const matchPhotos = (timeline: Timeline, photos: TimedPhoto[]) => {
   const {from, to} = spanOf(timeline);

@@ -1,16 +1,40 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Linking} from 'react-native';
 
+import {useStored} from '@/hooks/useRecords';
 import {useAppSelector} from '@/hooks/useStore';
-import {matchPhotos, spanOf, type Timeline} from '@/model/playback/timeline';
+import {
+  matchPhotos,
+  spanOf,
+  withoutCopies,
+  type Timeline,
+} from '@/model/playback/timeline';
 import {showError} from '@/runtime/notices';
+import {photoFiles, records} from '@/runtime/records';
 import {photoLibrary} from '@/services/photos/photoLibrary';
 import type {LibraryPhotos} from '@/services/photos/types';
 
-/** The library's photos that belong to a track. */
+/** A photo taken with the app's camera is in no library. */
+const readAttached = async (from: number, to: number) => {
+  const during = (await records.photos()).filter(
+    ({takenAt = NaN}) => takenAt >= from && takenAt <= to,
+  );
+  const found = await Promise.allSettled(
+    during.map(async ({path, takenAt}) => ({
+      takenAt,
+      uri: await photoFiles.uri(path),
+    })),
+  );
+  return found.flatMap(each => (each.status === 'fulfilled' ? each.value : []));
+};
+
+/** The photos that belong to a track, from the library and from points. */
 export const useTrackPhotos = (timeline: Timeline) => {
   const [library, setLibrary] = useState<LibraryPhotos>();
   const {from, to} = spanOf(timeline);
+  const {value: attached} = useStored(
+    useCallback(() => readAttached(from, to), [from, to]),
+  );
   const read = useCallback(
     () => void photoLibrary.read({from, to}).then(setLibrary, showError),
     [from, to],
@@ -36,8 +60,12 @@ export const useTrackPhotos = (timeline: Timeline) => {
     },
     access: library?.access,
     photos: useMemo(
-      () => matchPhotos(timeline, library?.photos ?? []),
-      [timeline, library],
+      () =>
+        matchPhotos(
+          timeline,
+          withoutCopies(library?.photos ?? [], attached ?? []),
+        ),
+      [timeline, library, attached],
     ),
   };
 };
