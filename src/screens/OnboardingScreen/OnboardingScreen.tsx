@@ -6,16 +6,25 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TrialStatus} from '@/components/account/TrialStatus';
 import {Button} from '@/components/buttons/Button';
+import {Icon} from '@/components/icons/Icon';
 import {useAppDispatch} from '@/hooks/useStore';
 import {showError} from '@/runtime/notices';
 import {askForLocation} from '@/runtime/position';
 import {Cautions} from '@/screens/OnboardingScreen/components/Cautions';
-import {Masthead} from '@/screens/OnboardingScreen/components/Masthead';
+import {
+  COLUMN_WIDTH,
+  Masthead,
+} from '@/screens/OnboardingScreen/components/Masthead';
 import {store} from '@/store';
 import {changeSettings} from '@/store/settingsSlice';
-import {colors, spacing} from '@/theme';
+import {colors, radii, spacing} from '@/theme';
 
 type Step = 'welcome' | 'location' | 'always';
+
+const ICONS = {
+  location: 'my-location',
+  always: 'screen-lock-portrait',
+} as const;
 
 const stepAfter = async (step: Step): Promise<Step | undefined> => {
   const position = () => store.getState().position;
@@ -47,12 +56,14 @@ export const OnboardingScreen = () => {
       <ScrollView key={step} contentContainerStyle={styles.column}>
         {step === 'welcome' ? (
           <>
-            <Text variant="bodyLarge">{t('map.onboarding.tagline')}</Text>
-            <TrialStatus />
             <Cautions />
+            <TrialStatus />
           </>
         ) : (
           <>
+            <View style={styles.emblem}>
+              <Icon name={ICONS[step]} size={48} color={colors.primaryDark} />
+            </View>
             <Text role="heading" variant="headlineSmall">
               {t(`map.onboarding.${step}.title`)}
             </Text>
@@ -81,9 +92,16 @@ export const OnboardingScreen = () => {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.surface},
+  emblem: {
+    alignSelf: 'flex-start',
+    marginVertical: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.primaryTint,
+  },
   column: {
     width: '100%',
-    maxWidth: 560,
+    maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: 12,

@@ -6,6 +6,8 @@ import Svg, {Path} from 'react-native-svg';
 
 import {colors, spacing} from '@/theme';
 
+export const COLUMN_WIDTH = 560;
+
 const contour = (level: number) => {
   const points = Array.from({length: 120}, (_, step) => {
     const angle = (step / 120) * 2 * Math.PI;
@@ -43,9 +45,12 @@ export const Masthead = () => {
           />
         ))}
       </Svg>
-      <Text role="heading" variant="displaySmall" style={styles.name}>
-        {t('common.app_name')}
-      </Text>
+      <View style={styles.words}>
+        <Text role="heading" variant="displaySmall" style={styles.white}>
+          {t('common.app_name')}
+        </Text>
+        <Text style={styles.white}>{t('map.onboarding.tagline')}</Text>
+      </View>
     </View>
   );
 };
@@ -56,5 +61,11 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: colors.primaryDark,
   },
-  name: {color: colors.surface, margin: spacing.md},
+  words: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    padding: spacing.md,
+  },
+  white: {color: colors.surface},
 });

@@ -1,10 +1,14 @@
 import {useMemo} from 'react';
 
+import {lightFormat} from 'date-fns/lightFormat';
+
 import {useNow} from '@/hooks/useNow';
 import {solarDayStart, sunsetTime} from '@/model/guidance/forecast';
 import type {Guidance} from '@/store/guidanceSlice';
 
 const RENEW_MS = 5000;
+
+export const formatClock = (time: number) => lightFormat(time, 'HH:mm');
 
 /** The expected arrival beside today's sunset, once the walker's place is known. */
 export const useForecast = ({progress, timeLeftMs}: Guidance) => {
@@ -21,3 +25,5 @@ export const useForecast = ({progress, timeLeftMs}: Guidance) => {
   const arrival = now + timeLeftMs;
   return {now, arrival, sunset, isLate: arrival > (sunset ?? Infinity)};
 };
+
+export type Forecast = ReturnType<typeof useForecast>;

@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+
+import {Button} from '@/components/buttons/Button';
+import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {SwitchRow} from '@/components/inputs/SwitchRow';
+import {Figure} from '@/components/layout/Figure';
+import {Banner} from '@/components/messages/Banner';
+import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
+import {ProfileChart} from '@/components/trip/ProfileChart';
+import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {useUnits} from '@/hooks/useUnits';
+import {sampleAt} from '@/model/recording/lineProfile';
+import {formatHeight} from '@/model/units/format';
+import {guidance as guide} from '@/runtime/guidance';
+import {showError} from '@/runtime/notices';
+import {
+  formatClock,
+  type Forecast,
+} from '@/screens/MapScreen/components/trip/useForecast';
+import type {Guidance} from '@/store/guidanceSlice';
+import {changeSettings} from '@/store/settingsSlice';
+
+const CHART_HEIGHT = 96;
+
+type Props = {guidance: Guidance; forecast: Forecast};
+
+const ForecastFigures = ({guidance, forecast}: Props) => {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const {now, arrival, sunset} = forecast;
+  const days = differenceInCalendarDays(arrival, now);
+  const {ascentLeftM} = guidance;
+  return (
+    <FigureRow>
+      <Figure
+        label={t('guidance.ascent_left')}
+        value={
+          ascentLeftM === null
+            ? UNKNOWN_FIGURE
+            : formatHeight(ascentLeftM, units)
+        }
+      />
+      <Figure
+        label={t('guidance.arrival')}
+        value={
+          days > 0
+            ? t('guidance.arrival_days', {time: formatClock(arrival), days})
+            : formatClock(arrival)
+        }
+      />
+      <Figure
+        label={t('guidance.sunset')}
+        value={sunset ? formatClock(sunset) : UNKNOWN_FIGURE}
+      />
+    </FigureRow>
+  );
+};
+
+export const GuidanceDetails = ({guidance, forecast}: Props) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const isAwake = useAppSelector(state => state.settings.keepsScreenAwake);
+  const profile = useAppSelector(guide.profile);
+  const alongM = guidance.progress?.alongM ?? 0;
+  return (
+    <>
+      <ForecastFigures guidance={guidance} forecast={forecast} />
+      {/* Well above where Show more was, so that a double tap ends nothing. */}
+      <ButtonRow>
+        {guidance.isLine && !guidance.isSimulated && (
+          <Button
+            variant="outlined"
+            label={t('guidance.reverse')}
+            onPress={() => guide.reverse().catch(showError)}
+          />
+        )}
+        <Button
+          grows
+          variant="outlined"
+          label={t('guidance.end')}
+          onPress={() => guide.stop().catch(showError)}
+        />
+      </ButtonRow>
+      {profile?.heights === 'missing' && (
+        <Banner tone="info" message={t('common.elevation_offline')} />
+      )}
+      {profile && profile.heights !== 'missing' && (
+        <ProfileChart
+          label={t('guidance.profile')}
+          samples={profile.samples}
+          plotted="eleM"
+          against="alongM"
+          height={CHART_HEIGHT}
+          cursor={sampleAt(profile.samples, 'alongM', alongM)}
+        />
+      )}
+      <SwitchRow
+        isFlush
+        title={t('guidance.keep_awake')}
+        value={isAwake}
+        onChange={keepsScreenAwake =>
+          dispatch(changeSettings({keepsScreenAwake}))
+        }
+      />
+    </>
+  );
+};
