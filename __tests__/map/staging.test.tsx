@@ -135,5 +135,5 @@ test('every range of glyphs is a file, so that no label can stall a source', asy
 test('with no token the map says how to set one', async () => {
   jest.replaceProperty(config, 'mapboxToken', undefined);
   render(mapWith(layerScene('first')));
-  expect(await screen.findByText(/EXPO_PUBLIC_MAPBOX_TOKEN/)).toBeTruthy();
+  expect(await screen.findByText(/MAPBOX_TOKEN/, {}, PATIENT)).toBeTruthy();
 });

@@ -23,10 +23,10 @@ test('a failed write leaves the old file and no part of the new', async () => {
   fakeDisk.capacityBytes = 2;
   await expect(files.write('a/1.png', Uint8Array.of(3, 3))).rejects.toThrow();
   expect([...fakeDisk.files]).toEqual([
-    [`${Paths.cache.uri}staging/a/1.png`, Uint8Array.of(2)],
+    [`${Paths.document.uri}tiles/staging/a/1.png`, Uint8Array.of(2)],
   ]);
 
-  expect(await files.uri('a')).toBe(`${Paths.cache.uri}staging/a`);
+  expect(await files.uri('a')).toBe(`${Paths.document.uri}tiles/staging/a`);
   await files.remove('');
   await files.remove('a');
   expect(await files.read('a/1.png')).toBeUndefined();

@@ -3,8 +3,13 @@ import type {Camera, PaintedSource} from '@/model/scene/types';
 import {coverOf} from '@/model/staging/cover';
 import {createStage, type Stage, type StagePorts} from '@/model/staging/stage';
 
-/** While tiles keep coming, they are shown this often. */
+/** New files are shown no more often, which leaves a mount time to be drawn. */
 const REMOUNT_MS = 400;
+/** The engine is never idle while a finger or a moving position keeps it drawing. */
+const SETTLE_MS = 1_000;
+
+/** Holds every stage's folder. */
+export const STAGED_FOLDER = 'views';
 
 /** One mounting of a folder. Its id is never used again. */
 export type Mount = {id: string; folder: string; source: PaintedSource};
@@ -14,7 +19,8 @@ let serial = 0;
 /**
  * Gets one scene source's tiles to the phone's map. The engine never retries a
  * missing file or rereads a source's props, so new files take a new source,
- * and the one before stays beneath until the engine has drawn it.
+ * and the one before stays beneath until the engine has drawn it. No longer,
+ * since it shows through an overlay.
  */
 export const createStagedSource = (
   ports: StagePorts,
@@ -24,7 +30,9 @@ export const createStagedSource = (
   const stages = new Set<Stage>();
   let current: Stage | undefined;
   let mounts: Mount[] = [];
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let mountedAt = -Infinity;
+  let remounting: ReturnType<typeof setTimeout> | undefined;
+  let settling: ReturnType<typeof setTimeout> | undefined;
 
   const mount = (next: Mount[]) => {
     mounts = next;
@@ -37,26 +45,35 @@ export const createStagedSource = (
     }
   };
 
-  const stopTimer = () => {
-    clearTimeout(timer);
-    timer = undefined;
+  const settle = () => {
+    clearTimeout(settling);
+    if (mounts.length > 1) mount(mounts.slice(-1));
+  };
+
+  const cancelRemount = () => {
+    clearTimeout(remounting);
+    remounting = undefined;
   };
 
   const remount = () => {
-    stopTimer();
+    cancelRemount();
     if (!current) return;
     const {folder, source} = current;
-    // The bottom one is the last that the engine is known to have drawn.
-    mount([...mounts.slice(0, 1), {id: `staged-${++serial}`, folder, source}]);
+    mount([...mounts.slice(-1), {id: `staged-${++serial}`, folder, source}]);
+    mountedAt = Date.now();
+    clearTimeout(settling);
+    settling = setTimeout(settle, SETTLE_MS);
   };
 
   const open = (source: PaintedSource) => {
     current?.want([]);
-    stopTimer();
-    const stage = createStage(ports, source, `${++serial}`, isLast => {
+    cancelRemount();
+    const folder = `${STAGED_FOLDER}/${++serial}`;
+    const stage = createStage(ports, source, folder, isLast => {
       if (stage !== current) return;
-      if (isLast) remount();
-      else timer ??= setTimeout(remount, REMOUNT_MS);
+      const isRested = Date.now() - mountedAt >= REMOUNT_MS;
+      if (isLast && isRested) remount();
+      else remounting ??= setTimeout(remount, REMOUNT_MS);
     });
     stages.add(stage);
     return stage;
@@ -71,11 +88,10 @@ export const createStagedSource = (
     },
     heal: () => current?.heal(),
     /** The engine has drawn everything that it was given. */
-    settle: () => {
-      if (mounts.length > 1) mount(mounts.slice(-1));
-    },
+    settle,
     close: () => {
-      stopTimer();
+      cancelRemount();
+      clearTimeout(settling);
       current = undefined;
       mount([]);
     },

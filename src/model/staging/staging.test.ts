@@ -10,6 +10,7 @@ import {groundAt} from '@/model/scene/camera';
 import {createPaintQueue} from '@/model/scene/paintQueue';
 import {coverOf} from '@/model/staging/cover';
 import {createStage, SPARE_FILES} from '@/model/staging/stage';
+import {createStagedSource} from '@/model/staging/stagedSource';
 
 const VIEW = {
   lat: 35.6,
@@ -28,6 +29,7 @@ const rig = (paint = async (_tile): Promise<unknown> => {}) => {
   const source: any = {
     type: 'raster',
     painter: {
+      id: 'map',
       minZoom: 0,
       maxZoom: 20,
       paint: async tile => {
@@ -41,17 +43,13 @@ const rig = (paint = async (_tile): Promise<unknown> => {}) => {
     write: jest.fn(async path => void disk.add(path)),
     remove: async path => void disk.delete(path),
   };
-  const stage = createStage(
-    {files, queue, drawing: {toFile: async () => {}}} as any,
-    source,
-    'a',
-    () => {},
-  );
+  const ports: any = {files, queue, drawing: {toFile: async () => {}}};
+  const stage = createStage(ports, source, 'a', () => {});
   const show = view => {
     queue.centreOn(view);
     stage.want(coverOf(view, source));
   };
-  return {disk, files, painted, source, show, stage};
+  return {disk, files, painted, ports, source, show, stage};
 };
 
 beforeEach(() => jest.useFakeTimers());
@@ -137,4 +135,23 @@ test('a tile that is still missing is tried again, but not written again', async
   await jest.runAllTimersAsync();
   expect(painted).toHaveLength(2 * count);
   expect(files.write).toHaveBeenCalledTimes(count);
+});
+
+test('an old mount goes even if the engine is never idle, and none comes too soon', async () => {
+  const {ports, source} = rig();
+  const seen: {at: number; ids: string[]}[] = [];
+  const staged = createStagedSource(ports, mounts =>
+    seen.push({at: Date.now(), ids: mounts.map(({id}) => id)}),
+  );
+  for (let step = 0; step < 10; step++) {
+    staged.show(source, {...VIEW, lon: VIEW.lon + step / 50});
+    await jest.advanceTimersByTimeAsync(200);
+  }
+  await jest.runAllTimersAsync();
+  expect(seen.length).toBeGreaterThan(3);
+  seen.slice(1).forEach(({at, ids}, before) => {
+    expect(ids[0]).toBe(seen[before].ids.at(-1));
+    expect(at - seen[before].at).toBeGreaterThanOrEqual(400);
+  });
+  expect(seen.at(-1)?.ids).toHaveLength(1);
 });

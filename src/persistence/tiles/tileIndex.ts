@@ -5,6 +5,8 @@ import {createBatcher} from '@/model/async/batcher';
 import type {Database} from '@/services/database/types';
 
 const ROWS_IN_MEMORY = 4096;
+/** A sparse set may be 100,000 absences, and start-up must not read them all. */
+const ROWS_SEARCHED = 500;
 const KEYS_IN = 'key IN (SELECT value FROM json_each(?))';
 
 export type TileEntry = {
@@ -124,8 +126,9 @@ export const createTileIndex = (database: Database) => {
     served: async (setId: string) =>
       keysOf(
         await database.all(
-          `SELECT key FROM tiles
-           WHERE key > ?1 || '/' AND key < ?1 || '0' AND size > 0 LIMIT 2`,
+          `SELECT key FROM (SELECT key, size FROM tiles
+             WHERE key > ?1 || '/' AND key < ?1 || '0' LIMIT ${ROWS_SEARCHED})
+           WHERE size > 0 LIMIT 2`,
           [setId],
         ),
       ),

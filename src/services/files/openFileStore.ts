@@ -2,9 +2,14 @@ import {Directory, File, Paths} from 'expo-file-system';
 
 import type {FileArea, FileStore} from '@/services/files/types';
 
+/**
+ * Android empties the cache folder under a running app when the disk is nearly
+ * full, which would blank the map. `tiles` is kept out of the phone's backup.
+ */
+const FOLDERS = {photos: 'photos', tiles: 'tiles', staging: 'tiles/staging'};
+
 export const openFileStore = (area: FileArea): FileStore => {
-  const home = area === 'staging' ? Paths.cache : Paths.document;
-  const directory = Paths.join(home, area);
+  const directory = Paths.join(Paths.document, FOLDERS[area]);
   const uriOf = (path: string) =>
     Paths.join(directory, path).replace(/\/$/, '');
 

@@ -16,5 +16,4 @@ export interface FileStore {
   directory?: string;
 }
 
-/** The system may empty `staging` when it needs room. */
 export type FileArea = 'photos' | 'tiles' | 'staging';

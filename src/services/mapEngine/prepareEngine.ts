@@ -1,5 +1,6 @@
 import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 
+import {STAGED_FOLDER} from '@/model/staging/stagedSource';
 import {openFileStore} from '@/services/files/openFileStore';
 import {stageGlyphs} from '@/services/mapEngine/stageGlyphs';
 
@@ -9,7 +10,7 @@ const prepare = async (token: string) => {
   await setAccessToken(token);
   setTelemetryEnabled(false);
   // Whatever an earlier run staged, a crash included, is of no further use.
-  await stagingFiles.remove('');
+  await stagingFiles.remove(STAGED_FOLDER);
   await stageGlyphs(stagingFiles);
   return (await stagingFiles.uri('')).replace(/\/$/, '');
 };

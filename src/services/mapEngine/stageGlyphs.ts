@@ -28,16 +28,18 @@ const RANGES: Record<number, number> = {
 
 export const GLYPHS_PATH = 'glyphs/{fontstack}/{range}.pbf';
 
+const pathOf = (first: number) =>
+  `glyphs/${LABEL_FONT[0]}/${first}-${first + 255}.pbf`;
+
 /** A label that needs a missing file would hold up every layer of its source. */
 export const stageGlyphs = async (files: FileStore) => {
+  // The last to be written: an earlier launch has done them all.
+  if (await files.read(pathOf(0x10000 - 256))) return;
   const pace = createPacer();
   for (let first = 0; first < 0x10000; first += 256) {
     const bytes =
       first in RANGES ? await readAsset(RANGES[first]) : new Uint8Array();
-    await files.write(
-      `glyphs/${LABEL_FONT[0]}/${first}-${first + 255}.pbf`,
-      bytes,
-    );
+    await files.write(pathOf(first), bytes);
     await pace();
   }
 };

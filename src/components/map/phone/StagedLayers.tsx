@@ -29,6 +29,13 @@ type Props = {
   exaggeration?: number;
 };
 
+/** Each mount would fade in over the last, and darken an overlay meanwhile. */
+const withoutFade = ({layer, depth}: PlacedLayer) =>
+  ({
+    depth,
+    layer: {...layer, paint: {...layer.paint, 'raster-fade-duration': 0}},
+  }) as PlacedLayer;
+
 export const StagedLayers = (props: Props) => {
   const {staging, stagingUri, source, view, layers, exaggeration} = props;
   const [mounts, setMounts] = useState<Mount[]>([]);
@@ -57,7 +64,7 @@ export const StagedLayers = (props: Props) => {
     if (source.type === 'raster') {
       return (
         <RasterSource key={mount.id} {...tiles}>
-          {layerElements(layers, `${mount.id}/`)}
+          {layerElements(layers.map(withoutFade), `${mount.id}/`)}
         </RasterSource>
       );
     }
