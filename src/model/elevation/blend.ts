@@ -1,4 +1,12 @@
-import {centimetresOf, NO_DATA, wordOf} from '@/model/elevation/heightGrid';
+import {
+  blankOffsets,
+  fill,
+  measureRim,
+  REACH_CELLS,
+  smooth,
+  SMOOTHING_STRIDES,
+  spread,
+} from '@/model/elevation/offsets';
 import {
   blankSurface,
   holeRuns,
@@ -11,124 +19,10 @@ import {
 import {Mesh, type CellWindow} from '@/model/elevation/types';
 import {copyArea, growWindow} from '@/model/elevation/windows';
 
-/** The coarse mesh is untouched from this many cells beyond a border. */
-export const FADE_CELLS = 24;
-const SMOOTHING_STRIDES = [6, 4, 3, 2, 1];
-/** No blended cell depends on one farther away, so windows always agree. */
-const REACH_CELLS = SMOOTHING_STRIDES.reduce((a, b) => a + b, FADE_CELLS + 2);
-const CELLS_PER_STEP = 4096;
-const RUNS_PER_STEP = 64;
+const CELLS_PER_STEP = 8192;
+const RUNS_PER_STEP = 128;
 
 type Pace = () => Promise<void>;
-
-/** `rings` counts cells from the fine mesh: 1 on its rim, 0 out of reach. */
-type Offsets = {width: number; rings: Uint8Array; cm: Float32Array};
-
-const neighboursOf = (width: number) => [
-  ...[-1, 1, -width, width],
-  ...[-width - 1, -width + 1, width - 1, width + 1],
-];
-
-const OPEN = 255;
-
-/** Marks the holes that the coarse mesh can fill, and measures their rim. */
-const measureRim = async (
-  fine: Surface,
-  coarse: Surface,
-  runs: Run[],
-  pace: Pace,
-) => {
-  const {width} = fine.window;
-  const [own, under] = [fine.words, coarse.words];
-  const rings = new Uint8Array(own.length);
-  const cm = new Float32Array(own.length);
-  const rim: number[] = [];
-  const measure = (i: number) => {
-    if (rings[i] !== 0 || under[i] === NO_DATA) return;
-    rings[i] = 1;
-    cm[i] = centimetresOf(own[i]) - centimetresOf(under[i]);
-    rim.push(i);
-  };
-  for (let n = 0; n < runs.length; n++) {
-    const {start, end} = runs[n];
-    for (let i = start; i < end; i++) {
-      if (under[i] === NO_DATA) continue;
-      rings[i] = OPEN;
-      if (own[i - width] !== NO_DATA) measure(i - width);
-      if (own[i + width] !== NO_DATA) measure(i + width);
-    }
-    if (rings[start] && own[start - 1] !== NO_DATA) measure(start - 1);
-    if (rings[end - 1] && own[end] !== NO_DATA) measure(end);
-    if (n % RUNS_PER_STEP === 0) await pace();
-  }
-  return {offsets: {width, rings, cm}, rim};
-};
-
-/** Carries the rim's offsets outward a ring at a time, fading them to nothing. */
-const spread = async (
-  {width, rings, cm}: Offsets,
-  rim: number[],
-  pace: Pace,
-) => {
-  const steps = neighboursOf(width);
-  const band: number[] = [];
-  let front = rim;
-  for (let ring = 2; ring <= FADE_CELLS && front.length > 0; ring++) {
-    const next: number[] = [];
-    for (let n = 0; n < front.length; n++) {
-      for (let s = 0; s < 8; s++) {
-        const i = front[n] + steps[s];
-        if (rings[i] !== OPEN) continue;
-        let sum = 0;
-        let count = 0;
-        for (let t = 0; t < 8; t++) {
-          if (rings[i + steps[t]] !== ring - 1) continue;
-          sum += cm[i + steps[t]];
-          count++;
-        }
-        rings[i] = ring;
-        cm[i] = sum / count;
-        next.push(i);
-        band.push(i);
-      }
-    }
-    front = next;
-    await pace();
-  }
-  for (let n = 0; n < band.length; n++) {
-    const t = (rings[band[n]] - 1) / FADE_CELLS;
-    cm[band[n]] *= 1 - t * t * (3 - 2 * t);
-  }
-  return band;
-};
-
-/** Removes the crease where offsets from two banks meet. */
-const smooth = async (
-  {width, rings, cm}: Offsets,
-  band: number[],
-  pace: Pace,
-) => {
-  const steps = neighboursOf(width);
-  const means = new Float32Array(band.length);
-  for (const [pass, longest] of SMOOTHING_STRIDES.entries()) {
-    const from = pass % 2 === 0 ? 0 : 4;
-    for (let n = 0; n < band.length; n++) {
-      const i = band[n];
-      const stride = Math.min(longest, rings[i] - 1);
-      let sum = cm[i];
-      let count = 1;
-      for (let s = from; s < from + 4; s++) {
-        const other = i + steps[s] * stride;
-        if (!rings[other]) continue;
-        sum += cm[other];
-        count++;
-      }
-      means[n] = sum / count;
-      if (n % CELLS_PER_STEP === 0) await pace();
-    }
-    for (let n = 0; n < band.length; n++) cm[band[n]] = means[n];
-  }
-};
 
 /** Fills `fine` in place. Its own cells never change: the coarse mesh bends to meet them. */
 const blend = async (fine: Surface, coarse: Surface, pace: Pace) => {
@@ -137,23 +31,39 @@ const blend = async (fine: Surface, coarse: Surface, pace: Pace) => {
   const runs = holeRuns(fine).filter(
     ({start}) => start >= width && start < fine.words.length - width,
   );
-  const {offsets, rim} = await measureRim(fine, coarse, runs, pace);
-  await smooth(offsets, await spread(offsets, rim, pace), pace);
-  const {rings, cm} = offsets;
-  const [own, under] = [fine.words, coarse.words];
-  const [meshes, coarseMeshes] = [meshesOf(fine), meshesOf(coarse)];
-  for (let n = 0; n < runs.length; n++) {
-    const {start, end} = runs[n];
-    for (let i = start; i < end; i++) {
-      if (rings[i] === 0) continue;
-      own[i] =
-        rings[i] === OPEN
-          ? under[i]
-          : wordOf(centimetresOf(under[i]) + Math.round(cm[i]));
-      meshes[i] = coarseMeshes[i];
+  const offsets = blankOffsets(fine.words, coarse.words, width);
+  const overRuns = async (step: (some: Run[]) => void) => {
+    for (let n = 0; n < runs.length; n += RUNS_PER_STEP) {
+      step(runs.slice(n, n + RUNS_PER_STEP));
+      await pace();
     }
-    if (n % RUNS_PER_STEP === 0) await pace();
+  };
+  // The band may grow meanwhile.
+  const overBand = async (
+    from: number,
+    step: (from: number, to: number) => void,
+  ) => {
+    while (from < offsets.count) {
+      const to = Math.min(offsets.count, from + CELLS_PER_STEP);
+      step(from, to);
+      from = to;
+      await pace();
+    }
+  };
+
+  await overRuns(some => measureRim(offsets, some));
+  const rimCells = offsets.count;
+  await overBand(0, (from, to) => spread(offsets, from, to));
+  let means: Float32Array = new Float32Array(offsets.cm.length);
+  means.set(offsets.cm);
+  for (const pass of SMOOTHING_STRIDES.keys()) {
+    await overBand(rimCells, (from, to) =>
+      smooth(offsets, pass, means, from, to),
+    );
+    [offsets.cm, means] = [means, offsets.cm];
   }
+  const [meshes, coarseMeshes] = [meshesOf(fine), meshesOf(coarse)];
+  await overRuns(some => fill(offsets, some, meshes, coarseMeshes));
   return {...fine, meshes, zooms: {...coarse.zooms, ...fine.zooms}};
 };
 
@@ -179,5 +89,6 @@ export const fillHoles = async (
   const meshes = meshesOf(result);
   copyArea(holes, filled.words, around, result.words, window);
   copyArea(holes, filled.meshes, around, meshes, window);
-  return {...result, meshes, zooms: {...filled.zooms, ...result.zooms}};
+  const zooms = {...filled.zooms, ...result.zooms};
+  return {...result, meshes, zooms, mayHaveHoles: coarse.mayHaveHoles};
 };

@@ -139,6 +139,19 @@ describe('merging', () => {
     expect(greatestStep(heights)).toBeLessThan(1);
   });
 
+  it('leaves no crease along the edge of a survey that slopes otherwise', async () => {
+    const {elevation} = await createMadeUpHeights({
+      dem5a_png: {ground: x => (x < X + 100 ? 200 + (x - X - 100) : null)},
+      dem_png: level(200),
+    });
+    const heights = unpackHeights(
+      await elevation.grid({...windowAt(15, 90, 100, 48), height: 1}),
+    );
+    const slopes = heights.subarray(1).map((h, i) => h - heights[i]);
+    expect([slopes[0], slopes[45]]).toEqual([1, 0]);
+    expect(greatestStep(slopes)).toBeLessThan(0.45);
+  });
+
   it('keeps the sea of a fine zoom out of reach of a coarse one', async () => {
     const {elevation} = await createMadeUpHeights({
       dem_png: {

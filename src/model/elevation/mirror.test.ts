@@ -1,5 +1,5 @@
-import {FADE_CELLS} from '@/model/elevation/blend';
 import {unpackHeights} from '@/model/elevation/heightGrid';
+import {FADE_CELLS} from '@/model/elevation/offsets';
 import {Mesh, type HeightGrid} from '@/model/elevation/types';
 import {windowOfTile} from '@/model/elevation/windows';
 import {readMirror} from '@testing/mirror';

@@ -18,7 +18,8 @@ export type SheetAnswer = Sheet | 'absent' | 'unreachable';
 
 /** By `zoomShift`. A cache holds up to twice its size: 32 MB and 24 MB. */
 const SHEETS_KEPT = [64, 12];
-const ABSENCES_KEPT = 4096;
+/** The tile source asks again after an outage, so an absence must lapse here too. */
+const ABSENCES_KEPT = {maxSize: 4096, maxAge: 60_000};
 
 // The world source writes sea as 0 m. Beside ground below sea level, such as a
 // polder, 0 m is ground too.
@@ -53,7 +54,7 @@ export const createSheetReader = (tileSource: TileSource, drawing: Drawing) => {
   const caches = SHEETS_KEPT.map(
     maxSize => new QuickLRU<string, Sheet>({maxSize}),
   );
-  const absences = new QuickLRU<string, 'absent'>({maxSize: ABSENCES_KEPT});
+  const absences = new QuickLRU<string, 'absent'>(ABSENCES_KEPT);
   const decoding = new Map<string, Promise<SheetAnswer>>();
 
   const fromTerrarium = (picture: Pixels, size: number) =>
