@@ -14,7 +14,7 @@ import {selectShowsMeshes} from '@/store/terrainSlice';
 import {spacing} from '@/theme';
 
 const SURVEYS = ['m1', 'm5', 'm10', 'world'] as const;
-/** Below this zoom cells are over 10 m wide, and average steep faces away. */
+/** Below this zoom cells are over 10 m wide, and their classes err on the steep side. */
 const TRUE_SLOPE_ZOOM = 14;
 
 /** Over the map, while a palette, slope classes or mesh coverage show. */
@@ -37,7 +37,7 @@ export const TerrainLegend = () => {
         <Legend
           title={t(
             tileZoom < TRUE_SLOPE_ZOOM
-              ? 'terrain.legend.slope_understated'
+              ? 'terrain.legend.slope_overstated'
               : 'terrain.styles.slope',
           )}
           entries={classes.reverse()}

@@ -16,7 +16,7 @@ export const useLayerStack = (
   viewport: Viewport | null,
   is3d = false,
 ): {scene: Scene; credits: Credit[]} => {
-  const look = useTerrainLook();
+  const look = useTerrainLook(viewport?.bearing);
   const stack = useChosenLayers(is3d);
   const {base, terrainMap, maps} = stack;
   const painter = useMemo(

@@ -148,6 +148,7 @@ export const LANDFORM_SCALE = 'float2(1.0, 0.6)';
 const LANDFORM_SKSL = `${GROUND_SKSL}
 uniform shader across;
 ${CHARACTER_READER_SKSL}
+uniform float2 light;
 uniform float3 broadShade;
 uniform float broadWarmth;
 uniform float flatBoost;
@@ -170,7 +171,7 @@ half4 main(float2 block) {
   float grade = scale.grade / 4.0 * pow(0.4 / steepness, 0.9 * flatBoost);
   float2 slope = local.xy * grade / ${BLOCK_CELLS};
   slope *= inversesqrt(1.0 + dot(slope, slope));
-  float lit = (slope.x + slope.y) * 0.707;
+  float lit = dot(slope, light);
   float valley = limited((around - local.z) * grade * 0.35);
   float hilly = steepness / (steepness + 0.15);
 

@@ -128,6 +128,7 @@ export const createTerrainPainter = (
     'terrain',
     look.style,
     look.detail,
+    look.lightTurnDeg ?? 0,
     look.palette?.stops,
     look.palette?.isBanded,
     map?.id,

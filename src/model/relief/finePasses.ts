@@ -46,16 +46,17 @@ const RINGS = {
   outer: [...turns(4, 2), ...turns(2, 4)],
 };
 
+const codesOf = (cells: number[][]) =>
+  vectorOf(cells, ([x, y]) => `codeAt(at + float2(${x}, ${y}))`);
+
 /** The plane through a ring: slopes east and south, rise, and share of land. */
 const ringFit = (ring: number[][]) => {
   const spread = ring.reduce((sum, [x]) => sum + x * x, 0);
-  const sums = sumOf(inFours(ring), cells => {
-    const codes = vectorOf(
-      cells,
-      ([x, y]) => `codeAt(at + float2(${x}, ${y}))`,
-    );
-    return `sums(${codes}, here, ${vectorOf(cells, ([x]) => x)}, ${vectorOf(cells, ([, y]) => y)})`;
-  });
+  const sums = sumOf(
+    inFours(ring),
+    cells =>
+      `sums(${codesOf(cells)}, here, ${vectorOf(cells, ([x]) => x)}, ${vectorOf(cells, ([, y]) => y)})`,
+  );
   return `${sums} / float4(${spread}, ${spread}, ${ring.length}, ${ring.length})`;
 };
 
@@ -70,6 +71,7 @@ float4 sums(float4 codes, float here, float4 east, float4 south) {
 const SHADE_SKSL = `${GROUND_SKSL}
 ${CHARACTER_READER_SKSL}
 uniform shader landform;
+uniform float2 light;
 uniform float3 shade;
 uniform float detail;
 uniform float fineWarmth;
@@ -113,7 +115,7 @@ half4 main(float2 p) {
   float help = ground.calm / (1.0 + bulk / 0.06);
   float hollow = limited(9.5 * bend * clearance(signals.x, noise));
   float edge = limited(9.0 * size * clearance(signals.y, noise));
-  float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.28 * (extra.x + extra.y)) / size - 1.14;
+  float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.4 * dot(extra, light)) / size - 1.14;
   float fine = help * edge * edgeTone - hollow * mix(0.26, 3.0, help * help * help);
   // Paths on a hillside: a tread lighter than the slope, between darker banks.
   float hillside = dot(outer.xy, outer.xy);
@@ -125,7 +127,7 @@ half4 main(float2 p) {
   float sharpness = max(clearance(size * size, noise), 0.8 - ground.calm);
   slope = mix(outer.xy, slope, sharpness * (1.0 - 0.3 * scale.overview)) * boost;
   float upright = inversesqrt(1.0 + dot(slope, slope));
-  float lit = (slope.x + slope.y) * 0.707 * upright;
+  float lit = dot(slope, light) * upright;
   float steep = sqrt(dot(slope, slope) + 0.01) * upright - 0.1;
   float gully = limited((outer.z - 0.5 * inner.z - 0.3 * middle.z) * boost * boost);
 
@@ -146,14 +148,24 @@ half4 main(float2 p) {
   return half4(stored, warmth / 6.0 + 128.0 / 255.0, ashore, 1);
 }`;
 
-/** True slope by Horn's method, packed like a height in hundredths of a degree. */
+/**
+ * Slope by Horn's method, packed like a height in hundredths of a degree. Cells
+ * over 10 m wide average steep faces away, so theirs errs on the steep side.
+ */
 const SLOPE_SKSL = `${GROUND_SKSL}
 ${RINGS_SKSL}
 half4 main(float2 p) {
   float2 at = p + ${FINE_INSET_CELLS};
   float here = unpackCm(heights.eval(at));
+  float4 sides = ${codesOf(RINGS.sides)};
   float4 fit = ${ringFit(RINGS.sides)} + ${ringFit(RINGS.corners)};
-  float grade = step(NO_DATA + 1.0, here) * length(fit.xy) / 2.0 / cellCm(at.y);
+  float4 steps = abs(cmOf(sides) - here) * landIn(sides);
+  float steepest = length(max(steps.xy, steps.zw));
+
+  float cell = cellCm(at.y);
+  float octaves = max(0.0, log2(cell / 1000.0));
+  float rise = mix(length(fit.xy) / 2.0, steepest, min(1.0, 1.5 * octaves));
+  float grade = step(NO_DATA + 1.0, here) * rise / cell * exp2(octaves * min(0.6, 0.15 + 0.1 * octaves));
   return packCm(floor(100.0 * degrees(atan(grade)) + 0.5));
 }`;
 

@@ -1,8 +1,9 @@
+import {RADIANS} from '@/model/geo/sphere';
 import type {TerrainLook} from '@/model/relief/types';
 
-/** How much of each ingredient a style takes. These are the shaders' uniforms. */
-export type Recipe = {
-  /** North-west light, darkness of slopes and darkness of gullies, by cell. */
+/** How much of each ingredient a style takes. */
+type Mix = {
+  /** Light, darkness of slopes and darkness of gullies, by cell. */
   shade: [light: number, slope: number, hollow: number];
   /** The same for whole hills and valleys. */
   broadShade: [light: number, slope: number, hollow: number];
@@ -15,7 +16,13 @@ export type Recipe = {
   fineWarmth: number;
 };
 
-const STANDARD: Recipe = {
+/** The shaders' uniforms. */
+export type Recipe = Mix & {
+  /** The way that the light travels. */
+  light: [east: number, south: number];
+};
+
+const STANDARD: Mix = {
   shade: [0.56, 0.3, 0.04],
   broadShade: [0.23, 0.12, 0.19],
   detail: 1,
@@ -26,7 +33,7 @@ const STANDARD: Recipe = {
 
 const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};
 
-const RECIPES: Record<TerrainLook['style'], Recipe> = {
+const RECIPES: Record<TerrainLook['style'], Mix> = {
   standard: STANDARD,
   plains: {
     ...STANDARD,
@@ -61,8 +68,24 @@ const RECIPES: Record<TerrainLook['style'], Recipe> = {
   },
 };
 
-export const recipeOf = ({style, detail, palette}: TerrainLook): Recipe => ({
+/**
+ * Hills look hollow when lit from the foot of the screen, so the light follows
+ * a turned map. It does so by quarters, since each move redraws every tile.
+ */
+export const lightTurnDegFor = (bearingDeg: number) =>
+  90 * (Math.round(bearingDeg / 90) & 3);
+
+export const recipeOf = ({
+  style,
+  detail,
+  palette,
+  lightTurnDeg = 0,
+}: TerrainLook): Recipe => ({
   ...RECIPES[style],
+  light: [
+    Math.cos((45 + lightTurnDeg) * RADIANS),
+    Math.sin((45 + lightTurnDeg) * RADIANS),
+  ],
   // A palette's colours mean heights, so nothing may shift their hue.
   ...(palette && {...COLOURLESS, broadShade: [0, 0, 0]}),
   detail: RECIPES[style].detail * 2 * detail,

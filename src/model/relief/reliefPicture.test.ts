@@ -2,6 +2,7 @@ import {channelsOf} from '@/model/pictures/skslColour';
 import type {Pixels} from '@/model/pictures/types';
 import {WATER} from '@/model/relief/colourShader';
 import {MAX_PALETTE_STOPS} from '@/model/relief/ramps';
+import {lightTurnDegFor} from '@/model/relief/recipes';
 import {DEFAULT_LOOK, type TerrainLook} from '@/model/relief/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {drawSurvey, type Survey} from '@scripts/lib/drawSurvey';
@@ -91,6 +92,22 @@ test.each([45, 135])(
     expect(greyAt(await fold(1), 16, 16)).toBeLessThan(
       greyAt(await fold(-1), 16, 16) - 30,
     );
+  },
+);
+
+test.each([0, 40, 50, 135, 180, -100, 350])(
+  'with the map turned to %d°, light comes from the upper left of the screen',
+  async bearingDeg => {
+    const hill = await draw(
+      surveyOf(32, 10, (x, y) => 900 - 6 * Math.hypot(x - 16, y - 16)),
+      {lightTurnDeg: lightTurnDegFor(bearingDeg)},
+    );
+    const side = (screenDeg: number) => {
+      const angle = ((bearingDeg + screenDeg) * Math.PI) / 180;
+      const [x, y] = [10 * Math.sin(angle), -10 * Math.cos(angle)];
+      return greyAt(hill, 16 + Math.round(x), 16 + Math.round(y));
+    };
+    expect(side(315)).toBeGreaterThan(side(135) + 40);
   },
 );
 

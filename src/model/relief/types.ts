@@ -24,6 +24,8 @@ export type TerrainLook = {
   detail: number;
   /** Replaces the style's height tint. */
   palette: Palette | null;
+  /** How far the light is turned clockwise from the north-west. */
+  lightTurnDeg?: number;
 };
 
 export const DEFAULT_LOOK: TerrainLook = {
