@@ -35,11 +35,13 @@ const JPEG_QUALITY = 92;
 const SMALLEST_SURFACE_PX = 512;
 
 export type Renderer = {
+  /** The image lasts until `read` returns. */
+  draw<Read>(steps: Step[], read: (image: SkImage) => Read | null): Read;
   toPixels(steps: Step[]): Pixels;
   toFile(steps: Step[], format: FileFormat): Uint8Array;
 };
 
-export type MakeSurface = (sidePx: number) => SkSurface | null;
+type MakeSurface = (sidePx: number) => SkSurface | null;
 
 /** Draws pictures on the thread that created it; on its GPU, unless given a surface. */
 export const createRenderer = (
@@ -81,8 +83,7 @@ export const createRenderer = (
       ),
     );
 
-  // Every pass shares one surface: in a browser each new one costs a WebGL
-  // context, and the oldest, the map's, is dropped when there are too many.
+  // Every pass shares one surface, since making one is slow.
   const surfaceFor = (steps: Step[]) => {
     let side = SMALLEST_SURFACE_PX;
     for (const step of steps) {
@@ -165,6 +166,7 @@ export const createRenderer = (
   };
 
   return {
+    draw,
     toPixels: steps =>
       draw(steps, image => {
         const [width, height] = [image.width(), image.height()];

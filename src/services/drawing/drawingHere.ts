@@ -2,17 +2,11 @@ import type {Skia} from '@shopify/react-native-skia';
 
 import {stepsOf} from '@/model/pictures/steps';
 import type {Drawing} from '@/model/pictures/types';
-import {
-  createRenderer,
-  type MakeSurface,
-} from '@/services/drawing/createRenderer';
+import {createRenderer} from '@/services/drawing/createRenderer';
 
 /** Draws on the calling thread. */
-export const drawingHere = (
-  skia: typeof Skia,
-  makeSurface?: MakeSurface,
-): Drawing => {
-  const renderer = createRenderer(skia, makeSurface);
+export const drawingHere = (skia: typeof Skia): Drawing => {
+  const renderer = createRenderer(skia);
   return {
     toPixels: async picture => renderer.toPixels(stepsOf(picture)),
     toFile: async (picture, format) =>
