@@ -26,7 +26,7 @@ float4 row(float2 at) {
     unpackCm(heights.eval(at + float2(2.0, 0.0))));
 }
 
-// Catmull-Rom weights, and their rates of change.
+// Catmull-Rom weights, their rates of change, and the cells' second differences.
 float4 weights(float t) {
   return float4(0.0, 1.0, 0.0, 0.0) + t * (float4(-0.5, 0.0, 0.5, 0.0)
     + t * (float4(1.0, -2.5, 2.0, -0.5) + t * float4(-0.5, 1.5, -1.5, 0.5)));
@@ -35,6 +35,9 @@ float4 rates(float t) {
   return float4(-0.5, 0.0, 0.5, 0.0)
     + t * (float4(2.0, -5.0, 4.0, -1.0) + t * float4(-1.5, 4.5, -4.5, 1.5));
 }
+float4 bends(float t) {
+  return mix(float4(1.0, -2.0, 1.0, 0.0), float4(0.0, 1.0, -2.0, 1.0), t);
+}
 
 float least(float4x4 cells) {
   float4 low = min(min(cells[0], cells[1]), min(cells[2], cells[3]));
@@ -42,9 +45,12 @@ float least(float4x4 cells) {
 }
 
 // A level that the cells come near but never cross has no line.
-float line(float cm, float cmPerPx, float2 range, float everyCm, float points) {
+float line(float cm, float2 slope, float2 bend, float2 range, float everyCm, float points) {
   float level = everyCm * floor(cm / everyCm + 0.5);
   if (level <= range.x || level > range.y) return 0.0;
+  // The slope on the level's side: across a crest, the mean slope is nothing.
+  float2 toward = max(abs(slope) + sign(level - cm) * bend / 2.0, 0.0);
+  float cmPerPx = max(length(toward), 0.001);
   return saturate(0.5 + 0.5 * points * pxPerPoint - abs(cm - level) / cmPerPx);
 }
 
@@ -66,15 +72,16 @@ half4 main(float2 xy) {
   float4 across = cells * weights(t.y);
   // Ground exactly at a level counts as above it, so a flat has one outline.
   float cm = dot(weights(t.x), across) + 0.5;
-  float2 slope = float2(
+  float2 slope = cellsPerPx * float2(
     dot(rates(t.x), across), dot(weights(t.x), cells * rates(t.y)));
-  float cmPerPx = max(length(slope) * cellsPerPx, 0.001);
+  float2 bend = cellsPerPx * cellsPerPx * float2(
+    dot(bends(t.x), across), dot(weights(t.x), cells * bends(t.y)));
 
   // Lines thin out where they would merge, as on a printed map.
-  float gapPoints = intervalCm / (cmPerPx * pxPerPoint);
-  float plain = line(cm, cmPerPx, range, intervalCm, 0.7)
-    * smoothstep(1.2, 3.0, gapPoints);
-  float index = line(cm, cmPerPx, range, indexCm, 1.3);
+  float gapPoints = intervalCm / (max(length(slope), 0.001) * pxPerPoint);
+  float plain = line(cm, slope, bend, range, intervalCm, 0.7)
+    * smoothstep(0.6, 2.6, gapPoints);
+  float index = line(cm, slope, bend, range, indexCm, 1.3);
   return ${skslColour(CONTOUR_COLOR)} * half(max(0.62 * plain, 0.82 * index));
 }`;
 

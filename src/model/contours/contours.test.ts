@@ -119,6 +119,7 @@ describeShared('gdal_contour')('beside gdal_contour', () => {
 
   it.each([
     ['Takao', {lat: 35.6252, lon: 139.2436}, 14],
+    ['the Tokyo terraces', {lat: 35.68, lon: 139.74}, 14],
     ['the Tokachi terraces', {lat: 42.89, lon: 143.02}, 15],
   ])('agrees to a pixel on %s', async (_, place, z) => {
     const elevation = await createMirrorElevation();
@@ -146,7 +147,7 @@ describeShared('gdal_contour')('beside gdal_contour', () => {
     ]).filter(([x, y]) => ink(x, y) > PLAIN_INK);
     const stray = inked.filter(([x, y]) => !isNear.has(y * 1000 + x));
     expect(inside.length).toBeGreaterThan(500);
-    expect(missed.length / inside.length).toBeLessThan(0.005);
-    expect(stray.length / inked.length).toBeLessThan(0.005);
+    expect(missed).toEqual([]);
+    expect(stray).toEqual([]);
   });
 });
