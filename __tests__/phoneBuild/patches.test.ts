@@ -39,4 +39,8 @@ test('an install leaves the speech engine outliving the activity', () => {
   );
   expect(speech).toMatch(/OnDestroy \{\s*_textToSpeech\?\.shutdown/);
   expect(speech).not.toContain('OnActivityDestroys');
+  // Otherwise Gradle links the library as it was published.
+  expect(project.expo.autolinking.android.buildFromSource).toContain(
+    'expo-speech',
+  );
 });

@@ -94,7 +94,8 @@ it('goes on with the recording and the way back when the system restarts the tas
   const {points} = await trackOf(trackId);
   expect(points.slice(0, kept.length)).toEqual(kept);
   expect(points.at(-1)?.segment).toBeGreaterThan(0);
-  const {recording, guidance, status} = phone.store.getState();
+  const {recording, guidance, status, map} = phone.store.getState();
+  expect(map.isFollowing).toBe(true);
   expect(recording.current?.distanceM).toBeCloseTo(1367, -1.3);
   expect(guidance.current?.remainingM).toBeCloseTo(600, -1);
   expect(guidance.current?.progress?.next?.name).toBe('Waypoint 3');

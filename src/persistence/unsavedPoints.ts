@@ -7,7 +7,7 @@ import {loadState, saveState} from '@/persistence/savedState';
 const PAGE_POINTS = 100;
 /** About eight hours of walking. */
 const ROOM_BYTES = 2 ** 20;
-const NOTHING_HELD = {trackId: '', first: 0, count: 0};
+const NOTHING_HELD = {trackId: '', count: 0};
 
 const pageName = (page: number) => `unsavedPoints.${page}`;
 const pagesOf = (count: number) =>
@@ -21,35 +21,32 @@ export const reserveRoomForPoints = () => {
   saveState('unsavedPoints.room', {isKept: true});
 };
 
-/** `points` only grows between releases, and follows the track's `first` stored ones. */
-export const holdPoints = (
-  trackId: string,
-  first: number,
-  points: readonly TrackPoint[],
-) => {
-  const held = loadHeld();
-  const count =
-    held.trackId === trackId && held.first === first ? held.count : 0;
-  const changed = pagesOf(points.length).slice(Math.floor(count / PAGE_POINTS));
-  for (const page of changed) {
-    const from = page * PAGE_POINTS;
-    saveState(pageName(page), {points: points.slice(from, from + PAGE_POINTS)});
-  }
-  saveState('unsavedPoints', {trackId, first, count: points.length});
-};
-
-/** Those that the track lacks: the app may die between a write and the release. */
-export const heldPoints = (track: Track): TrackPoint[] => {
-  const {trackId, first, count} = loadHeld();
-  if (trackId !== track.id || first !== track.points.length) return [];
-  return pagesOf(count).flatMap(
-    page => loadState(pageName(page), {points: []}).points,
-  );
-};
-
 export const releasePoints = () => {
   const {count} = loadHeld();
   if (count === 0) return;
   saveState('unsavedPoints', NOTHING_HELD);
   for (const page of pagesOf(count)) saveState(pageName(page), {});
+};
+
+/** `points` only grows between releases. */
+export const holdPoints = (trackId: string, points: readonly TrackPoint[]) => {
+  const firstChanged = Math.floor(loadHeld().count / PAGE_POINTS);
+  for (const page of pagesOf(points.length).slice(firstChanged)) {
+    const from = page * PAGE_POINTS;
+    saveState(pageName(page), {points: points.slice(from, from + PAGE_POINTS)});
+  }
+  saveState('unsavedPoints', {trackId, count: points.length});
+};
+
+/** The held points that this track lacks. Any others are released. */
+export const recoverPoints = (track: Track): TrackPoint[] => {
+  const {trackId, count} = loadHeld();
+  const held: TrackPoint[] = pagesOf(trackId === track.id ? count : 0).flatMap(
+    page => loadState(pageName(page), {points: []}).points,
+  );
+  // The app may have died between their write and their release.
+  const [first] = held;
+  if (first && !track.points.some(({time}) => time === first.time)) return held;
+  releasePoints();
+  return [];
 };

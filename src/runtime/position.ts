@@ -1,3 +1,5 @@
+import {getInitialURL} from 'expo-linking';
+
 import PQueue from 'p-queue';
 
 import {declinationDeg} from '@/model/geo/declination';
@@ -5,6 +7,7 @@ import {distanceM, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {doubtMs} from '@/model/recording/fixGate';
 import type {Fix} from '@/model/recording/types';
+import {linkedCamera} from '@/runtime/firstView';
 import {guidance} from '@/runtime/guidance';
 import {showError} from '@/runtime/notices';
 import {recording} from '@/runtime/recording';
@@ -18,6 +21,7 @@ import {
 import {location} from '@/services/location/location';
 import type {LocationUse} from '@/services/location/types';
 import {store, watchState, type AppState} from '@/store';
+import {changeMap} from '@/store/mapSlice';
 import {changePosition} from '@/store/positionSlice';
 import {i18n} from '@/translations/i18n';
 
@@ -117,6 +121,13 @@ const demandOf = (state: AppState) =>
     state.guidance.current?.isReversed,
   ].join();
 
+/** A walker who reopens the app is no longer where the map was left. */
+const followResumedTrip = async () => {
+  if (needsFixes(store.getState()) && !linkedCamera(await getInitialURL())) {
+    store.dispatch(changeMap({isFollowing: true}));
+  }
+};
+
 /** Called once at start-up, with or without a screen; resumes an open recording or navigation. */
 export const startPosition = (): void => {
   const recheck = () => void checkAccess().catch(showError);
@@ -140,6 +151,7 @@ export const startPosition = (): void => {
     watchState(demandOf, driveReceiver);
     if (failure) showError(failure.reason);
     if (!failure || store.getState().status.isForeground) void driveReceiver();
+    followResumedTrip().catch(showError);
   });
 };
 

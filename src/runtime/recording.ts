@@ -12,8 +12,8 @@ import type {Fix} from '@/model/recording/types';
 import {newItemBase} from '@/model/records/newItem';
 import type {Track, TrackPoint} from '@/model/records/types';
 import {
-  heldPoints,
   holdPoints,
+  recoverPoints,
   releasePoints,
   reserveRoomForPoints,
 } from '@/persistence/unsavedPoints';
@@ -80,11 +80,11 @@ const save = async (it: Open, state: Track['state']) => {
 const saveOrHold = (it: Open) =>
   save(it, it.state).catch(error => {
     it.saveError = describeError(error);
-    holdPoints(it.trackId, it.line.count() - it.unsaved.length, it.unsaved);
+    holdPoints(it.trackId, it.unsaved);
   });
 
 const take = async (track: Track) => {
-  const unsaved = heldPoints(track);
+  const unsaved = recoverPoints(track);
   const points = track.points.concat(unsaved);
   open = {
     trackId: track.id,

@@ -5,6 +5,7 @@ import Svg, {Circle, G, Line, Path, Text} from 'react-native-svg';
 import {
   plotRuns,
   rangeOf,
+  tickLabel,
   ticksOf,
   type Range,
   type Samples,
@@ -24,6 +25,7 @@ export type Axis = {
   unit?: number;
   /** Keeps noise from filling the chart. */
   leastSpan?: number;
+  startsAtZero?: boolean;
 };
 
 type Props = {
@@ -62,7 +64,7 @@ export const LineChart = (props: Props) => {
       xAxis.leastSpan,
     );
     const yRange = rangeOf(
-      series.map(({ys}) => ys),
+      [...series.map(({ys}) => ys), yAxis.startsAtZero ? [0] : []],
       yAxis.leastSpan,
     );
     const toX = scaleOf(xRange, MARGIN.left, right);
@@ -74,7 +76,14 @@ export const LineChart = (props: Props) => {
       }),
     );
     return {xRange, yRange, toX, toY, lines};
-  }, [series, right, floor, xAxis.leastSpan, yAxis.leastSpan]);
+  }, [
+    series,
+    right,
+    floor,
+    xAxis.leastSpan,
+    yAxis.leastSpan,
+    yAxis.startsAtZero,
+  ]);
 
   const follow = ({nativeEvent}: GestureResponderEvent) => {
     const share = (nativeEvent.locationX - MARGIN.left) / (right - MARGIN.left);
@@ -109,7 +118,7 @@ export const LineChart = (props: Props) => {
                 x={MARGIN.left - 6}
                 y={toY(tick) + 4}
                 textAnchor="end">
-                {yAxis.format(tick)}
+                {tickLabel(yAxis.format(tick))}
               </Text>
             </G>
           ))}
@@ -120,7 +129,7 @@ export const LineChart = (props: Props) => {
               x={Math.min(toX(tick), width - 24)}
               y={height - 4}
               textAnchor="middle">
-              {xAxis.format(tick)}
+              {tickLabel(xAxis.format(tick))}
             </Text>
           ))}
           {lines.map(({line, stroke, area}, index) => (

@@ -31,6 +31,7 @@ const axesOf = (units: Units): Record<Against | Plotted, Axis> => {
       format: speed => formatSpeed(speed, units),
       unit: longM / 3600,
       leastSpan: 1,
+      startsAtZero: true,
     },
   };
 };

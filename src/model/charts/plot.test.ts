@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {plotRuns, rangeOf, ticksOf} from '@/model/charts/plot';
+import {plotRuns, rangeOf, tickLabel, ticksOf} from '@/model/charts/plot';
 
 test('a thinned line keeps its summit and at most two points a pixel', () => {
   fc.assert(
@@ -21,4 +21,10 @@ test('an unknown value breaks the line', () => {
 
 test('flat ground still gets an axis with round ticks', () => {
   expect(ticksOf(rangeOf([[101, 101]], 20), 2)).toEqual([100, 110]);
+});
+
+test('a tick drops the zeros that end its decimals', () => {
+  expect(
+    ['2.00 km', '1.50 km', '1.05 km', '1,000 m', '0:10:00'].map(tickLabel),
+  ).toEqual(['2 km', '1.5 km', '1.05 km', '1,000 m', '0:10:00']);
 });

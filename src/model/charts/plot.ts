@@ -33,6 +33,10 @@ export const ticksOf = ({min, max}: Range, least: number, unit = 1) => {
   return Array.from({length: count}, (_, i) => (first + i) * step);
 };
 
+/** Ticks are round, so "2.00 km" is "2 km". */
+export const tickLabel = (text: string) =>
+  text.replace(/\.0+\b|(\.\d*[1-9])0+\b/, '$1');
+
 /**
  * Unbroken runs of [x, y] in pixels. Each pixel column keeps its lowest and
  * highest sample, so a long track is quick to draw and loses no summit.

@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {ReadyOffline} from '@/components/downloads/ReadyOffline';
+import {MapDock} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {Banner} from '@/components/messages/Banner';
@@ -47,7 +47,7 @@ const LineDetail = ({line}: {line: Track | Route}) => {
 
   return (
     <Screen title={itemName(line)} actions={<DetailActions item={line} />}>
-      <View style={styles.body}>
+      <MapDock>
         <FramedMap itemId={line.id} scene={scene} onSettle={setViewport} />
         <MapPanel>
           {track?.isSimulated && (
@@ -76,7 +76,7 @@ const LineDetail = ({line}: {line: Track | Route}) => {
           {hasPoints && <ReadyOffline itemId={line.id} />}
           {!!line.note && <Text selectable>{line.note}</Text>}
         </MapPanel>
-      </View>
+      </MapDock>
       {hasPoints && !isOpen && <LineActions line={line} />}
     </Screen>
   );
@@ -87,5 +87,3 @@ export const TrackDetailScreen = ({id}: {id: string}) => (
     {line => <LineDetail line={line} />}
   </ItemScreen>
 );
-
-const styles = StyleSheet.create({body: {flex: 1}});

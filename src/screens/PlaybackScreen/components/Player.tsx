@@ -6,6 +6,7 @@ import {Text} from 'react-native-paper';
 import {IconButton} from '@/components/buttons/IconButton';
 import {Choice} from '@/components/inputs/Choice';
 import {Slider} from '@/components/inputs/Slider';
+import {MapDock} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
 import type {MapHandle} from '@/components/map/types';
 import {FramedMap} from '@/components/records/FramedMap';
@@ -30,7 +31,7 @@ import {PhotoStatus} from '@/screens/PlaybackScreen/components/PhotoStatus';
 import {SPEEDS, useClock} from '@/screens/PlaybackScreen/hooks/useClock';
 import {usePlaybackScene} from '@/screens/PlaybackScreen/hooks/usePlaybackScene';
 import {useTrackPhotos} from '@/screens/PlaybackScreen/hooks/useTrackPhotos';
-import {colors} from '@/theme';
+import {colors, radii} from '@/theme';
 
 const GLIDE_MS = 400;
 
@@ -77,7 +78,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
   ];
 
   return (
-    <>
+    <MapDock>
       <FramedMap
         ref={map}
         itemId={id}
@@ -100,12 +101,16 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
           onChange={share => clock.seek(share * lengthMs)}
         />
         <View style={styles.controls}>
-          <IconButton
-            icon={clock.isPlaying ? 'pause' : 'play-arrow'}
-            label={t(`records.playback.${clock.isPlaying ? 'pause' : 'play'}`)}
-            color={colors.primaryDark}
-            onPress={clock.toggle}
-          />
+          <View style={styles.play}>
+            <IconButton
+              icon={clock.isPlaying ? 'pause' : 'play-arrow'}
+              label={t(
+                `records.playback.${clock.isPlaying ? 'pause' : 'play'}`,
+              )}
+              color={colors.surface}
+              onPress={clock.toggle}
+            />
+          </View>
           <View style={styles.speed}>
             <IconButton
               icon="remove"
@@ -140,7 +145,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
           <Text>{t('records.playback.untimed')}</Text>
         )}
       </MapPanel>
-    </>
+    </MapDock>
   );
 };
 
@@ -151,6 +156,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  play: {borderRadius: radii.round, backgroundColor: colors.primary},
   speed: {flexDirection: 'row', alignItems: 'center'},
   times: {minWidth: 36, textAlign: 'center'},
 });

@@ -7,8 +7,11 @@ import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {guidance} from '@/runtime/guidance';
 import {showError, showNotice} from '@/runtime/notices';
 import {recording} from '@/runtime/recording';
+import {isNavigating} from '@/runtime/signal';
+import {store} from '@/store';
 import {changeMap} from '@/store/mapSlice';
 import {colors} from '@/theme';
 
@@ -32,6 +35,8 @@ export const TripTools = () => {
 
   const stop = async () => {
     const id = await recording.stop();
+    // A plan that has been walked would cover the track under review.
+    if (!isNavigating(store.getState())) await guidance.stop();
     if (id) navigation.navigate('TRACK_DETAIL', {id});
     else showNotice(t('recording.nothing_recorded'));
   };
