@@ -99,7 +99,8 @@ test.describe('on real ground', () => {
     const [gpu, cpu] = [await openGpuDrawing(page), await createCpuDrawing()];
     const server = createServer(async (request, response) => {
       const [dem, png] = (await json(request)) as string[];
-      const pixels = await drawSurvey(gpu, await readSurvey(dem));
+      const survey = await readSurvey(dem);
+      const pixels = await drawSurvey(gpu, survey, DEFAULT_LOOK, survey.width);
       writeFileSync(png, await cpu.toFile(pixels, 'png'));
       response.end();
     });

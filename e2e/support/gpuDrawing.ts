@@ -14,7 +14,19 @@ import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import {medianMs} from '@bench/harness/timing';
 import {createRenderer} from '@/services/drawing/createRenderer';
 
-const bytesOf = text => Uint8Array.from(atob(text), letter => letter.charCodeAt(0));
+const bytesOf = text => {
+  const letters = atob(text);
+  const bytes = new Uint8Array(letters.length);
+  for (let at = 0; at < bytes.length; at++) bytes[at] = letters.charCodeAt(at);
+  return bytes;
+};
+const base64Of = bytes => {
+  let letters = '';
+  for (let at = 0; at < bytes.length; at += 8192) {
+    letters += String.fromCharCode.apply(null, bytes.subarray(at, at + 8192));
+  }
+  return btoa(letters);
+};
 const parse = json =>
   JSON.parse(json, (_, value) => (value?.base64 ? bytesOf(value.base64) : value));
 
@@ -24,7 +36,7 @@ window.startGpu = async wasm => {
   const renderer = createRenderer(JsiSkApi(canvasKit));
   window.draw = json => {
     const {rgba, ...size} = renderer.toPixels(parse(json));
-    return {...size, base64: btoa(Array.from(rgba, byte => String.fromCharCode(byte)).join(''))};
+    return {...size, base64: base64Of(rgba)};
   };
   window.time = (json, format) => {
     const steps = parse(json);

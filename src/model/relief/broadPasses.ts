@@ -111,7 +111,7 @@ half4 main(float2 p) {
   p.y += ${REACH_BLOCKS};
   float3 mean = ${blurredTexture(SOUTH)};
   float roughness = exp(7.0 * mean.r - 7.0);
-  float noise = 1.55 * (exp(7.0 * mean.g - 7.0) + 0.35 * roughness + 0.012);
+  float noise = 1.55 * (exp(7.0 * mean.g - 7.0) + 0.35 * roughness + 0.014);
   float steepness = 2.25 * mean.b * mean.b;
   float rough = roughness / 0.042, steep = steepness / 0.14;
   float calm = 1.0 / ((1.0 + rough * rough * rough) * (1.0 + steep * steep));
@@ -177,7 +177,7 @@ half4 main(float2 block) {
 
   float tone = dot(broadShade, float3(lit, -length(slope), -valley)) * (0.5 + 0.7 * hilly);
   // Light has little range above a pale tint, so hills start from a lower tone.
-  tone -= 0.4 * broadShade.x * hilly * (1.0 - scale.overview);
+  tone -= 0.15 * broadShade.x * hilly * (1.0 - scale.overview);
   float warmth = broadWarmth * (0.4 * lit * hilly - valley) * (1.0 - 0.6 * scale.overview);
   return half4(float2(tone, warmth) * ${LANDFORM_SCALE} + 128.0 / 255.0, local.w, 1);
 }`;

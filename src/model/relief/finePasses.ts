@@ -82,7 +82,7 @@ ${RINGS_SKSL}
 float clearance(float signal, float noise) {
   float odds = signal / noise;
   odds *= sqrt(odds * sqrt(odds));
-  return mix(0.06, 1.0, odds / (1.0 + odds));
+  return mix(0.045, 1.0, odds / (1.0 + odds));
 }
 
 half4 main(float2 p) {
@@ -112,15 +112,17 @@ half4 main(float2 p) {
   float noise = ground.noise * ground.noise;
   // What is large enough to cast its own shade needs no help.
   float bulk = dot(outer.xy, outer.xy) + size * size + 0.25 * outer.z * outer.z;
-  float help = ground.calm / (1.0 + bulk / 0.06);
-  float hollow = limited(9.5 * bend * clearance(signals.x, noise));
-  float edge = limited(9.0 * size * clearance(signals.y, noise));
+  float help = ground.calm / (1.0 + bulk / 0.05);
+  float hollow = limited(mix(13.0, 9.5, ground.calm) * bend * clearance(signals.x, noise));
+  // On rough ground, ridges lit as strongly as gullies are darkened would mottle it.
+  hollow = max(hollow, hollow * mix(0.6, 1.0, ground.calm));
+  float edge = limited(12.0 * size * clearance(signals.y, noise));
   float edgeTone = (0.76 * (length(outer.xy) - length(slope)) * scale.trust + 0.4 * dot(extra, light)) / size - 1.14;
   float fine = help * edge * edgeTone - hollow * mix(0.26, 3.0, help * help * help);
   // Paths on a hillside: a tread lighter than the slope, between darker banks.
   float hillside = dot(outer.xy, outer.xy);
   float steeper = dot(extra, outer.xy) * inversesqrt(hillside + 1e-4) / size;
-  fine -= scale.closeness * hillside / (hillside + 0.04) * (0.4 * edge * steeper + 0.35 * hollow);
+  fine -= scale.closeness * hillside / (hillside + 0.04) * (0.33 * edge * steeper + 0.3 * hollow);
 
   // Creases stay sharp, and overviews are smoothed as a cartographer would.
   slope = mix(slope, inner.xy, 0.5 - 0.5 * ground.calm);
@@ -131,13 +133,16 @@ half4 main(float2 p) {
   float steep = sqrt(dot(slope, slope) + 0.01) * upright - 0.1;
   float gully = limited((outer.z - 0.5 * inner.z - 0.3 * middle.z) * boost * boost);
 
-  float tone = (broad.x + dot(shade, float3(lit, -steep, -gully))) * (1.0 + 0.45 * scale.overview) +
-    detail * 1.45 * limited(fine / 1.45) * mix(1.0, 0.35, sqrt(scale.overview));
+  float tone = (broad.x + dot(shade, float3(lit, -steep, -gully))) * (1.0 + 0.45 * scale.overview);
+  fine = detail * 1.8 * limited(fine / 1.8) * mix(1.0, 0.35, sqrt(scale.overview));
+  // Light is compressed before the fine relief is added, which would otherwise
+  // burn out on a sunlit face and drown in a shadow.
+  tone = tone / (1.0 + 5.0 * max(tone, 0.0)) + fine * (1.0 + 0.3 * max(-tone, 0.0));
   float warmth = land * (broad.y - fineWarmth * hollow * help);
 
   float stored = tone < 0.0
     ? ${LEVEL_TONE} * exp(1.1 * tone)
-    : 1.0 - (1.0 - ${LEVEL_TONE}) * exp(-1.7 * tone);
+    : 1.0 - (1.0 - ${LEVEL_TONE}) * exp(-3.8 * tone);
   // Water pales towards the shore.
   stored = mix(${LEVEL_TONE} + 0.2 * broad.z, stored, land);
   // Smoothed, but every cell stays on its own side of the shore.

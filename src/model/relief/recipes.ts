@@ -23,8 +23,8 @@ export type Recipe = Mix & {
 };
 
 const STANDARD: Mix = {
-  shade: [0.56, 0.3, 0.04],
-  broadShade: [0.23, 0.12, 0.19],
+  shade: [0.52, 0.29, 0.035],
+  broadShade: [0.3, 0.12, 0.19],
   detail: 1,
   flatBoost: 1,
   broadWarmth: 0.85,
@@ -45,7 +45,7 @@ const RECIPES: Record<TerrainLook['style'], Mix> = {
   mountains: {
     ...STANDARD,
     shade: [0.72, 0.3, 0.07],
-    broadShade: [0.24, 0.04, 0.18],
+    broadShade: [0.3, 0.04, 0.18],
     detail: 0.8,
     flatBoost: 0.5,
     broadWarmth: 0.4,

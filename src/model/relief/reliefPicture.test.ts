@@ -69,6 +69,22 @@ test.each([45, 135, 225, 315])(
   },
 );
 
+test('a gully shows on a sunlit face nearly as well as on a shaded one', async () => {
+  const contrastOn = async (rise: number) => {
+    const face = await draw(
+      surveyOf(
+        32,
+        10,
+        (x, y) => 900 + rise * across(x, y, 45) + 7 * ditchM(across(x, y, 135)),
+      ),
+    );
+    return greyAt(face, 24, 8) - greyAt(face, 16, 16);
+  };
+  const [sunlit, shaded] = [await contrastOn(7), await contrastOn(-7)];
+  expect(shaded).toBeGreaterThan(10);
+  expect(sunlit).toBeGreaterThan(0.8 * shaded);
+});
+
 test('the detail slider sets how strongly a ditch shows', async () => {
   const field = surveyOf(32, 1, x => 50 + ditchM(x - 16) / 2);
   const greys: number[] = [];
