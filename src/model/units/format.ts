@@ -39,6 +39,6 @@ export const formatDuration = (milliseconds: number) => {
 
 export const formatBytes = (bytes: number) => {
   if (bytes < 1e6) return `${grouped(bytes / 1e3)} kB`;
-  if (bytes < 1e9) return `${grouped(bytes / 1e6, 1)} MB`;
+  if (bytes < 1e9) return `${grouped(bytes / 1e6, bytes < 1e8 ? 1 : 0)} MB`;
   return `${grouped(bytes / 1e9, 1)} GB`;
 };
