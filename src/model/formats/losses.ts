@@ -2,8 +2,10 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {GARMIN_COLOURS} from '@/model/formats/garminColours';
 import {gdbSeconds, ICONS} from '@/model/formats/gdb/layout';
 import {waypointKey} from '@/model/formats/gdb/writeGdb';
+import {OTHER_LISTS_KEY} from '@/model/formats/geojson/properties';
 import {CARRIED_KEY} from '@/model/formats/gpx/carried';
 import {CONTROL_CHARACTERS} from '@/model/formats/output';
+import {shownProperties} from '@/model/formats/shownProperties';
 import type {ExportChoice, Format, LinePoint} from '@/model/formats/types';
 import type {Item, Photo} from '@/model/records/types';
 
@@ -69,7 +71,8 @@ export const findLosses = async (items: Item[], photos: Photo[], job?: Job) => {
     shapes: item => item.kind === 'shape',
     photos: item => photographed.has(item.id),
     properties: item =>
-      Object.keys(item.properties ?? {}).some(key => key !== CARRIED_KEY),
+      shownProperties(item.properties).length > 0 ||
+      item.properties?.[OTHER_LISTS_KEY],
     links: item => item.properties?.[CARRIED_KEY],
     control_characters: item =>
       hasControls(item.name + item.note) ||

@@ -4,7 +4,7 @@ import {UserError} from '@/model/errors/UserError';
 import {faultAt} from '@/model/formats/faults';
 import type {Pace} from '@/model/formats/types';
 
-const CHUNK_BYTES = 16_384;
+const CHUNK_BYTES = 4096;
 
 export type TextPlace = {line: number; column: number};
 const START: TextPlace = {line: 1, column: 1};

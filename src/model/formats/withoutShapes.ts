@@ -1,37 +1,46 @@
 import type {Position} from 'geojson';
 
 import type {Entry} from '@/model/formats/arrange';
+import {inBatches} from '@/model/formats/output';
+import type {Pace} from '@/model/formats/types';
 import {pathsOf} from '@/model/records/geometry';
-import type {Point, Route, Shape, Track} from '@/model/records/types';
+import type {
+  Point,
+  Route,
+  Shape,
+  Track,
+  TrackPoint,
+} from '@/model/records/types';
 
 export const placeOfPosition = ([lon, lat, ele]: Position) =>
   ele === undefined ? {lat, lon} : {lat, lon, ele};
 
-const splitShape = (shape: Shape): (Point | Track)[] => {
-  const paths = pathsOf(shape.geometry);
-  const spots = paths.flatMap(p => (p.role === 'points' ? p.positions : []));
-  const lines = paths.flatMap(p => (p.role === 'points' ? [] : [p.positions]));
-  const points = lines.flatMap((line, segment) =>
-    line.map(position => ({...placeOfPosition(position), segment})),
-  );
+const splitShape = async (shape: Shape, pace: Pace) => {
+  const spots: Point[] = [];
+  const points: TrackPoint[] = [];
+  let segment = 0;
+  for (const {role, positions} of pathsOf(shape.geometry)) {
+    await inBatches(positions, pace, batch => {
+      for (const place of batch.map(placeOfPosition)) {
+        if (role === 'points') spots.push({...shape, kind: 'point', ...place});
+        else points.push({...place, segment});
+      }
+    });
+    if (role !== 'points') segment++;
+  }
   const track: Track = {...shape, kind: 'track', state: 'done', points};
-  return [
-    ...spots.map((spot): Point => ({
-      ...shape,
-      kind: 'point',
-      ...placeOfPosition(spot),
-    })),
-    ...(points.length > 0 ? [track] : []),
-  ];
+  return points.length > 0 ? [...spots, track] : spots;
 };
 
 /** For formats with no shapes: lines and outlines become tracks. */
-export const withoutShapes = (entries: Entry[]) => {
+export const withoutShapes = async (entries: Entry[], pace: Pace) => {
   const points: Entry<Point>[] = [];
   const routes: Entry<Route>[] = [];
   const tracks: Entry<Track>[] = [];
   for (const {item: whole, extras} of entries) {
-    for (const item of whole.kind === 'shape' ? splitShape(whole) : [whole]) {
+    const items =
+      whole.kind === 'shape' ? await splitShape(whole, pace) : [whole];
+    for (const item of items) {
       if (item.kind === 'point') points.push({item, extras});
       else if (item.kind === 'route') routes.push({item, extras});
       else tracks.push({item, extras});

@@ -144,7 +144,7 @@ export const waypointKey = ({name, lat, lon, ele, time}: RoutePoint) =>
 
 /** Writes version 3, the first that holds Japanese. */
 export const writeGdb = async ({entries}: Arrangement, pace: Pace) => {
-  const {points, routes, tracks} = withoutShapes(entries);
+  const {points, routes, tracks} = await withoutShapes(entries, pace);
   const out = fieldWriter();
   writeHeader(out);
 
@@ -158,9 +158,10 @@ export const writeGdb = async ({entries}: Arrangement, pace: Pace) => {
     written.set(waypointKey(point), id);
     return id;
   };
-  await inBatches(points, pace, batch =>
-    batch.forEach(({item}) => addWaypoint(item, USER_CLASS)),
-  );
+  for (const {item} of points) {
+    addWaypoint(item, USER_CLASS);
+    await pace();
+  }
 
   const legsByRoute = [];
   for (const {item} of routes) {

@@ -1,3 +1,4 @@
+import {findLosses} from '@/model/formats/losses';
 import {shownProperties} from '@/model/formats/shownProperties';
 import {ofKind, read, refusalOf, write} from '@testing/formats';
 
@@ -118,6 +119,15 @@ it('lists the attributes that are not shown as a name, note or style', async () 
     {name: 'lot', text: '{"n":1}'},
     {name: 'ID', text: '7'},
   ]);
+});
+
+it('warns that GPX loses attributes only where there are some', async () => {
+  const lossesOf = async (properties: object) => {
+    const items = await read(collection([feature(SPOT, properties)]));
+    return (await findLosses(items, []))({format: 'gpx', isZip: false});
+  };
+  expect(await lossesOf({name: 'A', 'marker-color': 'red'})).toEqual([]);
+  expect(await lossesOf({name: 'A', code: 7})).toEqual(['properties']);
 });
 
 it('writes edits over the properties that they came from, but never as markup', async () => {

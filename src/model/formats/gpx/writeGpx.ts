@@ -124,12 +124,15 @@ const trackPoint = (point: LinePoint) =>
   );
 
 export const writeGpx = async ({folders, entries}: Arrangement, pace: Pace) => {
-  const {points, routes, tracks, count} = withoutShapes(entries);
+  const {points, routes, tracks, count} = await withoutShapes(entries, pace);
   const {write, writeEach, bytes} = createTextOutput(pace);
-  let done = points.length;
+  let done = 0;
 
   write(HEADER);
-  await writeEach(points, waypoint);
+  for (const point of points) {
+    write(waypoint(point));
+    await pace(++done / count);
+  }
   for (const route of routes) {
     write(`<rte>${heading(route)}\n`);
     await writeEach(legsOf(route.item.points), routePoint);
