@@ -47,8 +47,8 @@ export type Lettering = {
 
 /** The middle of a line of text lies this many sizes over its baseline. */
 const MIDDLE = 0.36;
-/** Each stream is compressed in one go, so a long one would hold the thread. */
-const OPERATORS_PER_STREAM = 200;
+/** A stream is copied into the file in one go, so a long one would hold the thread. */
+const STREAM_CHARACTERS = 30_000;
 const POINTS_AT_ONCE = 100;
 
 /**
@@ -144,18 +144,24 @@ export const createPen = (page: PDFPage, typeface: Typeface) => {
       waiting.push(() => [...inked(ink), ...letters(TextRenderingMode.Fill)]);
     },
 
+    /** Compressing the marks would double the time, and save little beside the pictures. */
     flush: async (pace: () => Promise<void>) => {
-      let count = 0;
-      for (const operatorsOf of waiting.splice(0)) {
-        const operators = operatorsOf();
-        page.pushOperators(...operators);
-        count += operators.length;
-        if (count < OPERATORS_PER_STREAM) continue;
-        // This starts a new stream, in which a path carries on.
-        page.resetPosition();
-        count = 0;
+      const {context} = page.doc;
+      let content = '';
+      for (const [index, operatorsOf] of waiting.entries()) {
+        content += `${operatorsOf().join('\n')}\n`;
+        if (
+          content.length > STREAM_CHARACTERS ||
+          index === waiting.length - 1
+        ) {
+          page.node.addContentStream(context.register(context.stream(content)));
+          content = '';
+        }
         await pace();
       }
+      waiting.length = 0;
+      // What the page draws next then goes in a stream after these.
+      page.resetPosition();
     },
   };
 };
