@@ -52,7 +52,7 @@ export const PrintScreen = () => {
   const isBarred = forbidden.length > 0;
 
   return (
-    <Screen title={t('print.title')}>
+    <Screen hasMap title={t('print.title')}>
       <AppMap ref={map} start={start} onMove={setCamera} onSettle={setCamera}>
         <SheetFrame sheet={sheet} camera={camera} />
       </AppMap>

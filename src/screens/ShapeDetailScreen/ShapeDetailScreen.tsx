@@ -22,7 +22,10 @@ const ShapeDetail = ({shape}: {shape: Shape}) => {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const scene = useItemFeatures(viewport, shape.id);
   return (
-    <Screen title={itemName(shape)} actions={<DetailActions item={shape} />}>
+    <Screen
+      hasMap
+      title={itemName(shape)}
+      actions={<DetailActions item={shape} />}>
       <FramedMap itemId={shape.id} scene={scene} onSettle={setViewport} />
       <MapPanel>
         {!!shape.note && (

@@ -53,6 +53,7 @@ export const SightScreen = () => {
 
   return (
     <Screen
+      hasMap
       title={t('tools.sight.title')}
       actions={<PathActions path={path} onChange={setTapped} />}>
       <PathMap

@@ -29,6 +29,7 @@ export const SimulationScreen = () => {
 
   return (
     <Screen
+      hasMap
       title={t('tools.simulation.title')}
       actions={!isSea && <PathActions path={path} onChange={setTapped} />}>
       <PathMap
