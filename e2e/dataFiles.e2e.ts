@@ -79,9 +79,14 @@ test('a bad or cancelled import saves nothing, and a GPX with two tracks shows b
 });
 
 test('export keeps folders, or says that it cannot', async ({page}) => {
-  const content = zipSync({'2026/春/walk.gpx': Buffer.from(TWO_TRACKS)});
-  expect(await importFile(page, {name: 'old.zip', content})).toContain(
-    '2 folders',
+  const content = zipSync({
+    '2026/春/walk.gpx': Buffer.from(TWO_TRACKS),
+    '2026/run.fit': Buffer.from('.FIT'),
+  });
+  const outcome = await importFile(page, {name: 'old.zip', content});
+  expect(outcome).toContain('2 folders');
+  expect(outcome).toMatch(
+    /1 file in another format was left out\s+2026\/run\.fit/,
   );
 
   const items = await read((await exportAll(page, 'GPX')).bytes);

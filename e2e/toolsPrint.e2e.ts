@@ -130,12 +130,16 @@ test.describe('measured with poppler', () => {
   }
 });
 
-test('a sheet with missing tiles is printed only after a warning', async ({
+test('a sheet with missing tiles or letters is printed only after a warning', async ({
   page,
   network,
 }) => {
   network.isCut = true;
   await openApp(page, TAKAO);
+  await openTab(page, 'Data');
+  const content = `<gpx><wpt lat="${TAKAO.lat}" lon="${TAKAO.lon}"><name>𠮷田</name></wpt></gpx>`;
+  await importFile(page, {name: 'hut.gpx', content});
+  await openTab(page, 'Map');
   await openPrint(page);
   // With pop-ups blocked, the file for the browser's viewer is saved instead.
   await page.evaluate('window.open = url => void (window.asked = url)');
@@ -143,6 +147,7 @@ test('a sheet with missing tiles is printed only after a warning', async ({
   await expect(page.getByText('Hatched areas have no map.')).toBeVisible(
     PATIENT,
   );
+  await expect(page.getByText('The print font has no 𠮷.')).toBeVisible();
   const {bytes} = await downloadedBy(page, () =>
     button(page, 'Continue').click(),
   );

@@ -34,7 +34,8 @@ export const importFile = async (
 ) => {
   await pickForImport(page, file);
   const outcome = page.getByTestId('import-outcome');
-  const text = await outcome.innerText(PATIENT);
+  await outcome.waitFor(PATIENT);
+  const text = await page.getByRole('dialog').innerText();
   await page.getByTestId(`import-${then}`).click();
   await expect(outcome).toBeHidden();
   return text;

@@ -3,35 +3,9 @@ import {PNG} from 'pngjs';
 
 import {declinationDeg} from '@/model/geo/declination';
 import {SAMPLE_ISLAND, SAMPLE_PEAKS} from '@/model/sample/island';
-import {
-  button,
-  mapIsDrawn,
-  mapPixels,
-  openApp,
-  openTool,
-  pressMap,
-  TAKAO,
-  withMap,
-} from '@e2e/support/app';
+import {button, openTool, TAKAO} from '@e2e/support/app';
 import {expect, needsSharedData, test} from '@e2e/support/test';
-
-const SLOW = {timeout: 90_000};
-
-/** For tests that read no terrain off the map: it is slow on a software GPU. */
-const openPlainMap = async (page: Page, view: typeof TAKAO) => {
-  await page.addInitScript(() => {
-    localStorage['state.1.layers'] = '{"baseId":"gsi-std"}';
-  });
-  await openApp(page, view);
-};
-
-const choose = (page: Page, name: string) =>
-  page.getByRole('radio', {name, exact: true}).click();
-
-const numbersIn = (text: string | null) =>
-  (text?.replace(/,/g, '').match(/[−-]?\d+(\.\d+)?/g) ?? []).map(word =>
-    Number(word.replace('−', '-')),
-  );
+import {numbersIn, openPlainMap, shareOf, SLOW} from '@e2e/support/tools';
 
 /** Taps the slider near the value, then steps the rest of the way. */
 const slideTo = async (
@@ -98,28 +72,6 @@ const expectNoOverlap = async (page: Page) => {
   expect(clashes).toEqual([]);
 };
 
-const shareOf = (
-  {data}: PNG,
-  matches: (red: number, green: number, blue: number) => boolean,
-) => {
-  let count = 0;
-  for (let at = 0; at < data.length; at += 4) {
-    if (matches(data[at], data[at + 1], data[at + 2])) count++;
-  }
-  return count / (data.length / 4);
-};
-
-const markedPlace = (page: Page, label: string) =>
-  withMap(
-    page,
-    async (map, wanted) => {
-      const {features} = await map.getSource('tool-pins').getData();
-      return features.find((pin: any) => pin.properties.label === wanted)
-        ?.geometry.coordinates;
-    },
-    label,
-  );
-
 test('the sample island has a panorama with no network', async ({
   page,
   network,
@@ -154,60 +106,8 @@ test('the sample island has a panorama with no network', async ({
   );
 });
 
-test('with no stored heights, no tool gives an answer', async ({
-  page,
-  network,
-}) => {
-  network.isCut = true;
-  const offline = page.getByText('Elevation not available offline here');
-  await openPlainMap(page, TAKAO);
-  await openTool(page, 'Line of sight');
-  await pressMap(page, {lat: 35.622, lon: 139.24});
-  await pressMap(page, {lat: 35.628, lon: 139.247});
-  await expect(page.getByTestId('sight-verdict')).toContainText('Unknown');
-  await button(page, 'Back').click();
-  await openTool(page, 'Panorama');
-  await expect(offline.last()).toBeVisible();
-  await expect(page.getByTestId('panorama')).toBeHidden();
-});
-
 test.describe('on real ground', () => {
   needsSharedData();
-
-  test('a ridge blocks the line of sight and is marked @acceptance-08', async ({
-    page,
-  }) => {
-    await openPlainMap(page, TAKAO);
-    await openTool(page, 'Line of sight');
-    await pressMap(page, {lat: 35.6202, lon: TAKAO.lon});
-    await pressMap(page, {lat: 35.6302, lon: TAKAO.lon});
-    const verdict = page.getByTestId('sight-verdict');
-    await expect(verdict).toContainText('Blocked');
-    await expect(page.getByText('Heights: 10 m mesh')).toBeVisible();
-    await expect(
-      page.getByTestId('profile-chart').locator('circle'),
-    ).toHaveCount(1);
-    await expect
-      .poll(async () => (await markedPlace(page, '!'))?.[1])
-      .toBeCloseTo(TAKAO.lat, 3);
-    await mapIsDrawn(page);
-
-    await page.getByLabel('Eye height (m)').fill('300');
-    await page.getByLabel('Target height (m)').fill('300');
-    await expect(verdict).toContainText('Visible');
-
-    await page.getByLabel('Target height (m)').fill('2');
-    await choose(page, 'Visibility map');
-    await expect(page.getByText('Hidden', {exact: true})).toBeVisible(SLOW);
-    await mapIsDrawn(page);
-    const pixels = await mapPixels(page);
-    expect(shareOf(pixels, (red, _, blue) => red > blue + 90)).toBeGreaterThan(
-      0.05,
-    );
-    expect(
-      shareOf(pixels, (red, _, blue) => blue > red && blue < 140),
-    ).toBeGreaterThan(0.1);
-  });
 
   test('from Takao, names follow the compass and the sun sets over Fuji @acceptance-09', async ({
     page,
@@ -299,72 +199,5 @@ test.describe('on real ground', () => {
     // The Karwendel's highest summits stand behind the Nordkette.
     expect(named).not.toContain('Birkkarspitze');
     expect(named).not.toContain('Olperer');
-  });
-
-  test('a profile past Tokyo Station shows its buildings', async ({page}) => {
-    await openPlainMap(page, {lat: 35.6812, lon: 139.765, zoom: 14});
-    await openTool(page, 'Profile');
-    await pressMap(page, {lat: 35.6815, lon: 139.761});
-    await pressMap(page, {lat: 35.6808, lon: 139.77});
-    await expect(
-      page.getByRole('img', {name: 'Profile of the ground and buildings'}),
-    ).toBeVisible();
-    const [roofM] = numbersIn(
-      await page.getByTestId('profile-roof').textContent(),
-    );
-    const [groundM] = numbersIn(
-      await page.getByTestId('profile-ground').textContent(),
-    );
-    await expect
-      .poll(() =>
-        withMap(page, map =>
-          map.getLayer('buildings')
-            ? map.queryRenderedFeatures({layers: ['buildings']}).length
-            : 0,
-        ),
-      )
-      .toBeGreaterThan(50);
-    expect(roofM).toBeGreaterThan(140);
-    expect(groundM).toBeLessThan(10);
-    await expect(page.getByText('Buildings: Project PLATEAU')).toBeVisible();
-  });
-
-  test('the sea rises under the finger, and a drone clears the hill', async ({
-    page,
-  }) => {
-    const wet = async () =>
-      shareOf(await mapPixels(page), (red, _, blue) => blue > red + 70);
-    await openPlainMap(page, {lat: 35.315, lon: 139.5, zoom: 12});
-    await openTool(page, 'Simulation');
-    await mapIsDrawn(page);
-    const atFirst = await wet();
-
-    const slider = (await page.getByRole('slider').boundingBox())!;
-    const y = slider.y + slider.height / 2;
-    await page.mouse.move(slider.x + slider.width * 0.2, y);
-    await page.mouse.down();
-    await page.mouse.move(slider.x + slider.width * 0.5, y, {steps: 3});
-    await expect.poll(wet).toBeGreaterThan(atFirst + 0.1);
-    const previewed = await wet();
-    await page.mouse.up();
-    await expect
-      .poll(() =>
-        withMap(page, map =>
-          map.getPaintProperty('tool-overlay', 'raster-opacity'),
-        ),
-      )
-      .toBe(1);
-    await mapIsDrawn(page);
-    expect(await wet()).toBeCloseTo(previewed, 1);
-
-    await choose(page, 'Drone');
-    await pressMap(page, {lat: 35.3095, lon: 139.495});
-    await pressMap(page, {lat: 35.32, lon: 139.51});
-    const ceiling = page.getByTestId('drone-ceiling');
-    const [neededM] = numbersIn(await ceiling.textContent());
-    expect(neededM).toBeGreaterThan(50);
-    await page.getByLabel('Clearance (m)').fill('50');
-    await expect(ceiling).toHaveText(`${neededM + 20} m`);
-    await mapIsDrawn(page);
   });
 });

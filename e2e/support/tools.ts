@@ -1,0 +1,33 @@
+import type {Page} from '@playwright/test';
+import type {PNG} from 'pngjs';
+
+import {openApp, type TAKAO} from '@e2e/support/app';
+
+export const SLOW = {timeout: 90_000};
+
+/** For tests that read no terrain off the map: it is slow on a software GPU. */
+export const openPlainMap = async (page: Page, view: typeof TAKAO) => {
+  await page.addInitScript(() => {
+    localStorage['state.1.layers'] = '{"baseId":"gsi-std"}';
+  });
+  await openApp(page, view);
+};
+
+export const choose = (page: Page, name: string) =>
+  page.getByRole('radio', {name, exact: true}).click();
+
+export const numbersIn = (text: string | null) =>
+  (text?.replace(/,/g, '').match(/[−-]?\d+(\.\d+)?/g) ?? []).map(word =>
+    Number(word.replace('−', '-')),
+  );
+
+export const shareOf = (
+  {data}: PNG,
+  matches: (red: number, green: number, blue: number) => boolean,
+) => {
+  let count = 0;
+  for (let at = 0; at < data.length; at += 4) {
+    if (matches(data[at], data[at + 1], data[at + 2])) count++;
+  }
+  return count / (data.length / 4);
+};

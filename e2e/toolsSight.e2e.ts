@@ -1,0 +1,114 @@
+import type {Page} from '@playwright/test';
+
+import {
+  button,
+  mapIsDrawn,
+  mapPixels,
+  openTool,
+  pressMap,
+  TAKAO,
+  withMap,
+} from '@e2e/support/app';
+import {expect, needsSharedData, test} from '@e2e/support/test';
+import {
+  choose,
+  numbersIn,
+  openPlainMap,
+  shareOf,
+  SLOW,
+} from '@e2e/support/tools';
+
+const markedPlace = (page: Page, label: string) =>
+  withMap(
+    page,
+    async (map, wanted) => {
+      const {features} = await map.getSource('tool-pins').getData();
+      return features.find((pin: any) => pin.properties.label === wanted)
+        ?.geometry.coordinates;
+    },
+    label,
+  );
+
+test('with no stored heights, no tool gives an answer', async ({
+  page,
+  network,
+}) => {
+  network.isCut = true;
+  const offline = page.getByText('Elevation not available offline here');
+  await openPlainMap(page, TAKAO);
+  await openTool(page, 'Line of sight');
+  await pressMap(page, {lat: 35.622, lon: 139.24});
+  await pressMap(page, {lat: 35.628, lon: 139.247});
+  await expect(page.getByTestId('sight-verdict')).toContainText('Unknown');
+  await button(page, 'Back').click();
+  await openTool(page, 'Panorama');
+  await expect(offline.last()).toBeVisible();
+  await expect(page.getByTestId('panorama')).toBeHidden();
+});
+
+test.describe('on real ground', () => {
+  needsSharedData();
+
+  test('a ridge blocks the line of sight and is marked @acceptance-08', async ({
+    page,
+  }) => {
+    await openPlainMap(page, TAKAO);
+    await openTool(page, 'Line of sight');
+    await pressMap(page, {lat: 35.6202, lon: TAKAO.lon});
+    await pressMap(page, {lat: 35.6302, lon: TAKAO.lon});
+    const verdict = page.getByTestId('sight-verdict');
+    await expect(verdict).toContainText('Blocked');
+    await expect(page.getByText('Heights: 10 m mesh')).toBeVisible();
+    await expect(
+      page.getByTestId('profile-chart').locator('circle'),
+    ).toHaveCount(1);
+    await expect
+      .poll(async () => (await markedPlace(page, '!'))?.[1])
+      .toBeCloseTo(TAKAO.lat, 3);
+    await mapIsDrawn(page);
+
+    await page.getByLabel('Eye height (m)').fill('300');
+    await page.getByLabel('Target height (m)').fill('300');
+    await expect(verdict).toContainText('Visible');
+
+    await page.getByLabel('Target height (m)').fill('2');
+    await choose(page, 'Visibility map');
+    await expect(page.getByText('Hidden', {exact: true})).toBeVisible(SLOW);
+    await mapIsDrawn(page);
+    const pixels = await mapPixels(page);
+    expect(shareOf(pixels, (red, _, blue) => red > blue + 90)).toBeGreaterThan(
+      0.05,
+    );
+    expect(
+      shareOf(pixels, (red, _, blue) => blue > red && blue < 140),
+    ).toBeGreaterThan(0.1);
+  });
+
+  test('a profile past Tokyo Station shows its buildings', async ({page}) => {
+    await openPlainMap(page, {lat: 35.6812, lon: 139.765, zoom: 14});
+    await openTool(page, 'Profile');
+    await pressMap(page, {lat: 35.6815, lon: 139.761});
+    await pressMap(page, {lat: 35.6808, lon: 139.77});
+    await expect(
+      page.getByRole('img', {name: 'Profile of the ground and buildings'}),
+    ).toBeVisible();
+    const [roofM] = numbersIn(
+      await page.getByTestId('profile-roof').textContent(),
+    );
+    const [groundM] = numbersIn(
+      await page.getByTestId('profile-ground').textContent(),
+    );
+    await expect
+      .poll(() =>
+        withMap(page, map =>
+          map.getLayer('buildings')
+            ? map.queryRenderedFeatures({layers: ['buildings']}).length
+            : 0,
+        ),
+      )
+      .toBeGreaterThan(50);
+    expect(roofM).toBeGreaterThan(140);
+    expect(groundM).toBeLessThan(10);
+    await expect(page.getByText('Buildings: Project PLATEAU')).toBeVisible();
+  });
+});
