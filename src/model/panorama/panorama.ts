@@ -3,6 +3,7 @@ import {partOf} from '@/model/async/partOf';
 import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {loadPeaks, type Peak} from '@/model/landmarks/peaks';
+import {settleCloseCalls} from '@/model/panorama/closeCalls';
 import {
   PANORAMA_REACH,
   sweepHorizon,
@@ -57,12 +58,19 @@ export const buildPanorama = async (
     ...[...named.peaks, ...SAMPLE_PEAKS].map(as('peak')),
     ...points.map(as('point')),
   ];
-  const sightings = await sightLandmarks(
+  const likely = await sightLandmarks(
     around,
     horizon,
     eyeM,
     landmarks,
     partOf(job, 0.95, 1),
+  );
+  const sightings = await settleCloseCalls(
+    ports.elevation,
+    around,
+    eyeM,
+    likely,
+    job,
   );
   return {
     centre,

@@ -6,7 +6,8 @@ import {
   MoonPhase,
   Observer,
 } from 'astronomy-engine';
-import {addMinutes, startOfDay} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {startOfDay} from 'date-fns/startOfDay';
 
 import {createPacer, type Job} from '@/model/async/pacer';
 import type {LatLon} from '@/model/geo/types';
