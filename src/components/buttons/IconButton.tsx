@@ -39,7 +39,7 @@ export const IconButton = ({
       style={({pressed}) => [
         styles.button,
         isOn && styles.on,
-        pressed && styles.pressed,
+        pressed && (isOn ? styles.pressedOn : styles.pressed),
         disabled && styles.disabled,
       ]}>
       <Icon name={icon} color={isOn ? colors.surface : (color ?? inherited)} />
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   },
   on: {backgroundColor: colors.primary},
   pressed: {backgroundColor: colors.pressed},
+  pressedOn: {backgroundColor: colors.primaryDark},
   disabled: {opacity: 0.38},
 });

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   below: {maxHeight: '55%', borderTopWidth: 1},
-  beside: {width: SIDE_PANEL_WIDTH, borderLeftWidth: 1},
+  beside: {width: SIDE_PANEL_WIDTH, maxWidth: '52%', borderLeftWidth: 1},
   content: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePreventRemove} from '@react-navigation/native';
 
 import {IconButton} from '@/components/buttons/IconButton';
+import {MapButton} from '@/components/buttons/MapButton';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {BasisNote} from '@/components/tools/BasisNote';
@@ -43,6 +44,7 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
   const panorama = work.value;
   const sky = useSky(spot.centre, time);
   const gaze = useGaze(spot.centre, panorama);
+  const [isFull, setIsFull] = useState(false);
 
   return (
     <Screen
@@ -68,34 +70,45 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
         </>
       }>
       {panorama ? (
-        <Outlook panorama={panorama} sky={sky} gaze={gaze} />
+        <Outlook panorama={panorama} sky={sky} gaze={gaze}>
+          <MapButton
+            icon="fullscreen"
+            label={t('tools.panorama.fill_screen')}
+            isOn={isFull}
+            onPress={() => setIsFull(!isFull)}
+          />
+        </Outlook>
       ) : (
         <View style={styles.waiting}>
           <WorkStatus work={work} />
         </View>
       )}
-      <MapPanel>
-        <GapBanner work={work} message={t('tools.panorama.gaps')} />
-        <TimeControls
-          time={time}
-          onChange={onTime}
-          sky={sky}
-          onLook={gaze.lookAt}
-        />
-        {panorama && (
-          <BasisNote
-            basis={panorama.basis}
-            more={[
-              t('tools.panorama.eye', {
-                height: formatHeight(panorama.eyeM, units),
-              }),
-              t('tools.panorama.bare'),
-              ...(panorama.lacksNames ? [t('tools.panorama.lacks_names')] : []),
-              t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
-            ].join(' ')}
+      {!isFull && (
+        <MapPanel>
+          <GapBanner work={work} message={t('tools.panorama.gaps')} />
+          <TimeControls
+            time={time}
+            onChange={onTime}
+            sky={sky}
+            onLook={gaze.lookAt}
           />
-        )}
-      </MapPanel>
+          {panorama && (
+            <BasisNote
+              basis={panorama.basis}
+              more={[
+                t('tools.panorama.eye', {
+                  height: formatHeight(panorama.eyeM, units),
+                }),
+                t('tools.panorama.bare'),
+                ...(panorama.lacksNames
+                  ? [t('tools.panorama.lacks_names')]
+                  : []),
+                t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
+              ].join(' ')}
+            />
+          )}
+        </MapPanel>
+      )}
     </Screen>
   );
 };

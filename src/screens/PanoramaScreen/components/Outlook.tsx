@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {MapButton} from '@/components/buttons/MapButton';
+import {MapCorner} from '@/components/map/overlays/MapCorner';
 import {Banner} from '@/components/messages/Banner';
 import {ShaderView} from '@/components/tools/ShaderView';
 import type {Panorama} from '@/model/panorama/panorama';
@@ -20,10 +21,15 @@ import {spacing, TOUCH_TARGET} from '@/theme';
 const SCALES = [3, 5, 8, 13, 20, 32];
 const FIRST_SCALE = 2;
 
-type Props = {panorama: Panorama; sky: Sky; gaze: Gaze};
+type Props = {
+  panorama: Panorama;
+  sky: Sky;
+  gaze: Gaze; /** More MapButtons. */
+  children?: ReactNode;
+};
 
 /** The sky, the ridges in front of it, and the names over both. */
-export const Outlook = ({panorama, sky, gaze}: Props) => {
+export const Outlook = ({panorama, sky, gaze, children}: Props) => {
   const {t} = useTranslation();
   const [size, setSize] = useState<{width: number; height: number}>();
   const [scale, setScale] = useState(FIRST_SCALE);
@@ -56,7 +62,7 @@ export const Outlook = ({panorama, sky, gaze}: Props) => {
           </>
         )}
       </View>
-      <View style={styles.zoom}>
+      <MapCorner>
         <MapButton
           icon="zoom-in"
           label={t('tools.panorama.zoom_in')}
@@ -69,7 +75,8 @@ export const Outlook = ({panorama, sky, gaze}: Props) => {
           disabled={scale === 0}
           onPress={() => zoom(-1)}
         />
-      </View>
+        {children}
+      </MapCorner>
       <View style={styles.notice}>
         {gaze.isFollowing && !gaze.isHeldUp && (
           <Banner tone="info" message={t('tools.panorama.hold_up')} />
@@ -92,12 +99,6 @@ export const Outlook = ({panorama, sky, gaze}: Props) => {
 const styles = StyleSheet.create({
   outlook: {flex: 1},
   scene: {flex: 1, overflow: 'hidden', userSelect: 'none'},
-  zoom: {
-    position: 'absolute',
-    right: spacing.sm,
-    top: spacing.sm,
-    gap: spacing.sm,
-  },
   notice: {
     position: 'absolute',
     top: spacing.sm,

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {addDays, differenceInCalendarDays, format, set} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {set} from 'date-fns/set';
 
 import {IconButton} from '@/components/buttons/IconButton';
 import {Icon, type IconName} from '@/components/icons/Icon';

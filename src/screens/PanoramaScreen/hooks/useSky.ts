@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 
-import {startOfDay} from 'date-fns';
+import {startOfDay} from 'date-fns/startOfDay';
 
 import {useAsync} from '@/hooks/useAsync';
 import type {Job} from '@/model/async/pacer';
