@@ -1,8 +1,9 @@
-import {expect, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 
-import {button, openTab} from '@e2e/support/app';
+import {button, expect, openTab, pressMap, TAKAO} from '@e2e/support/app';
 
 export const DOWNLOAD_TIMEOUT_MS = 240_000;
+export const EMPTY_SURVEYS = /\/dem(1a|5b|5c)_png\//;
 
 /** Opens the block picker on the four blocks around the map's centre. */
 export const openBlockPicker = async (page: Page) => {
@@ -24,8 +25,48 @@ export const downloadCompletes = (page: Page) =>
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
 
+/**
+ * Until the page is loaded again, it answers by itself for the surveys of which
+ * the mirror has nothing. They are most of a download's requests, and its time.
+ */
+export const skipEmptySurveys = (page: Page) =>
+  page.evaluate(pattern => {
+    const realFetch = fetch;
+    window.fetch = async (address, options) =>
+      pattern.test(`${address}`)
+        ? new Response(null, {status: 404})
+        : realFetch(address, options);
+  }, EMPTY_SURVEYS);
+
+export const startTakaoDownload = async (page: Page) => {
+  await skipEmptySurveys(page);
+  await openBlockPicker(page);
+  await pressMap(page, TAKAO);
+  await expect(page.getByLabel('Blocks: 1')).toBeVisible();
+  await startLightDownload(page);
+};
+
+export const chooseOption = async (page: Page, name: string) => {
+  await button(page, /^Options for/).click();
+  await button(page, name).click();
+};
+
+export const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', {name}).click();
+
+export const clearCache = async (page: Page) => {
+  await openTab(page, 'Downloads');
+  await openTab(page, 'Settings');
+  await expect(page.getByTestId('cache-size')).toContainText('of 2.0 GB');
+  if (await button(page, 'Clear cache').isDisabled()) return;
+  await button(page, 'Clear cache').click();
+  await confirm(page, 'Clear cache');
+  await expect(page.getByTestId('cache-size')).toHaveText(/cache0 kB of/);
+};
+
 /** Downloads the four blocks around the map's centre, and returns to the map. */
 export const downloadAreaInView = async (page: Page) => {
+  await skipEmptySurveys(page);
   await openBlockPicker(page);
   await startLightDownload(page);
   await downloadCompletes(page);
@@ -50,7 +91,7 @@ export const storedTiles = async (page: Page) =>
     const digests: Record<string, string> = {};
     for (const [at, path] of paths.result.entries()) {
       const digest = await crypto.subtle.digest('SHA-1', contents.result[at]);
-      digests[String(path)] = new Uint32Array(digest).join();
+      digests[String(path)] = new Uint8Array(digest).join();
     }
     return digests;
   });

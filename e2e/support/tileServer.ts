@@ -29,10 +29,11 @@ export const FAULTS = {
   dropped: response => response.destroy(),
 } satisfies Record<string, Fault>;
 
-/**
- * Serves the mirror over real HTTP, with one real tile at every address of the
- * standard map, and sends the page's tile requests to it.
- */
+/** The mirror, with one real tile at every address of the standard map. */
+export const readTile = (url: string) =>
+  readMirror(url.includes('/std/') ? SAMPLE_MAP_TILE : url);
+
+/** Serves those tiles over real HTTP, and sends the page's requests to it. */
 export const startTileServer = async (context: BrowserContext) => {
   const server = {
     fault: null as Fault | null,
@@ -46,10 +47,7 @@ export const startTileServer = async (context: BrowserContext) => {
     createServer(async (request, response) => {
       const url = `https:/${request.url}`;
       server.requests.push(url);
-      const [body] = await Promise.all([
-        readMirror(url.includes('/std/') ? SAMPLE_MAP_TILE : url),
-        server.onRequest(),
-      ]);
+      const [body] = await Promise.all([readTile(url), server.onRequest()]);
       const {fault} = server;
       response.setHeader('access-control-allow-origin', '*');
       response.setHeader('access-control-expose-headers', 'retry-after');

@@ -1,0 +1,81 @@
+import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
+import {button, moveMap, openTab, pressMap, TAKAO} from '@e2e/support/app';
+import {
+  chooseOption,
+  damageTile,
+  DOWNLOAD_TIMEOUT_MS,
+  downloadCompletes,
+  openBlockPicker,
+  skipEmptySurveys,
+  storedTiles,
+} from '@e2e/support/downloads';
+import {openStandardMap} from '@e2e/support/standardMap';
+import {expect, needsSharedData} from '@e2e/support/test';
+import {FAULTS, test} from '@e2e/support/tileServer';
+import {importFile} from '@e2e/support/transfer';
+
+needsSharedData();
+
+test('a plan is checked, fetched past a full disk, and mended when damaged', async ({
+  page,
+  server,
+}) => {
+  await openStandardMap(page);
+  await openBlockPicker(page);
+  await moveMap(page, {...TAKAO, zoom: 4});
+  await pressMap(page, {lat: 37, lon: 137});
+  await pressMap(page, {lat: 34, lon: 141});
+  await expect(page.getByText('over the limit of 500,000 tiles')).toBeVisible();
+  await expect(button(page, 'Download')).toBeDisabled();
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Data');
+  await importFile(page, {
+    name: 'plan.gpx',
+    content: `<gpx version="1.1"><rte><name>Ridge</name>
+      <rtept lat="35.617" lon="139.236"/><rtept lat="35.619" lon="139.238"/>
+    </rte></gpx>`,
+  });
+  await page.getByText('Ridge').last().click();
+  await button(page, 'Ready offline?').click();
+  await page.evaluate(quota => {
+    navigator.storage.estimate = async () => ({quota, usage: 0});
+  }, RESERVE_BYTES);
+  await button(page, 'Fetch the gaps').click();
+  await expect(page.getByText('Storage is nearly full').last()).toBeVisible();
+
+  await page.reload();
+  await skipEmptySurveys(page);
+  await openTab(page, 'Downloads');
+  server.fault = (response, body) =>
+    response.req.url?.includes('openfreemap')
+      ? FAULTS.serverError(response)
+      : response.writeHead(body ? 200 : 404).end(body);
+  await button(page, 'Resume').click();
+  await expect(page.getByText('maps and heights are all stored')).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+  server.fault = null;
+  await downloadCompletes(page);
+
+  const whole = await storedTiles(page);
+  const victim = Object.keys(whole).find(path =>
+    path.startsWith('gsi-std/16/'),
+  )!;
+  await damageTile(page, victim);
+  server.requests.length = 0;
+  await button(page, 'Ready offline?').click();
+  await button(page, 'Fetch the gaps').click();
+  await expect
+    .poll(async () => (await storedTiles(page))[victim])
+    .toBe(whole[victim]);
+  await downloadCompletes(page);
+  expect(server.requests.filter(url => url.includes('/std/16/'))).toHaveLength(
+    1,
+  );
+
+  await chooseOption(page, 'Rename');
+  await page.getByLabel('Name', {exact: true}).last().fill('Takao');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', {name: 'Takao'})).toBeVisible();
+});
