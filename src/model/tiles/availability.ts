@@ -23,13 +23,14 @@ export type Verdict = 'serving' | 'gone' | 'unreachable';
 /** A tile known to exist. With its `etag`, asking again costs no body. */
 type Witness = TileNeed & {etag?: string | null};
 
+/** Takes whether the caller is in a hurry. */
+type Hearing = (isUrgent: boolean) => Promise<Verdict>;
+
 type Watch = {
   lastServed?: Witness;
   /** The keys of a few tiles that earlier runs stored. */
   stored?: Promise<string[]>;
   last?: {verdict: Verdict; at: number};
-  /** Takes whether the caller is in a hurry. */
-  check: (isUrgent: boolean) => Promise<Verdict>;
 };
 
 /**
@@ -43,6 +44,13 @@ export const createAvailability = (
 ) => {
   const watches = new Map<string, Watch>();
   const lastOfHost = new Map<string, Witness>();
+  const hearings = new Map<string, Hearing>();
+
+  const watchOf = ({id}: TileSet) => {
+    const watch = watches.get(id) ?? {};
+    watches.set(id, watch);
+    return watch;
+  };
 
   const noteServed = (witness: Witness) => {
     const {set} = witness;
@@ -53,11 +61,11 @@ export const createAvailability = (
   };
 
   const hear = async (
-    witnesses: (Witness | undefined)[],
+    witnesses: Witness[],
     isUrgent: boolean,
   ): Promise<Verdict> => {
     const asked = new Set<string>();
-    for (const {set, tile, etag} of witnesses.filter(each => !!each)) {
+    for (const {set, tile, etag} of witnesses) {
       if (asked.has(storeKey(set, tile))) continue;
       asked.add(storeKey(set, tile));
       const request = {isUrgent, isUncached: true, etag};
@@ -79,33 +87,36 @@ export const createAvailability = (
     );
   };
 
-  const judge = async (set: TileSet, isUrgent: boolean) => {
-    const own = await ownWitnesses(set);
-    const ofHost = () => [
+  const hostWitnesses = async (set: TileSet) =>
+    [
       lastOfHost.get(hostOf(set.tileUrlTemplate)),
       ...hostProbes(set).slice(0, HOST_PROBES_TRIED),
-    ];
-    const verdict = await hear(own.length > 0 ? own : ofHost(), isUrgent);
+    ].filter(witness => !!witness);
+
+  /** Callers share a hearing, but only one that starts after they ask. */
+  const hearingOf = (key: string, witnesses: () => Promise<Witness[]>) => {
+    const hearing =
+      hearings.get(key) ??
+      createBatcher(new PQueue({concurrency: 1}), async (hurries: boolean[]) =>
+        hear(await witnesses(), hurries.includes(true)),
+      );
+    hearings.set(key, hearing);
+    return hearing;
+  };
+
+  const check = async (set: TileSet, isUrgent = false) => {
+    const hasOwn = (await ownWitnesses(set)).length > 0;
+    const verdict = await (
+      hasOwn
+        ? hearingOf(set.id, () => ownWitnesses(set))
+        : hearingOf(hostOf(set.tileUrlTemplate), () => hostWitnesses(set))
+    )(isUrgent);
     watchOf(set).last = {verdict, at: Date.now()};
-    if (verdict === 'gone' && own.length > 0 && !unavailable.has(set.id)) {
+    if (verdict === 'gone' && hasOwn && !unavailable.has(set.id)) {
       unavailable.mark(set.id, true);
     }
     return verdict;
   };
-
-  const watchOf = (set: TileSet): Watch => {
-    const watch = watches.get(set.id) ?? {
-      check: createBatcher(new PQueue({concurrency: 1}), (hurries: boolean[]) =>
-        judge(set, hurries.includes(true)),
-      ),
-    };
-    watches.set(set.id, watch);
-    return watch;
-  };
-
-  /** By a request that is sent after this call. Callers share it. */
-  const check = (set: TileSet, isUrgent = false) =>
-    watchOf(set).check(isUrgent);
 
   const verdictWithin = (set: TileSet, ageMs: number) => {
     const {last} = watchOf(set);

@@ -84,12 +84,15 @@ export const createHosts = (httpGet: HttpGet, stallMs = STALL_MS) => {
           const until = Date.now() + retryDelayMs(response, Date.now());
           host.closedUntil = Math.max(host.closedUntil, until);
         }
+        const {status, headers} = response;
         hear();
+        // Most replies are 404s, whose few bytes the next request need not await.
+        if (status !== 200) resolve({status, headers, body: new Uint8Array()});
         const body = await readBody(response, hear);
         // An aborted body may end as if it were whole.
         if (signal.aborted) return undefined;
         host.isStalling = false;
-        return {status: response.status, headers: response.headers, body};
+        return {status, headers, body};
       };
       void exchange()
         .catch(() => undefined)
