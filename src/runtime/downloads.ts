@@ -1,10 +1,14 @@
+import {areaName, highestIn} from '@/model/downloads/areaName';
 import {createDownloader} from '@/model/downloads/createDownloader';
+import type {DownloadPlan} from '@/model/downloads/types';
 import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {showError} from '@/runtime/notices';
 import {tileDatabase, tiles, tileStore} from '@/runtime/tiles';
+import {newId} from '@/services/ids/newId';
 import {holdAwake} from '@/services/screen/holdAwake';
 import {store, watchState} from '@/store';
 import {listDownloads} from '@/store/downloadsSlice';
+import {i18n} from '@/translations/i18n';
 
 let isHoldingAwake = false;
 
@@ -21,6 +25,20 @@ export const downloader = createDownloader({
     isHoldingAwake = isWanted;
   },
 });
+
+/** An area goes by its coordinates until its highest peak is known. */
+export const downloadArea = async (plan: DownloadPlan) => {
+  const [id, firstName] = [newId(), areaName(plan.blocks)];
+  await downloader.add(id, firstName, plan);
+  const nameByPeak = async () => {
+    const found = await highestIn(tiles, plan.blocks);
+    const job = store.getState().downloads.jobs?.find(each => each.id === id);
+    if (!found || job?.name !== firstName) return;
+    const peak = found.name[i18n.language === 'ja' ? 'ja' : 'en'];
+    await downloader.rename(id, i18n.t('downloads.around', {peak}));
+  };
+  nameByPeak().catch(showError);
+};
 
 /** Called once at start-up. */
 export const startDownloads = () => {

@@ -5,7 +5,6 @@ import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import {canDoWithout} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
-import {formatDuration} from '@/model/units/format';
 import {downloader} from '@/runtime/downloads';
 import {showError} from '@/runtime/notices';
 
@@ -25,7 +24,13 @@ export const JobProgress = ({job, subject}: Props) => {
   const words = [t(`downloads.states.${state}`), `${Math.floor(share * 100)}%`];
   if (subject) words.unshift(subject);
   if (state === 'running' && timeLeftMs) {
-    words.push(t('downloads.time_left', {time: formatDuration(timeLeftMs)}));
+    const minutes = Math.ceil(timeLeftMs / 60_000);
+    const hours = Math.round(minutes / 30) / 2;
+    words.push(
+      minutes < 100
+        ? t('downloads.minutes_left', {minutes})
+        : t('downloads.hours_left', {hours}),
+    );
   }
   const finishWithout = {
     label: t('downloads.finish_without'),

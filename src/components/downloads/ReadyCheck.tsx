@@ -6,7 +6,7 @@ import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import {useAsync} from '@/hooks/useAsync';
 import {findGaps} from '@/model/downloads/findGaps';
-import {layersOver} from '@/model/downloads/plan';
+import {mapsOf} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import {showError} from '@/runtime/notices';
@@ -61,7 +61,7 @@ export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
         gaps?.hasLandmarks
           ? 'downloads.ready.yes_message'
           : 'downloads.ready.no_landmarks',
-        {names: storedNames(layersOver(plan))},
+        {names: storedNames(mapsOf(plan).stored)},
       )}
       action={gaps?.hasLandmarks ? undefined : fetchGaps}
     />

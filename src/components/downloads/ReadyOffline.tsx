@@ -56,7 +56,9 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   const covering = (jobs ?? []).filter(
     job => job.state !== 'deleting' && isCoveredBy(plan, job),
   );
-  const unfinished = covering.filter(job => job.problem !== 'landmarks');
+  const unfinished = covering.filter(
+    job => job.problem !== 'landmarks' && !job.updatedAt,
+  );
   const underWay = unfinished.find(
     job => job.state === 'running' || job.state === 'queued',
   );
@@ -96,7 +98,7 @@ export const ReadyOffline = (props: Props) => {
   ) : (
     <Button
       variant="outlined"
-      icon="offline-pin"
+      icon="fact-check"
       label={t('downloads.ready.ask')}
       onPress={() => setIsAsked(true)}
     />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useAsync} from '@/hooks/useAsync';
 import {useAppSelector} from '@/hooks/useStore';
 import {BLOCK_ZOOM} from '@/model/downloads/blocks';
+import {storedBlocksOf} from '@/model/downloads/blockScene';
 import {contains} from '@/model/geo/bounds';
 import {tileAt, tileKey} from '@/model/geo/mercator';
 import {CATALOGUE} from '@/model/layers/catalogue';
@@ -33,8 +34,8 @@ export const useLayerMarks = () => {
   );
 
   const block = camera && tileKey(tileAt(camera, BLOCK_ZOOM));
-  const downloads = (jobs ?? []).filter(
-    job => job.state !== 'deleting' && job.doneBlocks.includes(block ?? ''),
+  const downloads = (jobs ?? []).filter(job =>
+    storedBlocksOf(job).includes(block ?? ''),
   );
 
   const placeMark = (layer: MapLayer) => {

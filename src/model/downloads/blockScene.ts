@@ -106,10 +106,12 @@ export const gridScene = (viewport: Viewport | null, color: string) => {
   return sceneOf('block-grid', [], lines, {color, fillOpacity: 0, width: 1});
 };
 
-/** The blocks that lack nothing, as text: it changes only when they do. */
+/** The keys of the blocks that work offline. */
+export const storedBlocksOf = (job: DownloadJob) => {
+  if (job.state === 'deleting') return [];
+  return job.updatedAt ? job.blocks.map(tileKey) : job.doneBlocks;
+};
+
+/** As text, which changes only when they do. */
 export const storedBlockKeys = (jobs: DownloadJob[]) =>
-  [
-    ...new Set(
-      jobs.flatMap(job => (job.state === 'deleting' ? [] : job.doneBlocks)),
-    ),
-  ].join(' ');
+  [...new Set(jobs.flatMap(storedBlocksOf))].join(' ');

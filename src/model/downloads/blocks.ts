@@ -1,4 +1,4 @@
-import {boundsOf, centreOf} from '@/model/geo/bounds';
+import {boundsOf} from '@/model/geo/bounds';
 import {
   cellSizeM,
   latOfMercator,
@@ -118,12 +118,4 @@ export const blocksAlong = async (
     }
   }
   return [...blocks.values()];
-};
-
-/** Until the user renames it, an area goes by its centre. */
-export const areaName = (blocks: TileId[]) => {
-  const {lat, lon} = centreOf(boundsOfBlocks(blocks));
-  const part = (degrees: number, sides: string) =>
-    `${Math.abs(degrees).toFixed(2)}°${sides[degrees < 0 ? 1 : 0]}`;
-  return `${part(lat, 'NS')} ${part(lon, 'EW')}`;
 };

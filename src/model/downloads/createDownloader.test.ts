@@ -1,5 +1,5 @@
 import {findGaps} from '@/model/downloads/findGaps';
-import {visitBlock} from '@/model/downloads/plan';
+import {mapsOf, visitBlock} from '@/model/downloads/plan';
 import {catalogueLayer} from '@/model/layers/catalogue';
 import type {NeedHandler} from '@/model/tiles/types';
 import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
@@ -30,7 +30,7 @@ const expectNoRepeats = ({net: {requests, checks}}: App) => {
 test('a block brings its map at every zoom, each tile asked for once', async () => {
   const app = await openApp();
   await app.tiles.get(STANDARD_MAP, BLOCK);
-  const layerIds = ['gsi-std', 'osm', 'old-tokyo50-00'];
+  const layerIds = ['gsi-std', 'gsi-lum200k', 'osm', 'old-tokyo50-00'];
   const job = await download(app, 'a', {...PLAN, layerIds, detail: 'full'});
 
   const files = [...app.disk.files.keys()];
@@ -40,6 +40,7 @@ test('a block brings its map at every zoom, each tile asked for once', async () 
   expectNoRepeats(app);
   expect(app.net.requests.join()).not.toMatch(/openstreetmap|ktgis/);
   expect(job.hasTrails).toBe(true);
+  expect(mapsOf(job).empty.map(({id}) => id)).toEqual(['gsi-lum200k']);
   expect(job.bytes).toBe(
     [...app.disk.files.values()].reduce((sum, file) => sum + file.length, 0),
   );

@@ -89,6 +89,7 @@ export const createDownloader = (ports: Ports) => {
         bytes: 0,
         doneBlocks: [],
         hasTrails: false,
+        emptyIds: plan.layerIds,
       });
       scheduler.advance();
     },

@@ -67,8 +67,11 @@ test('a download can finish without what has gone, and an update gets heights ba
     /\/(std|dem_png)\//.test(url)
       ? new Response(null, {status: 404})
       : serveJapan(url, request);
-  await app.downloader.add('a', 'a', PLAN);
+  // The map has 1,376 tiles here, which are not all worth asking for.
+  await app.downloader.add('a', 'a', {...PLAN, detail: 'full'});
   await app.until('a', {state: 'failed', problem: 'unavailable'});
+  const mapRequests = app.net.requests.filter(url => url.includes('/std/'));
+  expect(mapRequests.length).toBeLessThan(400);
   await app.downloader.finishWithoutGone('a');
   const job = await app.until('a', {state: 'complete'});
   expect(job).toMatchObject({layerIds: [], skippedIds: ['dem_png']});

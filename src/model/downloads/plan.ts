@@ -54,6 +54,16 @@ export const layersOver = (plan: DownloadPlan) =>
       !bounds || plan.blocks.some(block => overlaps(bounds, tileBounds(block))),
   );
 
+/** A finished download's maps: those that it holds, and those with nothing here. */
+export const mapsOf = (plan: DownloadPlan & {emptyIds?: string[]}) => {
+  const isEmpty = ({id}: MapLayer) => !!plan.emptyIds?.includes(id);
+  const layers = layersOver(plan);
+  return {
+    stored: layers.filter(layer => !isEmpty(layer)),
+    empty: layers.filter(isEmpty),
+  };
+};
+
 const isInSample = (block: TileId) =>
   contains(SAMPLE_WATERS, centreOf(tileBounds(block)));
 

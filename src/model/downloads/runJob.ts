@@ -44,9 +44,10 @@ const attempt = async (
 ): Promise<JobChange> => {
   const {lacking, hasLandmarks} = await runPass({tiles, job, signal, progress});
   if (lacking.length === 0) {
+    const whole = {done: job.total, updatedAt: undefined};
     return hasLandmarks
-      ? {state: 'complete', problem: undefined, done: job.total}
-      : {state: 'queued', problem: 'landmarks', done: job.total};
+      ? {...whole, state: 'complete', problem: undefined}
+      : {...whole, state: 'queued', problem: 'landmarks'};
   }
   const verdicts = await Promise.all(lacking.map(tiles.checkService));
   const goneIds = lacking.map(({id}) => id);
@@ -74,8 +75,8 @@ export const runJob = async (
   signal: AbortSignal,
 ) => {
   const {store, jobs} = ports;
-  const {id, done, doneBlocks, hasTrails} = job;
-  const progress = {done, doneBlocks, hasTrails};
+  const {id, done, doneBlocks, hasTrails, emptyIds} = job;
+  const progress = {done, doneBlocks, hasTrails, emptyIds};
   void jobs.note(id, {state: 'running'});
   const reports = startReports(ports, job, progress);
   const outcome = await attempt(ports, job, progress, signal).catch(error =>

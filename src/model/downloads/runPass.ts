@@ -1,10 +1,11 @@
+import {BLOCK_ZOOM} from '@/model/downloads/blocks';
 import {createNeedQueue} from '@/model/downloads/needQueue';
 import {layersOf, WALKING_ZOOM} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
-import type {TileSet} from '@/model/tiles/types';
+import type {KeptStatus, TileNeed, TileSet} from '@/model/tiles/types';
 
 /** The next block fills the lines while the last one's final tiles come in. */
 const BLOCKS_AT_ONCE = 2;
@@ -13,7 +14,7 @@ const FAILURES_IN_A_ROW = 48;
 
 export type PassProgress = Pick<
   DownloadJob,
-  'done' | 'doneBlocks' | 'hasTrails'
+  'done' | 'doneBlocks' | 'hasTrails' | 'emptyIds'
 >;
 
 type Pass = {
@@ -31,7 +32,7 @@ type Pass = {
 export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const tilesPerBlock = job.total / job.blocks.length;
   const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
-  const failures = new Map<string, number>();
+  const failures = new Map<string, {status: KeptStatus; count: number}>();
   const lacking = new Set<TileSet>();
   let blocksSeen = progress.doneBlocks.length;
   let counted = blocksSeen * tilesPerBlock;
@@ -47,17 +48,26 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     progress.done = Math.max(progress.done, Math.floor(counted));
   };
 
-  const needs = createNeedQueue(async need => {
-    const {id} = need.set;
-    if ((failures.get(id) ?? 0) >= FAILURES_IN_A_ROW) return 'unreachable';
-    const status = await tiles.keep(job, need, signal);
-    const run = status === 'unreachable' ? (failures.get(id) ?? 0) + 1 : 0;
-    failures.set(id, run);
-    if (status !== 'unreachable') countTile();
+  const noteFound = ({set, tile}: TileNeed) => {
     progress.hasTrails ||=
-      status === 'found' &&
-      need.tile.z === WALKING_ZOOM &&
-      trailMaps.some(layer => layer.id === id);
+      tile.z === WALKING_ZOOM && trailMaps.some(({id}) => id === set.id);
+    const isDetail = tile.z >= Math.min(BLOCK_ZOOM, set.maxZoom);
+    if (isDetail && progress.emptyIds?.includes(set.id)) {
+      progress.emptyIds = progress.emptyIds.filter(id => id !== set.id);
+    }
+  };
+
+  const needs = createNeedQueue(async need => {
+    const {id, kind} = need.set;
+    const run = failures.get(id);
+    if (run && run.count >= FAILURES_IN_A_ROW) return run.status;
+    const status = await tiles.keep(job, need, signal);
+    // Offline, the terrain needs even a dead survey's 404s to go on to the next.
+    if (status === 'unreachable' || (status === 'doubted' && kind !== 'dem')) {
+      failures.set(id, {status, count: (failures.get(id)?.count ?? 0) + 1});
+    } else failures.delete(id);
+    if (status !== 'unreachable') countTile();
+    if (status === 'found') noteFound(need);
     return status;
   }, signal);
 
@@ -65,7 +75,8 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     const sets = await needs.lackedIn(block, job);
     sets.forEach(set => lacking.add(set));
     if (needs.isStopped()) return;
-    if (sets.every(({id}) => !failures.get(id))) blocksSeen++;
+    if (sets.every(({id}) => failures.get(id)?.status !== 'unreachable'))
+      blocksSeen++;
     if (sets.length > 0) return;
     progress.doneBlocks = [...progress.doneBlocks, tileKey(block)];
   };

@@ -1,4 +1,4 @@
-const FEWEST_SAMPLES = 3;
+const FEWEST_SAMPLES = 6;
 const MOST_SAMPLES = 30;
 
 /** Feed it the count done at intervals; it answers by the recent speed. */

@@ -18,7 +18,7 @@ export type DownloadJob = DownloadPlan & {
   id: string;
   name: string;
   createdAt: number;
-  /** When the user last asked for its tiles to be brought up to date. */
+  /** While a whole download is being updated: when that was asked for. */
   updatedAt?: number;
   state: 'queued' | 'running' | 'paused' | 'failed' | 'complete' | 'deleting';
   problem?: DownloadProblem;
@@ -32,6 +32,8 @@ export type DownloadJob = DownloadPlan & {
   doneBlocks: string[];
   /** A map with trails had tiles at walking scale. */
   hasTrails: boolean;
+  /** Maps of which nothing but an overview has been found here. */
+  emptyIds?: string[];
   timeLeftMs?: number;
 };
 

@@ -9,6 +9,7 @@ import {Button} from '@/components/buttons/Button';
 import {Icon} from '@/components/icons/Icon';
 import {Choice} from '@/components/inputs/Choice';
 import {storedNames} from '@/components/layers/layerName';
+import {MapDock} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {ListRow} from '@/components/lists/ListRow';
@@ -17,7 +18,7 @@ import type {MapHandle} from '@/components/map/types';
 import {Banner} from '@/components/messages/Banner';
 import {itemName} from '@/components/records/itemName';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
-import {areaName, boundsOfBlocks} from '@/model/downloads/blocks';
+import {boundsOfBlocks} from '@/model/downloads/blocks';
 import {
   barredLayers,
   estimate,
@@ -27,7 +28,7 @@ import {
 } from '@/model/downloads/plan';
 import {catalogueLayer, STANDARD_MAP_ID} from '@/model/layers/catalogue';
 import type {Viewport} from '@/model/scene/types';
-import {downloader} from '@/runtime/downloads';
+import {downloadArea, downloader} from '@/runtime/downloads';
 import {showError} from '@/runtime/notices';
 import {ContentsSheet} from '@/screens/NewDownloadScreen/components/ContentsSheet';
 import {Forecast} from '@/screens/NewDownloadScreen/components/Forecast';
@@ -70,8 +71,9 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
   const start = async () => {
     setIsStarting(true);
     try {
-      const name = along ? itemName(along.item) : areaName(blocks);
-      await downloader.add(newId(), name, plan);
+      await (along
+        ? downloader.add(newId(), itemName(along.item), plan)
+        : downloadArea(plan));
       navigation.dispatch(StackActions.popTo('TABS', {screen: 'DOWNLOADS'}));
     } catch (error) {
       showError(error);
@@ -82,54 +84,56 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
   const step = area.hasOneCorner ? 'second_corner' : 'first_corner';
   return (
     <Screen title={t('downloads.new')}>
-      <AppMap
-        ref={map}
-        start={START}
-        scene={scene}
-        onPress={area.pressAt}
-        onSettle={view => {
-          setViewport(view);
-          area.startAround(view);
-        }}>
-        <View pointerEvents="none" style={styles.hint}>
-          <Text numberOfLines={2}>
-            {along ? itemName(along.item) : t(`downloads.pick.${step}`)}
-          </Text>
-        </View>
-      </AppMap>
-      <MapPanel>
-        <View>
-          <Choice
-            hidesLabel
-            label={t('downloads.pick.shape')}
-            options={[
-              {value: false, label: t('downloads.pick.rectangle')},
-              {value: true, label: t('downloads.pick.along')},
-            ]}
-            value={!!area.itemId}
-            onChange={isAlong =>
-              isAlong ? setSheet('lines') : area.setItemId(undefined)
-            }
+      <MapDock>
+        <AppMap
+          ref={map}
+          start={START}
+          scene={scene}
+          onPress={area.pressAt}
+          onSettle={view => {
+            setViewport(view);
+            area.startAround(view);
+          }}>
+          <View pointerEvents="none" style={styles.hint}>
+            <Text numberOfLines={2}>
+              {along ? itemName(along.item) : t(`downloads.pick.${step}`)}
+            </Text>
+          </View>
+        </AppMap>
+        <MapPanel>
+          <View>
+            <Choice
+              hidesLabel
+              label={t('downloads.pick.shape')}
+              options={[
+                {value: false, label: t('downloads.pick.rectangle')},
+                {value: true, label: t('downloads.pick.along')},
+              ]}
+              value={!!area.itemId}
+              onChange={isAlong =>
+                isAlong ? setSheet('lines') : area.setItemId(undefined)
+              }
+            />
+            <ListRow
+              isFlush
+              title={t('downloads.pick.contents')}
+              description={storedNames(
+                blocks.length > 0 ? layersOver(plan) : layers,
+              )}
+              mark={<Icon name="chevron-right" />}
+              onPress={() => setSheet('contents')}
+            />
+          </View>
+          {!!area.error && (
+            <Banner tone="error" message={describeError(area.error)} />
+          )}
+          <Forecast
+            plan={plan}
+            blockCount={blockCount}
+            barred={barredLayers(maps)}
           />
-          <ListRow
-            isFlush
-            title={t('downloads.pick.contents')}
-            description={storedNames(
-              blocks.length > 0 ? layersOver(plan) : layers,
-            )}
-            mark={<Icon name="chevron-right" />}
-            onPress={() => setSheet('contents')}
-          />
-        </View>
-        {!!area.error && (
-          <Banner tone="error" message={describeError(area.error)} />
-        )}
-        <Forecast
-          plan={plan}
-          blockCount={blockCount}
-          barred={barredLayers(maps)}
-        />
-      </MapPanel>
+        </MapPanel>
+      </MapDock>
       <View style={styles.dock}>
         <Button
           icon="download"

@@ -6,11 +6,11 @@ import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {JobProgress} from '@/components/downloads/JobProgress';
 import {ReadyCheck} from '@/components/downloads/ReadyCheck';
-import {storedNames} from '@/components/layers/layerName';
+import {layerNames, storedNames} from '@/components/layers/layerName';
 import {Card} from '@/components/layout/Card';
 import {Banner} from '@/components/messages/Banner';
 import {Loading} from '@/components/messages/Loading';
-import {layersOver} from '@/model/downloads/plan';
+import {layersOver, mapsOf} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {formatBytes} from '@/model/units/format';
 import {downloader} from '@/runtime/downloads';
@@ -20,14 +20,15 @@ const Completed = ({job}: {job: DownloadJob}) => {
   const {t} = useTranslation();
   // A recycled row may be given another job.
   const [checked, setChecked] = useState<DownloadJob>();
+  const {empty} = mapsOf(job);
+  const lacks = [
+    empty.length > 0 && t('downloads.empty_maps', {names: layerNames(empty)}),
+    !job.hasTrails && t('downloads.no_trails'),
+    !!job.skippedIds?.length && t('downloads.heights_skipped'),
+  ].filter(Boolean);
   return (
     <>
-      {!job.hasTrails && (
-        <Banner tone="info" message={t('downloads.no_trails')} />
-      )}
-      {!!job.skippedIds?.length && (
-        <Banner tone="info" message={t('downloads.heights_skipped')} />
-      )}
+      {lacks.length > 0 && <Banner tone="info" message={lacks.join(' ')} />}
       {checked?.id === job.id ? (
         <ReadyCheck
           plan={checked}
@@ -36,7 +37,7 @@ const Completed = ({job}: {job: DownloadJob}) => {
       ) : (
         <Button
           variant="outlined"
-          icon="offline-pin"
+          icon="fact-check"
           label={t('downloads.ready.ask')}
           onPress={() => setChecked(job)}
         />
@@ -52,6 +53,7 @@ const Unfinished = ({job}: {job: DownloadJob}) => {
   return (
     <>
       <JobProgress job={job} />
+      {!!job.updatedAt && <Text>{t('downloads.updating')}</Text>}
       <Button
         variant={isStopped ? 'filled' : 'outlined'}
         icon={isStopped ? 'play-arrow' : 'pause'}
@@ -70,6 +72,7 @@ export const DownloadCard = memo(function DownloadCard({
 }: Props) {
   const {t} = useTranslation();
   const isSettled = job.state === 'complete' || job.state === 'deleting';
+  const maps = job.state === 'complete' ? mapsOf(job).stored : layersOver(job);
   const facts = [
     isSettled && t(`downloads.states.${job.state}`),
     t('downloads.blocks', {count: job.blocks.length}),
@@ -88,7 +91,7 @@ export const DownloadCard = memo(function DownloadCard({
       <Text variant="titleSmall" testID="download-facts">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      <Text>{storedNames(layersOver(job))}</Text>
+      <Text>{storedNames(maps)}</Text>
       {job.state === 'deleting' && <Loading />}
       {job.state === 'complete' && <Completed job={job} />}
       {!isSettled && <Unfinished job={job} />}

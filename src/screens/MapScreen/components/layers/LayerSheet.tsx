@@ -50,7 +50,7 @@ const OpenLayerSheet = ({onClose}: Pick<Closable, 'onClose'>) => {
       description={words?.filter(Boolean).join(' · ')}
       icon={icon}
       iconColor={colors.primary}
-      mark={!layer?.legendUrl && <Icon name="chevron-right" />}
+      mark={<Icon name="chevron-right" />}
       trailing={<LegendButton layer={layer} />}
       onPress={() => setSlot(own)}
     />

@@ -1,0 +1,25 @@
+import {BLOCK_ZOOM, boundsOfBlocks} from '@/model/downloads/blocks';
+import {centreOf} from '@/model/geo/bounds';
+import {tileAt, tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import {loadPeaks, type Peak} from '@/model/landmarks/peaks';
+import type {TileSource} from '@/model/tiles/types';
+
+/** The coordinates of its centre. */
+export const areaName = (blocks: TileId[]) => {
+  const {lat, lon} = centreOf(boundsOfBlocks(blocks));
+  const part = (degrees: number, sides: string) =>
+    `${Math.abs(degrees).toFixed(2)}°${sides[degrees < 0 ? 1 : 0]}`;
+  return `${part(lat, 'NS')} ${part(lon, 'EW')}`;
+};
+
+export const highestIn = async (
+  tiles: TileSource,
+  blocks: TileId[],
+): Promise<Peak | undefined> => {
+  const keys = new Set(blocks.map(tileKey));
+  const {peaks} = await loadPeaks(tiles, centreOf(boundsOfBlocks(blocks)));
+  return peaks
+    .filter(peak => keys.has(tileKey(tileAt(peak, BLOCK_ZOOM))))
+    .sort((a, b) => (b.eleM ?? 0) - (a.eleM ?? 0))[0];
+};
