@@ -240,6 +240,18 @@ it('notices changes of permission on return, and keeps the recording open', asyn
   );
 });
 
+it('shows no old position as the present one on return from an idle pocket', async () => {
+  await phone.walk([fixAt([0, 0], 86_400)]);
+  await phone.turn('background');
+  await phone.turn('active');
+  expect(position().fix).not.toBeNull();
+
+  await phone.turn('background');
+  await jest.advanceTimersByTimeAsync(61_000);
+  await phone.turn('active');
+  expect(position().fix).toBeNull();
+});
+
 it('turns the compass to true north, and uses neither it nor GPS in an idle pocket', async () => {
   const {watchers, headingWatchers} = phone.location;
   await phone.walk([fixAt([0, 0], 0)]);

@@ -32,6 +32,9 @@ const DECLINATION_REACH_M = 50_000;
 /** A fix older than the one shown by more than this means that the clock was set back. */
 const LATE_BATCH_MS = 30_000;
 
+/** An older fix would pass for the walker's place while the receiver starts up. */
+const STALE_FIX_MS = 60_000;
+
 const receiverCalls = new PQueue({concurrency: 1});
 let declination: {at: LatLon; degrees: number} | undefined;
 let doubt: ReturnType<typeof setTimeout> | undefined;
@@ -58,6 +61,15 @@ export const deliverFixes = async (fixes: Fix[], areSimulated: boolean) => {
   const waitMs = doubtMs(store.getState().position.fix, fix);
   if (waitMs === 0) showFix(fix, areSimulated);
   else doubt = setTimeout(() => showFix(fix, areSimulated), waitMs);
+};
+
+/** During a trip the last fix stays, under a banner that says there is no signal. */
+const dropStaleFix = () => {
+  const state = store.getState();
+  const {fix, simulation} = state.position;
+  const isStale = fix && !simulation && Date.now() - fix.time > STALE_FIX_MS;
+  if (isStale && !needsFixes(state))
+    store.dispatch(changePosition({fix: null}));
 };
 
 const showHeading = (magneticDeg: number) => {
@@ -142,7 +154,13 @@ export const startPosition = (): void => {
   });
   watchState(needsFixes, resetSignal);
   watchState(state => state.position.signal === 'lost', recheck);
-  watchState(state => state.status.isForeground, recheck);
+  watchState(
+    state => state.status.isForeground,
+    isForeground => {
+      if (isForeground) dropStaleFix();
+      recheck();
+    },
+  );
 
   // Until these are known, a task left running must not be stopped.
   const steps = [checkAccess(), recording.restore(), guidance.restore()];

@@ -1,8 +1,10 @@
-import {distanceM} from '@/model/geo/sphere';
+import {distanceM, RADIANS, travel} from '@/model/geo/sphere';
 import type {Motion, Reading} from '@/model/recording/motion';
 
 /** Bounds the work for each reading. */
 const MOST_PENDING = 40;
+/** In swerves: readings this near a corner are taken for the same place. */
+const CORNER_REACH = 0.2;
 
 /**
  * A smaller swerve from the straight line is taken for noise. A good receiver
@@ -36,6 +38,30 @@ const cornerOf = (marks: Mark[], limitM: number) => {
   return corner;
 };
 
+/** The mark that strays most owes some of that to noise, so it moves to its neighbours' mean. */
+const centred = (marks: Mark[], index: number, reachM: number): Mark => {
+  const {reading, x, y} = marks[index];
+  let [count, east, north] = [0, 0, 0];
+  for (const mark of marks) {
+    if (Math.hypot(mark.x - x, mark.y - y) > reachM) continue;
+    count++;
+    east += mark.x - x;
+    north += mark.y - y;
+  }
+  if (count === 1) return marks[index];
+  const bearing = Math.atan2(east, north) / RADIANS;
+  const place = travel(reading, bearing, Math.hypot(east, north) / count);
+  return {
+    reading: {...reading, ...place},
+    x: x + east / count,
+    y: y + north / count,
+  };
+};
+
+/** Drops every other older mark. Settling one instead could cut off a hairpin beside it. */
+const thinned = (marks: Mark[]) =>
+  marks.filter((_, index) => index % 2 === 0 || index > MOST_PENDING / 2);
+
 /**
  * Measures one unbroken line between its corners, which are found as the
  * readings come. Averaging the positions instead would shorten each hairpin.
@@ -63,8 +89,13 @@ export const createStraightener = (onCorner?: (corner: Reading) => void) => {
       if (kind === 'leap') finish();
       pending.push({reading, x, y});
       if (kind === 'leap') return finish();
-      settle(cornerOf(pending, swerveM(accuracyM)));
-      if (pending.length > MOST_PENDING) settle(MOST_PENDING / 2);
+      const limitM = swerveM(accuracyM);
+      const corner = cornerOf(pending, limitM);
+      if (corner > 0) {
+        pending[corner] = centred(pending, corner, CORNER_REACH * limitM);
+        settle(corner);
+      }
+      if (pending.length > MOST_PENDING) pending = thinned(pending);
     },
     finish,
     lengthM: () => settledM + spanTo(pending.length - 1),

@@ -97,26 +97,29 @@ export const ChooseTargetScreen = () => {
 
   return (
     <Screen title={t('guidance.choose.title')}>
-      <View style={styles.head}>
-        {isUnderWay && !isStarting && (
-          <Button
-            variant="outlined"
-            label={t('guidance.end')}
-            onPress={() => guidance.stop().catch(showError)}
+      <View style={styles.column}>
+        <View style={styles.head}>
+          {isUnderWay && !isStarting && (
+            <Button
+              variant="outlined"
+              label={t('guidance.end')}
+              onPress={() => guidance.stop().catch(showError)}
+            />
+          )}
+          <TextField
+            label={t('records.search')}
+            value={search}
+            onChange={setSearch}
           />
-        )}
-        <TextField
-          label={t('records.search')}
-          value={search}
-          onChange={setSearch}
-        />
+        </View>
+        {body()}
       </View>
-      {body()}
       {dialog}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  column: {flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center'},
   head: {padding: spacing.md, paddingBottom: spacing.sm, gap: spacing.sm},
 });

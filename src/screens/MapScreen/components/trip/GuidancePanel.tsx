@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {ReadyOffline} from '@/components/downloads/ReadyOffline';
+import {IsPanelBeside} from '@/components/layout/MapDock';
 import {useAppSelector} from '@/hooks/useStore';
 import {guidance as guide} from '@/runtime/guidance';
 import {showError} from '@/runtime/notices';
@@ -22,7 +23,10 @@ export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
   const {t} = useTranslation();
   const {progress, remainingM, targetId} = guidance;
   const forecast = useForecast(guidance);
-  const [isExpanded, setExpanded] = useState(false);
+  const isBeside = useContext(IsPanelBeside);
+  const [choice, setExpanded] = useState<boolean>();
+  // Beside the map, the details cover none of it.
+  const isExpanded = choice ?? isBeside;
   const isOnline = useAppSelector(state => state.status.isOnline);
   const [firstM, setFirstM] = useState<number>();
   const [hasSetOff, setHasSetOff] = useState(false);
@@ -36,7 +40,7 @@ export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
   const [wasAstray, setWasAstray] = useState(isAstray);
   if (isAstray !== wasAstray) {
     setWasAstray(isAstray);
-    if (isAstray) setExpanded(false);
+    if (isAstray && !isBeside) setExpanded(false);
   }
   const checksOffline = isExpanded || (isOnline && !hasSetOff && !isAstray);
   const hasArrived = progress?.phase === 'arrived';
