@@ -25,7 +25,7 @@ import {useLineProfile} from '@/screens/TrackDetailScreen/useLineProfile';
 import {colors} from '@/theme';
 import {describeError} from '@/translations/describeError';
 
-const CURSOR_RADIUS = 7;
+const DOT_RADIUS = 7;
 
 const LineDetail = ({line}: {line: Track | Route}) => {
   const {t} = useTranslation();
@@ -37,9 +37,11 @@ const LineDetail = ({line}: {line: Track | Route}) => {
     () =>
       composeScene([
         drawn,
-        cursor && dotScene('cursor', [cursor], colors.navy, CURSOR_RADIUS),
+        // Tells the way that Navigate will go.
+        dotScene('start', line.points.slice(0, 1), colors.primary, DOT_RADIUS),
+        cursor && dotScene('cursor', [cursor], colors.navy, DOT_RADIUS),
       ]),
-    [drawn, cursor],
+    [drawn, line, cursor],
   );
   const track = line.kind === 'track' ? line : undefined;
   const isOpen = !!track && track.state !== 'done';

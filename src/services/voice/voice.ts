@@ -8,6 +8,7 @@ import {
 } from 'expo-audio';
 import * as Speech from 'expo-speech';
 
+import {wait} from '@/services/timer/wait';
 import alarmSound from '@/services/voice/alarm.wav';
 
 const BUZZES_MS = [0, 400, 200, 400];
@@ -55,12 +56,12 @@ const playAlarm = async () => {
 
 export const vibrate = () => Vibration.vibrate(BUZZES_MS);
 
-/** Needs no speech engine, which Android ends when the app is swiped away. */
+/** Needs no speech engine, which a phone may lack. */
 export const soundAlarm = () => {
   vibrate();
   const ended = new Promise<void>(resolve => {
     onAlarmEnd = resolve;
-    setTimeout(resolve, LONGEST_ALARM_MS);
+    wait(LONGEST_ALARM_MS).then(resolve, resolve);
   });
   alarmEnded = ended;
   return withSpeaker(() => playAlarm().then(() => ended));

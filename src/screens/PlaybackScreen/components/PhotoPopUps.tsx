@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {formatMoment} from '@/components/records/itemName';
 import type {MatchedPhoto} from '@/model/playback/timeline';
@@ -7,6 +7,9 @@ import {colors, radii, spacing} from '@/theme';
 
 export const PhotoPopUps = ({photos}: {photos: MatchedPhoto[]}) => {
   const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  // Three fit side by side.
+  const side = Math.min(width, height) / 3.5;
   return (
     <View pointerEvents="none" style={styles.photos}>
       {photos.map(({uri, takenAt}) => (
@@ -16,7 +19,11 @@ export const PhotoPopUps = ({photos}: {photos: MatchedPhoto[]}) => {
           role="img"
           aria-label={t('records.photos.taken', {time: formatMoment(takenAt)})}
           style={styles.frame}>
-          <Image source={{uri}} resizeMethod="resize" style={styles.photo} />
+          <Image
+            source={{uri}}
+            resizeMethod="resize"
+            style={{width: side, height: side}}
+          />
         </View>
       ))}
     </View>
@@ -36,5 +43,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  photo: {width: 88, height: 88},
 });

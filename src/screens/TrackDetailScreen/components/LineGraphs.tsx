@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Choice} from '@/components/inputs/Choice';
@@ -21,7 +21,7 @@ import {
 } from '@/model/units/format';
 import {colors} from '@/theme';
 
-const CHART_HEIGHT = 112;
+const LEAST_CHART_HEIGHT = 112;
 
 type Props = {
   profile: LineProfile;
@@ -33,6 +33,7 @@ type Props = {
 export const LineGraphs = ({profile, isLoading, cursor, onCursor}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
+  const screen = useWindowDimensions();
   const [chosen, setChosen] = useState<Against>('alongM');
   const {samples, heights, stats} = profile;
   const hasTimes = stats.durationMs > 0;
@@ -41,7 +42,7 @@ export const LineGraphs = ({profile, isLoading, cursor, onCursor}: Props) => {
     samples,
     against,
     cursor,
-    height: CHART_HEIGHT,
+    height: Math.max(LEAST_CHART_HEIGHT, screen.height / 6),
     onCursor: (value: number) => onCursor(sampleAt(samples, against, value)),
   };
 
