@@ -8,6 +8,7 @@ import type {LatLon} from '@/model/geo/types';
 import {CATALOGUE} from '@/model/layers/catalogue';
 import {button, openApp, openTab, openTool, TAKAO} from '@e2e/support/app';
 import {expect, needsSharedData, test} from '@e2e/support/test';
+import {openPlainMap} from '@e2e/support/tools';
 import {downloadedBy, importFile, PATIENT} from '@e2e/support/transfer';
 
 const INNSBRUCK = {lat: 47.29, lon: 11.39, zoom: 13};
@@ -83,7 +84,8 @@ test.describe('measured with poppler', () => {
     test(`A4 at 1:25,000 has 40 mm to the km at ${Math.floor(view.lat)}° N @acceptance-10`, async ({
       page,
     }) => {
-      await openApp(page, view);
+      // One sheet of terrain is enough; the other has contours alone.
+      await (view === TAKAO ? openApp : openPlainMap)(page, view);
       await page.getByRole('switch', {name: 'MGRS grid'}).click();
       await page.getByRole('switch', {name: 'Contours'}).click();
       await openTab(page, 'Data');
