@@ -6,7 +6,7 @@ import type {Run} from '@/model/elevation/surface';
 
 /** The coarse mesh is untouched from this many cells beyond a border. */
 export const FADE_CELLS = 24;
-export const SMOOTHING_STRIDES = [5, 3, 2, 1];
+export const SMOOTHING_STRIDES = [4, 2, 1];
 /** A border that runs straight this far each way is a survey's edge, not a bank. */
 const STRAIGHT_CELLS = 5;
 /** The share of a slope that carries on from one cell to the next. */
@@ -148,7 +148,7 @@ export const smooth = (
   to: number,
 ) => {
   const longest = SMOOTHING_STRIDES[pass];
-  const [one, two] = pass % 2 === 0 ? [width - 1, width + 1] : [1, width];
+  const [one, two] = pass % 2 === 0 ? [1, width] : [width - 1, width + 1];
   for (let n = from; n < to; n++) {
     const i = band[n];
     // Off a survey's edge, a sudden blur would itself draw a line.

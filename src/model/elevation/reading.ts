@@ -11,7 +11,6 @@ import {
 } from '@/model/elevation/sheets';
 import {zoomsToTry, type HeightSource} from '@/model/elevation/sources';
 import {
-  blankSurface,
   hasGround,
   type Surface,
   type SurfaceReader,
@@ -70,14 +69,20 @@ const mosaic = (
   parts: HeldPart[],
 ) => {
   if (parts.length === 0) return null;
-  const surface = blankSurface(window, mesh);
-  let wholeCells = 0;
-  for (const {area, sheet} of parts) {
-    pasteSheet(surface, area, sheet);
-    if (!sheet.hasHoles) wholeCells += area.width * area.height;
-  }
-  surface.zooms[mesh] = window.z;
-  surface.mayHaveHoles = wholeCells < surface.words.length;
+  const words = new Int32Array(window.width * window.height);
+  const cells = parts.reduce(
+    (sum, {area}) => sum + area.width * area.height,
+    0,
+  );
+  const hasGaps = cells < words.length;
+  const surface: Surface = {
+    window,
+    words: hasGaps ? words.fill(NO_DATA) : words,
+    meshes: mesh,
+    zooms: {[mesh]: window.z},
+    mayHaveHoles: hasGaps || parts.some(({sheet}) => sheet.hasHoles),
+  };
+  for (const {area, sheet} of parts) pasteSheet(surface, area, sheet);
   return hasGround(surface) ? surface : null;
 };
 
