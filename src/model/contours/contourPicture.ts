@@ -80,7 +80,7 @@ half4 main(float2 xy) {
   // Lines thin out where they would merge, as on a printed map.
   float gapPoints = intervalCm / (max(length(slope), 0.001) * pxPerPoint);
   float plain = line(cm, slope, bend, range, intervalCm, 0.7)
-    * smoothstep(0.6, 2.6, gapPoints);
+    * (0.3 * smoothstep(1.0, 1.5, gapPoints) + 0.7 * smoothstep(1.5, 3.0, gapPoints));
   float index = line(cm, slope, bend, range, indexCm, 1.3);
   return ${skslColour(CONTOUR_COLOR)} * half(max(0.62 * plain, 0.82 * index));
 }`;

@@ -170,7 +170,7 @@ half4 main(float2 p) {
   float cell = cellCm(at.y);
   float octaves = max(0.0, log2(cell / 1000.0));
   float rise = mix(length(fit.xy) / 2.0, steepest, min(1.0, 1.5 * octaves));
-  float grade = step(NO_DATA + 1.0, here) * rise / cell * exp2(octaves * min(0.6, 0.15 + 0.1 * octaves));
+  float grade = step(NO_DATA + 1.0, here) * rise / cell * exp2(octaves * min(0.55, 0.05 + 0.11 * octaves));
   return packCm(floor(100.0 * degrees(atan(grade)) + 0.5));
 }`;
 

@@ -47,4 +47,14 @@ describeShared()('slope classes on real ground', () => {
       expect(unmarked.length / faces.length).toBeLessThan(0.01);
     }
   });
+
+  it('leave a plain clear when zoomed out', async () => {
+    const tile = tileAt({lat: 35.7, lon: 139.7}, 11);
+    const shownAt = await slopesOf(tile);
+    const step = 2 ** (TRUE_ZOOM - tile.z);
+    const marked = Array.from({length: 256 * 256}, (_, at) =>
+      shownAt((at & 255) * step, (at >> 8) * step),
+    ).filter(degrees => degrees >= 30);
+    expect(marked.length / 256 ** 2).toBeLessThan(0.01);
+  });
 });
