@@ -1,16 +1,14 @@
 import {createRecordStore} from '@/persistence/records/createRecordStore';
-import {
-  RECORD_MIGRATIONS,
-  RECORD_PRAGMAS,
-} from '@/persistence/records/migrations';
+import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
 import {loadState, saveState} from '@/persistence/savedState';
 import {showError} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
+import {PAGE_BYTES} from '@/services/database/pageBytes';
 import {openFileStore} from '@/services/files/openFileStore';
 
 const database = openDatabase('records.db', RECORD_MIGRATIONS, {
-  pragmas: RECORD_PRAGMAS,
+  pragmas: `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -16000;`,
 });
 
 export const records = createRecordStore(database, {

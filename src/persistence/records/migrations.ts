@@ -1,7 +1,3 @@
-/** A browser pays for each page that it reads or writes, whatever its size. */
-export const RECORD_PRAGMAS =
-  'PRAGMA page_size = 16384; PRAGMA cache_size = -16000;';
-
 export const RECORD_MIGRATIONS = [
   `
   CREATE TABLE items (

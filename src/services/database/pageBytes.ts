@@ -1,0 +1,2 @@
+/** Each fix rewrites a few whole pages, so a phone's are modest. */
+export const PAGE_BYTES = 16_384;
