@@ -44,7 +44,8 @@ export const planMerge = async (archive: Archive, ports: Ports, job?: Job) => {
   const nameById = new Map(summaries.map(({id, name}) => [id, name]));
   const idsByName = new Map<string, string[]>();
   for (const {id, name} of summaries) {
-    idsByName.set(name, [...(idsByName.get(name) ?? []), id]);
+    if (!idsByName.has(name)) idsByName.set(name, []);
+    idsByName.get(name)?.push(id);
   }
 
   const isHeld = async (item: Item) => {

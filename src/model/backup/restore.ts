@@ -1,4 +1,5 @@
 import type {Job} from '@/model/async/pacer';
+import {partOf} from '@/model/async/partOf';
 import {unpackArchive} from '@/model/backup/archive';
 import {freshLedger, type LedgerBook} from '@/model/backup/ledger';
 import {planMerge} from '@/model/backup/merge';
@@ -20,12 +21,13 @@ export const restore = async (
   ports: BackupPorts,
   book: LedgerBook,
   userId: string,
-  {signal, onProgress}: Job = {},
+  job: Job = {},
 ): Promise<Restored> => {
   const {server, records, photoFiles} = ports;
+  const {signal} = job;
   const download = await server.getArchive(userId, signal);
   if (!download) throw new BackupError('not_found');
-  const archive = await unpackArchive(download.bytes, {signal});
+  const archive = await unpackArchive(download.bytes, partOf(job, 0, 0.2));
   if (!archive.photos.every(photo => staysInsideStore(photo.path))) {
     throw new BackupError('damaged');
   }
@@ -36,7 +38,7 @@ export const restore = async (
   const fetched: Photo[] = [];
   try {
     for (const [done, photo] of plan.photos.entries()) {
-      onProgress?.(done / plan.photos.length);
+      job.onProgress?.(0.2 + (0.6 * done) / plan.photos.length);
       if (!plan.heldPaths.has(photo.path)) {
         const bytes = await server.getPhoto(userId, photo.id, signal);
         if (!bytes) continue;
@@ -47,7 +49,7 @@ export const restore = async (
       photos.push(photo);
     }
     const {items, palettes} = plan;
-    await records.apply({items, palettes, photos}, {signal});
+    await records.apply({items, palettes, photos}, partOf(job, 0.8, 1));
   } catch (error) {
     for (const {path} of fetched) await photoFiles.remove(path);
     throw error;

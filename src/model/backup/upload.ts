@@ -69,7 +69,9 @@ export const createUploader = (ports: BackupPorts, book: LedgerBook) => {
       sentPhotoIds: sentPhotoIds.filter(id => named.has(id)),
     });
     // Without the list, the server only keeps deleted photos for longer.
-    await server.putPhotoList(userId, stored, [...named], signal).catch(() => {});
+    await server
+      .putPhotoList(userId, stored, [...named], signal)
+      .catch(() => {});
   };
 
   const sendPhotos = async (signal: AbortSignal) => {
@@ -78,7 +80,8 @@ export const createUploader = (ports: BackupPorts, book: LedgerBook) => {
       const {userId, sentPhotoIds} = await book.read();
       const bytes = await photoFiles.read(path);
       try {
-        if (bytes) await server.putPhoto(userId, id, bytes, signal);
+        // The server refuses an empty file, which would hold up those after it.
+        if (bytes?.length) await server.putPhoto(userId, id, bytes, signal);
         await book.change({sentPhotoIds: [...sentPhotoIds, id]});
       } catch (error) {
         if ((error as BackupError).problem !== 'too_large') throw error;
