@@ -14,10 +14,10 @@ const ICONS: Record<LockedFeature, IconName> = {
   terrain: 'terrain',
   palette: 'palette',
   view3d: 'view-in-ar',
-  panorama: 'panorama',
-  profile: 'show-chart',
+  panorama: 'panorama-photosphere',
+  profile: 'area-chart',
   sight: 'visibility',
-  simulation: 'water',
+  simulation: 'waves',
   print: 'print',
 };
 

@@ -2,6 +2,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 
 import type {Drawing} from '@/model/records/draft';
 import type {ItemSummary} from '@/model/records/types';
+import {formatDistance, type Units} from '@/model/units/format';
 import {i18n} from '@/translations/i18n';
 
 /** Files often leave an item unnamed. */
@@ -13,6 +14,21 @@ export const formatDay = (time: number) => lightFormat(time, 'yyyy-MM-dd');
 
 export const formatMoment = (time: number) =>
   lightFormat(time, 'yyyy-MM-dd HH:mm');
+
+/** What tells an item from others of its name, for a list. */
+export const factsOf = (item: ItemSummary, units: Units) => {
+  const {state = 'done', isSimulated, distanceM, startedAt} = item;
+  return [
+    state !== 'done' && i18n.t(`records.tree.${state}`),
+    isSimulated && i18n.t('records.tree.simulated'),
+    state === 'done' &&
+      distanceM !== undefined &&
+      formatDistance(distanceM, units),
+    startedAt !== undefined && formatDay(startedAt),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
 
 export const nameForNew = (drawing: Drawing) =>
   `${i18n.t(`records.kinds.${drawing}`)} ${formatMoment(Date.now())}`;

@@ -85,7 +85,7 @@ export const DataScreen = () => {
   );
 
   const tree = (
-    <>
+    <View style={styles.column}>
       <View style={styles.head}>
         {isReordering ? (
           <Banner
@@ -105,7 +105,6 @@ export const DataScreen = () => {
           />
         )}
       </View>
-      {!rows && !error && <Loading />}
       {!!error && (
         <EmptyState icon="error-outline" message={describeError(error)} />
       )}
@@ -139,12 +138,13 @@ export const DataScreen = () => {
           keyboardShouldPersistTaps="handled"
         />
       )}
-    </>
+    </View>
   );
 
   return (
     <Screen isTab title={t('common.tabs.DATA')} actions={actions}>
-      {isEmpty ? (
+      {!rows && !error && <Loading />}
+      {isEmpty && (
         <EmptyState icon="folder-open" message={t('records.tree.empty')}>
           <ImportButton folderId={null} variant="button" />
           <Button
@@ -154,9 +154,8 @@ export const DataScreen = () => {
             onPress={edit}
           />
         </EmptyState>
-      ) : (
-        tree
       )}
+      {!!(rows ?? error) && !isEmpty && tree}
       {menu && (
         <ItemMenu
           key={menu.key}
@@ -180,5 +179,6 @@ export const DataScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  column: {flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center'},
   head: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 });

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {IconButton} from '@/components/buttons/IconButton';
 import {ToolbarButton} from '@/components/buttons/ToolbarButton';
-import {Choice} from '@/components/inputs/Choice';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {AppMap} from '@/components/map/AppMap';
@@ -20,7 +19,6 @@ import {
   canRemoveVertex,
   draftOf,
   drawingOf,
-  DRAWINGS,
   moveVertex,
   nearestVertex,
   removeVertex,
@@ -37,6 +35,7 @@ import {
 } from '@/model/records/splitJoinDraft';
 import type {Viewport} from '@/model/scene/types';
 import {freshBase} from '@/runtime/recordEdits';
+import {DrawingChoice} from '@/screens/EditorScreen/components/DrawingChoice';
 import {JoinDialog} from '@/screens/EditorScreen/components/JoinDialog';
 import {SaveButton} from '@/screens/EditorScreen/components/SaveButton';
 import {useDraft} from '@/screens/EditorScreen/hooks/useDraft';
@@ -87,7 +86,7 @@ const Editor = ({item}: {item?: Drawable}) => {
     if (isPoint) return t('records.editor.hints.point');
     if (willMove) return t('records.editor.hints.move');
     if (draft.selected) return t('records.editor.hints.add');
-    if (isArmed) return t('records.editor.hints.start');
+    if (isArmed) return t(`records.editor.hints.${drawing}`);
     return draft.splitOff.length > 0
       ? t('records.editor.hints.split')
       : t('records.editor.hints.select');
@@ -114,24 +113,12 @@ const Editor = ({item}: {item?: Drawable}) => {
 
   return (
     <Screen
+      hasMap
       title={item ? itemName(item) : t('records.editor.draw')}
       actions={actions}>
       {item ? <FramedMap itemId={item.id} {...map} /> : <AppMap {...map} />}
       <MapPanel>
-        {!item && (
-          <ScrollView horizontal style={styles.kinds}>
-            <Choice
-              hidesLabel
-              label={t('records.editor.what')}
-              options={DRAWINGS.map(value => ({
-                value,
-                label: t(`records.kinds.${value}`),
-              }))}
-              value={drawing}
-              onChange={redraw}
-            />
-          </ScrollView>
-        )}
+        {!item && <DrawingChoice value={drawing} onChange={redraw} />}
         <Text aria-live="polite" style={styles.hint}>
           {hint()}
         </Text>
@@ -208,7 +195,6 @@ export const EditorScreen = ({id}: {id?: string}) => {
 };
 
 const styles = StyleSheet.create({
-  kinds: {marginRight: -spacing.md, flexShrink: 0},
   // Two lines high, so that the map keeps its size as the hint changes.
   hint: {minHeight: 40, color: colors.textSecondary},
   tools: {flexDirection: 'row', marginHorizontal: -spacing.sm},

@@ -1,18 +1,20 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {IconButton} from '@/components/buttons/IconButton';
 import {Card} from '@/components/layout/Card';
+import {CardColumn} from '@/components/layout/CardColumn';
 import {Figure} from '@/components/layout/Figure';
 import {Screen} from '@/components/layout/Screen';
 import {CoordinatesDialog} from '@/components/records/CoordinatesDialog';
 import {DetailActions} from '@/components/records/DetailActions';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
+import {PropertyList} from '@/components/transfer/PropertyList';
 import {NavigateButton} from '@/components/trip/NavigateButton';
 import {useAsync} from '@/hooks/useAsync';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
@@ -25,7 +27,12 @@ import {formatHeight} from '@/model/units/format';
 import {elevation} from '@/runtime/elevation';
 import {saveDraft} from '@/runtime/recordEdits';
 import {PhotoGrid} from '@/screens/PointDetailScreen/components/PhotoGrid';
-import {colors, spacing} from '@/theme';
+
+const Fact = (props: ComponentProps<typeof Figure>) => (
+  <View style={styles.fact}>
+    <Figure {...props} />
+  </View>
+);
 
 /** The point's own height, or else the ground's. */
 const Height = ({point: {lat, lon, ele}}: {point: Point}) => {
@@ -37,11 +44,13 @@ const Height = ({point: {lat, lon, ele}}: {point: Point}) => {
       [lat, lon, ele],
     ),
   );
+  // A surveyed height has centimetres, but the ground's is not that sure.
+  const decimals = ele !== undefined && Math.round(ele * 100) % 10 ? 2 : 1;
   const known = Number.isNaN(heightM)
     ? t('common.elevation_offline')
-    : formatHeight(heightM, units, 1);
+    : formatHeight(heightM, units, decimals);
   return (
-    <Figure
+    <Fact
       testID="point-height"
       label={t(
         ele === undefined
@@ -64,7 +73,7 @@ const PointDetail = ({point}: {point: Point}) => {
 
   return (
     <Screen title={itemName(point)} actions={<DetailActions item={point} />}>
-      <ScrollView style={styles.page} contentContainerStyle={styles.cards}>
+      <CardColumn>
         <Card
           title={t('records.point.position')}
           action={
@@ -74,23 +83,23 @@ const PointDetail = ({point}: {point: Point}) => {
               onPress={() => setIsTyping(true)}
             />
           }>
-          <Figure
+          <Fact
             testID="point-lat-lon"
             label={t('records.point.lat_lon')}
             value={formatLatLon(point)}
           />
-          {mgrs && <Figure testID="point-mgrs" label="MGRS" value={mgrs} />}
+          {mgrs && <Fact testID="point-mgrs" label="MGRS" value={mgrs} />}
           <Height point={point} />
           <ButtonRow>
             <NavigateButton itemId={point.id} />
             <Button
-              grows
               variant="outlined"
               icon="open-with"
               label={t('records.edit_on_map')}
               onPress={() => edit(point.id)}
             />
           </ButtonRow>
+          <PropertyList properties={point.properties} />
         </Card>
         {!!point.note && (
           <Card title={t('records.note')}>
@@ -102,7 +111,7 @@ const PointDetail = ({point}: {point: Point}) => {
         <Card title={t('records.photos.title')}>
           <PhotoGrid pointId={point.id} />
         </Card>
-      </ScrollView>
+      </CardColumn>
       <CoordinatesDialog
         isOpen={isTyping}
         onClose={() => setIsTyping(false)}
@@ -120,7 +129,4 @@ export const PointDetailScreen = ({id}: {id: string}) => (
   </ItemScreen>
 );
 
-const styles = StyleSheet.create({
-  page: {backgroundColor: colors.ground},
-  cards: {gap: spacing.sm},
-});
+const styles = StyleSheet.create({fact: {flexDirection: 'row'}});

@@ -5,12 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '@/components/buttons/IconButton';
 import type {IconName} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
-import {formatDay, itemName} from '@/components/records/itemName';
+import {factsOf, itemName} from '@/components/records/itemName';
 import {useUnits} from '@/hooks/useUnits';
 import {styleOf} from '@/model/records/itemStyle';
 import type {TreeRow} from '@/model/records/tree';
 import type {ItemKind, ItemSummary} from '@/model/records/types';
-import {formatDistance} from '@/model/units/format';
 import {showError} from '@/runtime/notices';
 import {editItem, reorderItem} from '@/runtime/recordEdits';
 import {colors, spacing} from '@/theme';
@@ -42,14 +41,6 @@ export const ItemRow = memo(function ItemRow(props: Props) {
   const {item, depth, isExpanded, isInHiddenFolder} = props.row;
   const {id, kind, state = 'done', isVisible} = item;
   const name = itemName(item);
-  const facts = [
-    state !== 'done' && t(`records.tree.${state}`),
-    item.isSimulated && t('records.tree.simulated'),
-    state === 'done' &&
-      item.distanceM !== undefined &&
-      formatDistance(item.distanceM, units),
-    item.startedAt !== undefined && formatDay(item.startedAt),
-  ];
 
   const controls = props.isReordering ? (
     <>
@@ -86,7 +77,7 @@ export const ItemRow = memo(function ItemRow(props: Props) {
       <ListRow
         testID="data-row"
         title={name}
-        description={facts.filter(Boolean).join(' · ')}
+        description={factsOf(item, units)}
         icon={isExpanded ? 'folder-open' : ICONS[kind]}
         iconColor={styleOf(item).color}
         onPress={() => props.onPress(props.row)}

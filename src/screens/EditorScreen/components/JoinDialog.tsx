@@ -7,8 +7,9 @@ import {CancelButton} from '@/components/dialogs/CancelButton';
 import {Dialog} from '@/components/dialogs/Dialog';
 import {TextField} from '@/components/inputs/TextField';
 import {ListRow} from '@/components/lists/ListRow';
-import {formatMoment, itemName} from '@/components/records/itemName';
+import {factsOf, itemName} from '@/components/records/itemName';
 import {useItems} from '@/hooks/useRecords';
+import {useUnits} from '@/hooks/useUnits';
 import type {Draft} from '@/model/records/draft';
 import type {Item} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
@@ -24,6 +25,7 @@ type Props = {
 
 export const JoinDialog = ({draft, onClose, onChoose}: Props) => {
   const {t} = useTranslation();
+  const units = useUnits();
   const [search, setSearch] = useState('');
   const {value: found} = useItems({
     kinds: [draft.item.kind],
@@ -56,9 +58,7 @@ export const JoinDialog = ({draft, onClose, onChoose}: Props) => {
             key={other.id}
             isFlush
             title={itemName(other)}
-            description={
-              other.startedAt === undefined ? '' : formatMoment(other.startedAt)
-            }
+            description={factsOf(other, units)}
             onPress={() => choose(other.id)}
           />
         ))}

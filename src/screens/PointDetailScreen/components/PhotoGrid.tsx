@@ -4,22 +4,20 @@ import {Image, Pressable, StyleSheet, View} from 'react-native';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
-import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
-import {Dialog} from '@/components/dialogs/Dialog';
 import {Banner} from '@/components/messages/Banner';
-import {formatMoment} from '@/components/records/itemName';
 import {useStored} from '@/hooks/useRecords';
-import type {Photo} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {attachPhotos} from '@/runtime/recordEdits';
 import {photoFiles, records} from '@/runtime/records';
+import {
+  PhotoViewer,
+  type ShownPhoto,
+} from '@/screens/PointDetailScreen/components/PhotoViewer';
 import type {PhotoSource} from '@/services/photos/types';
 import {colors, radii, spacing} from '@/theme';
 import {describeError} from '@/translations/describeError';
 
-type Shown = Photo & {uri?: string};
-
-const readPhotos = async (pointId: string): Promise<Shown[]> =>
+const readPhotos = async (pointId: string): Promise<ShownPhoto[]> =>
   Promise.all(
     (await records.photos(pointId)).map(async photo => ({
       ...photo,
@@ -33,8 +31,7 @@ export const PhotoGrid = ({pointId}: {pointId: string}) => {
   const {value: photos = [], error} = useStored(
     useCallback(() => readPhotos(pointId), [pointId]),
   );
-  const [viewed, setViewed] = useState<Shown>();
-  const [doomed, setDoomed] = useState<Shown>();
+  const [viewed, setViewed] = useState<ShownPhoto>();
   const [busySource, setBusySource] = useState<PhotoSource>();
 
   const add = (source: PhotoSource) => {
@@ -76,48 +73,8 @@ export const PhotoGrid = ({pointId}: {pointId: string}) => {
           />
         ))}
       </ButtonRow>
-      <Dialog
-        isOpen={!!viewed}
-        onClose={() => setViewed(undefined)}
-        title={
-          viewed?.takenAt === undefined
-            ? t('records.photos.title')
-            : formatMoment(viewed.takenAt)
-        }
-        actions={
-          <>
-            <Button
-              variant="text"
-              label={t('common.delete')}
-              onPress={() => {
-                setDoomed(viewed);
-                setViewed(undefined);
-              }}
-            />
-            <Button
-              label={t('common.close')}
-              onPress={() => setViewed(undefined)}
-            />
-          </>
-        }>
-        <Image
-          source={{uri: viewed?.uri}}
-          resizeMode="contain"
-          style={styles.large}
-        />
-      </Dialog>
-      {doomed && (
-        <ConfirmDialog
-          isOpen
-          isDangerous
-          onClose={() => setDoomed(undefined)}
-          title={t('records.photos.delete')}
-          message={t('records.delete.final')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() =>
-            records.apply({remove: [doomed.id]}).catch(showError)
-          }
-        />
+      {viewed && (
+        <PhotoViewer photo={viewed} onClose={() => setViewed(undefined)} />
       )}
     </>
   );
@@ -130,7 +87,8 @@ const styles = StyleSheet.create({
     width: 104,
     height: 104,
     borderRadius: radii.control,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
     backgroundColor: colors.ground,
   },
-  large: {width: '100%', aspectRatio: 1},
 });

@@ -6,17 +6,20 @@ import {useTrialTitle} from '@/components/account/useTrialTitle';
 import {Card} from '@/components/layout/Card';
 import {useAppSelector} from '@/hooks/useStore';
 
+const MESSAGES = {
+  unknown: 'account.trial.terms',
+  trial: 'account.trial.terms',
+  expired: 'account.trial.offer',
+  unlocked: 'account.trial.thanks',
+} as const;
+
 export const PurchaseCard = () => {
   const {t} = useTranslation();
-  const isUnlocked = useAppSelector(
-    state => state.entitlement.access.kind === 'unlocked',
-  );
+  const kind = useAppSelector(state => state.entitlement.access.kind);
   return (
     <Card title={useTrialTitle()}>
-      <Text>
-        {t(isUnlocked ? 'account.trial.thanks' : 'account.trial.terms')}
-      </Text>
-      {!isUnlocked && <PurchaseButtons />}
+      <Text>{t(MESSAGES[kind])}</Text>
+      {kind !== 'unlocked' && <PurchaseButtons />}
     </Card>
   );
 };

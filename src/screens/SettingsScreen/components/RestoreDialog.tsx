@@ -8,8 +8,14 @@ import {FormDialog} from '@/components/dialogs/FormDialog';
 import {FormTextField} from '@/components/inputs/FormTextField';
 import {Progress} from '@/components/messages/Progress';
 import {parseRecoveryCode} from '@/model/backup/identity';
+import type {Restored} from '@/model/backup/restore';
 import {getBackup} from '@/runtime/backup';
 import {showNotice} from '@/runtime/notices';
+
+const outcomeOf = ({items, photos, missingPhotos}: Restored) => {
+  if (missingPhotos > 0) return 'restored_in_part';
+  return items + photos > 0 ? 'restored' : 'restored_nothing';
+};
 
 export const RestoreDialog = ({onClose}: {onClose: () => void}) => {
   const {t} = useTranslation();
@@ -25,8 +31,7 @@ export const RestoreDialog = ({onClose}: {onClose: () => void}) => {
         onProgress: setShare,
       })
       .finally(() => setShare(undefined));
-    const outcome = restored.missingPhotos ? 'restored_in_part' : 'restored';
-    showNotice(t(`account.backup.${outcome}`, {...restored}));
+    showNotice(t(`account.backup.${outcomeOf(restored)}`, {...restored}));
   };
 
   const code = string().test(
