@@ -13,7 +13,11 @@ let client: BackupServer;
 let version: Version;
 
 const pathOf = (...names: string[]) =>
-  join(service.folder, createHash('sha256').update(user).digest('hex'), ...names);
+  join(
+    service.folder,
+    createHash('sha256').update(user).digest('hex'),
+    ...names,
+  );
 const setStoredAt = (daysAgo: number, ...names: string[]) => {
   const time = new Date(Date.now() - daysAgo * 86_400_000);
   utimesSync(pathOf(...names), time, time);

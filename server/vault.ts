@@ -6,7 +6,10 @@ import {checkPhotoList, dropUnnamedPhotos} from '@server/photoLists';
 import type {Entry, Storage, Upload} from '@server/storage/types';
 
 /** The id is the user's only secret, so storage knows them by its hash. */
-const folderOf = (userId: string, part: 'archives' | 'photos' | 'photo-lists') =>
+const folderOf = (
+  userId: string,
+  part: 'archives' | 'photos' | 'photo-lists',
+) =>
   `${createHash('sha256').update(userId.toLowerCase()).digest('hex')}/${part}`;
 
 /** Each user's archives and photos, on any storage. */

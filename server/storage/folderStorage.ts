@@ -1,4 +1,12 @@
-import {link, mkdir, open, readdir, rename, stat, unlink} from 'node:fs/promises';
+import {
+  link,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  stat,
+  unlink,
+} from 'node:fs/promises';
 import {dirname, join, resolve} from 'node:path';
 
 import {on} from '@server/errors';
@@ -17,12 +25,14 @@ export const createFolderStorage = (folder: string): Storage => {
   const place = async (key: string, upload: Upload, name: typeof link) => {
     const path = join(root, key);
     const changed = [dirname(path)];
-    await name(upload.path, path).catch(async (error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ENOENT') throw error;
-      await mkdir(dirname(path), {recursive: true});
-      await name(upload.path, path);
-      while (changed.at(-1) !== root) changed.push(dirname(changed.at(-1)!));
-    });
+    await name(upload.path, path).catch(
+      async (error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ENOENT') throw error;
+        await mkdir(dirname(path), {recursive: true});
+        await name(upload.path, path);
+        while (changed.at(-1) !== root) changed.push(dirname(changed.at(-1)!));
+      },
+    );
     await Promise.all(changed.map(flush));
   };
 
