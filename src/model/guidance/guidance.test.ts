@@ -297,6 +297,20 @@ describe('cues', () => {
   });
 });
 
+it('keeps a plan on a long, gentle curve that was recorded under trees', async () => {
+  const points = Array.from({length: 3000}, (_, metre) => ({
+    ...fixAt(
+      [1000 * Math.cos(metre / 1000), 1000 * Math.sin(metre / 1000)],
+      metre,
+      14,
+    ),
+    speedMs: 1,
+  }));
+  const {course} = await createPlan(points);
+  const offsM = points.map(point => course.nearest(vectorOf(point)).offM);
+  expect(Math.max(...offsM)).toBeLessThan(12);
+});
+
 it('guides to a point, and arrives once within 20 m', () => {
   const {progress, alerts} = walk(
     createPointGuide(at([100.5, 0])),

@@ -5,9 +5,10 @@ export type Climb = {ascentM: number; descentM: number};
 /** Heights are averaged over this long or this far, whichever passes first. */
 const MEMORY_S = 55;
 const MEMORY_M = 60;
-/** A better receiver gets a share of that memory, and keeps more of each small hill. */
+/** That memory goes with the receiver's variance, so a good one keeps more of each small hill. */
 const POOR_ACCURACY_M = 12;
 const LEAST_DOUBT = 0.6;
+const MOST_DOUBT = 1.5;
 /** In accuracies: a smaller change of direction is taken for noise. */
 const REVERSAL = 1.6;
 
@@ -36,8 +37,8 @@ export const createClimbMeter = () => {
   return {
     add(eleM: number, {kind, stepM, stepS, accuracyM}: Motion) {
       const doubt = Math.min(
-        Math.max(accuracyM / POOR_ACCURACY_M, LEAST_DOUBT),
-        1,
+        Math.max((accuracyM / POOR_ACCURACY_M) ** 2, LEAST_DOUBT),
+        MOST_DOUBT,
       );
       const weight =
         !tally || stepS === 0

@@ -3,6 +3,9 @@ import type {Motion, Reading} from '@/model/recording/motion';
 
 /** Bounds the work for each reading. */
 const MOST_PENDING = 40;
+const OLDER_MARKS = 30;
+/** A longer one gets a corner, so that a plan keeps to gentle curves. */
+const LONG_STRETCH_M = 100;
 /** In swerves: readings this near a corner are taken for the same place. */
 const CORNER_REACH = 0.2;
 
@@ -58,9 +61,23 @@ const centred = (marks: Mark[], index: number, reachM: number): Mark => {
   };
 };
 
-/** Drops every other older mark. Settling one instead could cut off a hairpin beside it. */
-const thinned = (marks: Mark[]) =>
-  marks.filter((_, index) => index % 2 === 0 || index > MOST_PENDING / 2);
+const squaredGap = (a: Mark, b: Mark) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
+
+/** The index of the older mark that is closest to its neighbours. */
+const mostCrowded = (marks: Mark[]) => {
+  let crowded = 1;
+  let least = Infinity;
+  for (let index = 1; index < OLDER_MARKS; index++) {
+    const gap =
+      squaredGap(marks[index - 1], marks[index]) +
+      squaredGap(marks[index], marks[index + 1]);
+    if (gap < least) {
+      least = gap;
+      crowded = index;
+    }
+  }
+  return crowded;
+};
 
 /**
  * Measures one unbroken line between its corners, which are found as the
@@ -87,15 +104,20 @@ export const createStraightener = (onCorner?: (corner: Reading) => void) => {
       if (kind === 'resting') return;
       if (pending.length === 0) onCorner?.(reading);
       if (kind === 'leap') finish();
-      pending.push({reading, x, y});
+      const mark = {reading, x, y};
+      pending.push(mark);
       if (kind === 'leap') return finish();
       const limitM = swerveM(accuracyM);
       const corner = cornerOf(pending, limitM);
       if (corner > 0) {
         pending[corner] = centred(pending, corner, CORNER_REACH * limitM);
         settle(corner);
+      } else if (pending.length > MOST_PENDING) {
+        // Settling a short stretch could cut off a hairpin just beyond it.
+        if (squaredGap(pending[0], mark) > LONG_STRETCH_M ** 2)
+          settle(OLDER_MARKS / 2);
+        else pending.splice(mostCrowded(pending), 1);
       }
-      if (pending.length > MOST_PENDING) pending = thinned(pending);
     },
     finish,
     lengthM: () => settledM + spanTo(pending.length - 1),
