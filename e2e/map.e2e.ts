@@ -11,6 +11,7 @@ import {
   onboard,
   openApp,
   openTool,
+  pressMap,
   TAKAO,
   withMap,
 } from '@e2e/support/app';
@@ -19,8 +20,8 @@ import {expect, needsSharedData, test} from '@e2e/support/test';
 const cameraOf = page =>
   withMap(page, map => ({...map.getCenter(), zoom: map.getZoom()}));
 
-test('a link opens its place, and the map reopens where it was left', async ({
-  page,
+test('a link opens its place, and a second tab waits, then opens where the map was left', async ({
+  page, context,
   network,
 }) => {
   network.isCut = true;
@@ -36,9 +37,13 @@ test('a link opens its place, and the map reopens where it was left', async ({
 
   await moveMap(page, {lat: 47.25, lon: 11.5, zoom: 9});
   await expect(page.getByRole('img', {name: 'Scale: 10 km'})).toBeVisible();
-  await page.goto('/');
-  await mapIsDrawn(page);
-  expect(await cameraOf(page)).toEqual({lat: 47.25, lng: 11.5, zoom: 9});
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('open in another tab')).toBeVisible();
+  await page.close();
+  await mapIsDrawn(second);
+  expect(await cameraOf(second)).toEqual({lat: 47.25, lng: 11.5, zoom: 9});
 });
 
 test('the map follows the position until it is dragged', async ({
@@ -81,6 +86,32 @@ test('the map follows the position until it is dragged', async ({
   await page.mouse.move(160, 340, {steps: 4});
   await page.mouse.up();
   await expect(follow).not.toBeChecked();
+});
+
+test('a press on the head of a pin opens its point', async ({
+  page,
+  network,
+}) => {
+  network.isCut = true;
+  await openApp(page, FUJI);
+  await pressMap(page, FUJI, 800);
+  await button(page, 'Back').click();
+  const head = await withMap(page, map => {
+    const {x, y} = map.project(map.getCenter());
+    return {x, y: y - 26};
+  });
+  await expect
+    .poll(() =>
+      withMap(
+        page,
+        (map, {x, y}) =>
+          map.queryRenderedFeatures([x, y]).map(({layer}) => layer.id),
+        head,
+      ),
+    )
+    .toEqual(['records-teardrop']);
+  await mapOf(page).click({position: head});
+  await expect(page.getByText(/^54S TE 935\d\d 154\d\d$/)).toBeVisible();
 });
 
 test('staging would have written every tile that the engine asks for', async ({
@@ -128,20 +159,6 @@ test('staging would have written every tile that the engine asks for', async ({
   expect(unstaged).toEqual([]);
 });
 
-test('a second tab waits for the first, and says so', async ({
-  page,
-  context,
-  network,
-}) => {
-  network.isCut = true;
-  await openApp(page, FUJI);
-  const second = await context.newPage();
-  await second.goto('/');
-  await expect(second.getByText('open in another tab')).toBeVisible();
-  await page.close();
-  await mapIsDrawn(second);
-});
-
 test.describe('on real ground', () => {
   needsSharedData();
 
@@ -161,6 +178,8 @@ test.describe('on real ground', () => {
       // Fuji's summit is 54S TE 935 154.
       .toEqual(expect.arrayContaining(['54S TE', '93', '15']));
 
+    // A tilted view draws many tiles, so it gets a small window.
+ await page.setViewportSize({width: 360, height: 400});
     await openTool(page, '3D');
     await expect(button(page, 'Turn left')).toBeVisible();
     await mapIsDrawn(page);

@@ -10,7 +10,6 @@ import {
   button,
   FUJI,
   hatchShare,
-  linkTo,
   mapIsDrawn,
   mapPixels,
   moveMap,
@@ -108,8 +107,7 @@ test.describe('on real ground', () => {
   test('a link opens on Fuji, and the readout names each mesh', async ({
     page,
   }) => {
-    await page.goto(linkTo(FUJI));
-    await onboard(page);
+    await openApp(page, FUJI);
     await expect(readout(page)).toHaveText(/3,774 m\s+Slope \d+° · 10 m mesh/);
     await moveMap(page, VALLEY);
     await expect(readout(page)).toHaveText(/\d\.\d m\s+Slope \d+° · 5 m mesh/);

@@ -7,6 +7,13 @@ import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
 /** Real Skia on the CPU, with the phone binding's own ways added. */
 export const Skia = {} as typeof RealSkia;
 
+export const AlphaType = {Opaque: 1};
+export const ColorType = {RGBA_8888: 4};
+export const FilterMode = {Nearest: 0};
+export const MipmapMode = {None: 0};
+export const TileMode = {Clamp: 0};
+export const SkiaPictureView = () => null;
+
 /** The worklet runtime's fake waits for this; phones have Skia from the start. */
 export const whenSkiaIsReady = async () => {
   // CanvasKit starts by asking for UTF-16, which Expo's TextDecoder lacks.

@@ -54,7 +54,7 @@ export const createPaintedTiles = (engine: Engine) => {
         );
     };
     feeds.set(sourceId, {name, retry});
-    served.set(name, (tile, signal) => {
+    const paint: Serve = (tile, signal) => {
       queue.centreOn({
         lat: engine.getCenter().lat,
         lon: engine.getCenter().wrap().lng,
@@ -73,6 +73,13 @@ export const createPaintedTiles = (engine: Engine) => {
         if (!isComplete) partial.set(tileKey(tile), before);
         return drawn;
       });
+    };
+    served.set(name, async (tile, signal) => {
+      const drawn = await paint(tile, signal);
+      if (!drawn || served.has(name)) return drawn;
+      // The engine keeps whichever load ends last, even a replaced painter's.
+      drawn.close();
+      return served.get(feeds.get(sourceId)?.name ?? '')?.(tile, signal);
     });
     return `painted://${name}/{z}/{x}/{y}`;
   };

@@ -9,7 +9,6 @@ import {viewportOf} from '@/model/scene/camera';
 import {showError} from '@/runtime/notices';
 import {askForLocation} from '@/runtime/position';
 import {store} from '@/store';
-import {selectIsOnTrip} from '@/store/entitlementSlice';
 import {changeMap} from '@/store/mapSlice';
 
 const GLIDE_MS = 300;
@@ -28,22 +27,24 @@ export const FollowButton = ({map}: {map: MapHandle | null}) => {
     map.isFollowing && status.isForeground ? position.fix : null,
   );
 
-  const targetId = useAppSelector(state => state.guidance.current?.targetId);
-  const zoomedFor = useRef(targetId);
+  const trip = useAppSelector(
+    ({guidance, recording}) =>
+      guidance.current?.targetId ?? !!recording.current,
+  );
+  const zoomedFor = useRef(trip);
 
   useEffect(() => {
     const {camera} = store.getState().map;
-    const isOnTrip = selectIsOnTrip(store.getState());
     if (!fix || !camera || !map) return;
     const {lat, lon} = fix;
-    const isSettingOff = !!targetId && targetId !== zoomedFor.current;
-    zoomedFor.current = targetId;
+    const isSettingOff = !!trip && trip !== zoomedFor.current;
+    zoomedFor.current = trip;
     // A glide from afar would draw every tile on the way.
     if (isSettingOff || !contains(viewportOf(camera, NEAR).bounds, fix)) {
-      const least = isOnTrip ? WALKING_ZOOM : ARRIVAL_ZOOM;
+      const least = trip ? WALKING_ZOOM : ARRIVAL_ZOOM;
       map.moveTo({lat, lon, zoom: Math.max(camera.zoom, least)});
     } else map.moveTo({lat, lon}, GLIDE_MS);
-  }, [map, fix, targetId]);
+  }, [map, fix, trip]);
 
   const toggle = () => {
     dispatch(changeMap({isFollowing: !(isFollowing && hasFix)}));

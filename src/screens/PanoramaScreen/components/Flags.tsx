@@ -11,7 +11,7 @@ import {formatDistance, formatHeight} from '@/model/units/format';
 import {RULER_HEIGHT} from '@/screens/PanoramaScreen/components/Ruler';
 import {formatAngle, formatTilt} from '@/screens/PanoramaScreen/formatAngle';
 import {useName} from '@/screens/PanoramaScreen/hooks/useName';
-import {colors, radii, spacing} from '@/theme';
+import {colors, radii, spacing, TOUCH_TARGET} from '@/theme';
 
 const WIDEST = 190;
 /** The name nearest the middle, within this many points, is described. */
@@ -93,11 +93,13 @@ export const Flags = ({view, sightings}: Props) => {
         );
       })}
       {aimed && (
-        <View testID="panorama-aimed" style={styles.facts}>
-          <Text variant="titleSmall" numberOfLines={1}>
-            {nameOf(aimed.flag.item)}
-          </Text>
-          <Text variant="bodySmall">{factsOf(aimed.flag.item)}</Text>
+        <View style={styles.foot}>
+          <View testID="panorama-aimed" style={styles.facts}>
+            <Text variant="titleSmall" numberOfLines={1}>
+              {nameOf(aimed.flag.item)}
+            </Text>
+            <Text variant="bodySmall">{factsOf(aimed.flag.item)}</Text>
+          </View>
         </View>
       )}
     </View>
@@ -120,11 +122,14 @@ const styles = StyleSheet.create({
   cloth: {position: 'absolute', height: FLAG_HEIGHT, justifyContent: 'center'},
   name: {fontSize: 12, lineHeight: 16, textAlign: 'center'},
   hiddenName: {fontStyle: 'italic'},
-  facts: {
+  foot: {
     position: 'absolute',
     left: spacing.sm,
     bottom: RULER_HEIGHT + spacing.sm,
-    maxWidth: '95%',
+    right: TOUCH_TARGET + spacing.md,
+    alignItems: 'flex-start',
+  },
+  facts: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

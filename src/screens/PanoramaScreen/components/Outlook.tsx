@@ -9,7 +9,7 @@ import {ShaderView} from '@/components/tools/ShaderView';
 import type {Panorama} from '@/model/panorama/panorama';
 import {ridgesPicture} from '@/model/panorama/ridgesPicture';
 import {Flags} from '@/screens/PanoramaScreen/components/Flags';
-import {Ruler} from '@/screens/PanoramaScreen/components/Ruler';
+import {Ruler, RULER_HEIGHT} from '@/screens/PanoramaScreen/components/Ruler';
 import {SkyLayer} from '@/screens/PanoramaScreen/components/SkyLayer';
 import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
 import {useDrag} from '@/screens/PanoramaScreen/hooks/useDrag';
@@ -24,7 +24,7 @@ const FIRST_SCALE = 2;
 type Props = {
   panorama: Panorama;
   sky: Sky;
-  gaze: Gaze; /** More MapButtons. */
+  gaze: Gaze; /** A MapButton for the foot, clear of the names on the skyline. */
   children?: ReactNode;
 };
 
@@ -75,8 +75,8 @@ export const Outlook = ({panorama, sky, gaze, children}: Props) => {
           disabled={scale === 0}
           onPress={() => zoom(-1)}
         />
-        {children}
       </MapCorner>
+      <View style={styles.foot}>{children}</View>
       <View style={styles.notice}>
         {gaze.isFollowing && !gaze.isHeldUp && (
           <Banner tone="info" message={t('tools.panorama.hold_up')} />
@@ -99,6 +99,11 @@ export const Outlook = ({panorama, sky, gaze, children}: Props) => {
 const styles = StyleSheet.create({
   outlook: {flex: 1},
   scene: {flex: 1, overflow: 'hidden', userSelect: 'none'},
+  foot: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: RULER_HEIGHT + spacing.sm,
+  },
   notice: {
     position: 'absolute',
     top: spacing.sm,
