@@ -21,7 +21,8 @@ const cameraOf = page =>
   withMap(page, map => ({...map.getCenter(), zoom: map.getZoom()}));
 
 test('a link opens its place, and a second tab waits, then opens where the map was left', async ({
-  page, context,
+  page,
+  context,
   network,
 }) => {
   network.isCut = true;
@@ -179,7 +180,7 @@ test.describe('on real ground', () => {
       .toEqual(expect.arrayContaining(['54S TE', '93', '15']));
 
     // A tilted view draws many tiles, so it gets a small window.
- await page.setViewportSize({width: 360, height: 400});
+    await page.setViewportSize({width: 360, height: 400});
     await openTool(page, '3D');
     await expect(button(page, 'Turn left')).toBeVisible();
     await mapIsDrawn(page);
