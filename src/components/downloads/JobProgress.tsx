@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '@/components/buttons/Button';
 import {setNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
@@ -32,10 +33,6 @@ export const JobProgress = ({job, subject}: Props) => {
         : t('downloads.hours_left', {hours}),
     );
   }
-  const finishWithout = {
-    label: t('downloads.finish_without'),
-    onPress: () => downloader.finishWithoutGone(job.id).catch(showError),
-  };
   const mayFinish = problem === 'unavailable' && canDoWithout(job, goneIds);
   return (
     <>
@@ -46,7 +43,13 @@ export const JobProgress = ({job, subject}: Props) => {
           message={t(`downloads.problems.${problem}`, {
             names: setNames(goneIds),
           })}
-          action={mayFinish ? finishWithout : undefined}
+        />
+      )}
+      {mayFinish && (
+        <Button
+          variant="outlined"
+          label={t('downloads.finish_without')}
+          onPress={() => downloader.finishWithoutGone(job.id).catch(showError)}
         />
       )}
     </>

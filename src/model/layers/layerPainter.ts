@@ -6,7 +6,7 @@ import type {TileSet, TileSource} from '@/model/tiles/types';
 
 /** Any coarser, and a blurred overview would pass for a stored map. */
 export const STAND_IN_ZOOMS = 2;
-/** Any coarser, and nothing can be made out under the hatch. */
+/** Any coarser, and nothing can be made out under a base map's hatch. */
 const BACKDROP_ZOOMS = 5;
 /** The terrain goes on without a slow map tile, which is added when it comes. */
 const PATIENCE_MS = 1_500;
@@ -46,7 +46,7 @@ export const layerPainter = (
   set: TileSet,
   role: LayerRole,
 ): TilePainter => {
-  const reach = role === 'inTerrain' ? STAND_IN_ZOOMS : BACKDROP_ZOOMS;
+  const reach = role === 'base' ? BACKDROP_ZOOMS : STAND_IN_ZOOMS;
   const patienceMs = role === 'inTerrain' ? PATIENCE_MS : undefined;
   const gap = role === 'inTerrain' ? 'standIn' : 'missing';
 

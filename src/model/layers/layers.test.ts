@@ -121,7 +121,7 @@ describe('a painter', () => {
     ['base', 14, 14, ABSENT, 'missing', false],
     ['overlay', 14, 14, ABSENT, 'complete', false],
     ['overlay', 14, 12, ABSENT, 'standIn', false],
-    ['overlay', 14, 1, FOUND, 'missing', false],
+    ['overlay', 14, 11, FOUND, 'missing', false],
     ['inTerrain', 14, 11, FOUND, 'standIn', false],
     ['inTerrain', 14, 14, ABSENT, 'complete', false],
   ] as const)(

@@ -51,8 +51,8 @@ export const DownloadsScreen = () => {
         </EmptyState>
       )}
       {newestFirst.length > 0 && (
-        <>
-          <View style={styles.list}>
+        <View style={styles.ground}>
+          <View style={[styles.column, styles.list]}>
             <FlashList
               data={newestFirst}
               keyExtractor={job => job.id}
@@ -74,8 +74,8 @@ export const DownloadsScreen = () => {
               }
             />
           </View>
-          <View style={styles.dock}>{newButton}</View>
-        </>
+          <View style={[styles.column, styles.dock]}>{newButton}</View>
+        </View>
       )}
       {menu && <DownloadMenu key={menu.opening} job={menu.job} />}
     </Screen>
@@ -83,7 +83,9 @@ export const DownloadsScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  list: {flex: 1, backgroundColor: colors.ground},
+  ground: {flex: 1, backgroundColor: colors.ground},
+  column: {width: '100%', maxWidth: 720, alignSelf: 'center'},
+  list: {flex: 1},
   gap: {height: spacing.sm},
   note: {padding: spacing.md, color: colors.textSecondary},
   dock: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},

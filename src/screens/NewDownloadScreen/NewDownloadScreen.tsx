@@ -9,7 +9,7 @@ import {Button} from '@/components/buttons/Button';
 import {Icon} from '@/components/icons/Icon';
 import {Choice} from '@/components/inputs/Choice';
 import {storedNames} from '@/components/layers/layerName';
-import {MapDock} from '@/components/layout/MapDock';
+import {MapDock, useIsWide} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {ListRow} from '@/components/lists/ListRow';
@@ -45,6 +45,7 @@ const START = {zoom: 10, bearing: 0};
 export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [sheet, setSheet] = useState<'lines' | 'contents' | null>(null);
@@ -80,6 +81,16 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
       setIsStarting(false);
     }
   };
+
+  const startButton = (
+    <Button
+      icon="download"
+      label={t('downloads.pick.start')}
+      disabled={blockCount === 0 || estimate(blockCount, plan).isOverLimit}
+      isBusy={isStarting}
+      onPress={start}
+    />
+  );
 
   const step = area.hasOneCorner ? 'second_corner' : 'first_corner';
   return (
@@ -132,17 +143,10 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
             blockCount={blockCount}
             barred={barredLayers(maps)}
           />
+          {isWide && startButton}
         </MapPanel>
       </MapDock>
-      <View style={styles.dock}>
-        <Button
-          icon="download"
-          label={t('downloads.pick.start')}
-          disabled={blockCount === 0 || estimate(blockCount, plan).isOverLimit}
-          isBusy={isStarting}
-          onPress={start}
-        />
-      </View>
+      {!isWide && <View style={styles.dock}>{startButton}</View>}
       {sheet === 'lines' && (
         <LineSheet onPick={area.setItemId} onClose={() => setSheet(null)} />
       )}

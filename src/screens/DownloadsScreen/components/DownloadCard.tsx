@@ -72,7 +72,7 @@ export const DownloadCard = memo(function DownloadCard({
 }: Props) {
   const {t} = useTranslation();
   const isSettled = job.state === 'complete' || job.state === 'deleting';
-  const maps = job.state === 'complete' ? mapsOf(job).stored : layersOver(job);
+  const maps = isSettled ? mapsOf(job).stored : layersOver(job);
   const facts = [
     isSettled && t(`downloads.states.${job.state}`),
     t('downloads.blocks', {count: job.blocks.length}),
