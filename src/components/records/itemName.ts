@@ -30,5 +30,9 @@ export const factsOf = (item: ItemSummary, units: Units) => {
     .join(' · ');
 };
 
-export const nameForNew = (drawing: Drawing) =>
-  `${i18n.t(`records.kinds.${drawing}`)} ${formatMoment(Date.now())}`;
+/** A point's name is drawn on the map, where a date would cover the trail. */
+export const nameForNew = (drawing: Drawing) => {
+  const now = Date.now();
+  const when = drawing === 'point' ? lightFormat(now, 'HH:mm') : formatMoment(now);
+  return `${i18n.t(`records.kinds.${drawing}`)} ${when}`;
+};

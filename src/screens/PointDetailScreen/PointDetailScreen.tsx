@@ -12,7 +12,7 @@ import {Figure} from '@/components/layout/Figure';
 import {Screen} from '@/components/layout/Screen';
 import {CoordinatesDialog} from '@/components/records/CoordinatesDialog';
 import {DetailActions} from '@/components/records/DetailActions';
-import {itemName} from '@/components/records/itemName';
+import {formatMoment, itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {PropertyList} from '@/components/transfer/PropertyList';
 import {NavigateButton} from '@/components/trip/NavigateButton';
@@ -90,6 +90,10 @@ const PointDetail = ({point}: {point: Point}) => {
           />
           {mgrs && <Fact testID="point-mgrs" label="MGRS" value={mgrs} />}
           <Height point={point} />
+          <Fact
+            label={t(point.time === undefined ? 'records.point.added' : 'records.point.time')}
+            value={formatMoment(point.time ?? point.createdAt)}
+          />
           <ButtonRow>
             <NavigateButton itemId={point.id} />
             <Button
