@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {createBackup} from '@/model/backup/backup';
+import type {createMemoryServer} from '@/model/backup/memoryServer';
 import type {
   BackupPorts,
   BackupServer,
@@ -8,7 +9,14 @@ import type {
   Ledger,
 } from '@/model/backup/types';
 import {createMemorySecureStore} from '@/model/entitlement/memorySecureStore';
-import {openMemoryRecords} from '@testing/items';
+import {
+  aFolder,
+  aPoint,
+  aRoute,
+  aTrack,
+  openMemoryRecords,
+  walkOf,
+} from '@testing/items';
 
 const aSavedLedger = (): BackupPorts['savedLedger'] => {
   let saved: Ledger | undefined;
@@ -62,4 +70,38 @@ export const launchDevice = (
     recalled,
     names,
   };
+};
+
+export type Device = ReturnType<typeof launchDevice>;
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
+
+export const addPoint = (device: Device, id: string) =>
+  device.records.apply({items: [aPoint(id)]});
+
+export const addPhoto = (device: Device, id: string) => {
+  device.files.set(`${id}.jpg`, Uint8Array.from(Buffer.from(id)));
+  return device.records.apply({
+    photos: [{id, pointId: 'hut', path: `${id}.jpg`}],
+  });
+};
+
+/** Backed up, with the server's list of calls emptied. */
+
+export const aUsedPhone = async (server: MemoryServer) => {
+  const phone = launchDevice(server);
+  await phone.records.apply({
+    items: [
+      aFolder('trips'),
+      aTrack('walk', {folderId: 'trips', points: walkOf(600)}),
+      aRoute('plan'),
+      aPoint('hut', {folderId: 'trips'}),
+    ],
+    palettes: [{id: 'sea', name: 'Sea', isBanded: false, stops: []}],
+  });
+  await addPhoto(phone, 'door');
+  await addPhoto(phone, 'view');
+  await phone.backUpNow();
+  expect(phone.state).toMatchObject({state: 'idle', hasChanges: false});
+  server.calls.length = 0;
+  return phone;
 };

@@ -33,6 +33,7 @@ export const factsOf = (item: ItemSummary, units: Units) => {
 /** A point's name is drawn on the map, where a date would cover the trail. */
 export const nameForNew = (drawing: Drawing) => {
   const now = Date.now();
-  const when = drawing === 'point' ? lightFormat(now, 'HH:mm') : formatMoment(now);
+  const when =
+    drawing === 'point' ? lightFormat(now, 'HH:mm') : formatMoment(now);
   return `${i18n.t(`records.kinds.${drawing}`)} ${when}`;
 };

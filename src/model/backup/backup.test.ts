@@ -1,50 +1,21 @@
 import fc from 'fast-check';
 
-import {packArchive} from '@/model/backup/archive';
 import {FIRST_RETRY_MS, SETTLE_MS} from '@/model/backup/backup';
 import {createMemoryServer} from '@/model/backup/memoryServer';
 import {BackupError} from '@/model/backup/types';
 import {createMemorySecureStore} from '@/model/entitlement/memorySecureStore';
-import {launchDevice} from '@testing/backupDevice';
-import {aFolder, aPoint, aRoute, aTrack, walkOf} from '@testing/items';
+import {
+  addPhoto,
+  addPoint,
+  aUsedPhone,
+  launchDevice,
+  type Device,
+  type MemoryServer,
+} from '@testing/backupDevice';
+import {aTrack, walkOf} from '@testing/items';
 
-type Device = ReturnType<typeof launchDevice>;
-
-let server: ReturnType<typeof createMemoryServer>;
+let server: MemoryServer;
 const sent = (call: string) => server.calls.filter(c => c === call).length;
-const addPoint = (device: Device, id: string) =>
-  device.records.apply({items: [aPoint(id)]});
-const addPhoto = (device: Device, id: string) => {
-  device.files.set(`${id}.jpg`, Uint8Array.from(Buffer.from(id)));
-  return device.records.apply({
-    photos: [{id, pointId: 'hut', path: `${id}.jpg`}],
-  });
-};
-const contentsOf = async ({records, files}: Device) => [
-  await records.getTrees(),
-  await records.photos(),
-  await records.palettes(),
-  files,
-];
-
-const aUsedPhone = async () => {
-  const phone = launchDevice(server);
-  await phone.records.apply({
-    items: [
-      aFolder('trips'),
-      aTrack('walk', {folderId: 'trips', points: walkOf(600)}),
-      aRoute('plan'),
-      aPoint('hut', {folderId: 'trips'}),
-    ],
-    palettes: [{id: 'sea', name: 'Sea', isBanded: false, stops: []}],
-  });
-  await addPhoto(phone, 'door');
-  await addPhoto(phone, 'view');
-  await phone.backUpNow();
-  expect(phone.state).toMatchObject({state: 'idle', hasChanges: false});
-  server.calls.length = 0;
-  return phone;
-};
 
 beforeEach(() => {
   server = createMemoryServer();
@@ -55,7 +26,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('uploading', () => {
   it('sends a burst of edits once, and then nothing', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     for (const id of ['a', 'b', 'c']) {
       await addPoint(phone, id);
       await jest.advanceTimersByTimeAsync(SETTLE_MS - 1);
@@ -67,7 +38,7 @@ describe('uploading', () => {
   });
 
   it('does not upload for the fixes of a recording', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     await phone.records.apply({items: [aTrack('now', {state: 'recording'})]});
     for (const fix of walkOf(30)) {
       await phone.records.extendTrack('now', [fix], {
@@ -80,7 +51,7 @@ describe('uploading', () => {
   });
 
   it('waits while offline or turned off', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     phone.allow(false);
     await addPoint(phone, 'a');
     await jest.advanceTimersByTimeAsync(3_600_000);
@@ -91,7 +62,7 @@ describe('uploading', () => {
   });
 
   it('retries an unreachable server ever more slowly, but not a refusal', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     server.failures.putArchive = 'unreachable';
     await addPoint(phone, 'a');
     await jest.advanceTimersByTimeAsync(SETTLE_MS + 7 * FIRST_RETRY_MS);
@@ -106,7 +77,7 @@ describe('uploading', () => {
   });
 
   it('keeps tracks safe when photos fail, and sends those later', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     server.failures.putPhoto = 'unreachable';
     await addPhoto(phone, 'late');
     await phone.backUpNow();
@@ -122,7 +93,7 @@ describe('uploading', () => {
   });
 
   it('has the server drop a deleted photo, and sends it again if it returns', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     const other = launchDevice(server);
     await other.restore(phone.state.userId!);
     await phone.records.apply({remove: ['door']});
@@ -135,12 +106,12 @@ describe('uploading', () => {
 
   it('backs up to a server that takes no photo lists', async () => {
     server.failures.putPhotoList = 'refused';
-    await aUsedPhone();
+    await aUsedPhone(server);
     expect(server.photos.size).toBe(2);
   });
 
   it('knows its own upload when the answer was lost', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     const lossy = launchDevice(
       {
         ...server,
@@ -159,7 +130,7 @@ describe('uploading', () => {
   });
 
   it('sends everything again to a server that has lost it', async () => {
-    const phone = await aUsedPhone();
+    const phone = await aUsedPhone(server);
     server.archives.clear();
     server.photos.clear();
     await launchDevice(server, phone).backUpNow();
@@ -176,18 +147,18 @@ describe('a backup is never written over by', () => {
   };
 
   it('a reinstall that kept the keychain', async () => {
-    const {secureStore} = await aUsedPhone();
+    const {secureStore} = await aUsedPhone(server);
     await expectHalted(launchDevice(server, {secureStore}), 'changed');
   });
 
   it('an app that kept its settings and lost its records', async () => {
-    const {secureStore, savedLedger} = await aUsedPhone();
+    const {secureStore, savedLedger} = await aUsedPhone(server);
     const emptied = launchDevice(server, {secureStore, savedLedger});
     await expectHalted(emptied, 'changed');
   });
 
   it('an app that could not ask the server', async () => {
-    const {secureStore} = await aUsedPhone();
+    const {secureStore} = await aUsedPhone(server);
     server.failures.version = 'unreachable';
     await expectHalted(launchDevice(server, {secureStore}), 'unreachable');
   });
@@ -204,7 +175,7 @@ describe('a backup is never written over by', () => {
   });
 
   it('a separate backup', async () => {
-    const {secureStore} = await aUsedPhone();
+    const {secureStore} = await aUsedPhone(server);
     const phone = launchDevice(server, {secureStore});
     await expectHalted(phone, 'changed');
     await phone.startAfresh();
@@ -223,7 +194,7 @@ describe('a backup is never written over by', () => {
     return fc.assert(
       fc.asyncProperty(fc.array(step, {maxLength: 14}), async steps => {
         server = createMemoryServer();
-        const first = await aUsedPhone();
+        const first = await aUsedPhone(server);
         const code = first.state.userId!;
         const devices = [first, launchDevice(server)];
         await devices[1].restore(code);
@@ -247,75 +218,4 @@ describe('a backup is never written over by', () => {
       {numRuns: 25},
     );
   });
-});
-
-describe('restoring', () => {
-  it('brings everything back by code, and carries on under it', async () => {
-    const old = await aUsedPhone();
-    const phone = launchDevice(server);
-    await phone.restore(old.state.userId!);
-    expect(await contentsOf(phone)).toEqual(await contentsOf(old));
-    expect(phone.recalled).toEqual([1234]);
-    await phone.backUpNow();
-    expect(sent('putArchive')).toBe(0);
-    await addPoint(phone, 'new');
-    await launchDevice(server, phone).backUpNow();
-    expect([sent('putArchive'), sent('putPhoto')]).toEqual([1, 0]);
-    expect([...server.archives.keys()]).toEqual([old.state.userId]);
-  });
-
-  it('keeps both versions of what differs, once', async () => {
-    const phone = await aUsedPhone();
-    await phone.records.apply({
-      items: [aTrack('walk', {points: walkOf(599)}), aPoint('own')],
-      edits: [{id: 'hut', folderId: null, isVisible: false}],
-      remove: ['plan'],
-    });
-    await phone.restore();
-    await phone.restore();
-    expect((await phone.names()).join()).toBe(
-      'hut,own,plan,trips,walk,walk copy',
-    );
-    expect(await phone.records.get('walk')).toHaveProperty(
-      'points.length',
-      599,
-    );
-    expect(await phone.records.palettes()).toHaveLength(1);
-    expect(phone.state.hasChanges).toBe(true);
-  });
-
-  it('closes a track that was archived in mid-walk', async () => {
-    const old = await aUsedPhone();
-    await old.records.apply({items: [aTrack('now', {state: 'recording'})]});
-    await old.backUpNow();
-    await old.restore();
-    expect(await old.records.get('now')).toMatchObject({state: 'recording'});
-    const phone = launchDevice(server);
-    await phone.restore(old.state.userId!);
-    expect(await phone.records.get('now')).toMatchObject({state: 'done'});
-  });
-
-  it.each(['unreachable', 'not_found', 'damaged'])(
-    'changes nothing when it ends as %s',
-    async problem => {
-      const code = (await aUsedPhone()).state.userId!;
-      if (problem === 'not_found') server.archives.clear();
-      if (problem === 'damaged') {
-        const photos = [{id: 'door', pointId: 'hut', path: '../records.db'}];
-        const items = [aPoint('hut')];
-        const archive = {stamp: '', savedAt: 0, items, photos, palettes: []};
-        await server.putArchive(code, await packArchive(archive), '1');
-      }
-      const phone = launchDevice({
-        ...server,
-        getPhoto: async (userId, key) => {
-          if (key === 'view') throw new BackupError('unreachable');
-          return server.getPhoto(userId, key);
-        },
-      });
-      await expect(phone.restore(code)).rejects.toMatchObject({problem});
-      expect(await contentsOf(phone)).toEqual([[], [], [], new Map()]);
-      expect(await phone.secureStore.get('userId')).not.toBe(code);
-    },
-  );
 });

@@ -91,7 +91,11 @@ const PointDetail = ({point}: {point: Point}) => {
           {mgrs && <Fact testID="point-mgrs" label="MGRS" value={mgrs} />}
           <Height point={point} />
           <Fact
-            label={t(point.time === undefined ? 'records.point.added' : 'records.point.time')}
+            label={t(
+              point.time === undefined
+                ? 'records.point.added'
+                : 'records.point.time',
+            )}
             value={formatMoment(point.time ?? point.createdAt)}
           />
           <ButtonRow>
