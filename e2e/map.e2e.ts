@@ -89,7 +89,7 @@ test('the map follows the position until it is dragged', async ({
   await expect(follow).not.toBeChecked();
 });
 
-test('a press on the head of a pin opens its point', async ({
+test('a press on the head of a pin opens its point, even after the GPU is lost', async ({
   page,
   network,
 }) => {
@@ -97,6 +97,13 @@ test('a press on the head of a pin opens its point', async ({
   await openApp(page, FUJI);
   await pressMap(page, FUJI, 800);
   await button(page, 'Back').click();
+  await expect(mapOf(page)).toBeVisible();
+  await withMap(page, map => {
+    const gl = map.getCanvas().getContext('webgl2');
+    gl.getExtension('WEBGL_lose_context').loseContext();
+    return map.once('remove').then(() => {});
+  });
+  await mapIsDrawn(page);
   const head = await withMap(page, map => {
     const {x, y} = map.project(map.getCenter());
     return {x, y: y - 26};

@@ -116,7 +116,12 @@ export const Sheet = (props: Props) => props.isOpen && <OpenSheet {...props} />;
 
 const styles = StyleSheet.create({
   scrim: {backgroundColor: colors.scrim},
-  sheet: {borderRadius: spacing.md, boxShadow: `0 0 6px ${colors.scrim}`},
+  sheet: {
+    borderRadius: spacing.md,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    boxShadow: `0 0 6px ${colors.scrim}`,
+  },
   grip: {
     alignSelf: 'center',
     width: 36,

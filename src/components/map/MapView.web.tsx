@@ -2,7 +2,13 @@ import {PIN, pinImage} from '@/model/scene/pinImage';
 
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -51,7 +57,7 @@ const openEngine = (container: HTMLElement, camera: Camera) =>
     fadeDuration: 0,
   });
 
-export const MapView = (props: MapViewProps) => {
+const EngineView = (props: MapViewProps & {onLost: () => void}) => {
   const {ref, scene, size, isShown} = props;
   const {t} = useTranslation();
   const latest = useLatest(props);
@@ -75,6 +81,11 @@ export const MapView = (props: MapViewProps) => {
     const painted = createPaintedTiles(map);
     const stopHealing = onTilesMayHaveArrived(painted.heal);
     watchGestures(map, () => latest.current);
+    map.once('webglcontextlost', () => {
+      if (engine.current !== map) return;
+      engine.current = null;
+      latest.current.onLost();
+    });
     map.once('style.load', () => {
       const {rgba: data, ...pin} = pinImage();
       map.addImage(
@@ -87,8 +98,8 @@ export const MapView = (props: MapViewProps) => {
     return () => {
       stopHealing();
       painted.close();
-      map.remove();
       engine.current = null;
+      map.remove();
     };
   }, [latest]);
 
@@ -120,6 +131,12 @@ export const MapView = (props: MapViewProps) => {
   return (
     <div ref={container} data-testid="map" data-ready={!!tiles} style={FILL} />
   );
+};
+
+/** An engine that loses its GPU drops its style, so a new one takes its place. */
+export const MapView = (props: MapViewProps) => {
+  const [losses, countLoss] = useReducer(count => count + 1, 0);
+  return <EngineView key={losses} {...props} onLost={countLoss} />;
 };
 
 const FILL = {position: 'absolute', inset: 0} as const;

@@ -1,7 +1,9 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {Figure} from '@/components/layout/Figure';
+import {MapDock} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {Banner} from '@/components/messages/Banner';
@@ -19,9 +21,12 @@ import type {LatLon} from '@/model/geo/types';
 import {readProfileAt, type Profile} from '@/model/sight/profile';
 import {formatDistance, formatHeight} from '@/model/units/format';
 
+const TALL = 600;
+
 export const ProfileScreen = () => {
   const {t} = useTranslation();
   const units = useUnits();
+  const {height} = useWindowDimensions();
   const [path, setPath] = useState<LatLon[]>([]);
   const work = useProfile(path);
   const profile = work.value;
@@ -37,61 +42,65 @@ export const ProfileScreen = () => {
 
   return (
     <Screen
-      hasMap
       title={t('tools.profile.title')}
       actions={<PathActions path={path} onChange={setPath} />}>
-      <PathMap
-        path={path}
-        mark={mark}
-        onTap={place => setPath([...path, place])}
-      />
-      <MapPanel>
-        {path.length < 2 ? (
-          <Banner
-            tone="info"
-            icon="touch-app"
-            message={t(path[0] ? 'tools.profile.next' : 'tools.profile.first')}
-          />
-        ) : (
-          <ResultArea work={work} height={236}>
-            {profile && reading && (
-              <>
-                <GapBanner work={work} />
-                <FigureRow>
-                  <Figure
-                    label={t('tools.profile.length')}
-                    value={formatDistance(profile.course.lengthM, units)}
-                  />
-                  <Figure
-                    testID="profile-ground"
-                    label={t('tools.profile.ground_at', {
-                      distance: formatDistance(reading.alongM, units),
-                    })}
-                    value={heightText(reading.groundM)}
-                  />
-                  {profile.roofs.length > 0 && (
+      {/* A tablet has room for a chart of the full width. */}
+      <MapDock keepsPanelBelow={height >= TALL}>
+        <PathMap
+          path={path}
+          mark={mark}
+          onTap={place => setPath([...path, place])}
+        />
+        <MapPanel>
+          {path.length < 2 ? (
+            <Banner
+              tone="info"
+              icon="touch-app"
+              message={t(
+                path[0] ? 'tools.profile.next' : 'tools.profile.first',
+              )}
+            />
+          ) : (
+            <ResultArea work={work} height={236}>
+              {profile && reading && (
+                <>
+                  <GapBanner work={work} />
+                  <FigureRow>
                     <Figure
-                      testID="profile-roof"
-                      label={t('tools.profile.roof')}
-                      value={
-                        reading.roofM === undefined
-                          ? UNKNOWN_FIGURE
-                          : heightText(reading.roofM)
-                      }
+                      label={t('tools.profile.length')}
+                      value={formatDistance(profile.course.lengthM, units)}
                     />
-                  )}
-                </FigureRow>
-                <ProfileChart
-                  profile={profile}
-                  cursorX={reading.alongM}
-                  onCursor={x => setCursor({profile, atM: x})}
-                />
-                <BasisNote {...profile} />
-              </>
-            )}
-          </ResultArea>
-        )}
-      </MapPanel>
+                    <Figure
+                      testID="profile-ground"
+                      label={t('tools.profile.ground_at', {
+                        distance: formatDistance(reading.alongM, units),
+                      })}
+                      value={heightText(reading.groundM)}
+                    />
+                    {profile.roofs.length > 0 && (
+                      <Figure
+                        testID="profile-roof"
+                        label={t('tools.profile.roof')}
+                        value={
+                          reading.roofM === undefined
+                            ? UNKNOWN_FIGURE
+                            : heightText(reading.roofM)
+                        }
+                      />
+                    )}
+                  </FigureRow>
+                  <ProfileChart
+                    profile={profile}
+                    cursorX={reading.alongM}
+                    onCursor={x => setCursor({profile, atM: x})}
+                  />
+                  <BasisNote {...profile} />
+                </>
+              )}
+            </ResultArea>
+          )}
+        </MapPanel>
+      </MapDock>
     </Screen>
   );
 };
