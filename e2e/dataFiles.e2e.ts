@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 
 import type {Page} from '@playwright/test';
-import {zipSync} from 'fflate';
+import {unzipSync, zipSync} from 'fflate';
 
 import {
   button,
@@ -119,8 +119,13 @@ test('export keeps folders, or says that it cannot', async ({page}) => {
 
 test('a KMZ becomes a layer that draws with no network', async ({page}) => {
   const box = {west: 139.2, east: 139.21, south: 35.6, north: 35.608};
-  const file = {name: 'Course.kmz', content: quarteredKmz(box)};
-  expect(await importFile(page, file, 'show')).toContain('Course');
+  const content = zipSync({
+    ...unzipSync(quarteredKmz(box)),
+    'controls.kml': Buffer.from('<kml><Placemark/></kml>'),
+  });
+  expect(await importFile(page, {name: 'Course.kmz', content}, 'show')).toMatch(
+    /The map “Course”.*1 point, line or area was left out/s,
+  );
   const corners = async () => {
     await mapIsDrawn(page);
     const {data, width, height} = await mapPixels(page);

@@ -45,6 +45,7 @@ export const withoutShapes = async (entries: Entry[], pace: Pace) => {
       else if (item.kind === 'route') routes.push({item, extras});
       else tracks.push({item, extras});
     }
+    await pace();
   }
   const count = points.length + routes.length + tracks.length;
   return {points, routes, tracks, count};
