@@ -42,7 +42,7 @@ export const LineGraphs = ({profile, isLoading, cursor, onCursor}: Props) => {
     samples,
     against,
     cursor,
-    height: Math.max(LEAST_CHART_HEIGHT, screen.height / 6),
+    height: Math.max(LEAST_CHART_HEIGHT, screen.height / 7),
     onCursor: (value: number) => onCursor(sampleAt(samples, against, value)),
   };
 
