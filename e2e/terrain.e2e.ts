@@ -193,6 +193,7 @@ test.describe('on real ground', () => {
     await field(page, 'Height 7 (m)').fill('9.001');
     await button(page, 'Save').click();
     await expect(page.getByText('Use steps of 0.01 m or more')).toBeVisible();
+    await expect(page.getByText('Correct the fields')).toBeVisible();
     await button(page, 'Fit to this view').click();
     await expect(field(page, 'Height 7 (m)')).toHaveValue(
       /^(5[6-9]|6[0-2])\d$/,

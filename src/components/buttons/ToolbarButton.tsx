@@ -39,7 +39,7 @@ export const ToolbarButton = ({
     <View>
       <Icon name={icon} color={isLocked ? colors.outline : color} />
       {isLocked && (
-        <View testID="padlock" style={styles.padlock}>
+        <View style={styles.padlock}>
           <Icon name="lock" size={14} color={colors.secondary} />
         </View>
       )}

@@ -13,7 +13,7 @@ import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import type {View} from '@/model/palette/stops';
 import type {Palette} from '@/model/relief/types';
-import {showError, showNotice} from '@/runtime/notices';
+import {showError} from '@/runtime/notices';
 import {deletePalette, savePalette} from '@/runtime/palettes';
 import {
   fieldsOfStops,
@@ -45,11 +45,6 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
     onSubmit: fields =>
       finish(savePalette(paletteOfFields(palette.id, fields))),
   });
-  const save = () => {
-    // The field at fault may be scrolled out of sight.
-    if (!form.isValid) showNotice(t('terrain.palette.mend'));
-    void form.submitForm();
-  };
   const draft = useMemo(
     () => paletteOfFields(palette.id, form.values),
     [palette.id, form.values],
@@ -72,12 +67,17 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
             icon="check"
             label={t('common.save')}
             disabled={form.isSubmitting}
-            onPress={save}
+            onPress={form.submitForm}
           />
         </>
       }>
       <PalettePreview
         palette={draft}
+        error={
+          form.submitCount > 0 && !form.isValid
+            ? t('terrain.palette.mend')
+            : undefined
+        }
         onSettle={({lat, lon, zoom}) => setView({...view, lat, lon, zoom})}
       />
       <MapPanel>
