@@ -16,6 +16,10 @@ const LAYERS = [
 ];
 
 const RELATIVE = {regex: '^\\.\\.?/', message: 'Import through an alias.'};
+const WHOLE_LIBRARY = {
+  regex: '^date-fns(/locale)?$',
+  message: 'Import one function: the index loads hundreds of modules.',
+};
 const OUTSIDE_THE_APP = {
   regex: '^(node:|@(testing|scripts|server|bench|e2e)/)',
   message: 'Phones cannot load this.',
@@ -37,6 +41,7 @@ const layerRules = LAYERS.map((folders, depth) => {
     rules: forbid(
       RELATIVE,
       OUTSIDE_THE_APP,
+      WHOLE_LIBRARY,
       {regex: `^@/(${above.join('|')})(/|$)`, message: 'Imports run downward.'},
       ...(folders.includes('model') ? [PLATFORM] : []),
     ),
