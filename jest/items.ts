@@ -8,24 +8,11 @@ import type {
   TrackPoint,
 } from '@/model/records/types';
 import {createRecordStore} from '@/persistence/records/createRecordStore';
-import type {SavedSpool} from '@/persistence/records/fixSpool';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
-import type {Database} from '@/services/database/types';
 import {openMemoryDatabase} from '@testing/memoryDatabase';
 
-export const aSavedSpool = (): SavedSpool => {
-  let text = '[]';
-  return {
-    load: () => JSON.parse(text),
-    save: entries => (text = JSON.stringify(entries)),
-  };
-};
-
-export const recordsOn = (database: Database, spool = aSavedSpool()) =>
-  createRecordStore(database, spool);
-
 export const openMemoryRecords = () =>
-  recordsOn(openMemoryDatabase(RECORD_MIGRATIONS));
+  createRecordStore(openMemoryDatabase(RECORD_MIGRATIONS));
 
 export const WALK_START = Date.UTC(2026, 4, 3, 0, 0);
 

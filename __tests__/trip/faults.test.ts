@@ -29,11 +29,17 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-describe('a failing database', () => {
+describe('a failing or busy database', () => {
   const fillDisk = () =>
     jest
       .spyOn(phone.records, 'extendTrack')
       .mockRejectedValue(new Error('disk full'));
+  const beginImport = () => [
+    jest.spyOn(phone.records, 'isChanging').mockReturnValue(true),
+    jest
+      .spyOn(phone.records, 'extendTrack')
+      .mockReturnValue(new Promise(() => {})),
+  ];
   const stopAndListNorths = async () => {
     const id = await phone.recording.stop();
     const {points} = (await phone.records.get(id!)) as Track;
@@ -79,14 +85,28 @@ describe('a failing database', () => {
     expectWhole(await stopAndListNorths(), 201);
   });
 
-  it('loses nothing when the app dies meanwhile, and stores nothing twice', async () => {
-    fillDisk();
-    await walkNorth(50, 900);
-    phone = await launch('active');
-    await walkNorth(900, 950);
-    phone = await launch('active');
-    expectWhole(await stopAndListNorths(), 951);
+  it('takes the points held during an import once that ends', async () => {
+    const holds = beginImport();
+    await walkNorth(50, 100);
+    holds.forEach(hold => hold.mockRestore());
+    await walkNorth(100, 150);
+    expectWhole(await stopAndListNorths(), 151);
   });
+
+  it.each([
+    ['a full disk', fillDisk],
+    ['an import', beginImport],
+  ])(
+    'loses and repeats nothing when the app dies during %s',
+    async (_, begin) => {
+      begin();
+      await walkNorth(50, 900);
+      phone = await launch('active');
+      await walkNorth(900, 950);
+      phone = await launch('active');
+      expectWhole(await stopAndListNorths(), 951);
+    },
+  );
 });
 
 describe('a failing receiver, in a pocket', () => {

@@ -1,8 +1,8 @@
 import type {Track, TrackPoint} from '@/model/records/types';
 import {loadState, saveState} from '@/persistence/savedState';
 
-// Points that the database refused wait in the settings' file, in pages so that
-// a fix costs the same however long the fault lasts.
+// Points that a busy or failing database cannot take wait in the settings' file,
+// in pages so that a fix costs the same however long that lasts.
 
 const PAGE_POINTS = 100;
 /** About eight hours of walking. */

@@ -30,7 +30,7 @@ type Open = Pick<
 > & {
   recorder: Recorder;
   line: LiveLine;
-  /** Kept through a failed write, and written with the next. */
+  /** Held while the database is busy or failing, and written with the next. */
   unsaved: TrackPoint[];
 };
 
@@ -77,11 +77,14 @@ const save = async (it: Open, state: Track['state']) => {
   }
 };
 
-const saveOrHold = (it: Open) =>
-  save(it, it.state).catch(error => {
-    it.saveError = describeError(error);
-    holdPoints(it.trackId, it.unsaved);
-  });
+const saveOrHold = async (it: Open) => {
+  if (!records.isChanging()) {
+    await save(it, it.state).catch(error => {
+      it.saveError = describeError(error);
+    });
+  }
+  if (it.unsaved.length > 0) holdPoints(it.trackId, it.unsaved);
+};
 
 const take = async (track: Track) => {
   const unsaved = recoverPoints(track);

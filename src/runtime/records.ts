@@ -1,7 +1,6 @@
 import {createRecordStore} from '@/persistence/records/createRecordStore';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
-import {loadState, saveState} from '@/persistence/savedState';
 import {showError} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
 import {PAGE_BYTES} from '@/services/database/pageBytes';
@@ -11,10 +10,7 @@ const database = openDatabase('records.db', RECORD_MIGRATIONS, {
   pragmas: `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -16000;`,
 });
 
-export const records = createRecordStore(database, {
-  load: () => loadState('spooledFixes', {entries: []}).entries,
-  save: entries => saveState('spooledFixes', {entries}),
-});
+export const records = createRecordStore(database);
 
 /** Holds the file at each photo's `path`, for as long as the photo exists. */
 export const photoFiles = openFileStore('photos');

@@ -63,6 +63,8 @@ export interface RecordStore {
   palettes(): Promise<Palette[]>;
   /** All or nothing. */
   apply(change: RecordChange, job?: Job): Promise<void>;
+  /** Whether `apply` is under way. A large one keeps other writes waiting for seconds. */
+  isChanging(): boolean;
   /**
    * On disk once it resolves. Costs the same however long the track is, until
    * the state `done` finishes it.

@@ -1,6 +1,7 @@
 import type {Geometry} from 'geojson';
 
 import type {Track} from '@/model/records/types';
+import {createRecordStore} from '@/persistence/records/createRecordStore';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
 import {createDatabase} from '@/services/database/createDatabase';
@@ -11,7 +12,6 @@ import {
   aShape,
   aTrack,
   openMemoryRecords,
-  recordsOn,
   walkOf,
 } from '@testing/items';
 import {
@@ -103,7 +103,7 @@ describe('items', () => {
       if (sql.includes('INTO chunks')) cancel.abort();
       return connection.run(sql, values);
     };
-    const records = recordsOn(
+    const records = createRecordStore(
       createDatabase(async () => ({...connection, run}), RECORD_MIGRATIONS),
     );
     await expect(
@@ -114,7 +114,7 @@ describe('items', () => {
 
   it('removes the files of photos that went with their folder', async () => {
     const database = openMemoryDatabase(RECORD_MIGRATIONS);
-    const records = recordsOn(database);
+    const records = createRecordStore(database);
     await records.apply({
       items: [aFolder('f'), aPoint('p', {folderId: 'f'}), aPoint('q')],
       photos: [
@@ -176,4 +176,15 @@ describe('an open track', () => {
       {name: 'Ridge', folderId: null, points: walkOf(1)},
     ]);
   });
+});
+
+it('says when a change is under way, until it is saved or refused', async () => {
+  const records = openMemoryRecords();
+  const saved = records.apply({items: [aTrack('walk')]});
+  expect(records.isChanging()).toBe(true);
+  await saved;
+  await expect(
+    records.apply({items: [aTrack('lost', {folderId: 'gone'})]}),
+  ).rejects.toThrow();
+  expect(records.isChanging()).toBe(false);
 });

@@ -4,8 +4,7 @@ import {createPacer} from '@/model/async/pacer';
 import type {RecordStore} from '@/model/records/RecordStore';
 import type {Photo} from '@/model/records/types';
 import {applyChange} from '@/persistence/records/applyChange';
-import {appendPoints, finishTrack} from '@/persistence/records/extendTrack';
-import {createFixSpool, type SavedSpool} from '@/persistence/records/fixSpool';
+import {extendTrack} from '@/persistence/records/extendTrack';
 import {
   listItems,
   readItems,
@@ -17,12 +16,8 @@ import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
 import type {Database} from '@/services/database/types';
 
 /** The database is opened with `RECORD_MIGRATIONS`. */
-export const createRecordStore = (
-  database: Database,
-  savedSpool: SavedSpool,
-): RecordStore => {
+export const createRecordStore = (database: Database): RecordStore => {
   const events = createNanoEvents<{change: () => void}>();
-  const spool = createFixSpool(database, savedSpool);
   let changesUnderWay = 0;
 
   return {
@@ -57,15 +52,11 @@ export const createRecordStore = (
       await applyChange(database, change, job).finally(() => changesUnderWay--);
       events.emit('change');
     },
+    isChanging: () => changesUnderWay > 0,
     extendTrack: async (id, points, progress) => {
-      const isFix = points.length > 0 && progress.state === 'recording';
-      if (isFix && changesUnderWay > 0) return spool.add(id, points, progress);
-      const hasNewState = await spool.afterEmptying(sql =>
-        appendPoints(sql, id, points, progress),
-      );
-      const isDone = progress.state === 'done';
-      if (isDone) await finishTrack(database, id);
-      if (hasNewState || isDone) events.emit('change');
+      if (await extendTrack(database, id, points, progress)) {
+        events.emit('change');
+      }
     },
     revision: () => readRevision(database),
     onChange: listener => events.on('change', listener),

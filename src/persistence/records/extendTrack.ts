@@ -37,8 +37,8 @@ const appendChunks = async (
   }
 };
 
-/** Tells whether the state changed. Only `finishTrack` makes a track done. */
-export const appendPoints = async (
+/** Tells whether the state changed. Only `finish` makes a track done. */
+const append = async (
   sql: Sql,
   id: string,
   points: TrackPoint[],
@@ -74,7 +74,7 @@ export const appendPoints = async (
 };
 
 /** If the app dies in here, the track is still open and has every point. */
-export const finishTrack = async (database: Database, id: string) => {
+const finish = async (database: Database, id: string) => {
   const pace = createPacer();
   const [track] = await readItems(database, [id], pace);
   const rows = (await piecesOf(track, pace)).map(piece => pieceRow(id, piece));
@@ -84,4 +84,19 @@ export const finishTrack = async (database: Database, id: string) => {
     await sql.run("UPDATE items SET state = 'done' WHERE id = ?", [id]);
     await countChange(sql);
   });
+};
+
+/** Tells whether the change was counted. */
+export const extendTrack = async (
+  database: Database,
+  id: string,
+  points: TrackPoint[],
+  progress: TrackProgress,
+) => {
+  const hasNewState = await database.transaction(sql =>
+    append(sql, id, points, progress),
+  );
+  if (progress.state !== 'done') return hasNewState;
+  await finish(database, id);
+  return true;
 };

@@ -1,9 +1,10 @@
 import {gunzipSync, gzipSync} from 'node:zlib';
 
+import {createRecordStore} from '@/persistence/records/createRecordStore';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
 import {createDatabase} from '@/services/database/createDatabase';
 import {FROZEN_RECORDS, readFrozen} from '@testing/frozenRecords';
-import {aPoint, recordsOn} from '@testing/items';
+import {aPoint} from '@testing/items';
 import {openMemoryConnection} from '@testing/memoryDatabase';
 
 const TAKAO = {west: 139, south: 35, east: 140, north: 36};
@@ -12,7 +13,7 @@ const VERSIONS = RECORD_MIGRATIONS.map((_, at) => at + 1);
 const open = async (contents?: Uint8Array) => {
   const file = await openMemoryConnection(contents);
   const database = createDatabase(async () => file, RECORD_MIGRATIONS);
-  return {file, database, records: recordsOn(database)};
+  return {file, database, records: createRecordStore(database)};
 };
 
 const writeToday = async () => {

@@ -65,5 +65,4 @@ export const RECORD_MIGRATIONS = [
   CREATE TABLE revision (count INTEGER NOT NULL);
   INSERT INTO revision VALUES (0)
   `,
-  'ALTER TABLE revision ADD lastSpooledId TEXT',
 ];
