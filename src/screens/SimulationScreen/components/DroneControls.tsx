@@ -7,7 +7,6 @@ import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
 import {GapBanner} from '@/components/tools/GapBanner';
 import {HeightField} from '@/components/tools/HeightField';
-import {DroneLegend} from '@/screens/SimulationScreen/components/DroneLegend';
 import {Note} from '@/components/tools/Note';
 import {ProfileChart} from '@/components/tools/ProfileChart';
 import {ResultArea} from '@/components/tools/ResultArea';
@@ -15,6 +14,7 @@ import {WorkStatus} from '@/components/tools/WorkStatus';
 import {useUnits} from '@/hooks/useUnits';
 import {surfaceOf} from '@/model/sight/surface';
 import {formatHeight, METRES_PER_FOOT} from '@/model/units/format';
+import {DroneLegend} from '@/screens/SimulationScreen/components/DroneLegend';
 import type {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
 import {colors, spacing} from '@/theme';
 
