@@ -5,18 +5,19 @@ import {prebuild} from '@testing/phoneBuild';
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
-// This is the command that Gradle runs on the entry that the plugin names.
+// Gradle runs this command on the entry that the plugin names. As bytecode, it
+// reuses the modules of the phone's export.
 test("the watch's Android bundle exports, with no map, drawing or database", () => {
   const bundle = '.cache/export/watch/index.android.bundle';
   runExpo(
     [
       'export:embed',
-      ...['--platform', 'android', '--dev', 'false'],
+      ...['--platform', 'android', '--dev', 'false', '--bytecode'],
       ...['--entry-file', 'watch/index.ts', '--bundle-output', bundle],
     ],
     {NODE_ENV: 'production'},
   );
-  const text = readFileSync(bundle, 'utf8');
+  const text = readFileSync(bundle, 'latin1');
   const modules = ['WearConnectivity', 'RNMBX', 'RNSkia', 'ExpoSQLite', 'MMKV'];
   expect(modules.filter(name => text.includes(name))).toEqual([
     'WearConnectivity',

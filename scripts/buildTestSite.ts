@@ -1,0 +1,3 @@
+import {buildTestSite} from '@scripts/lib/testSite';
+
+buildTestSite();
