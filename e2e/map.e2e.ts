@@ -96,6 +96,7 @@ test('a press on the head of a pin opens its point, even after the GPU is lost',
   network.isCut = true;
   await openApp(page, FUJI);
   await pressMap(page, FUJI, 800);
+  await expect(button(page, 'Edit on map')).toBeVisible();
   await button(page, 'Back').click();
   await expect(mapOf(page)).toBeVisible();
   await withMap(page, map => {
