@@ -53,7 +53,11 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
     isShown ? state.position.headingDeg : null,
   );
 
-  const {scene: common, credits} = useMapScene(viewport, {is3d, hiddenItemId});
+  const {scene: common, credits} = useMapScene(viewport, {
+    is3d,
+    hiddenItemId,
+    hasPlainGround: props.hasPlainGround,
+  });
   const position = useMemo(
     () => positionScene(fix, heading, camera.zoom),
     [fix, heading, camera.zoom],
@@ -104,6 +108,7 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
         onMove={to => props.onMove?.(to)}
         onRest={to => setCamera(from => (isSameCamera(from, to) ? from : to))}
       />
+      {props.cover}
       {props.hasCentreCross && <CentreCross />}
       <View style={styles.foot}>
         {!is3d && <ScaleBar camera={camera} />}

@@ -26,6 +26,10 @@ export type AppMapProps = {
   is3d?: boolean;
   /** Stretches heights in 3D. */
   exaggeration?: number;
+  /** Sets a palette or slope classes aside, for a scene whose colours they would mimic. */
+  hasPlainGround?: boolean;
+  /** Covers the map, but not its scale and credits. */
+  cover?: ReactNode;
   hasCentreCross?: boolean;
   /** The layers whose features a press reports. */
   pressableLayerIds?: string[];

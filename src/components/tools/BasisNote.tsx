@@ -6,6 +6,7 @@ import {Mesh} from '@/model/elevation/types';
 import type {BuildingBasis} from '@/model/landmarks/buildings';
 import type {Basis} from '@/model/sight/types';
 import {formatDistance} from '@/model/units/format';
+import {joinSentences} from '@/translations/joinSentences';
 
 type Props = {basis: Basis; buildings?: BuildingBasis; more?: string};
 
@@ -33,5 +34,5 @@ export const BasisNote = ({basis, buildings, more}: Props) => {
     buildings?.hasGaps && t('tools.basis.buildings_offline'),
     more,
   ];
-  return <Note>{sentences.filter(Boolean).join(' ')}</Note>;
+  return <Note>{joinSentences(sentences)}</Note>;
 };

@@ -14,7 +14,7 @@ import {colors} from '@/theme';
 /** The panel has finished growing, and the map has taken its new size. */
 const RESIZE_MS = 200;
 
-type Props = Pick<AppMapProps, 'onSettle' | 'onPan' | 'children'> & {
+type Props = Pick<AppMapProps, 'onSettle' | 'onPan' | 'cover'> & {
   path: LatLon[];
   /** Memoise these two. */
   mark?: Pin;
@@ -73,6 +73,7 @@ export const PathMap = (props: Props) => {
         {...rest}
         ref={map}
         scene={scene}
+        hasPlainGround={!!overlay}
         onSettle={settled => {
           setViewport(settled);
           props.onSettle?.(settled);

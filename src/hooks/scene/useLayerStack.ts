@@ -15,8 +15,9 @@ export type {Credit};
 export const useLayerStack = (
   viewport: Viewport | null,
   is3d = false,
+  hasPlainGround = false,
 ): {scene: Scene; credits: Credit[]} => {
-  const look = useTerrainLook(viewport?.bearing);
+  const look = useTerrainLook(viewport?.bearing, hasPlainGround);
   const stack = useChosenLayers(is3d);
   const {base, terrainMap, maps} = stack;
   const painter = useMemo(

@@ -10,14 +10,22 @@ import {useTripLines} from '@/hooks/scene/useTripLines';
 import {composeScene} from '@/model/scene/style';
 import type {Viewport} from '@/model/scene/types';
 
-type Options = {is3d?: boolean; hiddenItemId?: string};
+type Options = {
+  is3d?: boolean;
+  hiddenItemId?: string;
+  hasPlainGround?: boolean;
+};
 
 /** Everything that the app's state puts on a map, bar the position. */
 export const useMapScene = (
   viewport: Viewport | null,
-  {is3d = false, hiddenItemId}: Options = {},
+  {is3d = false, hiddenItemId, hasPlainGround}: Options = {},
 ) => {
-  const {scene: layers, credits} = useLayerStack(viewport, is3d);
+  const {scene: layers, credits} = useLayerStack(
+    viewport,
+    is3d,
+    hasPlainGround,
+  );
   const overlays = useTerrainOverlays(viewport);
   const areas = useStoredAreas();
   const grid = useGrid(viewport);

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TerrainLockedNotice} from '@/components/account/TerrainLockedNotice';
 import {MapButton} from '@/components/buttons/MapButton';
-import {MapDock} from '@/components/layout/MapDock';
+import {MapDock, useIsWide} from '@/components/layout/MapDock';
 import {AppMap} from '@/components/map/AppMap';
 import {MapCorner} from '@/components/map/overlays/MapCorner';
 import {NorthButton} from '@/components/map/overlays/NorthButton';
@@ -37,6 +37,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   const isGuiding = useAppSelector(state => !!state.guidance.current);
   const [map, setMap] = useState<MapHandle | null>(null);
   const [showsLayers, setShowsLayers] = useState(false);
+  const isWide = useIsWide();
   const presses = useItemPresses();
   const goTo = useCameraRequests(map, frame);
 
@@ -58,7 +59,11 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
               <TripBanners />
               <TerrainLockedNotice />
             </View>
-            <View style={styles.legend}>
+            <View
+              style={[
+                styles.legend,
+                isWide && !isGuiding ? styles.byButtons : styles.byScale,
+              ]}>
               <TerrainLegend />
             </View>
             <MapCorner>
@@ -104,8 +109,10 @@ const styles = StyleSheet.create({
   },
   legend: {
     position: 'absolute',
-    left: spacing.xs,
     bottom: spacing.xl,
     pointerEvents: 'box-none',
   },
+  byScale: {left: spacing.xs},
+  // A short map has no room for a legend under the notices.
+  byButtons: {right: TOUCH_TARGET + 2 * spacing.sm},
 });

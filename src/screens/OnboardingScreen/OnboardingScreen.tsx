@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TrialStatus} from '@/components/account/TrialStatus';
 import {Button} from '@/components/buttons/Button';
 import {Icon} from '@/components/icons/Icon';
+import {useIsWide} from '@/components/layout/MapDock';
 import {useAppDispatch} from '@/hooks/useStore';
 import {showError} from '@/runtime/notices';
 import {askForLocation} from '@/runtime/position';
@@ -38,6 +39,7 @@ export const OnboardingScreen = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {bottom} = useSafeAreaInsets();
+  const isWide = useIsWide();
   const [step, setStep] = useState<Step>('welcome');
   const [isAsking, setIsAsking] = useState(false);
 
@@ -61,9 +63,11 @@ export const OnboardingScreen = () => {
           </>
         ) : (
           <>
-            <View style={styles.emblem}>
-              <Icon name={ICONS[step]} size={48} color={colors.primaryDark} />
-            </View>
+            {!isWide && (
+              <View style={styles.emblem}>
+                <Icon name={ICONS[step]} size={48} color={colors.primaryDark} />
+              </View>
+            )}
             <Text role="heading" variant="headlineSmall">
               {t(`map.onboarding.${step}.title`)}
             </Text>
@@ -71,7 +75,7 @@ export const OnboardingScreen = () => {
           </>
         )}
       </ScrollView>
-      <View style={styles.column}>
+      <View style={[styles.column, isWide && styles.row]}>
         {step !== 'welcome' && (
           <Button
             variant="text"
@@ -107,4 +111,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     gap: spacing.sm,
   },
+  row: {flexDirection: 'row', justifyContent: 'flex-end'},
 });

@@ -28,6 +28,7 @@ import {
 } from '@/screens/PanoramaScreen/hooks/usePanorama';
 import {useSky} from '@/screens/PanoramaScreen/hooks/useSky';
 import {spacing} from '@/theme';
+import {joinSentences} from '@/translations/joinSentences';
 
 type Props = {
   spot: Spot;
@@ -95,16 +96,14 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
           {panorama && (
             <BasisNote
               basis={panorama.basis}
-              more={[
+              more={joinSentences([
                 t('tools.panorama.eye', {
                   height: formatHeight(panorama.eyeM, units),
                 }),
                 t('tools.panorama.bare'),
-                ...(panorama.lacksNames
-                  ? [t('tools.panorama.lacks_names')]
-                  : []),
+                panorama.lacksNames && t('tools.panorama.lacks_names'),
                 t('tools.panorama.names', {credit: OPEN_FREE_MAP.attribution}),
-              ].join(' ')}
+              ])}
             />
           )}
         </MapPanel>

@@ -38,9 +38,9 @@ export const SimulationScreen = () => {
         overlay={isSea ? sea.overlay : drone.overlay}
         onTap={isSea ? undefined : place => setTapped([...path, place])}
         onSettle={setViewport}
-        onPan={sea.endPreview}>
-        <ShaderView picture={sea.preview} />
-      </PathMap>
+        onPan={sea.endPreview}
+        cover={<ShaderView picture={sea.preview} />}
+      />
       <MapPanel>
         <ModeChoice modes={MODES} value={mode} onChange={setMode} />
         {isSea ? (
