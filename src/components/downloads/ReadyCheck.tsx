@@ -16,12 +16,15 @@ import {describeError} from '@/translations/describeError';
 type Props = {
   /** Memoised: the disk is read again when it changes. */
   plan: DownloadPlan;
+  /** Its maps that turned out to have nothing here. */
+  emptyIds?: string[];
   onFetch: (gaps: TileId[]) => Promise<void>;
   isQuietWhenReady?: boolean;
 };
 
 /** Reads every tile of a plan from the disk, and gives the verdict. */
-export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
+export const ReadyCheck = (props: Props) => {
+  const {plan, emptyIds, onFetch, isQuietWhenReady} = props;
   const {t} = useTranslation();
   const {
     value: gaps,
@@ -61,7 +64,7 @@ export const ReadyCheck = ({plan, onFetch, isQuietWhenReady}: Props) => {
         gaps?.hasLandmarks
           ? 'downloads.ready.yes_message'
           : 'downloads.ready.no_landmarks',
-        {names: storedNames(mapsOf(plan).stored)},
+        {names: storedNames(mapsOf({...plan, emptyIds}).stored)},
       )}
       action={gaps?.hasLandmarks ? undefined : fetchGaps}
     />

@@ -62,6 +62,9 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
   const underWay = unfinished.find(
     job => job.state === 'running' || job.state === 'queued',
   );
+  const emptyIds = covering.flatMap(job =>
+    job.state === 'complete' ? (job.emptyIds ?? []) : [],
+  );
   const subject = t('downloads.ready.subject');
   const stopped = unfinished.find(job => job.problem);
   const fetchGaps = (gaps: TileId[]) =>
@@ -76,13 +79,14 @@ const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
       ) : (
         <ReadyCheck
           plan={plan}
+          emptyIds={emptyIds}
           isQuietWhenReady={isQuietWhenReady}
           onFetch={fetchGaps}
         />
       )}
       {!underWay && stopped && <JobProgress job={stopped} subject={subject} />}
       <Omissions
-        plan={isQuietWhenReady ? undefined : plan}
+        plan={isQuietWhenReady ? undefined : {...plan, emptyIds}}
         barred={barredLayers(maps)}
       />
     </>

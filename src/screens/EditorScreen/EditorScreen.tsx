@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
+import {useNavigation} from '@react-navigation/native';
+
 import {IconButton} from '@/components/buttons/IconButton';
 import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {MapPanel} from '@/components/layout/MapPanel';
@@ -13,6 +15,7 @@ import {EmptyState} from '@/components/messages/EmptyState';
 import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
+import {useItemNavigation} from '@/hooks/useItemNavigation';
 import type {LatLon} from '@/model/geo/types';
 import {
   addVertex,
@@ -49,12 +52,15 @@ import {colors, spacing} from '@/theme';
 /** With no item, draws a new one. */
 const Editor = ({item}: {item?: Drawable}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {showOnMap} = useItemNavigation();
   const {draft, change, select, undo, canUndo, isChanged} = useDraft(() =>
     item ? draftOf(item) : startDrawing('route', freshBase()),
   );
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isMoving, setIsMoving] = useState(false);
   const [isJoining, setIsJoining] = useState(false);
+  const [hasPanned, setHasPanned] = useState(false);
   const scene = useDraftScene(draft, viewport);
   const drawing = drawingOf(draft);
   const isPoint = drawing === 'point';
@@ -82,6 +88,10 @@ const Editor = ({item}: {item?: Drawable}) => {
     change(old => splitDraft(old, second));
   };
 
+  // The main map is still where the drawing began, which may be far away.
+  const leave = () =>
+    hasPanned ? showOnMap(draft.item.id) : navigation.goBack();
+
   const hint = () => {
     if (isPoint) return t('records.editor.hints.point');
     if (willMove) return t('records.editor.hints.move');
@@ -107,7 +117,12 @@ const Editor = ({item}: {item?: Drawable}) => {
         disabled={!canUndo}
         onPress={undo}
       />
-      <SaveButton draft={draft} isNew={!item} isChanged={isChanged} />
+      <SaveButton
+        draft={draft}
+        isNew={!item}
+        isChanged={isChanged}
+        onSaved={leave}
+      />
     </>
   );
 
@@ -116,7 +131,11 @@ const Editor = ({item}: {item?: Drawable}) => {
       hasMap
       title={item ? itemName(item) : t('records.editor.draw')}
       actions={actions}>
-      {item ? <FramedMap itemId={item.id} {...map} /> : <AppMap {...map} />}
+      {item ? (
+        <FramedMap itemId={item.id} {...map} />
+      ) : (
+        <AppMap {...map} onPan={() => setHasPanned(true)} />
+      )}
       <MapPanel>
         {!item && <DrawingChoice value={drawing} onChange={redraw} />}
         <Text aria-live="polite" style={styles.hint}>

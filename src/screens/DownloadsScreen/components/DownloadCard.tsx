@@ -15,23 +15,25 @@ import type {DownloadJob} from '@/model/downloads/types';
 import {formatBytes} from '@/model/units/format';
 import {downloader} from '@/runtime/downloads';
 import {showError} from '@/runtime/notices';
+import {joinSentences} from '@/translations/joinSentences';
 
 const Completed = ({job}: {job: DownloadJob}) => {
   const {t} = useTranslation();
   // A recycled row may be given another job.
   const [checked, setChecked] = useState<DownloadJob>();
   const {empty} = mapsOf(job);
-  const lacks = [
+  const lacks = joinSentences([
     empty.length > 0 && t('downloads.empty_maps', {names: layerNames(empty)}),
     !job.hasTrails && t('downloads.no_trails'),
     !!job.skippedIds?.length && t('downloads.heights_skipped'),
-  ].filter(Boolean);
+  ]);
   return (
     <>
-      {lacks.length > 0 && <Banner tone="info" message={lacks.join(' ')} />}
+      {!!lacks && <Banner tone="info" message={lacks} />}
       {checked?.id === job.id ? (
         <ReadyCheck
           plan={checked}
+          emptyIds={job.emptyIds}
           onFetch={gaps => downloader.repair(job.id, gaps)}
         />
       ) : (

@@ -1,29 +1,33 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useNavigation} from '@react-navigation/native';
-
 import {IconButton} from '@/components/buttons/IconButton';
 import {LeaveGuard} from '@/components/dialogs/LeaveGuard';
 import {NameDialog} from '@/components/dialogs/NameDialog';
 import {nameForNew} from '@/components/records/itemName';
+import {useLatest} from '@/hooks/useLatest';
 import {drawingOf, isComplete, type Draft} from '@/model/records/draft';
 import {showError} from '@/runtime/notices';
 import {saveDraft} from '@/runtime/recordEdits';
 
-type Props = {draft: Draft; isNew: boolean; isChanged: boolean};
+type Props = {
+  draft: Draft;
+  isNew: boolean;
+  isChanged: boolean;
+  onSaved: () => void;
+};
 
 /** Saves and leaves, and asks before the screen is left any other way. */
-export const SaveButton = ({draft, isNew, isChanged}: Props) => {
+export const SaveButton = ({draft, isNew, isChanged, onSaved}: Props) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const latestOnSaved = useLatest(onSaved);
   const [state, setState] = useState<'editing' | 'saving' | 'saved'>('editing');
   const [suggestedName, setSuggestedName] = useState<string>();
   const hasVertices = draft.paths.some(path => path.vertices.length > 0);
 
   useEffect(() => {
-    if (state === 'saved') navigation.goBack();
-  }, [state, navigation]);
+    if (state === 'saved') latestOnSaved.current();
+  }, [state, latestOnSaved]);
 
   const save = async (name: string) => {
     setState('saving');

@@ -21,9 +21,10 @@ export const LineSheet = ({onPick, onClose}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const [query, setQuery] = useState('');
+  const search = query.trim();
   const {value: items, error} = useItems({
     kinds: ['track', 'route'],
-    nameContains: query.trim() || undefined,
+    nameContains: search || undefined,
   });
   const newest = (items ?? [])
     .filter(item => item.bounds)
@@ -35,10 +36,21 @@ export const LineSheet = ({onPick, onClose}: Props) => {
       size="full"
       title={t('downloads.pick.along')}
       onClose={onClose}>
-      <TextField label={t('common.name')} value={query} onChange={setQuery} />
+      <TextField
+        label={t('records.search')}
+        value={query}
+        onChange={setQuery}
+      />
       {!!error && <Banner tone="error" message={describeError(error)} />}
       {items && newest.length === 0 && (
-        <Banner tone="info" message={t('downloads.pick.no_lines')} />
+        <Banner
+          tone="info"
+          message={
+            search
+              ? t('records.tree.no_match', {search})
+              : t('downloads.pick.no_lines')
+          }
+        />
       )}
       <View>
         {newest.slice(0, ROWS_SHOWN).map(item => (
