@@ -3,6 +3,8 @@ import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import {becomeOnlyTab} from '@/app/onlyTab.web';
 
 const startApp = async () => {
+  // Otherwise a browser that is short of room may erase tracks and downloads.
+  void navigator.storage.persist();
   await Promise.all([
     LoadSkiaWeb({locateFile: file => `/vendor/${file}`}),
     becomeOnlyTab(),
