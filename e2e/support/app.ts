@@ -45,12 +45,18 @@ export const withMap = <Result>(
     .then(map => map.evaluate(use, arg) as Promise<Awaited<Result>>);
 
 /** Waits until the map is still and has drawn every tile in view. */
-export const mapIsDrawn = async (page: Page) => {
+export const mapIsDrawn = async (page: Page): Promise<void> => {
   await expect(mapOf(page)).toHaveAttribute('data-ready', 'true');
-  await withMap(page, map => {
+  const isDrawn = await withMap(page, map => {
+    if (map._removed) return false;
     map.triggerRepaint();
-    return map.once('idle').then(() => {});
+    return new Promise<boolean>(resolve => {
+      map.once('idle', () => resolve(true));
+      map.once('remove', () => resolve(false));
+    });
   });
+  // An engine is replaced when its workers are slow to answer a page's return.
+  if (!isDrawn) await mapIsDrawn(page);
 };
 
 export const moveMap = async (page: Page, {lat, lon, zoom}: View) => {

@@ -133,7 +133,7 @@ const EngineView = (props: MapViewProps & {onLost: () => void}) => {
   );
 };
 
-/** An engine that loses its GPU drops its style, so a new one takes its place. */
+/** An engine that loses its GPU or its workers drops its style, so a new one takes its place. */
 export const MapView = (props: MapViewProps) => {
   const [losses, countLoss] = useReducer(count => count + 1, 0);
   return <EngineView key={losses} {...props} onLost={countLoss} />;
