@@ -1,5 +1,3 @@
-import {availableParallelism} from 'node:os';
-
 import {defineConfig} from '@playwright/test';
 
 import {launchOptions} from '@scripts/lib/browser';
@@ -10,7 +8,7 @@ export default defineConfig({
   // Generous, since the GPU is software. Nothing here measures speed.
   timeout: 300_000,
   expect: {timeout: 45_000},
-  workers: process.env.CI ? Math.ceil(availableParallelism() / 2) : 1,
+  workers: process.env.CI ? 2 : 1,
   // A test that needs its retry is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: !!process.env.CI,
