@@ -2,15 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
+import {TerrainUnlockBanner} from '@/components/account/TerrainUnlockBanner';
 import {Choice} from '@/components/inputs/Choice';
 import {Slider} from '@/components/inputs/Slider';
 import {SwitchRow} from '@/components/inputs/SwitchRow';
-import {Banner} from '@/components/messages/Banner';
 import {PaletteChoice} from '@/components/terrain/PaletteChoice';
 import {useIsLocked} from '@/hooks/useEntitlement';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {TERRAIN_STYLES} from '@/model/relief/types';
-import {changeEntitlement} from '@/store/entitlementSlice';
 import {changeTerrain} from '@/store/terrainSlice';
 
 /** `onLeave` is called before another screen opens, so that a sheet can close. */
@@ -26,15 +25,7 @@ export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
   return (
     <>
       {isLocked ? (
-        <Banner
-          tone="info"
-          icon="lock-outline"
-          message={t('terrain.locked')}
-          action={{
-            label: t('account.unlock.open'),
-            onPress: () => dispatch(changeEntitlement({offer: 'terrain'})),
-          }}
-        />
+        <TerrainUnlockBanner message={t('terrain.locked')} />
       ) : (
         <>
           <View>
