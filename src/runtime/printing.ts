@@ -9,7 +9,7 @@ import {declinationDeg} from '@/model/geo/declination';
 import {gridNames} from '@/model/grid/gridLines';
 import {gridSpacingM} from '@/model/printing/printGrid';
 import {printSheet} from '@/model/printing/printSheet';
-import {formatScale, type Sheet} from '@/model/printing/sheet';
+import {formatScale, type MapSheet} from '@/model/printing/sheet';
 import {featureOfOutline} from '@/model/records/recordFeatures';
 import {RECORD_SOURCE, recordLayers} from '@/model/records/recordLayers';
 import {sceneOfFeatures} from '@/model/scene/featureScene';
@@ -23,7 +23,7 @@ import {store} from '@/store';
 import {i18n} from '@/translations/i18n';
 
 /** The map shows these when they arrive, but paper has to wait for them. */
-const loadFeatures = async ({viewport}: Sheet, {signal}: Job) => {
+const loadFeatures = async ({viewport}: MapSheet, {signal}: Job) => {
   const {terrain, settings} = store.getState();
   const labels = terrain.showsContours
     ? await contours.labelsIn(viewport, {signal})
@@ -39,7 +39,7 @@ const loadFeatures = async ({viewport}: Sheet, {signal}: Job) => {
   ];
 };
 
-const describeSheet = (sheet: Sheet, hasGrid: boolean, date: string) => {
+const describeSheet = (sheet: MapSheet, hasGrid: boolean, date: string) => {
   const {viewport, paper} = sheet;
   const declination = declinationDeg(viewport);
   const squares = gridNames(viewport.bounds, true).map(({name}) => name);
@@ -62,7 +62,7 @@ const describeSheet = (sheet: Sheet, hasGrid: boolean, date: string) => {
 
 /** `layers` is the painted part of the map's scene, and `credits` its due. */
 export const makePrintout = async (
-  sheet: Sheet,
+  sheet: MapSheet,
   layers: Scene,
   credits: string[],
   job: Job,

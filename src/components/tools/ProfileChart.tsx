@@ -38,7 +38,7 @@ export const ProfileChart = ({profile, lines, ...chart}: Props) => {
   }, [profile]);
   const series = useMemo(() => [...under, ...(lines ?? [])], [under, lines]);
   if (profile.groundM.every(Number.isNaN)) return null;
-  const isShort = profile.course.lengthM < METRES_PER_MILE / 10;
+  const isShort = profile.transect.lengthM < METRES_PER_MILE / 10;
   return (
     <LineChart
       {...chart}

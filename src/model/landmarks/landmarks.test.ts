@@ -8,7 +8,6 @@ import {
 import {loadPeaks} from '@/model/landmarks/peaks';
 import {OPEN_FREE_MAP, PLATEAU_TOKYO} from '@/model/landmarks/sources';
 import {createBasisLog} from '@/model/sight/basis';
-import {placeAlong} from '@/model/sight/course';
 import {judgeSight} from '@/model/sight/lineOfSight';
 import {highestOf, traceProfile} from '@/model/sight/profile';
 import {raiseBuildings} from '@/model/sight/raiseBuildings';
@@ -16,6 +15,7 @@ import {loadRing} from '@/model/sight/ringHeights';
 import {ringsAround} from '@/model/sight/rings';
 import {surfaceOf} from '@/model/sight/surface';
 import {groundAt} from '@/model/sight/surroundings';
+import {placeAlong} from '@/model/sight/transect';
 import type {TileSource} from '@/model/tiles/types';
 import {madeGround, tilesThatAre} from '@testing/madeGround';
 import {mirrorLandmarks} from '@testing/mirrorSight';
@@ -82,7 +82,7 @@ describeShared()('on the mirror', () => {
     });
     expect(judgeSight(profile, {fromM: 250, toM: 250}).verdict).toBe('visible');
 
-    const tower = placeAlong(profile.course, tallest.alongM);
+    const tower = placeAlong(profile.transect, tallest.alongM);
     const toTower = await traceProfile(city, [STATION[0], tower]);
     expect(judgeSight(toTower, {fromM: 250, toM: 2})).toMatchObject({
       obstacle: {end: 'to', excessM: expect.closeTo(tallest.eleM - 6)},

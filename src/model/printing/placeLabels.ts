@@ -1,9 +1,9 @@
 import type {Pen} from '@/model/printing/pen';
 import {
   isInFrame,
+  type MapSheet,
   type PagePath,
   type PagePoint,
-  type Sheet,
 } from '@/model/printing/sheet';
 import type {FeatureStyle} from '@/model/printing/styleValues';
 
@@ -17,7 +17,7 @@ const MOST_STEPS = 2000;
 const MOST_PARTS = 200;
 
 /** Where a label may go, best first: on a point, or along what shows of a line. */
-const spotsOf = ({role, points}: PagePath, sheet: Sheet) => {
+const spotsOf = ({role, points}: PagePath, sheet: MapSheet) => {
   if (role === 'hole') return [];
   if (role === 'points') return points.map(at => [{...at, angle: 0}]);
   const shown: PagePoint[] = [];
@@ -60,7 +60,7 @@ const collide = (a: Box, b: Box) =>
   Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
 
 /** Finds places for labels, in the frame and clear of those placed before. */
-export const labelPlacer = (pen: Pen, sheet: Sheet) => {
+export const labelPlacer = (pen: Pen, sheet: MapSheet) => {
   const {frame} = sheet;
   const taken: Box[] = [];
   const isFree = (box: Box) =>

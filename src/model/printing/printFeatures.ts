@@ -4,7 +4,7 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {inBatches} from '@/model/formats/output';
 import type {Pen} from '@/model/printing/pen';
 import {labelPlacer} from '@/model/printing/placeLabels';
-import type {PagePath, PagePoint, Sheet} from '@/model/printing/sheet';
+import type {MapSheet, PagePath, PagePoint} from '@/model/printing/sheet';
 import {styleReader, type FeatureStyle} from '@/model/printing/styleValues';
 import {pathsOf, type PathRole} from '@/model/records/geometry';
 import type {Scene} from '@/model/scene/types';
@@ -52,7 +52,7 @@ const DRAWERS = {fill: drawFill, line: drawLine, circle: drawCircles};
 
 const placePaths = async (
   {geometry}: Feature,
-  sheet: Sheet,
+  sheet: MapSheet,
   pace: () => Promise<void>,
 ) => {
   const paths: PagePath[] = [];
@@ -69,7 +69,7 @@ const placePaths = async (
 /** Draws the scene's GeoJSON layers as vectors. */
 export const printFeatures = async (
   pen: Pen,
-  sheet: Sheet,
+  sheet: MapSheet,
   {layers, sources}: Scene,
   {signal}: Job,
 ) => {

@@ -1,5 +1,5 @@
 import {BLACK, type Ink, type Pen} from '@/model/printing/pen';
-import {formatScale, MM, type Sheet} from '@/model/printing/sheet';
+import {formatScale, MM, type MapSheet} from '@/model/printing/sheet';
 import {scaleLength} from '@/model/scene/scaleBar';
 import type {Units} from '@/model/units/format';
 
@@ -32,7 +32,7 @@ export const rectangle = (
   {x, y},
 ];
 
-const printScale = (pen: Pen, sheet: Sheet, units: Units) => {
+const printScale = (pen: Pen, sheet: MapSheet, units: Units) => {
   const {x} = sheet.frame;
   const top = sheet.frame.y - TOP_GAP;
   pen.write(formatScale(sheet.scale), {x, y: top - 2 * MM}, {size: 12});
@@ -50,7 +50,7 @@ const printScale = (pen: Pen, sheet: Sheet, units: Units) => {
   pen.write(label, {x: x + length, y: y - 2.5 * MM}, numbers);
 };
 
-const printNorthArrow = (pen: Pen, {frame}: Sheet) => {
+const printNorthArrow = (pen: Pen, {frame}: MapSheet) => {
   const x = frame.x + NOTES_LEFT - 9 * MM;
   const tip = frame.y - TOP_GAP - 3.5 * MM;
   const outline = [
@@ -80,7 +80,7 @@ const wrap = (pen: Pen, paragraph: string, size: number, room: number) => {
 };
 
 /** Shrinks the notes until they fit, since no credit may be left out. */
-const printNotes = (pen: Pen, {frame}: Sheet, {notes, warning}: Footer) => {
+const printNotes = (pen: Pen, {frame}: MapSheet, {notes, warning}: Footer) => {
   const linesAt = (size: number) =>
     [...(warning ? [warning] : []), ...notes].flatMap(paragraph =>
       wrap(pen, paragraph, size, frame.width - NOTES_LEFT).map(text => ({
@@ -96,7 +96,7 @@ const printNotes = (pen: Pen, {frame}: Sheet, {notes, warning}: Footer) => {
   });
 };
 
-export const printFooter = (pen: Pen, sheet: Sheet, footer: Footer) => {
+export const printFooter = (pen: Pen, sheet: MapSheet, footer: Footer) => {
   printScale(pen, sheet, footer.units);
   printNorthArrow(pen, sheet);
   printNotes(pen, sheet, footer);

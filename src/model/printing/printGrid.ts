@@ -1,16 +1,16 @@
 import {gridLines} from '@/model/grid/gridLines';
 import type {Ink, Pen} from '@/model/printing/pen';
-import {MM, type Sheet} from '@/model/printing/sheet';
+import {MM, type MapSheet} from '@/model/printing/sheet';
 
 const INK: Ink = [0.04, 0.31, 0.61, 1];
 const CLOSEST = 8 * MM;
 const LABEL_SIZE = 7;
 const LABEL_GAP = 3;
 
-export const gridSpacingM = (sheet: Sheet) =>
+export const gridSpacingM = (sheet: MapSheet) =>
   1000 * sheet.pointsPerMetre >= CLOSEST ? 1000 : 10_000;
 
-export const gridOf = (sheet: Sheet) =>
+export const gridOf = (sheet: MapSheet) =>
   gridLines(sheet.viewport.bounds, gridSpacingM(sheet)).map(line => ({
     ...line,
     points: line.path.map(sheet.place),
@@ -25,7 +25,7 @@ export const printGridLines = (pen: Pen, grid: Grid) => {
 };
 
 /** Numbers each MGRS line in the margins where it meets the frame. */
-export const printGridLabels = (pen: Pen, {frame}: Sheet, grid: Grid) => {
+export const printGridLabels = (pen: Pen, {frame}: MapSheet, grid: Grid) => {
   for (const {kind, points, label} of grid) {
     if (kind === 'zone') continue;
     [points[0], points[points.length - 1]].forEach((end, index) => {

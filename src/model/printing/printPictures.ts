@@ -10,7 +10,7 @@ import type {
   Picture,
   Pixels,
 } from '@/model/pictures/types';
-import type {Sheet} from '@/model/printing/sheet';
+import type {MapSheet} from '@/model/printing/sheet';
 import {drawTile} from '@/model/scene/drawTile';
 import type {PaintedSource, Scene} from '@/model/scene/types';
 
@@ -80,7 +80,7 @@ const paint = async (
 /** Puts the scene's raster layers on the page, a blended JPEG for each tile. */
 export const printPictures = async (
   page: PDFPage,
-  sheet: Sheet,
+  sheet: MapSheet,
   scene: Scene,
   drawing: Drawing,
   job: Job,

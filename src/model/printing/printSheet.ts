@@ -25,7 +25,7 @@ import {
   printGridLines,
 } from '@/model/printing/printGrid';
 import {printPictures, type Coverage} from '@/model/printing/printPictures';
-import type {Sheet} from '@/model/printing/sheet';
+import type {MapSheet} from '@/model/printing/sheet';
 import {createTypeface} from '@/model/printing/typeface';
 import type {Scene} from '@/model/scene/types';
 
@@ -41,7 +41,7 @@ export type PrintContent = {
 type Tools = {drawing: Drawing; font: Uint8Array};
 
 export const printSheet = async (
-  sheet: Sheet,
+  sheet: MapSheet,
   {title, scene, hasGrid, footerFor}: PrintContent,
   {drawing, font}: Tools,
   job: Job = {},

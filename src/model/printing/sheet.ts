@@ -95,10 +95,10 @@ export const sheetOf = (centre: LatLon, choice: PrintChoice) => {
   };
 };
 
-export type Sheet = ReturnType<typeof sheetOf>;
+export type MapSheet = ReturnType<typeof sheetOf>;
 export type PagePoint = {x: number; y: number};
 export type PagePath = {role: PathRole; points: PagePoint[]};
 
-export const isInFrame = ({frame}: Sheet, {x, y}: PagePoint, slack = 0) =>
+export const isInFrame = ({frame}: MapSheet, {x, y}: PagePoint, slack = 0) =>
   Math.abs(x - frame.x - frame.width / 2) <= frame.width / 2 + slack &&
   Math.abs(y - frame.y - frame.height / 2) <= frame.height / 2 + slack;

@@ -9,7 +9,7 @@ import {
   type BuildingTile,
   type Corner,
 } from '@/model/landmarks/buildings';
-import {marksAlong, placeAlong, type Course} from '@/model/sight/course';
+import {marksAlong, placeAlong, type Transect} from '@/model/sight/transect';
 import type {TileSource} from '@/model/tiles/types';
 
 /** Further than this from both ends, a line is checked against ground alone. */
@@ -20,8 +20,8 @@ const WORLD = 2 ** BUILDING_ZOOM;
 
 export type Crossing = {fromM: number; toM: number; heightM: number};
 
-const cornerAt = (course: Course, alongM: number): Corner => {
-  const {lat, lon} = placeAlong(course, alongM);
+const cornerAt = (transect: Transect, alongM: number): Corner => {
+  const {lat, lon} = placeAlong(transect, alongM);
   return {x: mercatorX(lon) * WORLD, y: mercatorY(lat) * WORLD};
 };
 
@@ -34,14 +34,14 @@ const borders = (a: number, b: number) => {
   return shares;
 };
 
-/** Cuts the course into straight pieces that each lie in one tile. */
-const piecesOf = (course: Course) => {
-  const marks = marksAlong(course, PIECE_M);
+/** Cuts the transect into straight pieces that each lie in one tile. */
+const piecesOf = (transect: Transect) => {
+  const marks = marksAlong(transect, PIECE_M);
   return marks.slice(1).flatMap((endM, at) => {
     const startM = marks[at];
-    if (Math.min(startM, course.lengthM - endM) > BUILDING_REACH_M) return [];
-    const a = cornerAt(course, startM);
-    const b = cornerAt(course, endM);
+    if (Math.min(startM, transect.lengthM - endM) > BUILDING_REACH_M) return [];
+    const a = cornerAt(transect, startM);
+    const b = cornerAt(transect, endM);
     b.x -= WORLD * Math.round((b.x - a.x) / WORLD);
     const cuts = [0, ...borders(a.x, b.x), ...borders(a.y, b.y), 1]
       .sort((first, second) => first - second)
@@ -54,15 +54,15 @@ const piecesOf = (course: Course) => {
   });
 };
 
-/** Where the course runs through buildings, wall to wall, in order. */
+/** Where the transect runs through buildings, wall to wall, in order. */
 export const crossedBuildings = async (
   tiles: TileSource,
-  course: Course,
+  transect: Transect,
   job: Job,
 ): Promise<{crossings: Crossing[]; basis: BuildingBasis}> => {
   const pace = createPacer(job);
   const readBuildings = createBuildingReader(tiles, job.signal);
-  const pieces = piecesOf(course);
+  const pieces = piecesOf(transect);
   const read: BuildingTile[] = [];
   const crossings: Crossing[] = [];
   for (const {from, to} of pieces) {
@@ -86,6 +86,6 @@ export const crossedBuildings = async (
   }
   crossings.sort((a, b) => a.fromM - b.fromM);
   const withinM =
-    course.lengthM > 2 * BUILDING_REACH_M ? BUILDING_REACH_M : undefined;
+    transect.lengthM > 2 * BUILDING_REACH_M ? BUILDING_REACH_M : undefined;
   return {crossings, basis: {...buildingBasisOf(read), withinM}};
 };

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import {Mesh} from '@/model/elevation/types';
 import {distanceM, travel} from '@/model/geo/sphere';
-import {placeAlong} from '@/model/sight/course';
 import {bulgeM, riseTo} from '@/model/sight/curvature';
 import {judgeSight} from '@/model/sight/lineOfSight';
 import {traceProfile} from '@/model/sight/profile';
+import {placeAlong} from '@/model/sight/transect';
 import {madeGround} from '@testing/madeGround';
 
 const START = {lat: 35, lon: 139};
@@ -79,8 +79,8 @@ describe('a profile', () => {
       north(3003),
       travel(north(3003), 90, 2000),
     ];
-    const {alongM, course, basis} = await traceProfile(level, path);
-    expect(course.lengthM).toBeCloseTo(5003, 1);
+    const {alongM, transect, basis} = await traceProfile(level, path);
+    expect(transect.lengthM).toBeCloseTo(5003, 1);
     expect(alongM).toContainEqual(expect.closeTo(3003, 3));
     const steps = alongM.slice(1).map((atM, at) => atM - alongM[at]);
     expect(Math.min(...steps)).toBeCloseTo(2, 1);
@@ -98,8 +98,8 @@ describe('a profile', () => {
       {lat: 60, lon: 176},
       {lat: 60, lon: -176},
     ];
-    const {course, basis} = await traceProfile(level, path);
-    const middle = placeAlong(course, course.lengthM / 2);
+    const {transect, basis} = await traceProfile(level, path);
+    const middle = placeAlong(transect, transect.lengthM / 2);
     expect(middle.lat).toBeCloseTo(60.06, 2);
     expect(Math.abs(middle.lon)).toBeCloseTo(180);
     expect(basis.spacingM[0]).toBeGreaterThan(25);

@@ -25,12 +25,12 @@ export type Sight =
   {verdict: 'visible' | 'unknown'} | {verdict: 'blocked'; obstacle: Obstacle};
 
 /** The sight line's height above sea level, which sags by the earth's bulge. */
-export const sightLineOf = ({course, groundM}: Profile, ends: EndHeights) => {
+export const sightLineOf = ({transect, groundM}: Profile, ends: EndHeights) => {
   const startM = groundM[0] + ends.fromM;
   const gradient =
-    (groundM[groundM.length - 1] + ends.toM - startM) / course.lengthM;
+    (groundM[groundM.length - 1] + ends.toM - startM) / transect.lengthM;
   return (alongM: number) =>
-    startM + gradient * alongM - bulgeM(alongM, course.lengthM - alongM);
+    startM + gradient * alongM - bulgeM(alongM, transect.lengthM - alongM);
 };
 
 /**
@@ -42,7 +42,7 @@ export const judgeSight = (profile: Profile, ends: EndHeights): Sight => {
   const lineM = sightLineOf(profile, ends);
   const ownEnds = [
     ['from', 0],
-    ['to', profile.course.lengthM],
+    ['to', profile.transect.lengthM],
   ] as const;
   for (const [end, alongM] of ownEnds) {
     const {roofM: eleM = NaN} = readProfileAt(profile, alongM);

@@ -4,7 +4,7 @@ import type {LatLon} from '@/model/geo/types';
 import type {TilePainter} from '@/model/pictures/types';
 import {rasterScene} from '@/model/scene/rasterScene';
 import {LABEL_FONT, type Scene} from '@/model/scene/types';
-import {courseThrough, marksAlong, placeAlong} from '@/model/sight/course';
+import {marksAlong, placeAlong, transectThrough} from '@/model/sight/transect';
 
 /** Short enough for a great circle to look smooth. */
 const CHORD_M = 5000;
@@ -12,11 +12,11 @@ const CHORD_M = 5000;
 export type Pin = LatLon & {label: string; color: string};
 
 const lineThrough = (path: readonly LatLon[]): Feature[] => {
-  const course = courseThrough(path);
-  if (course.legs.length === 0) return [];
+  const transect = transectThrough(path);
+  if (transect.legs.length === 0) return [];
   let lon = path[0].lon;
-  const coordinates = marksAlong(course, CHORD_M).map(alongM => {
-    const place = placeAlong(course, alongM);
+  const coordinates = marksAlong(transect, CHORD_M).map(alongM => {
+    const place = placeAlong(transect, alongM);
     lon = place.lon - 360 * Math.round((place.lon - lon) / 360);
     return [lon, place.lat];
   });

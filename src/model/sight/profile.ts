@@ -5,13 +5,13 @@ import {cellSizeM} from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
 import type {BuildingBasis} from '@/model/landmarks/buildings';
 import {createBasisLog} from '@/model/sight/basis';
+import {crossedBuildings, type Crossing} from '@/model/sight/crossedBuildings';
 import {
-  courseThrough,
   marksAlong,
   placeAlong,
-  type Course,
-} from '@/model/sight/course';
-import {crossedBuildings, type Crossing} from '@/model/sight/crossedBuildings';
+  transectThrough,
+  type Transect,
+} from '@/model/sight/transect';
 import type {Basis, SightPorts} from '@/model/sight/types';
 
 /** Bounds the tiles that a long line reads: 16 km of 1 m data, 130 km of 10 m. */
@@ -29,7 +29,7 @@ const ROUNDING_M = 1e-6;
 export type Roof = {fromM: number; toM: number; topM: number};
 
 export type Profile = {
-  course: Course;
+  transect: Transect;
   /** The distance of each sample from the start. */
   alongM: number[];
   /** NaN where the height is unknown. */
@@ -86,33 +86,35 @@ export const traceProfile = async (
   path: readonly LatLon[],
   job: Job = {},
 ): Promise<Profile> => {
-  const course = courseThrough(path);
-  if (course.legs.length === 0) throw new UserError('tools.errors.same_place');
-  if (course.lengthM > LONGEST_M) throw new UserError('tools.errors.too_long');
+  const transect = transectThrough(path);
+  if (transect.legs.length === 0)
+    throw new UserError('tools.errors.same_place');
+  if (transect.lengthM > LONGEST_M)
+    throw new UserError('tools.errors.too_long');
   const pace = createPacer(job);
-  const leastStepM = course.lengthM / MOST_STEPS;
+  const leastStepM = transect.lengthM / MOST_STEPS;
 
   const read = async (marks: number[], cellM: number, part: Job) => {
     const maxZoom = Math.ceil(Math.log2(cellSizeM(path[0].lat, 0) / cellM));
     const places: LatLon[] = [];
     for (const alongM of marks) {
       if (places.length % 256 === 0) await pace();
-      places.push(placeAlong(course, alongM));
+      places.push(placeAlong(transect, alongM));
     }
     return elevation.sample(places, {...part, maxZoom});
   };
 
   const probes = await read(
-    marksAlong(course, Math.max(PROBE_M, course.lengthM / MOST_PROBES)),
+    marksAlong(transect, Math.max(PROBE_M, transect.lengthM / MOST_PROBES)),
     leastStepM,
     partOf(job, 0, 0.4),
   );
   const meshM = Math.min(
-    course.lengthM / FEWEST_STEPS,
+    transect.lengthM / FEWEST_STEPS,
     ...probes.map(({spacingM}) => spacingM).filter(spacingM => spacingM > 0),
   );
   const stepM = Math.max(leastStepM, meshM);
-  const alongM = withFinerEnds(marksAlong(course, stepM));
+  const alongM = withFinerEnds(marksAlong(transect, stepM));
   const samples = await read(alongM, stepM, partOf(job, 0.4, 0.8));
 
   const log = createBasisLog();
@@ -122,11 +124,11 @@ export const traceProfile = async (
   });
   const {crossings, basis} = await crossedBuildings(
     tiles,
-    course,
+    transect,
     partOf(job, 0.8, 1),
   );
   return {
-    course,
+    transect,
     alongM,
     groundM,
     roofs: roofsOn(alongM, groundM, crossings),

@@ -4,11 +4,11 @@ import type {Profile} from '@/model/sight/profile';
 const WALL_M = 0.001;
 
 /** The outline of ground and roofs, with a corner at each wall. */
-export const surfaceOf = ({alongM, groundM, roofs, course}: Profile) => {
+export const surfaceOf = ({alongM, groundM, roofs, transect}: Profile) => {
   const walls = roofs
     .flatMap(({fromM, toM}) => [fromM, toM])
     .flatMap(wallM => [wallM - WALL_M, wallM + WALL_M])
-    .filter(atM => atM > 0 && atM < course.lengthM)
+    .filter(atM => atM > 0 && atM < transect.lengthM)
     .sort((a, b) => a - b);
   const xs: number[] = [];
   const ys: number[] = [];

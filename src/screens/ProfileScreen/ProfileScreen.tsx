@@ -68,7 +68,7 @@ export const ProfileScreen = () => {
                   <FigureRow>
                     <Figure
                       label={t('tools.profile.length')}
-                      value={formatDistance(profile.course.lengthM, units)}
+                      value={formatDistance(profile.transect.lengthM, units)}
                     />
                     <Figure
                       testID="profile-ground"

@@ -14,8 +14,8 @@ import {ResultArea} from '@/components/tools/ResultArea';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useUnits} from '@/hooks/useUnits';
 import type {LatLon} from '@/model/geo/types';
-import {placeAlong} from '@/model/sight/course';
 import {EYE_HEIGHT_M, judgeSight} from '@/model/sight/lineOfSight';
+import {placeAlong} from '@/model/sight/transect';
 import {
   END_LETTERS,
   SightResult,
@@ -45,7 +45,11 @@ export const SightScreen = () => {
     if (!profile || sight?.verdict !== 'blocked') return undefined;
     const {alongM, end} = sight.obstacle;
     const label = end ? END_LETTERS[end] : '!';
-    return {...placeAlong(profile.course, alongM), label, color: colors.error};
+    return {
+      ...placeAlong(profile.transect, alongM),
+      label,
+      color: colors.error,
+    };
   }, [profile, sight]);
   const visibility = useVisibility(isLine ? undefined : path[0], ends);
   const result = profile ?? visibility.work.value;

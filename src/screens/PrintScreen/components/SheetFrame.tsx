@@ -1,11 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Sheet} from '@/model/printing/sheet';
+import type {MapSheet} from '@/model/printing/sheet';
 import type {Camera} from '@/model/scene/types';
 import {colors} from '@/theme';
 
 /** Outlines the ground that a sheet about the map's centre would show. */
-export const SheetFrame = ({sheet, camera}: {sheet: Sheet; camera: Camera}) => {
+export const SheetFrame = ({
+  sheet,
+  camera,
+}: {
+  sheet: MapSheet;
+  camera: Camera;
+}) => {
   const {width, height, zoom} = sheet.viewport;
   const growth = 2 ** (camera.zoom - zoom);
   return (

@@ -5,7 +5,7 @@ import {useAppSelector} from '@/hooks/useStore';
 import {useTask} from '@/hooks/useTask';
 import {resolveStack} from '@/model/layers/stack';
 import type {Coverage} from '@/model/printing/printPictures';
-import type {Sheet} from '@/model/printing/sheet';
+import type {MapSheet} from '@/model/printing/sheet';
 import {composeScene} from '@/model/scene/style';
 import {makePrintout} from '@/runtime/printing';
 import {printPdf} from '@/services/printing/printPdf';
@@ -19,7 +19,7 @@ type Doubt = {
   send: () => Promise<undefined>;
 };
 
-export const usePrinting = (sheet: Sheet) => {
+export const usePrinting = (sheet: MapSheet) => {
   const task = useTask<Doubt | undefined>();
   const {scene: layers, credits} = useLayerStack(sheet.viewport);
   const overlays = useTerrainOverlays(null);

@@ -31,7 +31,7 @@ type Props = {
 export const SightResult = ({profile, ends, sight, onRetry}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
-  const {lengthM} = profile.course;
+  const {lengthM} = profile.transect;
   const lines = useMemo(() => {
     const xs = Array.from(
       {length: CHORDS + 1},

@@ -9,10 +9,10 @@ export type Leg = {
 };
 
 /** Great circles through a list of places. */
-export type Course = {legs: Leg[]; lengthM: number};
+export type Transect = {legs: Leg[]; lengthM: number};
 
 /** Repeated places make no leg. */
-export const courseThrough = (path: readonly LatLon[]): Course => {
+export const transectThrough = (path: readonly LatLon[]): Transect => {
   const legs: Leg[] = [];
   let startM = 0;
   for (let at = 1; at < path.length; at++) {
@@ -25,21 +25,21 @@ export const courseThrough = (path: readonly LatLon[]): Course => {
   return {legs, lengthM: startM};
 };
 
-export const placeAlong = ({legs}: Course, alongM: number): LatLon => {
+export const placeAlong = ({legs}: Transect, alongM: number): LatLon => {
   let at = legs.length - 1;
   while (at > 0 && legs[at].startM > alongM) at--;
   return travel(legs[at].from, legs[at].bearing, alongM - legs[at].startM);
 };
 
 /** Distances at most `stepM` apart that take in both ends and every turn. */
-export const marksAlong = (course: Course, stepM: number): number[] => {
+export const marksAlong = (transect: Transect, stepM: number): number[] => {
   const marks: number[] = [];
-  for (const {startM, lengthM} of course.legs) {
+  for (const {startM, lengthM} of transect.legs) {
     const count = Math.ceil(lengthM / stepM);
     for (let at = 0; at < count; at++) {
       marks.push(startM + (lengthM * at) / count);
     }
   }
-  marks.push(course.lengthM);
+  marks.push(transect.lengthM);
   return marks;
 };
