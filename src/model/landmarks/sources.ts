@@ -7,7 +7,7 @@ import {tileBounds} from '@/model/geo/mercator';
 import {SAMPLE_WATERS} from '@/model/sample/island';
 import type {TileNeed, TileSet, TileSource} from '@/model/tiles/types';
 
-/** Named peaks and buildings, worldwide. */
+/** Trails, names and buildings, worldwide. */
 export const OPEN_FREE_MAP: TileSet = {
   id: 'openfreemap',
   tileUrlTemplate: 'https://tiles.openfreemap.org/planet/{z}/{x}/{y}.pbf',

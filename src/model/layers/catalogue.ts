@@ -2,6 +2,7 @@ import {centreOf} from '@/model/geo/bounds';
 import {JAPAN} from '@/model/geo/japan';
 import {tileAt} from '@/model/geo/mercator';
 import type {Bounds} from '@/model/geo/types';
+import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import layerData from '@/model/layers/data/layers.json';
 import providerData from '@/model/layers/data/providers.json';
 import {
@@ -14,6 +15,7 @@ import {
 /** The app's own relief. It is drawn from heights, so it has no catalogue entry. */
 export const TERRAIN_ID = 'terrain';
 export const STANDARD_MAP_ID = 'gsi-std';
+export const TRAILS_ID = OPEN_FREE_MAP.id;
 
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 /** GSI's national maps cover the world up to here. */
@@ -105,12 +107,27 @@ const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
   } satisfies MapLayer;
 };
 
-export const CATALOGUE: readonly MapLayer[] = LAYER_CATEGORIES.flatMap(
-  category =>
+/** Our own cartography. It shares its stored tiles with peaks and buildings. */
+export const TRAIL_MAP: MapLayer = {
+  ...OPEN_FREE_MAP,
+  name: {en: 'Trails and names', ja: '登山道と地名'},
+  category: 'base',
+  // The terms allow an area that the user asks for, but nothing around it.
+  keeping: 'download',
+  requiresUnlock: false,
+  supports3d: true,
+  isOverlay: true,
+  credits: [{text: OPEN_FREE_MAP.attribution, url: OSM_COPYRIGHT_URL}],
+};
+
+export const CATALOGUE: readonly MapLayer[] = [
+  TRAIL_MAP,
+  ...LAYER_CATEGORIES.flatMap(category =>
     Object.entries(ENTRIES[category] ?? {}).map(([id, entry]) =>
       layerOf(id, category, entry),
     ),
-);
+  ),
+];
 
 const BY_ID = new Map(CATALOGUE.map(layer => [layer.id, layer]));
 

@@ -9,6 +9,7 @@ import recording from '@/translations/en/recording.json';
 import records from '@/translations/en/records.json';
 import terrain from '@/translations/en/terrain.json';
 import tools from '@/translations/en/tools.json';
+import trails from '@/translations/en/trails.json';
 import transfer from '@/translations/en/transfer.json';
 import watch from '@/translations/en/watch.json';
 
@@ -18,6 +19,7 @@ export const en = {
   layers,
   downloads,
   terrain,
+  trails,
   recording,
   guidance,
   records,

@@ -9,6 +9,7 @@ import recording from '@/translations/ja/recording.json';
 import records from '@/translations/ja/records.json';
 import terrain from '@/translations/ja/terrain.json';
 import tools from '@/translations/ja/tools.json';
+import trails from '@/translations/ja/trails.json';
 import transfer from '@/translations/ja/transfer.json';
 import watch from '@/translations/ja/watch.json';
 
@@ -18,6 +19,7 @@ export const ja = {
   layers,
   downloads,
   terrain,
+  trails,
   recording,
   guidance,
   records,
