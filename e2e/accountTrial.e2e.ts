@@ -14,6 +14,7 @@ import {
 } from '@e2e/support/app';
 import {putAwayAndTakeOut} from '@e2e/support/records';
 import {expect, test} from '@e2e/support/test';
+import {openPlainMap} from '@e2e/support/tools';
 import {importFile} from '@e2e/support/transfer';
 import {createWalker, gpxOf} from '@e2e/support/walking';
 
@@ -90,6 +91,25 @@ test('is open in hour 1 and locked at hour 73, until the unlock @acceptance-01 @
   await expect(page.getByText('Everything is unlocked')).toBeVisible();
   await openTab(page, 'Map');
   await expectGround(page, 'terrain');
+});
+
+test('a mistaken date locks only while it lasts, and a purchase opens the tool that asked', async ({
+  page,
+}) => {
+  await openPlainMap(page, ISLAND);
+  await setClockAhead(page, 24 * 365);
+  await openTool(page, 'Print');
+  await expect(unlockSheet(page)).toContainText('locked');
+  await setClockAhead(page, 0);
+  await page.reload();
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Trial: 3 days left')).toBeVisible();
+
+  await openTab(page, 'Map');
+  await setClockAhead(page, 73);
+  await openTool(page, 'Profile');
+  await button(page, 'Unlock (test purchase)').click();
+  await expect(page.getByText('where the profile starts')).toBeVisible();
 });
 
 test('leaves a navigation its map until it ends', async ({page}) => {

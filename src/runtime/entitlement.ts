@@ -16,6 +16,8 @@ import {changeTerrain} from '@/store/terrainSlice';
 const TICK_MS = 60_000;
 
 let billing: Billing = NO_STORE;
+/** What the open Unlock sheet is holding up. */
+let heldAction: (() => void) | undefined;
 
 export const entitlement = createEntitlement(
   secureStore,
@@ -50,6 +52,12 @@ export const startEntitlement = (chosenBilling: Billing) => {
       selectIsLocked(state, 'terrain') && state.layers.baseId === TERRAIN_ID,
     isPlain => isPlain && store.dispatch(changeTerrain({showsContours: true})),
   );
+  watchState(
+    state => state.entitlement.offer,
+    offer => {
+      if (!offer) heldAction = undefined;
+    },
+  );
   watchState(state => state.status.isForeground, tick);
   setInterval(tick, TICK_MS);
   // A trip takes a moment to resume after a restart, and may not resume at all.
@@ -57,9 +65,11 @@ export const startEntitlement = (chosenBilling: Billing) => {
   tick();
 };
 
+/** Runs `action` now, or once the unlock that it offers has been bought. */
 export const gate = (feature: LockedFeature, action: () => void) => {
   tick();
   if (selectIsLocked(store.getState(), feature)) {
+    heldAction = action;
     store.dispatch(changeEntitlement({offer: feature}));
   } else {
     action();
@@ -74,6 +84,11 @@ export const askStore = async (request: 'purchase' | 'restore') => {
     unlocked: false,
     reason: 'failed',
   }));
-  if (result.unlocked) await entitlement.unlock(result.receipt);
+  if (result.unlocked) {
+    await entitlement.unlock(result.receipt);
+    const action = heldAction;
+    store.dispatch(changeEntitlement({offer: null}));
+    action?.();
+  }
   return result;
 };

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useIsFocused} from '@react-navigation/native';
 
 import {MapView} from '@/components/map/MapView';
+import {BuildingsLoading} from '@/components/map/overlays/BuildingsLoading';
 import {CentreCross} from '@/components/map/overlays/CentreCross';
 import {MapCredits} from '@/components/map/overlays/MapCredits';
 import {ScaleBar} from '@/components/map/overlays/ScaleBar';
@@ -53,7 +54,11 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
     isShown ? state.position.headingDeg : null,
   );
 
-  const {scene: common, credits} = useMapScene(viewport, {
+  const {
+    scene: common,
+    credits,
+    isLoadingBuildings,
+  } = useMapScene(viewport, {
     is3d,
     hiddenItemId,
     hasPlainGround: props.hasPlainGround,
@@ -110,6 +115,7 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
       />
       {props.cover}
       {props.hasCentreCross && <CentreCross />}
+      {isLoadingBuildings && <BuildingsLoading />}
       <View style={styles.foot}>
         {!is3d && <ScaleBar camera={camera} />}
         <MapCredits

@@ -31,6 +31,10 @@ export const BasisNote = ({basis, buildings, more}: Props) => {
       t('tools.basis.buildings_within', {
         distance: formatDistance(buildings.withinM, units),
       }),
+    buildings?.skipsLegsOverM &&
+      t('tools.basis.buildings_skipped', {
+        distance: formatDistance(buildings.skipsLegsOverM, units),
+      }),
     buildings?.hasGaps && t('tools.basis.buildings_offline'),
     more,
   ];

@@ -10,9 +10,9 @@ const HIGHEST = 10_000;
 
 type Props = {
   label: string;
-  metres: number;
-  /** Called for each valid entry. */
-  onChange: (metres: number) => void;
+  metres: number | undefined;
+  /** Undefined while the entry is not a height, so that no result outlives it. */
+  onChange: (metres: number | undefined) => void;
 };
 
 /** A height above the ground, typed in the user's units. */
@@ -22,22 +22,27 @@ export const HeightField = ({label, metres, onChange}: Props) => {
     useUnits() === 'metric' ? ['m', 1] : ['ft', METRES_PER_FOOT];
   const [typed, setTyped] = useState<string>();
   const schema = decimalSchema(t, 0, HIGHEST);
-  const isValid = !typed || schema.isValidSync(typed);
+  const shown =
+    metres === undefined ? '' : String(Number((metres / unitM).toFixed(2)));
   return (
     <TextField
       grows
       keypad="decimal"
       label={`${label} (${unit})`}
-      value={typed ?? String(Number((metres / unitM).toFixed(2)))}
+      value={typed ?? shown}
       error={
-        isValid ? undefined : t('common.number_between', {min: 0, max: HIGHEST})
+        metres === undefined
+          ? t('common.number_between', {min: 0, max: HIGHEST})
+          : undefined
       }
       onChange={text => {
         setTyped(text);
-        if (schema.isValidSync(text)) onChange(parseDecimal(text) * unitM);
+        onChange(
+          schema.isValidSync(text) ? parseDecimal(text) * unitM : undefined,
+        );
       }}
       // The field then shows the height that the result really uses.
-      onBlur={() => setTyped(undefined)}
+      onBlur={() => metres !== undefined && setTyped(undefined)}
     />
   );
 };

@@ -38,7 +38,7 @@ export const PathMap = (props: Props) => {
   const {path, mark, overlay, area, onTap, ...rest} = props;
   const [viewport, setViewport] = useState<Viewport | null>(null);
   // Buildings count wherever a line can be tapped, so they are shown there.
-  const footprints = useBuildings(onTap ? viewport : null, 'flat');
+  const {scene: footprints} = useBuildings(onTap ? viewport : null, 'flat');
   const map = useRef<MapHandle>(null);
   const scene = useMemo((): Scene => {
     const pins = path.map((place, at): Pin => ({

@@ -46,13 +46,13 @@ const LAYERS = {
 export const useBuildings = (
   viewport: Viewport | null,
   form: keyof typeof LAYERS = 'solid',
-): Scene => {
+) => {
   // They are read again only when the centre enters another tile.
   const {x, y} =
     viewport && viewport.zoom >= FIRST_ZOOM
       ? tileAt(viewport, BUILDING_ZOOM)
       : {x: undefined, y: undefined};
-  const {value} = useAsync(
+  const {value, isLoading} = useAsync(
     useCallback(
       async (job: Job) => {
         if (x === undefined || y === undefined) return undefined;
@@ -63,7 +63,7 @@ export const useBuildings = (
     ),
   );
 
-  return useMemo(() => {
+  const scene = useMemo((): Scene => {
     if (!value?.features.length) return EMPTY_SCENE;
     const {features, credits} = value;
     return {
@@ -77,4 +77,5 @@ export const useBuildings = (
       layers: [LAYERS[form]],
     };
   }, [value, form]);
+  return {scene, isLoading: isLoading && x !== undefined};
 };

@@ -29,12 +29,14 @@ export const useMapScene = (
   const overlays = useTerrainOverlays(viewport);
   const areas = useStoredAreas();
   const grid = useGrid(viewport);
-  const buildings = useBuildings(is3d ? viewport : null);
+  const {scene: buildings, isLoading: isLoadingBuildings} = useBuildings(
+    is3d ? viewport : null,
+  );
   const items = useRecordFeatures(viewport, hiddenItemId);
   const trip = useTripLines();
   const scene = useMemo(
     () => composeScene([layers, overlays, areas, grid, buildings, items, trip]),
     [layers, overlays, areas, grid, buildings, items, trip],
   );
-  return {scene, credits};
+  return {scene, credits, isLoadingBuildings};
 };

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 
 import {useAsync} from '@/hooks/useAsync';
 import type {Job} from '@/model/async/pacer';
+import type {BuildingBasis} from '@/model/landmarks/buildings';
 import type {Basis} from '@/model/sight/types';
 import {watchState} from '@/store';
 
@@ -16,12 +17,18 @@ export type ToolWork<Value> = {
   retry: () => void;
 };
 
+type Grounded = {
+  basis: Basis;
+  standInSpacingM?: number;
+  buildings?: BuildingBasis;
+};
+
 /**
- * Runs memoised `work`, unless it is null. A result that lacked heights is
+ * Runs memoised `work`, unless it is null. A result that lacked data is
  * worked out again when the network returns, and no oftener: on a weak signal
  * it would vanish again and again.
  */
-export const useToolWork = <Value extends {basis: Basis}>(
+export const useToolWork = <Value extends Grounded>(
   work: ((job: Job) => Promise<Value>) | null,
 ): ToolWork<Value> => {
   const [attempt, setAttempt] = useState(0);
@@ -40,7 +47,11 @@ export const useToolWork = <Value extends {basis: Basis}>(
     setAttempt(count => count + 1);
   }, []);
 
-  const isLacking = !!error || !!result?.basis.hasGaps;
+  const isLacking =
+    !!error ||
+    !!result?.basis.hasGaps ||
+    !!result?.standInSpacingM ||
+    !!result?.buildings?.hasGaps;
   useEffect(() => {
     if (!isLacking) return;
     return watchState(

@@ -85,6 +85,7 @@ const sampleTile = async (
   );
   const {grid, zooms} = await readGrid(open(), window);
   const words = wordsOf(grid.packed);
+  const standIn = grid.state === 'standIn' && {isStandIn: true};
   const samples: HeightSample[] = [];
   for (let n = 0; n < places.length; n++) {
     const [x, y] = [xs[n] - window.left, ys[n] - window.top];
@@ -94,7 +95,7 @@ const sampleTile = async (
     let eleM = mesh === Mesh.sea ? 0 : NaN;
     if (mesh > Mesh.sea) eleM = interpolate(words, window.width, x, y) / 100;
     const spacingM = spacingOf(mesh, zooms[mesh] ?? z, places[n].lat);
-    samples.push({eleM, mesh, spacingM});
+    samples.push({eleM, mesh, spacingM, ...standIn});
     if (n % PLACES_PER_STEP === 0) await pace();
   }
   return samples;

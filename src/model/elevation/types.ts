@@ -50,6 +50,8 @@ export type HeightSample = {
   mesh: MeshCode;
   /** The spacing of the data that gave this height. */
   spacingM: number;
+  /** Finer heights could not be asked for, and these stand in. */
+  isStandIn?: boolean;
 };
 
 /** The one source of heights for every feature. */

@@ -53,6 +53,15 @@ it('never gives time back, however the date is set', () =>
     }),
   ));
 
+it('locks while the date is over 30 days ahead, and forgets that date', async () => {
+  const {launchAt} = aPhone();
+  await launchAt(0);
+  expect(await launchAt(366 * 24 * HOUR_MS)).toEqual({kind: 'expired'});
+  expect(await launchAt(2 * HOUR_MS)).toEqual({kind: 'trial', hoursLeft: 70});
+  await launchAt(30 * 24 * HOUR_MS);
+  expect(await launchAt(3 * HOUR_MS)).toEqual({kind: 'expired'});
+});
+
 it('counts running time once, with the date right or set back', async () => {
   const phone = aPhone();
   const app = phone.launch();

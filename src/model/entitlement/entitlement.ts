@@ -4,6 +4,8 @@ import type {Access, SecureStore} from '@/model/entitlement/types';
 
 const HOUR_MS = 3_600_000;
 export const TRIAL_MS = 72 * HOUR_MS;
+/** A date further ahead may be a mistake, so it locks but is not remembered. */
+const LONGEST_BELIEVED_LEAP_MS = 30 * 24 * HOUR_MS;
 
 type Entitlement = {
   firstLaunchAt: number;
@@ -19,8 +21,12 @@ export type Clock = {
   uptime(): number;
 };
 
-const accessOf = (held: Entitlement): Access => {
+const isFarAhead = (held: Entitlement, now: number) =>
+  now - held.latestSeenAt > LONGEST_BELIEVED_LEAP_MS;
+
+const accessOf = (held: Entitlement, now: number): Access => {
   if (held.receipt !== undefined) return {kind: 'unlocked'};
+  if (isFarAhead(held, now)) return {kind: 'expired'};
   const leftMs = held.firstLaunchAt + TRIAL_MS - held.latestSeenAt;
   return leftMs > 0
     ? {kind: 'trial', hoursLeft: Math.ceil(leftMs / HOUR_MS)}
@@ -60,7 +66,7 @@ export const createEntitlement = (
     if (!held) await turns.add(async () => (held ??= await load()));
     const changes = edit(held!);
     held = {...held!, ...changes};
-    onAccess(accessOf(held));
+    onAccess(accessOf(held, clock.now()));
     await turns.add(async () => {
       for (const [key, value] of Object.entries(changes)) {
         await secureStore.set(key, String(value));
@@ -74,8 +80,9 @@ export const createEntitlement = (
       change(current => {
         const ranMs = Math.floor(clock.uptime() - seenUptime);
         seenUptime += ranMs;
-        return accessOf(current).kind === 'trial'
-          ? {latestSeenAt: Math.max(clock.now(), current.latestSeenAt + ranMs)}
+        const now = clock.now();
+        return accessOf(current, now).kind === 'trial'
+          ? {latestSeenAt: Math.max(now, current.latestSeenAt + ranMs)}
           : {};
       }),
     unlock: (receipt: string) => change(() => ({receipt})),

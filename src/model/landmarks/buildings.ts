@@ -1,7 +1,7 @@
 import {classifyRings, type VectorTileFeature} from '@mapbox/vector-tile';
 import QuickLRU from 'quick-lru';
 
-import {overlaps} from '@/model/geo/bounds';
+import {centreOf, contains, overlaps} from '@/model/geo/bounds';
 import {ancestorAt, tileBounds, tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import {
@@ -9,7 +9,8 @@ import {
   PLATEAU_TOKYO,
   readFeatures,
 } from '@/model/landmarks/sources';
-import type {TileSet, TileSource} from '@/model/tiles/types';
+import {SAMPLE_WATERS} from '@/model/sample/island';
+import type {TileNeed, TileSet, TileSource} from '@/model/tiles/types';
 
 /** Buildings are asked for by tiles of this zoom, about 500 m a side. */
 export const BUILDING_ZOOM = 16;
@@ -129,18 +130,41 @@ export const createBuildingReader = (
   };
 };
 
+/** Fetches these tiles' buildings together, for a reader that decodes them in turn. */
+export const prefetchBuildings = (
+  tiles: TileSource,
+  wanted: TileId[],
+  signal?: AbortSignal,
+) => {
+  const needs = new Map<string, TileNeed>();
+  for (const tile of wanted) {
+    if (contains(SAMPLE_WATERS, centreOf(tileBounds(tile)))) continue;
+    const [{set}] = surveysOf(tile);
+    const held = ancestorAt(tile, set.maxZoom);
+    needs.set(`${set.id}/${tileKey(held)}`, {set, tile: held});
+  }
+  return Promise.all(
+    [...needs.values()].map(({set, tile}) => tiles.get(set, tile, {signal})),
+  );
+};
+
 /** What a result knows of buildings. */
 export type BuildingBasis = {
   credits: string[];
   hasGaps: boolean;
-  /** Set where only the buildings this near to an end were read. */
+  /** Set where only the buildings this near to the observer were read. */
   withinM?: number;
+  /** Set where legs longer than this were read without their buildings. */
+  skipsLegsOverM?: number;
 };
 
 export const buildingBasisOf = (read: BuildingTile[]): BuildingBasis => ({
   credits: [...new Set(read.flatMap(({credit}) => credit ?? []))],
   hasGaps: read.some(({isUnknown}) => isUnknown),
 });
+
+export const hasEveryBuilding = (basis: BuildingBasis) =>
+  !basis.hasGaps && !basis.withinM && !basis.skipsLegsOverM;
 
 /** The stretches of a straight line that lie inside, as shares of its length. */
 export const stretchesInside = (

@@ -4,16 +4,23 @@ import {
   BUILDING_ZOOM,
   buildingBasisOf,
   createBuildingReader,
+  prefetchBuildings,
   stretchesInside,
   type BuildingBasis,
   type BuildingTile,
   type Corner,
 } from '@/model/landmarks/buildings';
-import {marksAlong, placeAlong, type Transect} from '@/model/sight/transect';
+import {
+  legAlone,
+  marksAlong,
+  placeAlong,
+  type Transect,
+} from '@/model/sight/transect';
 import type {TileSource} from '@/model/tiles/types';
 
-/** Further than this from both ends, a line is checked against ground alone. */
-const BUILDING_REACH_M = 15_000;
+/** A longer leg would fetch hundreds of tiles, so its buildings are left out. */
+const LONGEST_LEG_M = 250_000;
+const PIECES_AT_ONCE = 32;
 /** Over this length a great circle is straight on the map to a few centimetres. */
 const PIECE_M = 1000;
 const WORLD = 2 ** BUILDING_ZOOM;
@@ -39,7 +46,6 @@ const piecesOf = (transect: Transect) => {
   const marks = marksAlong(transect, PIECE_M);
   return marks.slice(1).flatMap((endM, at) => {
     const startM = marks[at];
-    if (Math.min(startM, transect.lengthM - endM) > BUILDING_REACH_M) return [];
     const a = cornerAt(transect, startM);
     const b = cornerAt(transect, endM);
     b.x -= WORLD * Math.round((b.x - a.x) / WORLD);
@@ -50,7 +56,15 @@ const piecesOf = (transect: Transect) => {
         y: a.y + (b.y - a.y) * share,
         alongM: startM + (endM - startM) * share,
       }));
-    return cuts.slice(1).map((to, cut) => ({from: cuts[cut], to}));
+    return cuts.slice(1).map((to, cut) => {
+      const from = cuts[cut];
+      const tile = {
+        z: BUILDING_ZOOM,
+        x: wrapColumn(Math.floor((from.x + to.x) / 2), BUILDING_ZOOM),
+        y: Math.floor((from.y + to.y) / 2),
+      };
+      return {from, to, tile};
+    });
   });
 };
 
@@ -62,15 +76,20 @@ export const crossedBuildings = async (
 ): Promise<{crossings: Crossing[]; basis: BuildingBasis}> => {
   const pace = createPacer(job);
   const readBuildings = createBuildingReader(tiles, job.signal);
-  const pieces = piecesOf(transect);
+  const legs = transect.legs.filter(({lengthM}) => lengthM <= LONGEST_LEG_M);
+  const pieces = legs.map(legAlone).flatMap(piecesOf);
   const read: BuildingTile[] = [];
   const crossings: Crossing[] = [];
-  for (const {from, to} of pieces) {
-    const held = await readBuildings({
-      z: BUILDING_ZOOM,
-      x: wrapColumn(Math.floor((from.x + to.x) / 2), BUILDING_ZOOM),
-      y: Math.floor((from.y + to.y) / 2),
-    });
+  for (const [at, {from, to, tile}] of pieces.entries()) {
+    if (at % PIECES_AT_ONCE === 0) {
+      const ahead = pieces.slice(at, at + PIECES_AT_ONCE);
+      await prefetchBuildings(
+        tiles,
+        ahead.map(piece => piece.tile),
+        job.signal,
+      );
+    }
+    const held = await readBuildings(tile);
     read.push(held);
     const lengthM = to.alongM - from.alongM;
     for (const building of held.buildings) {
@@ -85,7 +104,7 @@ export const crossedBuildings = async (
     await pace(read.length / pieces.length);
   }
   crossings.sort((a, b) => a.fromM - b.fromM);
-  const withinM =
-    transect.lengthM > 2 * BUILDING_REACH_M ? BUILDING_REACH_M : undefined;
-  return {crossings, basis: {...buildingBasisOf(read), withinM}};
+  const skipsLegsOverM =
+    legs.length < transect.legs.length ? LONGEST_LEG_M : undefined;
+  return {crossings, basis: {...buildingBasisOf(read), skipsLegsOverM}};
 };

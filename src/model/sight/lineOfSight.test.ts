@@ -4,9 +4,9 @@ import {Mesh} from '@/model/elevation/types';
 import {distanceM, travel} from '@/model/geo/sphere';
 import {bulgeM, riseTo} from '@/model/sight/curvature';
 import {judgeSight} from '@/model/sight/lineOfSight';
-import {traceProfile} from '@/model/sight/profile';
+import {readProfileAt, traceProfile} from '@/model/sight/profile';
 import {placeAlong} from '@/model/sight/transect';
-import {madeGround} from '@testing/madeGround';
+import {madeGround, tilesThatAre} from '@testing/madeGround';
 
 const START = {lat: 35, lon: 139};
 const EYES = {fromM: 2, toM: 2};
@@ -54,6 +54,12 @@ test('ground that is not stored is never visible, yet known ground still blocks'
   expect(await judge(noEnd, 1000)).toEqual({verdict: 'unknown'});
 });
 
+test('a line whose buildings are unread is only clear of the ground', async () => {
+  const offline = madeGround(() => 10, tilesThatAre('unreachable'));
+  const profile = await traceProfile(offline, [START, north(1000)]);
+  expect(judgeSight(profile, EYES)).toEqual({verdict: 'clearOfGround'});
+});
+
 test('the panorama’s angles and the line’s bulge are one rule', () => {
   const height = fc.integer({min: 0, max: 4000});
   const length = fc.integer({min: 1, max: 100_000});
@@ -91,6 +97,16 @@ describe('a profile', () => {
       spacingM: [10, 10],
       hasGaps: false,
     });
+  });
+
+  test('reads between its samples on a slope', async () => {
+    const slope = madeGround(lat => 5 + distanceM(START, {...START, lat}) / 2);
+    const profile = await traceProfile(slope, [START, north(1000)]);
+    for (const alongM of [0, 501, 507.5, 1000]) {
+      expect(readProfileAt(profile, alongM).groundM).toBeCloseTo(
+        5 + alongM / 2,
+      );
+    }
   });
 
   test('follows the great circle, across the antimeridian too', async () => {

@@ -1,3 +1,4 @@
+import {hasEveryBuilding} from '@/model/landmarks/buildings';
 import {bulgeM} from '@/model/sight/curvature';
 import {readProfileAt, type Profile} from '@/model/sight/profile';
 import {METRES_PER_FOOT} from '@/model/units/format';
@@ -22,7 +23,9 @@ export type Obstacle = {
 };
 
 export type Sight =
-  {verdict: 'visible' | 'unknown'} | {verdict: 'blocked'; obstacle: Obstacle};
+  /** `clearOfGround`: some buildings on the line were not read. */
+  | {verdict: 'visible' | 'clearOfGround' | 'unknown'}
+  | {verdict: 'blocked'; obstacle: Obstacle};
 
 /** The sight line's height above sea level, which sags by the earth's bulge. */
 export const sightLineOf = ({transect, groundM}: Profile, ends: EndHeights) => {
@@ -68,5 +71,8 @@ export const judgeSight = (profile: Profile, ends: EndHeights): Sight => {
     consider('building', toM, topM);
   }
   if (obstacle) return {verdict: 'blocked', obstacle};
-  return {verdict: profile.basis.hasGaps ? 'unknown' : 'visible'};
+  if (profile.basis.hasGaps) return {verdict: 'unknown'};
+  return {
+    verdict: hasEveryBuilding(profile.buildings) ? 'visible' : 'clearOfGround',
+  };
 };

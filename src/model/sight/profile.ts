@@ -1,27 +1,14 @@
 import {createPacer, type Job} from '@/model/async/pacer';
 import {partOf} from '@/model/async/partOf';
 import {UserError} from '@/model/errors/UserError';
-import {cellSizeM} from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
 import type {BuildingBasis} from '@/model/landmarks/buildings';
 import {createBasisLog} from '@/model/sight/basis';
 import {crossedBuildings, type Crossing} from '@/model/sight/crossedBuildings';
-import {
-  marksAlong,
-  placeAlong,
-  transectThrough,
-  type Transect,
-} from '@/model/sight/transect';
+import {sampleLeg} from '@/model/sight/sampleLeg';
+import {transectThrough, type Transect} from '@/model/sight/transect';
 import type {Basis, SightPorts} from '@/model/sight/types';
 
-/** Bounds the tiles that a long line reads: 16 km of 1 m data, 130 km of 10 m. */
-const MOST_STEPS = 16_384;
-const FEWEST_STEPS = 64;
-/** The stretch over which the mesh is looked up once: about a tile of 1 m data. */
-const PROBE_M = 250;
-const MOST_PROBES = 256;
-const END_STEPS = 4;
-const END_PARTS = 5;
 const LONGEST_M = 1_000_000;
 /** A roof over the line's end may stop this short of it. */
 const ROUNDING_M = 1e-6;
@@ -37,6 +24,8 @@ export type Profile = {
   /** In order of their first walls. They may overlap. */
   roofs: Roof[];
   basis: Basis;
+  /** The spacing of the coarsest heights that stood in for finer ones, or 0. */
+  standInSpacingM: number;
   buildings: BuildingBasis;
 };
 
@@ -52,22 +41,12 @@ export const sampleAt = (alongM: readonly number[], distanceM: number) => {
   return low;
 };
 
-/** A hump between an eye and the next sample can hide a whole valley. */
-const withFinerEnds = (marks: number[]) => {
-  const split = (part: number[]) =>
-    part
-      .slice(1)
-      .flatMap((toM, at) =>
-        Array.from(
-          {length: END_PARTS},
-          (_, n) => part[at] + ((toM - part[at]) * n) / END_PARTS,
-        ),
-      );
-  return split(marks.slice(0, END_STEPS + 1)).concat(
-    marks.slice(END_STEPS, -END_STEPS - 1),
-    split(marks.slice(-END_STEPS - 1)),
-    marks.slice(-1),
-  );
+/** Runs straight from one sample to the next, as the chart draws it. */
+const groundAlong = (alongM: number[], groundM: number[], atM: number) => {
+  const after = sampleAt(alongM, atM);
+  if (after === 0 || atM >= alongM[after]) return groundM[after];
+  const share = (alongM[after] - atM) / (alongM[after] - alongM[after - 1]);
+  return groundM[after] + (groundM[after - 1] - groundM[after]) * share;
 };
 
 /** A roof is level, so it stands on the ground under the middle of the crossing. */
@@ -76,7 +55,7 @@ const roofsOn = (alongM: number[], groundM: number[], crossings: Crossing[]) =>
     .map(({fromM, toM, heightM}) => ({
       fromM,
       toM,
-      topM: groundM[sampleAt(alongM, (fromM + toM) / 2)] + heightM,
+      topM: groundAlong(alongM, groundM, (fromM + toM) / 2) + heightM,
     }))
     .filter(({topM}) => !Number.isNaN(topM));
 
@@ -91,41 +70,31 @@ export const traceProfile = async (
     throw new UserError('tools.errors.same_place');
   if (transect.lengthM > LONGEST_M)
     throw new UserError('tools.errors.too_long');
-  const pace = createPacer(job);
-  const leastStepM = transect.lengthM / MOST_STEPS;
 
-  const read = async (marks: number[], cellM: number, part: Job) => {
-    const maxZoom = Math.ceil(Math.log2(cellSizeM(path[0].lat, 0) / cellM));
-    const places: LatLon[] = [];
-    for (const alongM of marks) {
-      if (places.length % 256 === 0) await pace();
-      places.push(placeAlong(transect, alongM));
-    }
-    return elevation.sample(places, {...part, maxZoom});
-  };
-
-  const probes = await read(
-    marksAlong(transect, Math.max(PROBE_M, transect.lengthM / MOST_PROBES)),
-    leastStepM,
-    partOf(job, 0, 0.4),
-  );
-  const meshM = Math.min(
-    transect.lengthM / FEWEST_STEPS,
-    ...probes.map(({spacingM}) => spacingM).filter(spacingM => spacingM > 0),
-  );
-  const stepM = Math.max(leastStepM, meshM);
-  const alongM = withFinerEnds(marksAlong(transect, stepM));
-  const samples = await read(alongM, stepM, partOf(job, 0.4, 0.8));
-
+  const pace = createPacer({signal: job.signal});
   const log = createBasisLog();
-  const groundM = samples.map(({eleM, mesh, spacingM}) => {
-    log.add(mesh, Math.max(spacingM, stepM));
-    return eleM;
-  });
+  const alongM: number[] = [];
+  const groundM: number[] = [];
+  let standInSpacingM = 0;
+  const shareAt = (atM: number) => (0.6 * atM) / transect.lengthM;
+  for (const leg of transect.legs) {
+    const {startM, lengthM} = leg;
+    const part = partOf(job, shareAt(startM), shareAt(startM + lengthM));
+    const read = await sampleLeg(elevation, leg, part);
+    await pace();
+    read.samples.forEach(({eleM, mesh, spacingM, isStandIn}, at) => {
+      log.add(mesh, Math.max(spacingM, read.stepM));
+      if (isStandIn) standInSpacingM = Math.max(standInSpacingM, spacingM);
+      // The leg before has read the turn.
+      if (at === 0 && startM > 0) return;
+      alongM.push(read.alongM[at]);
+      groundM.push(eleM);
+    });
+  }
   const {crossings, basis} = await crossedBuildings(
     tiles,
     transect,
-    partOf(job, 0.8, 1),
+    partOf(job, 0.6, 1),
   );
   return {
     transect,
@@ -133,6 +102,7 @@ export const traceProfile = async (
     groundM,
     roofs: roofsOn(alongM, groundM, crossings),
     basis: log.basis(),
+    standInSpacingM,
     buildings: basis,
   };
 };
@@ -160,7 +130,7 @@ export const readProfileAt = (
     .map(({topM}) => topM);
   return {
     alongM,
-    groundM: profile.groundM[sampleAt(profile.alongM, alongM)],
+    groundM: groundAlong(profile.alongM, profile.groundM, alongM),
     roofM: tops.length > 0 ? Math.max(...tops) : undefined,
   };
 };

@@ -43,3 +43,9 @@ export const marksAlong = (transect: Transect, stepM: number): number[] => {
   marks.push(transect.lengthM);
   return marks;
 };
+
+/** One leg alone, with distances still counted from the whole line's start. */
+export const legAlone = (leg: Leg): Transect => ({
+  legs: [leg],
+  lengthM: leg.startM + leg.lengthM,
+});

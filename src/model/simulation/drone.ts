@@ -65,12 +65,30 @@ export const dronePainter = (
   );
 };
 
+export type FlightCeiling =
+  | {neededM: number; alongM: number; lacks?: undefined}
+  | {
+      neededM?: undefined;
+      alongM?: undefined;
+      lacks: 'heights' | 'buildings' | 'shorterLegs';
+    };
+
 /**
  * The height over the line's start that clears all of it, and the place that
- * sets it. There is none while any of the ground is unknown.
+ * sets it. There is none while anything that could raise it is unread.
  */
-export const flightCeiling = (profile: Profile, clearanceM: number) => {
-  if (profile.basis.hasGaps) return undefined;
+export const flightCeiling = (
+  profile: Profile,
+  clearanceM: number,
+): FlightCeiling => {
+  const {basis, buildings, standInSpacingM, transect} = profile;
+  const coarsestM = cellSizeM(transect.legs[0].from.lat, DRONE_MIN_ZOOM);
+  if (buildings.skipsLegsOverM) return {lacks: 'shorterLegs'};
+  // Cells widen a little along a line that runs towards the equator.
+  if (basis.hasGaps || standInSpacingM > 1.1 * coarsestM) {
+    return {lacks: 'heights'};
+  }
+  if (buildings.hasGaps) return {lacks: 'buildings'};
   const {alongM, eleM} = highestOf(profile);
   return {alongM, neededM: eleM + clearanceM - profile.groundM[0]};
 };

@@ -98,7 +98,7 @@ test('ground that is not stored gives no clearance', async () => {
   const start = centreOf(BOX);
   const gappy = madeGround((_, lon) => (lon > start.lon + 0.005 ? NaN : 10));
   const profile = await traceProfile(gappy, [start, travel(start, 90, 800)]);
-  expect(flightCeiling(profile, 30)).toBeUndefined();
+  expect(flightCeiling(profile, 30)).toEqual({lacks: 'heights'});
   expect(
     await dronePainter(gappy.elevation, 10, 30).paint(TILE, {scale: 1}),
   ).toEqual({picture: null, state: 'missing'});

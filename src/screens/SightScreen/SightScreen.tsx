@@ -31,14 +31,19 @@ export const SightScreen = () => {
   const [mode, setMode] = useState<(typeof MODES)[number]>('line');
   const [tapped, setTapped] = useState<LatLon[]>([]);
   const eyeM = EYE_HEIGHT_M[useUnits()];
-  const [ends, setEnds] = useState({fromM: eyeM, toM: eyeM});
+  const [fromM, setFromM] = useState<number | undefined>(eyeM);
+  const [toM, setToM] = useState<number | undefined>(eyeM);
+  const ends = useMemo(
+    () => (fromM === undefined || toM === undefined ? undefined : {fromM, toM}),
+    [fromM, toM],
+  );
   const isLine = mode === 'line';
   const path = useMemo(() => tapped.slice(0, isLine ? 2 : 1), [tapped, isLine]);
 
   const line = useProfile(path);
   const profile = line.value;
   const sight = useMemo(
-    () => profile && judgeSight(profile, ends),
+    () => profile && ends && judgeSight(profile, ends),
     [profile, ends],
   );
   const mark = useMemo(() => {
@@ -79,7 +84,7 @@ export const SightScreen = () => {
           />
         ) : isLine ? (
           <ResultArea work={line} height={172}>
-            {profile && sight && (
+            {profile && ends && sight && (
               <SightResult
                 profile={profile}
                 ends={ends}
@@ -94,13 +99,13 @@ export const SightScreen = () => {
         <View style={styles.heights}>
           <HeightField
             label={t('tools.sight.from_height')}
-            metres={ends.fromM}
-            onChange={fromM => setEnds({...ends, fromM})}
+            metres={fromM}
+            onChange={setFromM}
           />
           <HeightField
             label={t('tools.sight.to_height')}
-            metres={ends.toM}
-            onChange={toM => setEnds({...ends, toM})}
+            metres={toM}
+            onChange={setToM}
           />
         </View>
         {result && <BasisNote {...result} more={t('tools.sight.rule')} />}

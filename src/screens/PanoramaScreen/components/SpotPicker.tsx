@@ -21,9 +21,13 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
   const fix = useAppSelector(state => state.position.fix);
   const [middle, setMiddle] = useState(spot?.centre);
   const eyeM = EYE_HEIGHT_M[useUnits()];
-  const [heightM, setHeightM] = useState(spot?.heightM ?? eyeM);
+  const [heightM, setHeightM] = useState<number | undefined>(
+    spot?.heightM ?? eyeM,
+  );
   const choose = (place?: LatLon | null) =>
-    place && onChoose({centre: {lat: place.lat, lon: place.lon}, heightM});
+    place &&
+    heightM !== undefined &&
+    onChoose({centre: {lat: place.lat, lon: place.lon}, heightM});
 
   return (
     <Screen hasMap title={t('tools.panorama.choose_spot')}>
@@ -41,13 +45,13 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
             grows
             variant="outlined"
             label={t('tools.panorama.from_position')}
-            disabled={!fix}
+            disabled={!fix || heightM === undefined}
             onPress={() => choose(fix)}
           />
           <Button
             grows
             label={t('tools.panorama.from_centre')}
-            disabled={!middle}
+            disabled={!middle || heightM === undefined}
             onPress={() => choose(middle)}
           />
         </ButtonRow>

@@ -17,6 +17,7 @@ export const END_LETTERS = {from: 'A', to: 'B'};
 const CHORDS = 48;
 const TONES = {
   visible: 'success',
+  clearOfGround: 'warning',
   blocked: 'error',
   unknown: 'warning',
 } as const;
@@ -57,7 +58,7 @@ export const SightResult = ({profile, ends, sight, onRetry}: Props) => {
     }
     if (sight.verdict === 'unknown') return t('common.elevation_offline');
     return t(
-      profile.buildings.hasGaps
+      sight.verdict === 'clearOfGround'
         ? 'tools.sight.clear_of_ground'
         : 'tools.sight.clear',
       {distance: formatDistance(lengthM, units)},

@@ -18,13 +18,16 @@ const RADII_M = {
 };
 
 /** The visibility map from a spot, once there is one. */
-export const useVisibility = (spot: LatLon | undefined, ends: EndHeights) => {
+export const useVisibility = (
+  spot: LatLon | undefined,
+  ends: EndHeights | undefined,
+) => {
   const radiiM = RADII_M[useUnits()];
   const [radiusM, setRadiusM] = useState(radiiM[0]);
   const work = useToolWork(
     useMemo(
       () =>
-        spot
+        spot && ends
           ? (job: Job) =>
               mapVisibility(sightPorts, spot, {...ends, radiusM}, job)
           : null,

@@ -5,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import {Figure} from '@/components/layout/Figure';
 import {Banner} from '@/components/messages/Banner';
 import {BasisNote} from '@/components/tools/BasisNote';
-import {GapBanner} from '@/components/tools/GapBanner';
 import {HeightField} from '@/components/tools/HeightField';
 import {Note} from '@/components/tools/Note';
 import {ProfileChart} from '@/components/tools/ProfileChart';
@@ -27,14 +26,17 @@ export const DroneControls = (props: Props) => {
   const height = (metres: number) => formatHeight(metres, units);
   const profile = flight.value;
   const lines = useMemo(() => {
-    if (!profile) return [];
+    if (!profile || clearanceM === undefined || ceiling?.lacks) return [];
     const {xs, ys} = surfaceOf(profile);
     const lowest = ys.map(eleM => eleM + clearanceM);
     return [{xs, ys: lowest, color: colors.secondary}];
-  }, [profile, clearanceM]);
+  }, [profile, clearanceM, ceiling]);
   // Rounded up, since a height that is too low is no clearance.
   const unitM = units === 'metric' ? 1 : METRES_PER_FOOT;
-  const needed = ceiling && height(Math.ceil(ceiling.neededM / unitM) * unitM);
+  const needed =
+    ceiling?.neededM === undefined
+      ? undefined
+      : height(Math.ceil(ceiling.neededM / unitM) * unitM);
   const basis = profile ?? takeOff.value;
 
   return (
@@ -45,7 +47,7 @@ export const DroneControls = (props: Props) => {
           metres={clearanceM}
           onChange={props.setClearanceM}
         />
-        {profile && (
+        {ceiling && (
           <Figure
             testID="drone-ceiling"
             label={t('tools.drone.ceiling')}
@@ -53,8 +55,16 @@ export const DroneControls = (props: Props) => {
           />
         )}
       </View>
-      {ceiling && profile?.buildings.hasGaps && (
-        <Banner tone="warning" message={t('tools.drone.no_buildings')} />
+      {ceiling?.lacks && (
+        <Banner
+          tone="warning"
+          message={t(`tools.drone.lacks.${ceiling.lacks}`)}
+          action={
+            ceiling.lacks === 'shorterLegs'
+              ? undefined
+              : {label: t('common.retry'), onPress: flight.retry}
+          }
+        />
       )}
       <Note>{t('tools.drone.caution')}</Note>
       {pointCount < 2 ? (
@@ -65,7 +75,6 @@ export const DroneControls = (props: Props) => {
         />
       ) : (
         <ResultArea work={flight} height={108}>
-          <GapBanner work={flight} />
           {profile && (
             <ProfileChart
               profile={profile}
@@ -77,7 +86,7 @@ export const DroneControls = (props: Props) => {
         </ResultArea>
       )}
       {pointCount === 1 && <WorkStatus work={takeOff} />}
-      {takeOff.value && (
+      {takeOff.value && props.overlay && (
         <View>
           <DroneLegend />
           <Note>

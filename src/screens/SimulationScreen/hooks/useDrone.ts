@@ -22,7 +22,9 @@ const FIRST_CLEARANCE_M = {metric: 30, imperial: 100 * METRES_PER_FOOT};
 /** The path's first place is the take-off point. */
 export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
   const units = useUnits();
-  const [clearanceM, setClearanceM] = useState(FIRST_CLEARANCE_M[units]);
+  const [clearanceM, setClearanceM] = useState<number | undefined>(
+    FIRST_CLEARANCE_M[units],
+  );
   const [start] = path;
   const takeOff = useToolWork(
     useMemo(
@@ -33,7 +35,7 @@ export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
   const takeOffM = takeOff.value?.eleM;
   const overlay = useMemo(
     () =>
-      takeOffM === undefined
+      takeOffM === undefined || clearanceM === undefined
         ? undefined
         : overlayScene(dronePainter(elevation, takeOffM, clearanceM, units)),
     [takeOffM, clearanceM, units],
@@ -42,7 +44,10 @@ export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
   const flight = useProfile(path);
   const profile = flight.value;
   const ceiling = useMemo(
-    () => profile && flightCeiling(profile, clearanceM),
+    () =>
+      profile && clearanceM !== undefined
+        ? flightCeiling(profile, clearanceM)
+        : undefined,
     [profile, clearanceM],
   );
   const mark = useDot(profile, ceiling?.alongM);
