@@ -50,6 +50,8 @@ export interface RecordStore {
   get(id: string): Promise<Item | undefined>;
   /** These items and all inside them, folders first; with no ids, everything. */
   getTrees(ids?: string[], job?: Job): Promise<Item[]>;
+  /** Hands over those that exist in the order asked, holding few at a time. */
+  readEach(ids: string[], take: (item: Item) => Promise<void>): Promise<void>;
   /** How many items the removal of this folder would take with it. */
   countInside(folderId: string): Promise<number>;
   /** What the map draws in a box: the visible items, or one even if hidden. */

@@ -7,6 +7,7 @@ import {applyChange} from '@/persistence/records/applyChange';
 import {extendTrack} from '@/persistence/records/extendTrack';
 import {
   listItems,
+  readEach,
   readItems,
   readRevision,
   readTrees,
@@ -24,6 +25,7 @@ export const createRecordStore = (database: Database): RecordStore => {
     list: query => listItems(database, query),
     get: async id => (await readItems(database, [id], createPacer()))[0],
     getTrees: (ids, job) => readTrees(database, ids, job),
+    readEach: (ids, take) => readEach(database, ids, take),
     outlines: (...view) => readOutlines(database, ...view),
     countInside: async folderId => {
       const [{count}] = await database.all<{count: number}>(

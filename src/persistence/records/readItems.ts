@@ -85,6 +85,27 @@ export const readItems = async (
   });
 };
 
+export const readEach = async (
+  database: Database,
+  ids: string[],
+  take: (item: Item) => Promise<void>,
+) => {
+  const pace = createPacer();
+  for (const part of batchesOf(ids, VERTICES_A_READ / ITEM_WEIGHT)) {
+    const entries = await database.all<{id: string; vertices: number}>(
+      `SELECT items.id, vertices FROM json_each(?) JOIN items ON items.id = value
+       ORDER BY key`,
+      [JSON.stringify(part)],
+    );
+    for (const batch of batchesOf(entries, VERTICES_A_READ, e => e.vertices)) {
+      const batchIds = batch.map(entry => entry.id);
+      for (const item of await readItems(database, batchIds, pace)) {
+        await take(item);
+      }
+    }
+  }
+};
+
 export const readRevision = async (sql: Sql) =>
   (await sql.all<{count: number}>('SELECT count FROM revision'))[0].count;
 
