@@ -48,7 +48,7 @@ test('a plan is checked, fetched past a full disk, and mended when damaged', asy
   await skipEmptySurveys(page);
   await openTab(page, 'Downloads');
   server.fault = (response, body) =>
-    response.req.url?.includes('openfreemap')
+    response.req.url?.includes('/7/112/50.pbf')
       ? FAULTS.serverError(response)
       : response.writeHead(body ? 200 : 404).end(body);
   await button(page, 'Resume').click();

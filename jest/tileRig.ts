@@ -12,9 +12,10 @@ import {createTileServices} from '@/model/tiles/tileServices';
 import type {HttpRequest, TileSet} from '@/model/tiles/types';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
+import {createDatabase} from '@/services/database/createDatabase';
 import type {Database} from '@/services/database/types';
 import type {FileStore} from '@/services/files/types';
-import {openMemoryDatabase} from '@testing/memoryDatabase';
+import {openMemoryConnection} from '@testing/memoryDatabase';
 
 // Each tile on its way listens to its download's signal.
 setMaxListeners(1000);
@@ -96,13 +97,17 @@ export const serveJapan: Serve = (url, request) => {
 export const createTileRig = (options?: {
   capBytes?: number;
   stallMs?: number;
+  databaseFile?: Uint8Array;
 }) => {
   const disk = {
     files: new Map<string, Uint8Array>(),
     freeBytes: 1e10,
   };
   let announceDeath: (() => void) | undefined;
-  const sqlite = openMemoryDatabase(TILE_MIGRATIONS);
+  const sqlite = createDatabase(
+    () => openMemoryConnection(options?.databaseFile),
+    TILE_MIGRATIONS,
+  );
   const net = {
     serve: servePng,
     isOnline: true,

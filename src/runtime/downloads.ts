@@ -1,6 +1,9 @@
 import {areaName, highestIn} from '@/model/downloads/areaName';
 import {createDownloader} from '@/model/downloads/createDownloader';
+import {settledStates} from '@/model/downloads/jobList';
 import type {DownloadPlan} from '@/model/downloads/types';
+import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
+import {tileOfKey} from '@/model/tiles/address';
 import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {showError} from '@/runtime/notices';
 import {tileDatabase, tiles, tileStore} from '@/runtime/tiles';
@@ -39,6 +42,17 @@ export const downloadArea = async (plan: DownloadPlan) => {
   };
   nameByPeak().catch(showError);
 };
+
+/** The finest trail tiles that downloads hold. Read them through `tileSource`. */
+export const storedTrailTiles = async () => {
+  const {id, maxZoom} = OPEN_FREE_MAP;
+  const held = await tileStore.heldTiles(id, maxZoom);
+  return held.map(({key, storedAt}) => ({tile: tileOfKey(key), storedAt}));
+};
+
+/** Called when a download has stopped, for any reason, or has been deleted. */
+export const onDownloadsSettled = (listener: () => void) =>
+  watchState(({downloads}) => settledStates(downloads.jobs ?? []), listener);
 
 /** Called once at start-up. */
 export const startDownloads = () => {

@@ -8,7 +8,7 @@ const reportForeground = (state: string) =>
   void store.dispatch(changeStatus({isForeground: state !== 'background'}));
 
 export const startStatus = () => {
-  watchConnection(isOnline => store.dispatch(changeStatus({isOnline})));
+  watchConnection(connection => store.dispatch(changeStatus(connection)));
   AppState.addEventListener('change', reportForeground);
   reportForeground(AppState.currentState);
 };

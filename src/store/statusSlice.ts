@@ -3,6 +3,8 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 type Status = {
   /** Unknown counts as offline. */
   isOnline: boolean;
+  /** Large transfers wait for the user's word while this is set. */
+  isMetered: boolean;
   isForeground: boolean;
   /** The snackbar's text. */
   notice: string | null;
@@ -12,6 +14,7 @@ type Status = {
 
 const initialState: Status = {
   isOnline: false,
+  isMetered: false,
   isForeground: true,
   notice: null,
   noticeFloor: null,

@@ -107,7 +107,7 @@ test('a full disk pauses the download, across a restart, until it is resumed', a
 
 test('while peak names cannot be had, the maps are known to be whole', async () => {
   const app = await openApp();
-  failWhere(app, 'openfreemap', 503);
+  failWhere(app, '/planet/7/112/', 503);
   await app.downloader.add('a', 'a', PLAN);
   await app.until('a', {state: 'queued', problem: 'landmarks'});
   app.net.isOnline = false;

@@ -2,6 +2,13 @@ import type {DownloadJob, JobStore} from '@/model/downloads/types';
 
 export type JobChange = Partial<DownloadJob>;
 
+/** Text that changes when a download starts, stops or goes, but not as it runs. */
+export const settledStates = (jobs: DownloadJob[]) =>
+  jobs
+    .filter(({state}) => state !== 'running')
+    .map(({id, state, doneBlocks}) => [id, state, doneBlocks.length])
+    .join();
+
 /** The downloads in memory. Each change is published, and saved. */
 export const createJobList = (
   jobStore: JobStore,

@@ -6,6 +6,7 @@ import {UserError} from '@/model/errors/UserError';
 import {centreOf, contains, overlaps} from '@/model/geo/bounds';
 import {ancestorAt, tileBounds, tileKey} from '@/model/geo/mercator';
 import type {Bounds, TileId} from '@/model/geo/types';
+import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import {CATALOGUE, catalogueLayer} from '@/model/layers/catalogue';
 import {STAND_IN_ZOOMS} from '@/model/layers/layerPainter';
 import type {MapLayer} from '@/model/layers/types';
@@ -85,7 +86,7 @@ export const canDoWithout = (plan: DownloadPlan, setIds: string[]) => {
   );
 };
 
-const zoomsOf = ({minZoom, maxZoom}: MapLayer, {detail}: Contents) => {
+const zoomsOf = ({minZoom, maxZoom}: TileSet, {detail}: Contents) => {
   const lightZoom = Math.max(WALKING_ZOOM, maxZoom - STAND_IN_ZOOMS);
   const top = detail === 'full' ? maxZoom : Math.min(maxZoom, lightZoom);
   return Array.from({length: top - minZoom + 1}, (_, at) => minZoom + at);
@@ -150,9 +151,9 @@ export const visitBlock = async (
   // The bundled sample needs nothing from outside.
   if (isInSample(block)) return;
 
-  const visitLayer = async (set: MapLayer) => {
+  const visitLayer = async (set: TileSet, zooms: number[]) => {
     const visits: Promise<unknown>[] = [];
-    for (const z of zoomsOf(set, contents)) {
+    for (const z of zooms) {
       const side = sideAt(z);
       const corner = ancestorAt(block, Math.min(z, BLOCK_ZOOM));
       for (let y = corner.y * side; y < (corner.y + 1) * side; y++) {
@@ -166,7 +167,8 @@ export const visitBlock = async (
   };
   await Promise.all([
     storeHeights(block, handle),
-    ...layersOf(contents).map(visitLayer),
+    visitLayer(OPEN_FREE_MAP, zoomsOf(OPEN_FREE_MAP, contents)),
+    ...layersOf(contents).map(set => visitLayer(set, zoomsOf(set, contents))),
     storeSightData(block, async need =>
       isLandmark(need) ? 'found' : handle(need),
     ),

@@ -9,6 +9,9 @@ export type StoredTile = Omit<Freshness, 'isStorable'> & {
 
 export type KnownTile = StoredTile & {storedAt: number; isHeld?: boolean};
 
+/** `storedAt` changes whenever the contents may have. */
+export type HeldTile = {key: string; storedAt: number};
+
 export type StoreUsage = {cacheBytes: number; downloadBytes: number};
 
 /**
@@ -30,6 +33,8 @@ export interface TileStore {
   /** Deletes the download's tiles, except those that another one holds. */
   release(downloadId: string): Promise<void>;
   heldBytes(downloadId: string): Promise<number>;
+  /** The tiles with contents that downloads hold of one zoom of a set. */
+  heldTiles(setId: string, z: number): Promise<HeldTile[]>;
   /** The keys of a few tiles that the set has served. */
   served(setId: string): Promise<string[]>;
   usage(): Promise<StoreUsage>;

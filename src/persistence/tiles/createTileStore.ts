@@ -141,6 +141,7 @@ export const createTileStore = (
         return rows.length > 0;
       }),
     heldBytes: index.heldBytes,
+    heldTiles: index.heldTiles,
     served: index.served,
     usage: index.usage,
     roomBytes,

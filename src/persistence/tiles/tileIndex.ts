@@ -2,12 +2,15 @@ import PQueue from 'p-queue';
 import QuickLRU from 'quick-lru';
 
 import {createBatcher} from '@/model/async/batcher';
+import type {HeldTile} from '@/model/tiles/TileStore';
 import type {Database} from '@/services/database/types';
 
 const ROWS_IN_MEMORY = 4096;
 /** A sparse set may be 100,000 absences, and start-up must not read them all. */
 const ROWS_SEARCHED = 500;
 const KEYS_IN = 'key IN (SELECT value FROM json_each(?))';
+/** The keys that start with a prefix and a slash: '0' follows '/'. */
+const KEYS_UNDER = "key > ?1 || '/' AND key < ?1 || '0'";
 
 export type TileEntry = {
   key: string;
@@ -116,18 +119,24 @@ export const createTileIndex = (database: Database) => {
       return bytes;
     },
 
+    heldTiles: (setId: string, z: number) =>
+      database.all<HeldTile>(
+        `SELECT key, storedAt FROM tiles
+         WHERE ${KEYS_UNDER} AND holds > 0 AND size > 0`,
+        [`${setId}/${z}`],
+      ),
+
     leastRecentlyUsed: (limit: number) =>
       database.all<{key: string; size: number; cost: number}>(
         'SELECT key, size, cost FROM tiles WHERE holds = 0 ORDER BY usedAt LIMIT ?',
         [limit],
       ),
 
-    /** Keys in a set start with its id and a slash, and '0' follows '/'. */
     served: async (setId: string) =>
       keysOf(
         await database.all(
           `SELECT key FROM (SELECT key, size FROM tiles
-             WHERE key > ?1 || '/' AND key < ?1 || '0' LIMIT ${ROWS_SEARCHED})
+             WHERE ${KEYS_UNDER} LIMIT ${ROWS_SEARCHED})
            WHERE size > 0 LIMIT 2`,
           [setId],
         ),

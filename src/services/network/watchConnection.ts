@@ -1,7 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export const watchConnection = (listener: (isOnline: boolean) => void) => {
+import type {Connection} from '@/services/network/types';
+
+export const watchConnection = (listener: (connection: Connection) => void) => {
   // By default the library keeps asking one of Google's hosts.
   NetInfo.configure({reachabilityShouldRun: () => false});
-  NetInfo.addEventListener(({isConnected}) => listener(isConnected === true));
+  NetInfo.addEventListener(({isConnected, details}) =>
+    listener({
+      isOnline: isConnected === true,
+      isMetered: details?.isConnectionExpensive === true,
+    }),
+  );
 };
