@@ -1,32 +1,43 @@
-import {openDatabaseAsync} from 'expo-sqlite';
+import {openDatabaseAsync, type SQLiteDatabase} from 'expo-sqlite';
 
 import PQueue from 'p-queue';
 
 import {createDatabase} from '@/services/database/createDatabase';
-import type {SqlConnection} from '@/services/database/types';
+import {
+  databaseFiles,
+  prepareFileSystem,
+} from '@/services/database/databaseFiles';
+import {READ_PAST_DAMAGE} from '@/services/database/readSurvivors';
+import type {Salvage, SqlConnection, SqlValue} from '@/services/database/types';
 
 type Options = {
   directory?: string;
   /** Statements to run before the file is first read. */
   pragmas?: string;
+  /** With this, a damaged file is set aside and a new one takes its place. */
+  salvage?: Salvage;
 };
 
 // In a browser, two first opens at once race to set up the file system.
 const opening = new PQueue({concurrency: 1});
 
-const connect = async (
-  name: string,
-  {directory, pragmas = ''}: Options,
-): Promise<SqlConnection> => {
-  const sqlite = await opening.add(
-    () => openDatabaseAsync(name, undefined, directory),
-    {throwOnTimeout: true},
-  );
-  await sqlite.execAsync(`${pragmas} PRAGMA journal_mode = WAL`);
+const connectionTo = (sqlite: SQLiteDatabase): SqlConnection => {
+  // The library's own shorthands lose a browser's error to "Error finalizing
+  // statement", which would hide both damage and a full disk.
+  const execute = async <Row>(sql: string, values: SqlValue[] = []) => {
+    const statement = await sqlite.prepareAsync(sql);
+    try {
+      return await (await statement.executeAsync<Row>(values)).getAllAsync();
+    } finally {
+      // This only repeats the statement's error.
+      await statement.finalizeAsync().catch(() => {});
+    }
+  };
   return {
     exec: sql => sqlite.execAsync(sql),
-    run: async (sql, values = []) => void (await sqlite.runAsync(sql, values)),
-    all: (sql, values = []) => sqlite.getAllAsync(sql, values),
+    run: async (sql, values) => void (await execute(sql, values)),
+    all: execute,
+    close: () => sqlite.closeAsync(),
   };
 };
 
@@ -34,5 +45,44 @@ const connect = async (
 export const openDatabase = (
   name: string,
   migrations: string[],
-  options: Options = {},
-) => createDatabase(() => connect(name, options), migrations);
+  {directory, pragmas = '', salvage}: Options = {},
+) => {
+  const files = databaseFiles(name, directory);
+
+  const connect = (file: string) =>
+    opening.add(
+      async () => {
+        await prepareFileSystem();
+        return connectionTo(
+          await openDatabaseAsync(file, undefined, directory),
+        );
+      },
+      {throwOnTimeout: true},
+    );
+
+  const open = async () => {
+    const connection = await connect(files.current());
+    try {
+      await connection.exec(`${pragmas} PRAGMA journal_mode = WAL`);
+      return connection;
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  };
+
+  const openAwaitingSalvage = async () => {
+    const file = files.awaitingSalvage();
+    if (!file) return undefined;
+    const connection = await connect(file);
+    // These fail where nothing reads, which the salvage then reports.
+    await connection.exec(`${READ_PAST_DAMAGE}; ${pragmas}`).catch(() => {});
+    return connection;
+  };
+
+  return createDatabase(
+    open,
+    migrations,
+    salvage && {...files, openAwaitingSalvage, salvage},
+  );
+};
