@@ -1,0 +1,31 @@
+import {createPacer, type Job} from '@/model/async/pacer';
+import {tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
+import {entryOf} from '@/model/search/entries';
+import type {NameEntry, NameIndex} from '@/model/search/NameIndex';
+import type {TilePlace} from '@/model/search/tilePlaces';
+
+const ENTRIES_PER_WRITE = 250;
+const ENTRIES_PER_PAUSE = 8;
+
+/** Adds a tile's names in short steps, so that searches and frames pass between. */
+export const indexTile = async (
+  index: NameIndex,
+  {tile, checksum}: {tile: TileId; checksum: number},
+  places: TilePlace[],
+  job?: Job,
+) => {
+  const pace = createPacer(job);
+  const ids = new Set<number>();
+  for (let from = 0; from < places.length; from += ENTRIES_PER_WRITE) {
+    const entries: NameEntry[] = [];
+    for (const place of places.slice(from, from + ENTRIES_PER_WRITE)) {
+      if (entries.length % ENTRIES_PER_PAUSE === 0) await pace();
+      entries.push(entryOf(place));
+    }
+    for (const {id} of entries) ids.add(id);
+    await pace();
+    await index.add(entries, tile.z);
+  }
+  await index.finishTile({key: tileKey(tile), checksum}, [...ids]);
+};
