@@ -3,7 +3,7 @@ import type {LocationObject} from 'expo-location';
 import type {Fix} from '@/model/recording/types';
 import {fixAt} from '@testing/walks';
 
-const reportOf = (fix: Fix): LocationObject => ({
+export const reportOf = (fix: Fix): LocationObject => ({
   timestamp: fix.time,
   coords: {
     latitude: fix.lat,
@@ -35,8 +35,7 @@ export const launch = async (state: 'active' | 'background') => {
 
   const location = require('expo-location');
   const phone = {
-    ...(require('@/runtime/recording') as typeof import('@/runtime/recording')),
-    ...(require('@/runtime/guidance') as typeof import('@/runtime/guidance')),
+    ...(require('@/runtime/trip') as typeof import('@/runtime/trip')),
     ...(require('@/runtime/records') as typeof import('@/runtime/records')),
     ...(require('@/store') as typeof import('@/store')),
     location,
@@ -63,8 +62,10 @@ export const launch = async (state: 'active' | 'background') => {
   };
   // In the background, the task's first fixes race with start-up.
   if (state === 'active') {
-    await Promise.all([phone.recording.restore(), phone.guidance.restore()]);
-    await settle();
+    while (location.watchers.size + location.headingWatchers.size === 0) {
+      await settle();
+      await jest.advanceTimersByTimeAsync(0);
+    }
   }
   return phone;
 };

@@ -4,8 +4,8 @@ import {act, configure, render, screen} from '@testing-library/react-native';
 
 import {App} from '@/app/App';
 import {startLanguage} from '@/runtime/language';
-import {startPosition} from '@/runtime/position';
 import {startStatus} from '@/runtime/status';
+import {startTrip} from '@/runtime/trip';
 import {store} from '@/store';
 import {changeSettings} from '@/store/settingsSlice';
 import {SCREEN} from '@testing/fakeMapEngine';
@@ -18,7 +18,7 @@ let hasStarted = false;
 export const renderApp = async (settings = {}) => {
   store.dispatch(changeSettings({isOnboarded: true, ...settings}));
   if (!hasStarted)
-    [startLanguage, startStatus, startPosition].forEach(start => start());
+    [startLanguage, startStatus, startTrip].forEach(start => start());
   hasStarted = true;
   render(<App />);
   await act(async () => {});

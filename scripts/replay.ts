@@ -2,9 +2,16 @@ import {parseArgs} from 'node:util';
 
 import {describeFault} from '@/translations/describeFault';
 import {fromCaller} from '@scripts/lib/fromCaller';
-import {readFixes, readPlan, replayWalk} from '@scripts/lib/replayWalk';
+import {
+  firstLine,
+  offlineFigures,
+  readFixes,
+  readItems,
+  replayWalk,
+} from '@scripts/lib/replayWalk';
 
-const USAGE = 'Usage: npm run -s replay -- FIXES.csv [--follow PLAN.gpx]';
+const USAGE = `Usage: npm run -s replay -- FIXES.csv [--follow PLAN.gpx]
+       npm run -s replay -- TRACK.gpx|TRACK.gdb`;
 
 const replay = async () => {
   const {values, positionals} = parseArgs({
@@ -12,14 +19,20 @@ const replay = async () => {
     allowPositionals: true,
   });
   if (positionals.length !== 1) throw new Error(USAGE);
-  const fixes = readFixes(fromCaller(positionals[0]));
+  const path = fromCaller(positionals[0]);
+  if (/\.(gpx|gdb)$/i.test(path)) {
+    if (values.follow) throw new Error(USAGE);
+    return offlineFigures(firstLine(await readItems(path)));
+  }
   const plan = values.follow
-    ? await readPlan(fromCaller(values.follow))
+    ? await readItems(fromCaller(values.follow))
     : undefined;
-  console.log(JSON.stringify(await replayWalk(fixes, plan)));
+  return replayWalk(readFixes(path), plan);
 };
 
-replay().catch((error: unknown) => {
-  console.error(describeFault(error));
-  process.exitCode = 1;
-});
+replay()
+  .then(result => console.log(JSON.stringify(result)))
+  .catch((error: unknown) => {
+    console.error(describeFault(error));
+    process.exitCode = 1;
+  });

@@ -12,14 +12,14 @@ import {STANDARD_MAP_ID} from '@/model/layers/catalogue';
 import {SAMPLE_ISLAND} from '@/model/sample/island';
 import {createJoiner, partsOf} from '@/model/watch/parts';
 import type {ToPhone, ToWatch, WatchStatus} from '@/model/watch/types';
-import {recording} from '@/runtime/recording';
+import {startTrip, trip} from '@/runtime/trip';
 import {startWatch} from '@/runtime/watch';
 import {drawing} from '@/services/drawing/drawing';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
 import {store} from '@/store';
 import {chooseBase} from '@/store/layersSlice';
-import {changePosition} from '@/store/positionSlice';
 import {changeStatus} from '@/store/statusSlice';
+import {reportOf} from '@testing/pocketPhone';
 import {WatchApp} from '@watch/WatchApp';
 
 const {otherDevice} = require('react-native-wear-connectivity');
@@ -92,7 +92,12 @@ onAndroid('the phone', () => {
     const {lat, lon} = SAMPLE_ISLAND;
     startWatch(openWatchLink());
     store.dispatch(chooseBase(STANDARD_MAP_ID));
-    store.dispatch(changePosition({fix: {lat, lon, time: 0, accuracyM: 5}}));
+    const {watchers, receive} = require('expo-location');
+    startTrip();
+    await waitFor(() => expect(watchers.size).toBe(1), {timeout: 50_000});
+    await receive([
+      reportOf({lat, lon, time: Date.now() - 60_000, accuracyM: 5}),
+    ]);
     expect([heard, toFile.mock.calls]).toEqual([[], []]);
 
     say({kind: 'poll', zoom: 15, heldTiles: []});
@@ -117,7 +122,7 @@ onAndroid('the phone', () => {
   });
 
   test('starts no recording that would get no fixes', async () => {
-    await recording.stop();
+    await trip.stopRecording();
     startWatch(openWatchLink());
     store.dispatch(changeStatus({isForeground: false}));
     say({kind: 'command', command: 'start'});

@@ -4,6 +4,7 @@ import {geoidHeightM} from '@/model/geo/geoid';
 import type {RecordChange} from '@/model/records/RecordStore';
 import type {Track} from '@/model/records/types';
 import {changeSettings} from '@/store/settingsSlice';
+import frozenNavigation from '@testing/frozen/navigation-1.json';
 import {aPoint, aRoute} from '@testing/items';
 import {install, launch, settle, type Phone} from '@testing/pocketPhone';
 import {at, fixAt, fixesAlong, ORIGIN} from '@testing/walks';
@@ -19,8 +20,8 @@ const position = () => phone.store.getState().position;
 const trackOf = async (id?: string) => (await phone.records.get(id!)) as Track;
 
 const setOff = async ({records = true, navigates = true} = {}) => {
-  if (navigates) await phone.guidance.start({targetId: PLAN.id});
-  if (records) await phone.recording.start();
+  if (navigates) await phone.trip.navigate(PLAN.id);
+  if (records) await phone.trip.startRecording();
   await phone.turn('background');
 };
 
@@ -59,10 +60,10 @@ it('records and speaks the off-track alert from the task, locked, muted and with
   expect(spoken().slice(2)).toEqual(['Back on course.']);
   expect(phone.speaker).toMatchObject({alarms: 2, isActive: false});
 
-  const track = await trackOf(await phone.recording.stop());
+  const track = await trackOf(await phone.trip.stopRecording());
   expect(track.state).toBe('done');
   expect(track.points[0].ele).toBeCloseTo(540 - geoidHeightM(ORIGIN), 0);
-  await phone.guidance.stop();
+  await phone.trip.endNavigation();
   await settle();
   expect(phone.location.system.tasks.size).toBe(0);
 });
@@ -131,7 +132,7 @@ it('guides with no recording, in the language and units of the app, and sounds t
 });
 
 it('counts the climb to a point, and lets the receiver rest on arrival', async () => {
-  await phone.guidance.start({targetId: 'hut'});
+  await phone.trip.navigate('hut');
   await phone.turn('background');
   await phone.walk([fixAt([400, 0, 500 + geoidHeightM(ORIGIN)], -1)]);
   expect(phone.store.getState().guidance.current?.ascentLeftM).toBeCloseTo(
@@ -174,7 +175,7 @@ it('takes up edits of the plan, counts the way to it in the arrival, and ends wh
   const flat = (northM: number) =>
     aRoute('flat', {points: [at([0, 0, 500]), at([0, northM, 500])]});
   await change({items: [flat(1000)]});
-  await phone.guidance.start({targetId: 'flat'});
+  await phone.trip.navigate('flat');
   await phone.walk([fixAt([3000, 0], -3000)]);
   expect(shown()!.timeLeftMs / 60_000).toBeCloseTo(60, 0);
 
@@ -184,10 +185,10 @@ it('takes up edits of the plan, counts the way to it in the arrival, and ends wh
       [0, 200],
     ]),
   );
-  const plan = phone.guidance.plan();
+  const plan = phone.trip.plan();
   await change({edits: [{id: 'flat', name: 'Escape'}]});
   expect(shown()?.name).toBe('Escape');
-  expect(phone.guidance.plan()).toBe(plan);
+  expect(phone.trip.plan()).toBe(plan);
 
   await change({items: [flat(500)]});
   await phone.walk([fixAt([0, 201], 201)]);
@@ -260,4 +261,23 @@ it('turns the compass to true north, and uses neither it nor GPS in an idle pock
 
   await phone.turn('background');
   expect(watchers.size + headingWatchers.size).toBe(0);
+});
+
+it("goes on with the first release's saved navigation", async () => {
+  const {savedValues} = require('react-native-mmkv-storage');
+  for (const [key, value] of Object.entries(frozenNavigation)) {
+    savedValues.set(key, JSON.stringify(value));
+  }
+  phone = await launch('active');
+  await phone.walk(
+    fixesAlong([
+      [0, 800],
+      [0, 700],
+      [70, 700],
+    ]),
+  );
+  const {current} = phone.store.getState().guidance;
+  expect(current).toMatchObject({targetId: PLAN.id, isReversed: true});
+  expect(current?.remainingM).toBeCloseTo(700, -1);
+  expect(spoken()).toEqual(['Off track. The plan is 50 metres to the west.']);
 });

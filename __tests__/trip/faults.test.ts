@@ -41,7 +41,7 @@ describe('a failing or busy database', () => {
       .mockReturnValue(new Promise(() => {})),
   ];
   const stopAndListNorths = async () => {
-    const id = await phone.recording.stop();
+    const id = await phone.trip.stopRecording();
     const {points} = (await phone.records.get(id!)) as Track;
     return points.map(({time}) => (time! - fixAt([0, 0], 0).time) / 1000);
   };
@@ -54,7 +54,7 @@ describe('a failing or busy database', () => {
   };
 
   beforeEach(async () => {
-    await phone.recording.start();
+    await phone.trip.startRecording();
     await phone.turn('background');
     await walkNorth(0, 50);
   });
@@ -65,7 +65,7 @@ describe('a failing or busy database', () => {
     expect(phone.store.getState().recording.current?.saveError).toContain(
       'disk full',
     );
-    await expect(phone.recording.stop()).rejects.toThrow('disk full');
+    await expect(phone.trip.stopRecording()).rejects.toThrow('disk full');
 
     write.mockRestore();
     expectWhole(await stopAndListNorths(), 101);
@@ -80,7 +80,7 @@ describe('a failing or busy database', () => {
       ],
       50,
     );
-    await Promise.all(fixes.map(fix => phone.recording.addFixes([fix], false)));
+    await Promise.all(fixes.map(fix => phone.walk([fix])));
     expect(write.mock.calls.length).toBeLessThanOrEqual(2);
     expectWhole(await stopAndListNorths(), 201);
   });
@@ -114,7 +114,7 @@ describe('a failing receiver, in a pocket', () => {
   const spoken = () => phone.heard.map(({text}) => text);
 
   beforeEach(async () => {
-    await phone.guidance.start({targetId: PLAN.id});
+    await phone.trip.navigate(PLAN.id);
     await phone.turn('background');
     // With the screen off and no fix to handle, Android runs none of the app's timers.
     if (Platform.OS === 'android') {

@@ -4,13 +4,15 @@ import {Provider} from 'react-redux';
 
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
-import {askForLocation} from '@/runtime/position';
+import {startTrip, trip} from '@/runtime/trip';
 import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
 import {TripTools} from '@/screens/MapScreen/components/trip/TripTools';
 import {store} from '@/store';
 import {i18n} from '@/translations/i18n';
 
 jest.mock('@react-navigation/native', () => ({useNavigation: () => ({})}));
+
+beforeAll(startTrip);
 
 const renderTools = () =>
   render(
@@ -25,7 +27,7 @@ const renderTools = () =>
 it('hides Record and Navigate where the system can tell that there is no GPS', async () => {
   require('expo-location').system.hasGps = false;
   renderTools();
-  await act(() => askForLocation('whileInUse'));
+  await act(() => trip.askForLocation('whileInUse'));
 
   const canTell = Platform.OS === 'android';
   expect(!!screen.queryByText('No GPS on this device')).toBe(canTell);
@@ -40,7 +42,7 @@ it('asks Android 13 to show the notification, and records although it is refused
     .mockResolvedValue('denied');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
   require('expo-location').resetSystem();
-  await askForLocation('whileInUse');
+  await trip.askForLocation('whileInUse');
   renderTools();
 
   fireEvent.press(screen.getByRole('button', {name: 'Record'}));

@@ -1,16 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 
+import {Mesh} from '@/model/elevation/types';
 import {UserError} from '@/model/errors/UserError';
 import {importItems} from '@/model/formats/importItems';
-import {createPlan, planPoints, type Plan} from '@/model/guidance/plan';
-import {createPlanGuide} from '@/model/guidance/planGuide';
 import type {GuidanceEvent} from '@/model/guidance/types';
-import {createFixGate} from '@/model/recording/fixGate';
-import {createRecorder} from '@/model/recording/recorder';
+import {measureLine, withTerrainHeights} from '@/model/recording/lineProfile';
 import type {Fix} from '@/model/recording/types';
+import type {Item, Route, Track} from '@/model/records/types';
+import {createTrip} from '@/model/trip/trip';
+import type {ReceiverEvents, TripPorts} from '@/model/trip/types';
+import {createReplayClock} from '@scripts/lib/replayClock';
+import {createReplayRecords} from '@scripts/lib/replayRecords';
 
 const THRESHOLD_M = 50;
+
+const OFFLINE: TripPorts['elevation'] = {
+  sample: async places =>
+    places.map(() => ({eleM: NaN, mesh: Mesh.unknown, spacingM: NaN})),
+};
 
 export const readFixes = (path: string): Fix[] => {
   const [header, ...rows] = readFileSync(path, 'utf8').trim().split(/\r?\n/);
@@ -34,43 +42,94 @@ export const readFixes = (path: string): Fix[] => {
   });
 };
 
-/** The file's tracks and routes that have points, and its named points. */
-export const readLines = async (path: string) => {
-  const items = await importItems(
+export const readItems = (path: string) =>
+  importItems(
     {name: path, bytes: readFileSync(path)},
     {folderId: null, newId: randomUUID, now: Date.now()},
   );
-  return {
-    lines: items
-      .filter(item => item.kind === 'track' || item.kind === 'route')
-      .filter(line => line.points.length > 0),
-    landmarks: items.filter(item => item.kind === 'point'),
-  };
+
+/** The first track or route that has points. */
+export const firstLine = (items: readonly Item[]) => {
+  const line = items.find(
+    (item): item is Track | Route =>
+      (item.kind === 'track' || item.kind === 'route') &&
+      item.points.length > 0,
+  );
+  if (!line) throw new UserError('guidance.errors.empty');
+  return line;
 };
 
-export const readPlan = async (path: string) => {
-  const {lines, landmarks} = await readLines(path);
-  if (lines.length === 0) throw new UserError('guidance.errors.empty');
-  return createPlan(planPoints(lines[0], false), landmarks);
+/** What the line's screen shows with no heights stored. */
+export const offlineFigures = async ({points}: Track | Route) => {
+  const {stats, heights} = await withTerrainHeights(
+    await measureLine(points),
+    OFFLINE,
+  );
+  return heights === 'missing'
+    ? {...stats, ascentM: null, descentM: null}
+    : stats;
 };
 
-/** Feeds the fixes one by one to the recorder and, with a plan, to guidance. */
-export const replayWalk = async (fixes: readonly Fix[], plan?: Plan) => {
-  const recorder = await createRecorder();
-  for (const fix of fixes) recorder.take([fix], fix.time);
-  if (!plan) return recorder.stats();
-
-  const gate = createFixGate();
-  const guide = createPlanGuide(plan);
+/** Records the fixes one by one on the app's own trip, which follows the first line of `plan`. */
+export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
+  const {clock, advanceTo} = createReplayClock(fixes[0]?.time ?? 0);
   const events: (GuidanceEvent & {fix: number})[] = [];
-  let leftM = plan.course.lengthM;
-  const remainingM = fixes.map((received, fix) => {
-    for (const passed of gate([received], received.time)) {
-      const result = guide.step(passed, THRESHOLD_M);
-      leftM = result?.progress.remainingM ?? leftM;
-      for (const event of result?.events ?? []) events.push({fix, ...event});
-    }
-    return leftM;
+  const remainingM: number[] = [];
+  const errors: unknown[] = [];
+  let receiver: ReceiverEvents | undefined;
+  const ignore = async () => {};
+
+  const trip = createTrip({
+    clock,
+    receiver: {
+      listen: listener => void (receiver = listener),
+      readAccess: async () => ({
+        permission: 'always',
+        isPrecise: true,
+        hasGps: true,
+      }),
+      ask: ignore,
+      use: ignore,
+    },
+    records: createReplayRecords(plan ?? []),
+    elevation: OFFLINE,
+    heldPoints: {
+      reserveRoom: ignore,
+      hold: ignore,
+      release: ignore,
+      recover: () => [],
+    },
+    savedNavigation: {load: () => ({}), save: ignore},
+    newId: randomUUID,
+    offTrackThresholdM: () => THRESHOLD_M,
+    words: {
+      trackName: () => 'Replay',
+      waypointName: () => '',
+      describeError: String,
+    },
+    announcer: {
+      announce: async news => {
+        events.push(...news.map(event => ({fix: remainingM.length, ...event})));
+      },
+      warnOfNoSignal: ignore,
+    },
+    onNotice: ignore,
+    onError: error => errors.push(error),
   });
-  return {...recorder.stats(), remainingM, events};
+
+  await trip.open();
+  await trip.startRecording();
+  if (plan) await trip.navigate(firstLine(plan).id);
+  for (const fix of fixes) {
+    await advanceTo(fix.time);
+    await receiver?.onFixes([fix]);
+    remainingM.push(trip.state().guidance?.remainingM ?? 0);
+  }
+  if (errors.length > 0) throw errors[0];
+  const {
+    distanceM = 0,
+    ascentM = 0,
+    durationMs = 0,
+  } = trip.state().recording ?? {};
+  return {distanceM, ascentM, durationMs, ...(plan && {remainingM, events})};
 };

@@ -1,4 +1,4 @@
-import {UserError} from '@/model/errors/UserError';
+import {liveDurationMs} from '@/model/trip/state';
 import {formatDistance} from '@/model/units/format';
 import type {
   ToPhone,
@@ -7,11 +7,9 @@ import type {
   WatchLink,
   WatchStatus,
 } from '@/model/watch/types';
-import {recording} from '@/runtime/recording';
-import {isNavigating} from '@/runtime/signal';
+import {trip} from '@/runtime/trip';
 import {composeWatchMap, isCurrent} from '@/runtime/watchMap';
 import {store, watchState, type AppState} from '@/store';
-import {liveDurationMs} from '@/store/recordingSlice';
 import {describeError} from '@/translations/describeError';
 import {i18n} from '@/translations/i18n';
 
@@ -62,14 +60,11 @@ const faceOf = ({recording: {current}, settings}: AppState): ToWatch => ({
 const selectFaceTurn = ({recording: {current}}: AppState) =>
   `${current?.state} ${Math.floor((current?.keptAt ?? 0) / FACE_EVERY_MS)}`;
 
-const carryOut = async (command: WatchCommand) => {
-  const state = store.getState();
-  // Android starts no location service for an app in the background.
-  const getsFixes = state.status.isForeground || isNavigating(state);
-  if (command === 'start' && !getsFixes && !state.recording.current) {
-    throw new UserError('watch.open_phone');
-  }
-  await recording[command]();
+const COMMANDS: Record<WatchCommand, () => Promise<unknown>> = {
+  start: trip.startRecording,
+  pause: trip.pauseRecording,
+  resume: trip.resumeRecording,
+  stop: trip.stopRecording,
 };
 
 /** The watch asks and the phone answers, so with no watch nothing is drawn or sent. */
@@ -114,7 +109,7 @@ export const startWatch = (link: WatchLink<ToWatch, ToPhone>) => {
 
   const obey = async (command: WatchCommand) => {
     failure.until = 0;
-    await carryOut(command).catch(noteFailure);
+    await COMMANDS[command]().catch(noteFailure);
     sendStatus();
   };
 

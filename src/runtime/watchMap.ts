@@ -14,9 +14,8 @@ import type {WatchMap} from '@/model/watch/types';
 import {watchView, type Mark} from '@/model/watch/view';
 import {basePainter} from '@/runtime/basePainter';
 import {customMaps} from '@/runtime/customMaps';
-import {guidance} from '@/runtime/guidance';
-import {recording} from '@/runtime/recording';
 import {records} from '@/runtime/records';
+import {trip} from '@/runtime/trip';
 import {drawing} from '@/services/drawing/drawing';
 import type {AppState} from '@/store';
 import {selectTerrainLook} from '@/store/terrainSlice';
@@ -33,12 +32,12 @@ const marksOf = ({features}: FeatureCollection, color: string, width: number) =>
   features.map(({geometry}): Mark => ({geometry, color, width}));
 
 const tripMarks = () => [
-  ...recording
-    .linePieces()
+  ...trip
+    .walkedLine()
     .flatMap(({data}) => marksOf(data, colors.error, LINE_WIDTH))
     .reverse(),
   ...marksOf(
-    linesOf([guidance.plan()?.corners ?? []]),
+    linesOf([trip.plan()?.corners ?? []]),
     ITEM_COLORS.blue,
     PLAN_WIDTH,
   ),

@@ -4,14 +4,12 @@ import {loadState, saveState} from '@/persistence/savedState';
 import {backupSlice} from '@/store/backupSlice';
 import {downloadsSlice} from '@/store/downloadsSlice';
 import {entitlementSlice} from '@/store/entitlementSlice';
-import {guidanceSlice} from '@/store/guidanceSlice';
 import {layersSlice} from '@/store/layersSlice';
 import {mapSlice} from '@/store/mapSlice';
-import {positionSlice} from '@/store/positionSlice';
-import {recordingSlice} from '@/store/recordingSlice';
 import {settingsSlice} from '@/store/settingsSlice';
 import {statusSlice} from '@/store/statusSlice';
 import {terrainSlice} from '@/store/terrainSlice';
+import {guidanceSlice, positionSlice, recordingSlice} from '@/store/tripSlices';
 
 const SAVED_SLICES = [layersSlice, mapSlice, settingsSlice, terrainSlice];
 

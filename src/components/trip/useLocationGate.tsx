@@ -3,11 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {showError} from '@/runtime/notices';
-import {
-  askForLocation,
-  askToNotify,
-  openLocationSettings,
-} from '@/runtime/position';
+import {askToNotify, openLocationSettings, trip} from '@/runtime/trip';
 
 /**
  * `withLocation` starts its trip once location is allowed, asking if the system
@@ -18,7 +14,8 @@ export const useLocationGate = () => {
   const [isRefused, setRefused] = useState(false);
 
   const withLocation = (startTrip?: () => Promise<unknown>) =>
-    askForLocation('whileInUse')
+    trip
+      .askForLocation('whileInUse')
       .then(async isAllowed => {
         if (!isAllowed) setRefused(true);
         else if (startTrip) await askToNotify().then(startTrip);

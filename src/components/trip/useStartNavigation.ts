@@ -4,9 +4,8 @@ import {useNavigation} from '@react-navigation/native';
 
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppDispatch} from '@/hooks/useStore';
-import {guidance} from '@/runtime/guidance';
 import {showError} from '@/runtime/notices';
-import {simulateWalk} from '@/runtime/simulatedWalk';
+import {trip} from '@/runtime/trip';
 import {changeMap} from '@/store/mapSlice';
 
 /** Starts guidance and goes to the map. `dialog` must be rendered. */
@@ -27,8 +26,8 @@ export const useStartNavigation = () => {
     dialog,
     isStarting,
     navigate: (targetId: string, isReversed = false) =>
-      withLocation(() => setOff(() => guidance.start({targetId, isReversed}))),
+      withLocation(() => setOff(() => trip.navigate(targetId, isReversed))),
     simulate: (targetId: string) =>
-      setOff(() => simulateWalk(targetId)).catch(showError),
+      setOff(() => trip.simulateWalk(targetId)).catch(showError),
   };
 };

@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '@/hooks/useStore';
+import {usePlan, useWalkedLine} from '@/hooks/useTrip';
 import {tripScene} from '@/model/guidance/tripScene';
 import {linesOf} from '@/model/recording/lineFeatures';
 import type {Scene} from '@/model/scene/types';
-import {guidance} from '@/runtime/guidance';
-import {recording} from '@/runtime/recording';
 import type {AppState} from '@/store';
 
 const aimOffPlan = ({guidance: {current}}: AppState) => {
@@ -18,8 +17,8 @@ const aimOffPlan = ({guidance: {current}}: AppState) => {
 
 /** The plan being followed and the live track. */
 export const useTripLines = (): Scene => {
-  const corners = useAppSelector(() => guidance.plan()?.corners);
-  const walked = useAppSelector(recording.linePieces);
+  const corners = usePlan()?.corners;
+  const walked = useWalkedLine();
   const aim = useAppSelector(aimOffPlan);
   const fix = useAppSelector(state => aimOffPlan(state) && state.position.fix);
 

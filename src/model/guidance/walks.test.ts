@@ -5,8 +5,7 @@ import {join} from 'node:path';
 
 import {buildSync} from 'esbuild';
 
-import {createPlan, planPoints} from '@/model/guidance/plan';
-import {readLines, replayWalk} from '@scripts/lib/replayWalk';
+import {firstLine, readItems, replayWalk} from '@scripts/lib/replayWalk';
 import {describeShared, sharedPath} from '@testing/sharedData';
 
 describeShared('python3')('walks', () => {
@@ -38,20 +37,17 @@ describeShared('python3')('walks', () => {
   ])(
     'along the real track of %s raise no alert and give sane figures',
     async (name, plainM, plainClimbM) => {
-      const {
-        lines: [line],
-      } = await readLines(sharedPath('files/gpx', `${name}.gpx`));
+      const line = firstLine(
+        await readItems(sharedPath('files/gpx', `${name}.gpx`)),
+      );
       const fixes = line.points.map(point => ({
         ...point,
         time: point.time ?? NaN,
         accuracyM: 8,
       }));
-      const result = await replayWalk(
-        fixes,
-        await createPlan(planPoints(line, false)),
-      );
+      const result = await replayWalk(fixes, [line]);
 
-      const events = 'events' in result ? result.events : [];
+      const {events = []} = result;
       expect(events.filter(({type}) => type !== 'turn')).toMatchObject([
         {type: 'arrived'},
       ]);

@@ -17,12 +17,10 @@ import {ImportButton} from '@/components/transfer/ImportButton';
 import {useStartNavigation} from '@/components/trip/useStartNavigation';
 import {useItems} from '@/hooks/useRecords';
 import {useAppSelector} from '@/hooks/useStore';
+import {useTripActions} from '@/hooks/useTrip';
 import {useUnits} from '@/hooks/useUnits';
 import {rankTargets, type Target} from '@/model/guidance/rankTargets';
 import {formatDistance} from '@/model/units/format';
-import {guidance} from '@/runtime/guidance';
-import {showError} from '@/runtime/notices';
-import {isNavigating} from '@/runtime/signal';
 import {store} from '@/store';
 import {spacing} from '@/theme';
 import {describeError} from '@/translations/describeError';
@@ -31,7 +29,8 @@ export const ChooseTargetScreen = () => {
   const {t} = useTranslation();
   const units = useUnits();
   const {navigate, isStarting, dialog} = useStartNavigation();
-  const isUnderWay = useAppSelector(isNavigating);
+  const {endNavigation} = useTripActions();
+  const isUnderWay = useAppSelector(state => !!state.guidance.current);
   const [search, setSearch] = useState('');
   // Taken once, so that rows do not move under a finger.
   const [here] = useState(() => store.getState().position.fix);
@@ -103,7 +102,7 @@ export const ChooseTargetScreen = () => {
             <Button
               variant="outlined"
               label={t('guidance.end')}
-              onPress={() => guidance.stop().catch(showError)}
+              onPress={() => endNavigation()}
             />
           )}
           <TextField

@@ -10,7 +10,7 @@ import {Icon} from '@/components/icons/Icon';
 import {useIsWide} from '@/components/layout/MapDock';
 import {useAppDispatch} from '@/hooks/useStore';
 import {showError} from '@/runtime/notices';
-import {askForLocation} from '@/runtime/position';
+import {trip} from '@/runtime/trip';
 import {Cautions} from '@/screens/OnboardingScreen/components/Cautions';
 import {
   COLUMN_WIDTH,
@@ -30,7 +30,7 @@ const ICONS = {
 const stepAfter = async (step: Step): Promise<Step | undefined> => {
   const position = () => store.getState().position;
   if (step === 'welcome') return position().hasGps ? 'location' : undefined;
-  await askForLocation(step === 'location' ? 'whileInUse' : 'always');
+  await trip.askForLocation(step === 'location' ? 'whileInUse' : 'always');
   const canAskMore = position().permission === 'whileInUse';
   return step === 'location' && canAskMore ? 'always' : undefined;
 };

@@ -4,14 +4,16 @@ import * as Location from 'expo-location';
 import {defineTask} from 'expo-task-manager';
 
 import {toFixes} from '@/model/recording/toFixes';
-import type {LocationEvents, LocationService} from '@/services/location/types';
+import type {ReceiverEvents} from '@/model/trip/types';
+import type {LocationService} from '@/services/location/types';
 import {colors} from '@/theme/colors';
+import {i18n} from '@/translations/i18n';
 
 const TASK = 'trip-location';
 const EACH_SECOND = {timeInterval: 1000, distanceInterval: 0};
 const FIRST_API_THAT_ASKS_TO_NOTIFY = 33;
 
-let events: LocationEvents | undefined;
+let events: ReceiverEvents | undefined;
 const watches: Location.LocationSubscription[] = [];
 
 // At the top level, since the system drops a task that it finds undefined.
@@ -38,7 +40,7 @@ const watchPosition = () =>
     () => events?.onTrouble(),
   );
 
-const startTask = (title: string, body: string) =>
+const startTask = (title: string) =>
   Location.startLocationUpdatesAsync(TASK, {
     ...EACH_SECOND,
     accuracy: Location.Accuracy.BestForNavigation,
@@ -48,7 +50,7 @@ const startTask = (title: string, body: string) =>
     showsBackgroundLocationIndicator: true,
     foregroundService: {
       notificationTitle: title,
-      notificationBody: body,
+      notificationBody: i18n.t('recording.notification.body'),
       notificationColor: colors.primary,
       killServiceOnDestroy: false,
     },
@@ -110,7 +112,7 @@ export const location: LocationService = {
     } else if (use.isForeground || !isTaskRunning) {
       // Android refuses this from the background, and after a restart of the
       // phone runs the task without its service until it is started again.
-      await startTask(use.title, use.body);
+      await startTask(i18n.t(`recording.notification.${use.doing}`));
     }
     if (use.kind === 'map') watches.push(await watchPosition());
     if (use.kind === 'map' || (use.kind === 'trip' && use.isForeground)) {

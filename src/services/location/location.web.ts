@@ -1,8 +1,9 @@
 import {UserError} from '@/model/errors/UserError';
 import {toFixes} from '@/model/recording/toFixes';
-import type {LocationEvents, LocationService} from '@/services/location/types';
+import type {ReceiverEvents} from '@/model/trip/types';
+import type {LocationService} from '@/services/location/types';
 
-let events: LocationEvents | undefined;
+let events: ReceiverEvents | undefined;
 let watch: number | undefined;
 
 const permission = () => navigator.permissions.query({name: 'geolocation'});

@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {MapButton} from '@/components/buttons/MapButton';
 import type {MapHandle} from '@/components/map/types';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {useTripActions} from '@/hooks/useTrip';
 import {contains} from '@/model/geo/bounds';
 import {viewportOf} from '@/model/scene/camera';
-import {showError} from '@/runtime/notices';
-import {askForLocation} from '@/runtime/position';
 import {store} from '@/store';
 import {changeMap} from '@/store/mapSlice';
 
@@ -21,6 +20,7 @@ const NEAR = {width: 600, height: 600};
 export const FollowButton = ({map}: {map: MapHandle | null}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {askForLocation} = useTripActions();
   const isFollowing = useAppSelector(state => state.map.isFollowing);
   const hasFix = useAppSelector(state => state.position.fix !== null);
   const fix = useAppSelector(({map, status, position}) =>
@@ -48,7 +48,7 @@ export const FollowButton = ({map}: {map: MapHandle | null}) => {
 
   const toggle = () => {
     dispatch(changeMap({isFollowing: !(isFollowing && hasFix)}));
-    if (!hasFix) askForLocation('whileInUse').catch(showError);
+    if (!hasFix) askForLocation('whileInUse');
   };
 
   return (

@@ -10,16 +10,15 @@ import {Banner} from '@/components/messages/Banner';
 import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
 import {ProfileChart} from '@/components/trip/ProfileChart';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {usePlanProfile, useTripActions} from '@/hooks/useTrip';
 import {useUnits} from '@/hooks/useUnits';
 import {sampleAt} from '@/model/recording/lineProfile';
+import type {Guidance} from '@/model/trip/state';
 import {formatHeight} from '@/model/units/format';
-import {guidance as guide} from '@/runtime/guidance';
-import {showError} from '@/runtime/notices';
 import {
   formatClock,
   type Forecast,
 } from '@/screens/MapScreen/components/trip/useForecast';
-import type {Guidance} from '@/store/guidanceSlice';
 import {changeSettings} from '@/store/settingsSlice';
 
 const CHART_HEIGHT = 96;
@@ -62,7 +61,8 @@ export const GuidanceDetails = ({guidance, forecast}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isAwake = useAppSelector(state => state.settings.keepsScreenAwake);
-  const profile = useAppSelector(guide.profile);
+  const profile = usePlanProfile();
+  const {reverse, endNavigation} = useTripActions();
   const alongM = guidance.progress?.alongM ?? 0;
   return (
     <>
@@ -73,14 +73,14 @@ export const GuidanceDetails = ({guidance, forecast}: Props) => {
           <Button
             variant="outlined"
             label={t('guidance.reverse')}
-            onPress={() => guide.reverse().catch(showError)}
+            onPress={() => reverse()}
           />
         )}
         <Button
           grows
           variant="outlined"
           label={t('guidance.end')}
-          onPress={() => guide.stop().catch(showError)}
+          onPress={() => endNavigation()}
         />
       </ButtonRow>
       {profile?.heights === 'missing' && (

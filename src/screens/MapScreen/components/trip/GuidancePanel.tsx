@@ -7,13 +7,12 @@ import {IconButton} from '@/components/buttons/IconButton';
 import {ReadyOffline} from '@/components/downloads/ReadyOffline';
 import {IsPanelBeside} from '@/components/layout/MapDock';
 import {useAppSelector} from '@/hooks/useStore';
-import {guidance as guide} from '@/runtime/guidance';
-import {showError} from '@/runtime/notices';
+import {useTripActions} from '@/hooks/useTrip';
+import type {Guidance} from '@/model/trip/state';
 import {BearingArrow} from '@/screens/MapScreen/components/trip/BearingArrow';
 import {GuidanceDetails} from '@/screens/MapScreen/components/trip/GuidanceDetails';
 import {GuidanceSummary} from '@/screens/MapScreen/components/trip/GuidanceSummary';
 import {useForecast} from '@/screens/MapScreen/components/trip/useForecast';
-import type {Guidance} from '@/store/guidanceSlice';
 import {spacing} from '@/theme';
 
 /** The offline check makes way for the map once the walker has come this far. */
@@ -22,6 +21,7 @@ const START_M = 100;
 export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
   const {t} = useTranslation();
   const {progress, remainingM, targetId} = guidance;
+  const {endNavigation} = useTripActions();
   const forecast = useForecast(guidance);
   const isBeside = useContext(IsPanelBeside);
   const [choice, setExpanded] = useState<boolean>();
@@ -53,7 +53,7 @@ export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
           <Button
             variant="text"
             label={t('common.done')}
-            onPress={() => guide.stop().catch(showError)}
+            onPress={() => endNavigation()}
           />
         ) : (
           <IconButton

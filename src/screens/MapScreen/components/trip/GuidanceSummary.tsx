@@ -4,12 +4,12 @@ import {Text} from 'react-native-paper';
 
 import {UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
 import {useUnits} from '@/hooks/useUnits';
+import type {Guidance} from '@/model/trip/state';
 import {formatDistance} from '@/model/units/format';
 import {
   formatClock,
   type Forecast,
 } from '@/screens/MapScreen/components/trip/useForecast';
-import type {Guidance} from '@/store/guidanceSlice';
 import {colors, spacing} from '@/theme';
 import {describeBearing} from '@/translations/describeGuidance';
 

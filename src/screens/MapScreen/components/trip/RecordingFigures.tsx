@@ -5,12 +5,12 @@ import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
 import {useNow} from '@/hooks/useNow';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
+import {liveDurationMs, type Recording} from '@/model/trip/state';
 import {
   formatDistance,
   formatDuration,
   formatHeight,
 } from '@/model/units/format';
-import {liveDurationMs, type Recording} from '@/store/recordingSlice';
 
 export const RecordingFigures = ({recording}: {recording: Recording}) => {
   const {t} = useTranslation();

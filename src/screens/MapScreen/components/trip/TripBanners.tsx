@@ -5,15 +5,13 @@ import {Text} from 'react-native-paper';
 import {Icon} from '@/components/icons/Icon';
 import {Banner} from '@/components/messages/Banner';
 import {useLocationGate} from '@/components/trip/useLocationGate';
-import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
+import {useAppSelector} from '@/hooks/useStore';
+import {useTripActions} from '@/hooks/useTrip';
 import {useUnits} from '@/hooks/useUnits';
 import {formatDistance} from '@/model/units/format';
-import {guidance} from '@/runtime/guidance';
-import {showError} from '@/runtime/notices';
-import {openLocationSettings} from '@/runtime/position';
-import {needsFixes} from '@/runtime/signal';
+import {openLocationSettings} from '@/runtime/trip';
 import type {AppState} from '@/store';
-import {changePosition} from '@/store/positionSlice';
+import {selectNeedsFixes} from '@/store/tripSlices';
 import {colors, radii, spacing} from '@/theme';
 import {describeBearing} from '@/translations/describeGuidance';
 
@@ -23,7 +21,7 @@ const troubleOf = (state: AppState) => {
   if (!hasGps) return 'no_gps';
   if (permission === 'denied') return 'off';
   if (!isPrecise) return 'approximate';
-  return needsFixes(state) && signal !== 'good' ? signal : undefined;
+  return selectNeedsFixes(state) && signal !== 'good' ? signal : undefined;
 };
 
 const PositionBanner = () => {
@@ -62,6 +60,7 @@ const PositionBanner = () => {
 const CourseBanner = () => {
   const {t} = useTranslation();
   const units = useUnits();
+  const {reverse} = useTripActions();
   const progress = useAppSelector(state => state.guidance.current?.progress);
   if (progress?.phase === 'wrongWay') {
     return (
@@ -70,7 +69,7 @@ const CourseBanner = () => {
         title={t('guidance.phase.wrongWay')}
         action={{
           label: t('guidance.reverse'),
-          onPress: () => guidance.reverse().catch(showError),
+          onPress: () => reverse(),
         }}
       />
     );
@@ -92,7 +91,7 @@ const CourseBanner = () => {
 
 const SimulationBanner = () => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const {setStraying} = useTripActions();
   const simulation = useAppSelector(state => state.position.simulation);
   if (!simulation) return null;
   const {isStraying} = simulation;
@@ -103,8 +102,7 @@ const SimulationBanner = () => {
       message={t('recording.simulation.badge')}
       action={{
         label: t(`recording.simulation.${isStraying ? 'return' : 'stray'}`),
-        onPress: () =>
-          dispatch(changePosition({simulation: {isStraying: !isStraying}})),
+        onPress: () => setStraying(!isStraying),
       }}
     />
   );

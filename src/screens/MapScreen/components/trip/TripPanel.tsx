@@ -1,9 +1,9 @@
 import {MapPanel} from '@/components/layout/MapPanel';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useAppSelector} from '@/hooks/useStore';
-import {isNavigating} from '@/runtime/signal';
 import {GuidancePanel} from '@/screens/MapScreen/components/trip/GuidancePanel';
 import {RecordingFigures} from '@/screens/MapScreen/components/trip/RecordingFigures';
+import {selectIsNavigating} from '@/store/tripSlices';
 
 /** Recording and guidance figures and controls, docked under the map. */
 export const TripPanel = () => {
@@ -11,7 +11,7 @@ export const TripPanel = () => {
   const guidance = useAppSelector(state => state.guidance.current);
   useKeepAwake(
     useAppSelector(
-      state => state.settings.keepsScreenAwake && isNavigating(state),
+      state => state.settings.keepsScreenAwake && selectIsNavigating(state),
     ),
   );
   if (!recording && !guidance) return null;

@@ -7,11 +7,9 @@ import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
-import {guidance} from '@/runtime/guidance';
+import {useTripActions} from '@/hooks/useTrip';
 import {showError, showNotice} from '@/runtime/notices';
-import {recording} from '@/runtime/recording';
-import {isNavigating} from '@/runtime/signal';
-import {store} from '@/store';
+import {trip} from '@/runtime/trip';
 import {changeMap} from '@/store/mapSlice';
 import {colors} from '@/theme';
 
@@ -21,6 +19,7 @@ export const TripTools = () => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {withLocation, dialog} = useLocationGate();
+  const {pauseRecording, resumeRecording} = useTripActions();
   const hasGps = useAppSelector(state => state.position.hasGps);
   const state = useAppSelector(({recording: {current}}) => current?.state);
   const [isConfirming, setConfirming] = useState(false);
@@ -28,15 +27,13 @@ export const TripTools = () => {
   if (isConfirming && !state) setConfirming(false);
 
   const start = async () => {
-    await recording.start();
+    await trip.startRecording();
     dispatch(changeMap({isFollowing: true}));
     showNotice(t('recording.battery_warning'));
   };
 
   const stop = async () => {
-    const id = await recording.stop();
-    // A plan that has been walked would cover the track under review.
-    if (!isNavigating(store.getState())) await guidance.stop();
+    const id = await trip.stopRecording();
     if (id) navigation.navigate('TRACK_DETAIL', {id});
     else showNotice(t('recording.nothing_recorded'));
   };
@@ -59,9 +56,7 @@ export const TripTools = () => {
               state === 'paused' ? 'recording.resume' : 'recording.pause',
             )}
             onPress={() =>
-              recording[state === 'paused' ? 'resume' : 'pause']().catch(
-                showError,
-              )
+              state === 'paused' ? resumeRecording() : pauseRecording()
             }
           />
           <ToolbarButton

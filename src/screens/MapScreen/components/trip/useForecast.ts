@@ -4,7 +4,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 
 import {useNow} from '@/hooks/useNow';
 import {solarDayStart, sunsetTime} from '@/model/guidance/forecast';
-import type {Guidance} from '@/store/guidanceSlice';
+import type {Guidance} from '@/model/trip/state';
 
 const RENEW_MS = 5000;
 

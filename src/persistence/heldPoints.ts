@@ -1,4 +1,5 @@
 import type {Track, TrackPoint} from '@/model/records/types';
+import type {HeldPoints} from '@/model/trip/types';
 import {loadState, saveState} from '@/persistence/savedState';
 
 // Points that a busy or failing database cannot take wait in the settings' file,
@@ -15,21 +16,20 @@ const pagesOf = (count: number) =>
 const loadHeld = () => loadState('unsavedPoints', NOTHING_HELD);
 
 /** The file never shrinks, so once grown it takes points on a full disk too. */
-export const reserveRoomForPoints = () => {
+const reserveRoom = () => {
   if (loadState('unsavedPoints.room', {isKept: false}).isKept) return;
   saveState('unsavedPoints.room', {filler: ' '.repeat(ROOM_BYTES)});
   saveState('unsavedPoints.room', {isKept: true});
 };
 
-export const releasePoints = () => {
+const release = () => {
   const {count} = loadHeld();
   if (count === 0) return;
   saveState('unsavedPoints', NOTHING_HELD);
   for (const page of pagesOf(count)) saveState(pageName(page), {});
 };
 
-/** `points` only grows between releases. */
-export const holdPoints = (trackId: string, points: readonly TrackPoint[]) => {
+const hold = (trackId: string, points: readonly TrackPoint[]) => {
   const firstChanged = Math.floor(loadHeld().count / PAGE_POINTS);
   for (const page of pagesOf(points.length).slice(firstChanged)) {
     const from = page * PAGE_POINTS;
@@ -38,8 +38,7 @@ export const holdPoints = (trackId: string, points: readonly TrackPoint[]) => {
   saveState('unsavedPoints', {trackId, count: points.length});
 };
 
-/** The held points that this track lacks. Any others are released. */
-export const recoverPoints = (track: Track): TrackPoint[] => {
+const recover = (track: Track): TrackPoint[] => {
   const {trackId, count} = loadHeld();
   const held: TrackPoint[] = pagesOf(trackId === track.id ? count : 0).flatMap(
     page => loadState(pageName(page), {points: []}).points,
@@ -47,6 +46,8 @@ export const recoverPoints = (track: Track): TrackPoint[] => {
   // The app may have died between their write and their release.
   const [first] = held;
   if (first && !track.points.some(({time}) => time === first.time)) return held;
-  releasePoints();
+  release();
   return [];
 };
+
+export const heldPoints: HeldPoints = {reserveRoom, hold, release, recover};
