@@ -1,5 +1,7 @@
-import {forward, inverse, toPoint} from 'mgrs';
+import {forward} from 'mgrs';
 
+import {parseMgrs, parseUtm} from '@/model/geo/gridReferences';
+import {placeOfLink} from '@/model/geo/placeLinks';
 import {isOnEarth} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 
@@ -11,28 +13,6 @@ export const formatMgrs = ({lat, lon}: LatLon) =>
   lat < -80 || lat > 84
     ? undefined
     : forward([lon, lat]).replace(/(..)(\d{5})(\d{5})$/, ' $1 $2 $3');
-
-const BANDS = 'CDEFGHJKLMNPQRSTUVWX';
-const MGRS = /^(\d{1,2})([C-HJ-NP-X]) ?([A-HJ-NP-Z][A-HJ-NP-V]) ?(\d*) ?(\d*)$/;
-
-const parseMgrs = (parts: string[]) => {
-  const [, zone, band, square, east, north] = parts;
-  const digits = east + north;
-  if (Number(zone) < 1 || Number(zone) > 60 || digits.length > 10) return;
-  if (north && north.length !== east.length) return;
-  const reference = zone + band + square + digits;
-  try {
-    // A mistyped letter decodes to a place far outside the band that it names.
-    const [, south, , top] = inverse(reference);
-    const bandSouth = BANDS.indexOf(band) * 8 - 80;
-    const bandNorth = bandSouth + (band === 'X' ? 12 : 8);
-    if (top < bandSouth - 0.1 || south > bandNorth + 0.1) return;
-    const [lon, lat] = toPoint(reference);
-    return {lat, lon};
-  } catch {
-    return;
-  }
-};
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const WHOLE = String.raw`(\d+)`;
@@ -84,35 +64,45 @@ const parsePair = (first: string, second: string) => {
 
 const MAX_LENGTH = 100;
 
-/**
- * Reads decimal degrees, degrees with minutes and seconds, or MGRS, in half or
- * full width. Latitude comes first unless letters say otherwise. Text that
- * could mean two places gives none.
- */
-export const parseCoordinates = (typed: string): LatLon | undefined => {
-  const text = SPELLINGS.reduce(
-    (spelt, [from, to]) => spelt.replace(from, to),
-    // Normalising would turn these look-alikes of the degree into letters.
-    typed.replace(/[º˚]/g, '°').normalize('NFKC').toUpperCase(),
-  ).trim();
-  if (text.length > MAX_LENGTH) return;
-  const reference = MGRS.exec(text);
-  if (reference) return parseMgrs(reference);
+const respelt = (text: string) =>
+  SPELLINGS.reduce((spelt, [from, to]) => spelt.replace(from, to), text).trim();
 
+const readingsOf = (text: string): LatLon[] => {
   const halves = text.split(',');
   if (halves.length > 1) {
-    return halves.length === 2
-      ? parsePair(halves[0], halves[1])?.place
-      : undefined;
+    const pair = halves.length === 2 && parsePair(halves[0], halves[1]);
+    return pair ? [pair.place] : [];
   }
-  const readings = [...text].flatMap((_, at) => {
+  const isMarked = /[NSEW°]/.test(text);
+  return [...text].flatMap((_, at) => {
     const isInNumber = /^[\d.]{2}$/.test(text.slice(at - 1, at + 1));
     const pair = parsePair(text.slice(0, at), text.slice(at));
-    return pair && !isInNumber ? [pair] : [];
+    return pair && !isInNumber && (pair.isEven || isMarked) ? [pair.place] : [];
   });
-  const isMarked = /[NSEW°]/.test(text);
-  const places = readings
-    .filter(reading => reading.isEven || isMarked)
-    .map(reading => reading.place);
+};
+
+/** Of two commas among three numbers, either could be the decimal mark. */
+const THREE_NUMBERS = /(^|[^\d,])\d+,\d+,\d+($|[^\d,])/;
+
+/** A comma between digits may be a decimal mark, unless a point already is. */
+const withDecimalPoints = (text: string) =>
+  text.includes('.') || THREE_NUMBERS.test(text)
+    ? text
+    : text.replace(/(\d+),(\d+)/g, '$1.$2');
+
+/**
+ * Reads decimal degrees, degrees with minutes and seconds, MGRS, UTM or a map
+ * link, in half or full width, with decimal points or commas. Latitude comes
+ * first unless letters say otherwise. Text that could mean two places gives none.
+ */
+export const parseCoordinates = (typed: string): LatLon | undefined => {
+  const linked = placeOfLink(typed);
+  if (linked || typed.trim().length > MAX_LENGTH) return linked;
+  // Normalising would turn these look-alikes of the degree into letters.
+  const text = typed.replace(/[º˚]/g, '°').normalize('NFKC').toUpperCase();
+  const [plain, decimal] = [text, withDecimalPoints(text)].map(respelt);
+  const onGrid = parseMgrs(plain) ?? parseUtm(plain) ?? parseUtm(decimal);
+  if (onGrid) return onGrid;
+  const places = [plain, decimal].flatMap(readingsOf);
   return new Set(places.map(formatLatLon)).size === 1 ? places[0] : undefined;
 };
