@@ -27,7 +27,8 @@ export const indexFolder = async (
     const tile = {z, x, y};
     const bytes = wholeTile('vector', await readFile(join(folder, path)));
     const places = bytes && (await readTilePlaces(bytes, tile).catch(() => {}));
-    if (places) await indexTile(index, {tile, checksum: 0}, places);
+    if (places)
+      await indexTile(index, {tile, storedAt: 0, isDownloaded: true}, places);
     else onDamaged(path);
   }
   return index;

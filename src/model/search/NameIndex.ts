@@ -28,18 +28,23 @@ export type NameLookup = {
 
 export type ScoredPlace = {place: Place; score: number};
 
-export type TileVersion = {key: string; checksum: number};
+export type IndexedTile = {
+  key: string;
+  /** When a download stored it, or else when a search read it. */
+  storedAt: number;
+  isDownloaded: boolean;
+};
 
 /** Names by their beginnings. All of it can be rebuilt from stored tiles. */
 export interface NameIndex {
   /** An entry keeps the position that its finest zoom gave. */
   add(entries: NameEntry[], zoom: number): Promise<void>;
   /** Notes that a tile's entries are all added, in place of any it had. */
-  finishTile(tile: TileVersion, entryIds: number[]): Promise<void>;
+  finishTile(tile: IndexedTile, entryIds: number[]): Promise<void>;
   /** Forgets these tiles, and then every entry that no tile holds. */
   prune(tileKeys: string[]): Promise<void>;
-  /** Each finished tile's checksum, by its key. */
-  tiles(): Promise<Map<string, number>>;
+  /** The finished tiles, by key. */
+  tiles(): Promise<Map<string, IndexedTile>>;
   /** The best few, best first. */
   lookUp(lookup: NameLookup): Promise<ScoredPlace[]>;
 }

@@ -2,7 +2,7 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import {entryOf} from '@/model/search/entries';
-import type {NameEntry, NameIndex} from '@/model/search/NameIndex';
+import type {IndexedTile, NameEntry, NameIndex} from '@/model/search/NameIndex';
 import type {TilePlace} from '@/model/search/tilePlaces';
 
 const ENTRIES_PER_WRITE = 250;
@@ -11,7 +11,7 @@ const ENTRIES_PER_PAUSE = 8;
 /** Adds a tile's names in short steps, so that searches and frames pass between. */
 export const indexTile = async (
   index: NameIndex,
-  {tile, checksum}: {tile: TileId; checksum: number},
+  {tile, ...version}: {tile: TileId} & Omit<IndexedTile, 'key'>,
   places: TilePlace[],
   job?: Job,
 ) => {
@@ -27,5 +27,7 @@ export const indexTile = async (
     await pace();
     await index.add(entries, tile.z);
   }
-  await index.finishTile({key: tileKey(tile), checksum}, [...ids]);
+  const indexed = {key: tileKey(tile), ...version};
+  await index.finishTile(indexed, [...ids]);
+  return indexed;
 };

@@ -1,7 +1,6 @@
 import {METRES_PER_DEGREE, RADIANS} from '@/model/geo/sphere';
-import type {NameIndex} from '@/model/search/NameIndex';
+import type {IndexedTile, NameIndex} from '@/model/search/NameIndex';
 import type {FeatureKind} from '@/model/search/types';
-import {readByKey} from '@/persistence/search/readByKey';
 import type {Database} from '@/services/database/types';
 
 /** Commits do not wait for the disk, since whatever is lost is indexed again. */
@@ -34,12 +33,14 @@ export const NAME_MIGRATIONS = [
   ) WITHOUT ROWID;
   CREATE TABLE tiles (
     key TEXT PRIMARY KEY,
-    checksum INTEGER NOT NULL,
+    storedAt INTEGER NOT NULL,
+    isDownloaded INTEGER NOT NULL,
     ids TEXT NOT NULL
   )`,
 ];
 
 const TERMS_PER_SCOPE_LIST = 100;
+const TILES_PER_READ = 1_000;
 const MOST_FOUND = 20;
 /** Within about this distance, being nearer hardly counts. */
 const CLOSE_BY_M = 3_000;
@@ -84,6 +85,8 @@ const LOOK_UP = `SELECT lat, lon, kind, name, en, ja, eleM,
     LIMIT ${TERMS_PER_SCOPE_LIST})
   GROUP BY places.id ORDER BY score DESC, places.id LIMIT ${MOST_FOUND}`;
 
+type TileRow = {key: string; storedAt: number; isDownloaded: number};
+
 type FoundRow = {
   lat: number;
   lon: number;
@@ -113,10 +116,11 @@ export const createNameIndex = (database: Database): NameIndex => ({
     });
   },
 
-  finishTile: ({key, checksum}, ids) =>
-    database.run('REPLACE INTO tiles VALUES (?, ?, ?)', [
+  finishTile: ({key, storedAt, isDownloaded}, ids) =>
+    database.run('REPLACE INTO tiles VALUES (?, ?, ?, ?)', [
       key,
-      checksum,
+      storedAt,
+      Number(isDownloaded),
       JSON.stringify(ids),
     ]),
 
@@ -135,13 +139,19 @@ export const createNameIndex = (database: Database): NameIndex => ({
     }),
 
   tiles: async () => {
-    const checksums = new Map<string, number>();
-    await readByKey<{key: string; checksum: number}>(
-      database,
-      {select: 'SELECT key, checksum FROM tiles WHERE true'},
-      ({key, checksum}) => checksums.set(key, checksum),
-    );
-    return checksums;
+    const tiles = new Map<string, IndexedTile>();
+    for (let after = ''; ;) {
+      const rows = await database.all<TileRow>(
+        `SELECT key, storedAt, isDownloaded FROM tiles WHERE key > ?
+         ORDER BY key LIMIT ${TILES_PER_READ}`,
+        [after],
+      );
+      for (const {key, storedAt, isDownloaded} of rows) {
+        tiles.set(key, {key, storedAt, isDownloaded: !!isDownloaded});
+        after = key;
+      }
+      if (rows.length < TILES_PER_READ) return tiles;
+    }
   },
 
   lookUp: async ({scopeLists, prefix, key, parts, near}) => {
