@@ -281,3 +281,46 @@ it("goes on with the first release's saved navigation", async () => {
   expect(current?.remainingM).toBeCloseTo(700, -1);
   expect(spoken()).toEqual(['Off track. The plan is 50 metres to the west.']);
 });
+
+it('leads back to the start past a dead end, through a restart, and goes on recording', async () => {
+  await setOff({navigates: false});
+  const out = fixesAlong([
+    [0, 0],
+    [0, 200],
+    [150, 200],
+    [0, 200],
+    [0, 400],
+  ]);
+  await phone.walk(out, 20);
+  await phone.trip.goBackToStart();
+  expect(phone.trip.state().guidance?.remainingM).toBeCloseTo(400, -1.5);
+
+  const back = fixesAlong(
+    [
+      [0, 400],
+      [0, 0],
+    ],
+    out.length,
+  );
+  await phone.walk(back.slice(0, 100));
+  phone = await launch('background');
+  await phone.walk(back.slice(100, 300));
+  expect(phone.trip.state().guidance?.remainingM).toBeCloseTo(100, -1);
+  await phone.walk(back.slice(300));
+  expect(spoken()).toEqual(['You have arrived.']);
+  expect(phone.trip.state().recording?.distanceM).toBeCloseTo(1100, -1.7);
+
+  await phone.trip.stopRecording();
+  expect(phone.trip.state().guidance).toBeNull();
+});
+
+it('leads to a place that is no record, through a restart', async () => {
+  await phone.trip.navigateToPlace({...at([0, 300]), name: 'Spring'});
+  await phone.turn('background');
+  phone = await launch('background');
+  await phone.walk([fixAt([0, 100], 0)]);
+  expect(phone.trip.state().guidance).toMatchObject({
+    name: 'Spring',
+    remainingM: expect.closeTo(200, 0),
+  });
+});

@@ -105,6 +105,7 @@ export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
     words: {
       trackName: () => 'Replay',
       waypointName: () => '',
+      wayBackName: () => '',
       describeError: String,
     },
     announcer: {

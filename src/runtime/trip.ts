@@ -46,6 +46,7 @@ export const trip = createTrip({
         {when: format(startedAt, 'yyyy-MM-dd HH:mm')},
       ),
     waypointName: number => i18n.t('guidance.waypoint', {number}),
+    wayBackName: () => i18n.t('safety.back.title'),
     describeError,
   },
   announcer,

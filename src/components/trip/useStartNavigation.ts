@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppDispatch} from '@/hooks/useStore';
+import type {NamedPlace} from '@/model/trip/types';
 import {showError} from '@/runtime/notices';
 import {trip} from '@/runtime/trip';
 import {changeMap} from '@/store/mapSlice';
@@ -27,6 +28,9 @@ export const useStartNavigation = () => {
     isStarting,
     navigate: (targetId: string, isReversed = false) =>
       withLocation(() => setOff(() => trip.navigate(targetId, isReversed))),
+    navigateToPlace: (place: NamedPlace) =>
+      withLocation(() => setOff(() => trip.navigateToPlace(place))),
+    goBackToStart: () => withLocation(() => setOff(trip.goBackToStart)),
     simulate: (targetId: string) =>
       setOff(() => trip.simulateWalk(targetId)).catch(showError),
   };

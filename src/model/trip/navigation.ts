@@ -16,14 +16,18 @@ import {
 import type {Fix} from '@/model/recording/types';
 import {guidanceOf, type Session} from '@/model/trip/session';
 import {isGuarded, type SharedState} from '@/model/trip/state';
-import {targetOf} from '@/model/trip/targets';
+import {goalOf, type Target} from '@/model/trip/targets';
 import type {NavigationRequest, TripPorts} from '@/model/trip/types';
 
 /** Of a late batch, news this much older than the newest is no longer true. */
 const NEWS_LASTS_MS = 3000;
 
 /** Follows one target at a time, through its edits and the app's restarts. */
-export const createNavigation = (ports: TripPorts, shared: SharedState) => {
+export const createNavigation = (
+  ports: TripPorts,
+  shared: SharedState,
+  findTarget: (request: NavigationRequest) => Promise<Target | undefined>,
+) => {
   const {clock, records, savedNavigation, onError} = ports;
   const queue = new PQueue({concurrency: 1});
   let session: Session | undefined;
@@ -50,7 +54,7 @@ export const createNavigation = (ports: TripPorts, shared: SharedState) => {
   };
 
   const begin = async (request: NavigationRequest, memory?: GuideMemory) => {
-    const target = targetOf(await records.get(request.targetId));
+    const target = await findTarget(request);
     if (!target) throw new UserError('common.errors.gone');
     const common = {request, target, gate: createFixGate()};
     if (target.kind === 'point') {
@@ -102,8 +106,9 @@ export const createNavigation = (ports: TripPorts, shared: SharedState) => {
   const followEdits = async () => {
     const it = session;
     if (!it || !isGuarded(shared.get().guidance)) return;
+    if (goalOf(it.request) !== 'record') return;
     // Read out of turn, since a long plan would hold up the fixes.
-    const target = targetOf(await records.get(it.request.targetId));
+    const target = await findTarget(it.request);
     await queue.add(async () => {
       if (session?.request !== it.request) return;
       if (!target) {
@@ -131,7 +136,7 @@ export const createNavigation = (ports: TripPorts, shared: SharedState) => {
         const {targetId, memory, ...rest} = savedNavigation.load();
         if (!targetId) return;
         const [target] = await records.list({ids: [targetId]});
-        if (target) await begin({targetId, ...rest}, memory);
+        if (target || rest.place) await begin({targetId, ...rest}, memory);
         else publish();
       }),
 

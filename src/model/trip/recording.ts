@@ -18,6 +18,7 @@ type OpenTrack = Pick<
 > & {
   recorder: Recorder;
   line: LiveLine;
+  points: TrackPoint[];
   /** Held while the database is busy or failing, and written with the next. */
   unsaved: TrackPoint[];
 };
@@ -88,6 +89,7 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
       saveError: null,
       recorder: await createRecorder(points),
       line: createLiveLine(points),
+      points,
       unsaved,
     };
     if (unsaved.length > 0) await saveOrHold(open);
@@ -96,10 +98,10 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
   const finish = async () => {
     if (!open) return undefined;
     await save(open, 'done');
-    const {trackId, line} = open;
+    const {trackId, points} = open;
     open = undefined;
     show();
-    if (line.count() > 0) return trackId;
+    if (points.length > 0) return trackId;
     await records.apply({remove: [trackId]});
     return undefined;
   };
@@ -137,7 +139,10 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
       it.recorder.take(fixes, receivedAt),
     );
     if (kept.length === 0) return;
-    for (const point of kept) it.unsaved.push(point);
+    for (const point of kept) {
+      it.points.push(point);
+      it.unsaved.push(point);
+    }
     it.keptAt = clock.now();
     it.line.add(kept);
     await saveOrHold(it).finally(show);
@@ -193,6 +198,14 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
       // In an idle queue the work has begun already.
       if (queue.size > 0) waiting = {batches, areSimulated, written};
       return written;
+    },
+
+    /** Of the open track, or else of the saved one. */
+    async pointsOf(id: string): Promise<readonly TrackPoint[] | undefined> {
+      await inTurn(async () => {});
+      if (open?.trackId === id) return open.points;
+      const track = await records.get(id);
+      return track?.kind === 'track' ? track.points : undefined;
     },
 
     linePieces: (): LinePiece[] => open?.line.pieces() ?? NO_PIECES,

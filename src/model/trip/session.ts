@@ -4,7 +4,7 @@ import type {Guide, Progress} from '@/model/guidance/types';
 import type {createFixGate} from '@/model/recording/fixGate';
 import {sampleAt, type LineProfile} from '@/model/recording/lineProfile';
 import type {Guidance} from '@/model/trip/state';
-import type {Target} from '@/model/trip/targets';
+import {goalOf, type Target} from '@/model/trip/targets';
 import type {NavigationRequest} from '@/model/trip/types';
 
 /** One navigation, from its start to its end. */
@@ -49,6 +49,7 @@ export const guidanceOf = (session: Session): Guidance => {
   return {
     targetId: request.targetId,
     name: target.name,
+    goal: goalOf(request),
     isLine: !!plan,
     isReversed: !!request.isReversed,
     isSimulated: !!request.isSimulated,

@@ -36,6 +36,8 @@ export type Recording = {
 export type Guidance = {
   targetId: string;
   name: string;
+  /** What `targetId` names: a record, nothing, or the track that is retraced. */
+  goal: 'record' | 'place' | 'start';
   isLine: boolean;
   isReversed: boolean;
   isSimulated: boolean;

@@ -7,7 +7,8 @@ import {createShownPosition} from '@/model/trip/shownPosition';
 import {createSignalWatch} from '@/model/trip/signalWatch';
 import {createSimulation} from '@/model/trip/simulation';
 import {createSharedState, isGuarded, isNavigating} from '@/model/trip/state';
-import type {TripPorts} from '@/model/trip/types';
+import {createTargetFinder} from '@/model/trip/targets';
+import type {NamedPlace, TripPorts} from '@/model/trip/types';
 
 /**
  * Owns the position, the recording and the navigation, and every rule between
@@ -17,7 +18,11 @@ export const createTrip = (ports: TripPorts) => {
   const {receiver, onError} = ports;
   const state = createSharedState();
   const recording = createRecording(ports, state);
-  const navigation = createNavigation(ports, state);
+  const navigation = createNavigation(
+    ports,
+    state,
+    createTargetFinder(ports, recording),
+  );
   const shown = createShownPosition(ports, state);
   const signal = createSignalWatch(ports, state);
 
@@ -127,6 +132,16 @@ export const createTrip = (ports: TripPorts) => {
     /** Replaces any navigation under way. */
     navigate: (targetId: string, isReversed = false) =>
       navigation.start({targetId, isReversed}),
+    navigateToPlace: (place: NamedPlace) =>
+      navigation.start({targetId: ports.newId(), place}),
+
+    /** Along the open track, without its dead ends. The recording goes on. */
+    async goBackToStart() {
+      const targetId = state.get().recording?.trackId ?? '';
+      const backFromCount = (await recording.pointsOf(targetId))?.length;
+      if (!backFromCount) throw new UserError('safety.back.nothing_walked');
+      await navigation.start({targetId, backFromCount, isReversed: true});
+    },
     reverse: navigation.reverse,
     endNavigation: navigation.stop,
 

@@ -1,4 +1,5 @@
 import type {ElevationService} from '@/model/elevation/types';
+import type {LatLon} from '@/model/geo/types';
 import type {GuidanceEvent, GuideMemory} from '@/model/guidance/types';
 import type {Fix} from '@/model/recording/types';
 import type {RecordStore} from '@/model/records/RecordStore';
@@ -53,8 +54,14 @@ export interface HeldPoints {
   recover(track: Track): TrackPoint[];
 }
 
+export type NamedPlace = LatLon & {name: string; ele?: number};
+
 export type NavigationRequest = {
   targetId: string;
+  /** A goal that is no record; `targetId` then only tells one navigation from the next. */
+  place?: NamedPlace;
+  /** Leads back to the track's start from where it had this many points. */
+  backFromCount?: number;
   isReversed?: boolean;
   isSimulated?: boolean;
 };
@@ -81,6 +88,7 @@ export type TripPorts = {
   words: {
     trackName(startedAt: number, isSimulated: boolean): string;
     waypointName(number: number): string;
+    wayBackName(): string;
     describeError(error: unknown): string;
   };
   /** For a phone in a pocket, where no banner is seen. */

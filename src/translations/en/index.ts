@@ -7,6 +7,7 @@ import map from '@/translations/en/map.json';
 import print from '@/translations/en/print.json';
 import recording from '@/translations/en/recording.json';
 import records from '@/translations/en/records.json';
+import safety from '@/translations/en/safety.json';
 import terrain from '@/translations/en/terrain.json';
 import tools from '@/translations/en/tools.json';
 import trails from '@/translations/en/trails.json';
@@ -22,6 +23,7 @@ export const en = {
   trails,
   recording,
   guidance,
+  safety,
   records,
   transfer,
   tools,

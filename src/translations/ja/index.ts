@@ -7,6 +7,7 @@ import map from '@/translations/ja/map.json';
 import print from '@/translations/ja/print.json';
 import recording from '@/translations/ja/recording.json';
 import records from '@/translations/ja/records.json';
+import safety from '@/translations/ja/safety.json';
 import terrain from '@/translations/ja/terrain.json';
 import tools from '@/translations/ja/tools.json';
 import trails from '@/translations/ja/trails.json';
@@ -22,6 +23,7 @@ export const ja = {
   trails,
   recording,
   guidance,
+  safety,
   records,
   transfer,
   tools,

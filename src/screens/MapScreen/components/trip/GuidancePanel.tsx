@@ -66,9 +66,12 @@ export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
       {isExpanded && !hasArrived && (
         <GuidanceDetails guidance={guidance} forecast={forecast} />
       )}
-      {checksOffline && !hasArrived && !guidance.isSimulated && (
-        <ReadyOffline itemId={targetId} isQuietWhenReady />
-      )}
+      {checksOffline &&
+        !hasArrived &&
+        guidance.goal === 'record' &&
+        !guidance.isSimulated && (
+          <ReadyOffline itemId={targetId} isQuietWhenReady />
+        )}
     </>
   );
 };
