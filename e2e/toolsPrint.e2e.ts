@@ -4,12 +4,14 @@ import type {Page} from '@playwright/test';
 import {PNG} from 'pngjs';
 import proj4 from 'proj4';
 
+import {travel} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {CATALOGUE} from '@/model/layers/catalogue';
 import {button, openApp, openTab, openTool, TAKAO} from '@e2e/support/app';
 import {expect, needsSharedData, test} from '@e2e/support/test';
 import {openPlainMap} from '@e2e/support/tools';
 import {downloadedBy, importFile, PATIENT} from '@e2e/support/transfer';
+import {createWalker} from '@e2e/support/walking';
 
 const INNSBRUCK = {lat: 47.29, lon: 11.39, zoom: 13};
 const DPI = 300;
@@ -130,6 +132,32 @@ test.describe('measured with poppler', () => {
       expect(Math.min(...dpis)).toBeGreaterThanOrEqual(200);
     });
   }
+
+  test('the track being recorded is on the sheet', async ({page}) => {
+    const walker = await createWalker(page, TAKAO);
+    await openPlainMap(page, TAKAO);
+    await button(page, 'Record').click();
+    await expect(button(page, 'Pause')).toBeVisible();
+    await walker.walk(
+      [1, 2, 3, 4, 5, 6].map(step => travel(TAKAO, 90, 10 * step)),
+    );
+    await openPrint(page);
+    await page.getByRole('radio', {name: '1:5,000'}).click();
+    const {path} = await downloadedBy(page, () =>
+      button(page, 'Save PDF').click(),
+    );
+
+    const {data, width} = PNG.sync.read(
+      poppler('pdftoppm', '-r', '254', '-png', path),
+    );
+    const columns = new Set<number>();
+    for (let at = 0; at < data.length / 4; at++) {
+      if (data.readUIntBE(4 * at, 3) === 0xd32f2f) columns.add(at % width);
+    }
+    // 60 m is 12 mm, at ten pixels to the millimetre.
+    expect(columns.size).toBeGreaterThan(80);
+    expect(columns.size).toBeLessThan(135);
+  });
 });
 
 test('a sheet with missing tiles or letters is printed only after a warning', async ({

@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-
 import {
   button,
   mapIsDrawn,
@@ -12,22 +10,12 @@ import {
 import {expect, needsSharedData, test} from '@e2e/support/test';
 import {
   choose,
+  markedPlace,
   numbersIn,
   openPlainMap,
   shareOf,
   SLOW,
 } from '@e2e/support/tools';
-
-const markedPlace = (page: Page, label: string) =>
-  withMap(
-    page,
-    async (map, wanted) => {
-      const {features} = await map.getSource('tool-pins').getData();
-      return features.find((pin: any) => pin.properties.label === wanted)
-        ?.geometry.coordinates;
-    },
-    label,
-  );
 
 test('with no stored heights, no tool gives an answer', async ({
   page,
@@ -110,5 +98,11 @@ test.describe('on real ground', () => {
     expect(roofM).toBeGreaterThan(140);
     expect(groundM).toBeLessThan(10);
     await expect(page.getByText('Buildings: Project PLATEAU')).toBeVisible();
+
+    await page.getByRole('switch', {name: 'Show buildings'}).click();
+    await expect(
+      page.getByRole('img', {name: 'Profile of the ground', exact: true}),
+    ).toBeVisible();
+    await expect(page.getByTestId('profile-roof')).toBeHidden();
   });
 });

@@ -1,12 +1,20 @@
 import {
   mapIsDrawn,
   mapPixels,
+  moveMap,
   openTool,
   pressMap,
   withMap,
 } from '@e2e/support/app';
 import {expect, needsSharedData, test} from '@e2e/support/test';
-import {choose, numbersIn, openPlainMap, shareOf} from '@e2e/support/tools';
+import {
+  choose,
+  numbersIn,
+  openPlainMap,
+  pinAt,
+  shareOf,
+  SLOW,
+} from '@e2e/support/tools';
 
 needsSharedData();
 
@@ -47,4 +55,34 @@ test('the sea rises under the finger, and a drone clears the hill', async ({
   await page.getByLabel('Clearance (m)').fill('50');
   await expect(ceiling).toHaveText(`${neededM + 20} m`);
   await mapIsDrawn(page);
+});
+
+test('a drone clears a tower far from both ends, and the map keeps the user’s zoom', async ({
+  page,
+}) => {
+  const tower = {lat: 35.68127, lon: 139.76393, zoom: 12};
+  await openPlainMap(page, tower);
+  await openTool(page, 'Simulation');
+  await choose(page, 'Drone');
+  await pinAt(page, {lat: 35.6, lon: 139.95, zoom: 12}, 'A');
+  await pinAt(page, tower, 'B');
+  const ceiling = page.getByTestId('drone-ceiling');
+  await expect(ceiling).toHaveText('218 m', SLOW);
+  await pinAt(page, {lat: 35.82, lon: 139.86, zoom: 12}, 'C');
+  await expect(ceiling).toHaveText('237 m', SLOW);
+
+  // The note under the map grows as the heights appear, and the map shrinks.
+  const middle = {lat: 35.75, lon: 139.81};
+  await moveMap(page, {...middle, zoom: 9});
+  await expect(page.getByText('Zoom in to see')).toBeAttached();
+  await moveMap(page, {...middle, zoom: 12});
+  await expect(page.getByText('Height needed over take-off')).toBeAttached();
+
+  await page.getByLabel('Clearance (m)').fill('5o');
+  await page.getByLabel('Clearance (m)').blur();
+  await expect(ceiling).toBeHidden();
+  await page.getByLabel('Clearance (m)').fill('50');
+  await expect(ceiling).toHaveText('257 m');
+  await mapIsDrawn(page);
+  expect(await withMap(page, map => map.getZoom())).toBe(12);
 });

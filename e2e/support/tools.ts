@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import type {PNG} from 'pngjs';
 
-import {openApp, type TAKAO} from '@e2e/support/app';
+import {expect, moveMap, openApp, pressMap, type TAKAO} from '@e2e/support/app';
+import {featuresIn} from '@e2e/support/records';
 
 export const SLOW = {timeout: 90_000};
 
@@ -31,3 +32,18 @@ export const shareOf = (
   }
   return count / (data.length / 4);
 };
+
+export const pinsOf = (page: Page) => page.locator('[data-testid=pin]:visible');
+
+/** Goes to a place, taps it, and waits for its pin. */
+export const pinAt = async (page: Page, view: typeof TAKAO, letter: string) => {
+  await moveMap(page, view);
+  await pressMap(page, view);
+  await expect(page.getByRole('img', {name: `Pin ${letter}:`})).toBeVisible();
+};
+
+/** Where the map draws the marker with this label, as [lon, lat]. */
+export const markedPlace = async (page: Page, label: string) =>
+  (await featuresIn(page, 'pins')).find(
+    ({properties}) => properties.label === label,
+  )?.geometry.coordinates;

@@ -39,6 +39,14 @@ const loadFeatures = async ({viewport}: MapSheet, {signal}: Job) => {
   ];
 };
 
+/** The live track and the plan. Arrows and the way from the walker would mislead on paper. */
+const linesToPrint = (trip: Scene): Scene => ({
+  ...trip,
+  layers: trip.layers.filter(
+    ({type, source}) => type === 'line' && source !== 'beeline',
+  ),
+});
+
 const describeSheet = (sheet: MapSheet, hasGrid: boolean, date: string) => {
   const {viewport, paper} = sheet;
   const declination = declinationDeg(viewport);
@@ -64,6 +72,7 @@ const describeSheet = (sheet: MapSheet, hasGrid: boolean, date: string) => {
 export const makePrintout = async (
   sheet: MapSheet,
   layers: Scene,
+  trip: Scene,
   credits: string[],
   job: Job,
 ) => {
@@ -77,7 +86,11 @@ export const makePrintout = async (
     sheet,
     {
       title: `${i18n.t('common.app_name')} ${formatScale(sheet.scale)}`,
-      scene: composeScene([layers, ...(await loadFeatures(sheet, job))]),
+      scene: composeScene([
+        layers,
+        ...(await loadFeatures(sheet, job)),
+        linesToPrint(trip),
+      ]),
       hasGrid: map.showsGrid,
       footerFor: coverage => ({
         units: settings.units,

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/buttons/IconButton';
-import type {LatLon} from '@/model/geo/types';
+import type {Pin} from '@/model/pins/types';
 
-type Props = {path: LatLon[]; onChange: (path: LatLon[]) => void};
+type Props = {path: readonly Pin[]; onChange: (path: readonly Pin[]) => void};
 
 /** The app bar's buttons for a tool's tapped points. */
 export const PathActions = ({path, onChange}: Props) => {

@@ -7,13 +7,13 @@ import {
   FilterMode,
   MipmapMode,
   Skia,
-  SkiaPictureView,
   TileMode,
   type SkCanvas,
   type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
 
+import {FrameView} from '@/components/tools/FrameView';
 import type {LivePicture} from '@/model/pictures/livePicture';
 import type {Pixels} from '@/model/pictures/types';
 
@@ -84,20 +84,18 @@ export const ShaderView = ({picture}: {picture?: LivePicture}) => {
   const frame = useFreed(
     useMemo(
       () =>
-        record(canvas => {
-          if (picture && effect && table) shade(canvas, effect, table, picture);
-        }),
+        picture &&
+        effect &&
+        table &&
+        record(canvas => shade(canvas, effect, table, picture)),
       [effect, table, picture],
     ),
   );
   return (
-    <View style={styles.over}>
-      <SkiaPictureView picture={frame} style={styles.canvas} />
-    </View>
+    <View style={styles.over}>{frame && <FrameView frame={frame} />}</View>
   );
 };
 
 const styles = StyleSheet.create({
   over: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-  canvas: {flex: 1},
 });

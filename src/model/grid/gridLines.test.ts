@@ -6,6 +6,7 @@ import {gridLines, gridNames} from '@/model/grid/gridLines';
 import {gridScene} from '@/model/grid/gridScene';
 import {footprintOf, FUJI, viewportOf} from '@/model/scene/camera';
 import type {FeatureSource} from '@/model/scene/types';
+import {offsetInView} from '@/model/scene/viewOffset';
 
 const boxAt = (lat: number, lon: number, reach = 0.03) => ({
   west: lon - reach,
@@ -98,5 +99,39 @@ test.each([0, 40, 90, 200])('labels stay in a view turned to %i°', bearing => {
       '16',
       '17',
     ]),
+  );
+});
+
+test('no northing stands in the row of eastings, nor an easting among the northings', () => {
+  const thousandths = fc.integer({min: -20, max: 20});
+  fc.assert(
+    fc.property(
+      thousandths,
+      thousandths,
+      fc.integer({min: -44, max: 44}),
+      fc.integer({min: 400, max: 844}),
+      (north, east, bearing, height) => {
+        const place = {
+          lat: 35.6252 + north / 1000,
+          lon: 139.2486 + east / 1000,
+        };
+        const view = viewportOf(
+          {...place, zoom: 13, bearing, pitch: 0},
+          {width: 390, height},
+        );
+        const {data} = gridScene(view).sources.grid as FeatureSource;
+        for (const {geometry, properties} of data.features) {
+          if (geometry.type !== 'Point' || !/^\d+$/.test(properties!.label))
+            continue;
+          const [lon, lat] = geometry.coordinates;
+          const {right, up} = offsetInView(view, {lat, lon});
+          const isOn = (kind: string) =>
+            metresOff([lon, lat], kind, properties!.label) <= 2;
+          if (0.36 * height - Math.abs(up) < 20)
+            expect(isOn('easting')).toBe(true);
+          if (179 - Math.abs(right) < 20) expect(isOn('northing')).toBe(true);
+        }
+      },
+    ),
   );
 });

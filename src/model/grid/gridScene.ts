@@ -1,9 +1,9 @@
 import type {Feature, Geometry} from 'geojson';
 
-import {cellSizeM, mercatorY} from '@/model/geo/mercator';
-import {RADIANS, wrapDegrees} from '@/model/geo/sphere';
+import {cellSizeM} from '@/model/geo/mercator';
+import {RADIANS} from '@/model/geo/sphere';
 import {cut, gridLines, gridNames} from '@/model/grid/gridLines';
-import {viewportOf, worldSize, type Size} from '@/model/scene/camera';
+import {viewportOf, type Size} from '@/model/scene/camera';
 import {
   LABEL_FONT,
   type Camera,
@@ -11,12 +11,15 @@ import {
   type SceneLayer,
   type Viewport,
 } from '@/model/scene/types';
+import {offsetInView} from '@/model/scene/viewOffset';
 
 const INK = '#0B4F9C';
 const SPACINGS_M = [1000, 10_000, 100_000];
 
 /** Lines any closer, in screen points, have no room for their labels. */
 const CLOSEST = 28;
+/** A number any nearer to a corner, in screen points, could belong to either edge. */
+const CORNER = 24;
 
 const LAYERS: SceneLayer[] = [
   {
@@ -59,15 +62,14 @@ const labelAt = (coordinates: number[], label: string) =>
 
 /** Puts a position's points right of and above the view's centre before it. */
 const onScreen = (camera: Camera, [lon, lat]: number[]) => {
-  const size = worldSize(camera.zoom);
-  const east = (wrapDegrees(lon - camera.lon) / 360) * size;
-  const north = (mercatorY(camera.lat) - mercatorY(lat)) * size;
-  const sin = Math.sin(camera.bearing * RADIANS);
-  const cos = Math.cos(camera.bearing * RADIANS);
-  return [east * cos - north * sin, east * sin + north * cos, lon, lat];
+  const {right, up} = offsetInView(camera, {lat, lon});
+  return [right, up, lon, lat];
 };
 
-/** The MGRS grid, with each line's number near the view's left or bottom edge. */
+/**
+ * The MGRS grid. Upright lines are numbered along the view's bottom edge and the
+ * others along its left, or at the opposite edge if they do not reach that one.
+ */
 export const gridScene = (viewport: Viewport): Scene => {
   const {width, height} = viewport;
   const pointM = cellSizeM(viewport.lat, viewport.zoom + 1);
@@ -86,13 +88,21 @@ export const gridScene = (viewport: Viewport): Scene => {
     const seen = path.map(position => onScreen(viewport, position));
     return cut(cut(seen, 0, -right, right), 1, -up, up);
   };
+  const isNorthUpright = Math.cos(2 * viewport.bearing * RADIANS) >= 0;
   const numbers = lines.flatMap(({kind, path, label}) => {
     const part = hasNumbers && kind !== 'zone' ? partInside(path) : [];
     if (part.length < 2) return [];
-    const [first, last] = [part[0], part[part.length - 1]];
-    const [across, along] = [last[0] - first[0], last[1] - first[1]];
-    const run = Math.abs(across) > Math.abs(along) ? across : along;
-    return labelAt((run > 0 ? first : last).slice(2), label);
+    const isUpright = (kind === 'easting') === isNorthUpright;
+    const [along, aside] = isUpright ? [1, 0] : [0, 1];
+    const edges = [right, up];
+    const [end] = [part[0], part[part.length - 1]]
+      .filter(
+        at =>
+          Math.abs(at[along]) > edges[along] - 0.5 &&
+          Math.abs(at[aside]) < edges[aside] - CORNER,
+      )
+      .sort((a, b) => a[along] - b[along]);
+    return end ? labelAt(end.slice(2), label) : [];
   });
   const names = gridNames(
     boundsOf({width: 2 * right, height: 2 * up}),

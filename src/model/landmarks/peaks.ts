@@ -1,5 +1,6 @@
 import type {VectorTileFeature} from '@mapbox/vector-tile';
 
+import {createPacer} from '@/model/async/pacer';
 import {latOfMercator, lonOfMercator} from '@/model/geo/mercator';
 import {distanceM} from '@/model/geo/sphere';
 import type {LatLon, TileId} from '@/model/geo/types';
@@ -39,34 +40,41 @@ const peakOf = (feature: VectorTileFeature, tile: TileId): Peak | undefined => {
   };
 };
 
+export const readPeaks = (
+  tiles: TileSource,
+  tile: TileId,
+  signal?: AbortSignal,
+) =>
+  readFeatures(
+    tiles,
+    {set: OPEN_FREE_MAP, tile},
+    'mountain_peak',
+    feature => peakOf(feature, tile),
+    signal,
+  );
+
 /** The named peaks that a panorama from here could show, each once. */
 export const loadPeaks = async (
   tiles: TileSource,
   centre: LatLon,
   signal?: AbortSignal,
 ): Promise<{peaks: Peak[]; hasGaps: boolean}> => {
+  const pace = createPacer({signal});
   const byName = new Map<string, Peak[]>();
   const peaks: Peak[] = [];
   let hasGaps = false;
   for (const tile of peakTiles(centre)) {
-    const result = await readFeatures(
-      tiles,
-      {set: OPEN_FREE_MAP, tile},
-      'mountain_peak',
-      feature => {
-        const peak = peakOf(feature, tile);
-        if (!peak) return undefined;
-        const namesakes = byName.get(peak.name.ja) ?? [];
-        if (namesakes.some(other => distanceM(other, peak) < SAME_PEAK_M)) {
-          return undefined;
-        }
-        byName.set(peak.name.ja, [...namesakes, peak]);
-        return peak;
-      },
-      signal,
-    );
+    const result = await readPeaks(tiles, tile, signal);
     if (result === 'unreachable') hasGaps = true;
-    else if (result !== 'absent') peaks.push(...result);
+    if (typeof result === 'string') continue;
+    for (const [at, peak] of result.entries()) {
+      if (at % 64 === 0) await pace();
+      const namesakes = byName.get(peak.name.ja) ?? [];
+      if (namesakes.some(other => distanceM(other, peak) < SAME_PEAK_M))
+        continue;
+      byName.set(peak.name.ja, [...namesakes, peak]);
+      peaks.push(peak);
+    }
   }
   return {peaks, hasGaps};
 };

@@ -1,9 +1,12 @@
 import {createPacer, type Job} from '@/model/async/pacer';
 import {pixelsOf} from '@/model/elevation/heightGrid';
 import {RADIANS} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
 import type {Pixels} from '@/model/pictures/types';
-import {riseTo} from '@/model/sight/curvature';
-import {readRay, type Surroundings} from '@/model/sight/surroundings';
+import {DROP_PER_M2} from '@/model/sight/curvature';
+import type {RingHeights} from '@/model/sight/ringHeights';
+import {ringsAround, stepDistances} from '@/model/sight/rings';
+import {readRingRay} from '@/model/sight/surroundings';
 
 export const PANORAMA_REACH = {radiusM: 200_000, ringCells: 256};
 export const PANORAMA_RAYS = 1800;
@@ -11,6 +14,7 @@ export const PANORAMA_RAYS = 1800;
 export const CODES_PER_DEGREE = 364;
 
 const OPAQUE = 0xff000000;
+const RAYS_A_PACE = 16;
 
 /** Everything that can be seen from one spot. */
 export type Horizon = {
@@ -24,58 +28,94 @@ export type Horizon = {
   knownSteps: Uint16Array;
 };
 
-/** Fills one row, and gives the number of known steps. */
+/**
+ * Carries one ray on through a ring, and gives the number of known steps there.
+ * `crest` holds the steepest rise that the ray has met, and its code.
+ */
 const sweepRay = (
   heights: Float32Array,
   beside: Float32Array,
   awayM: number[],
   eyeM: number,
+  crest: {rise: number; code: number},
   row: Int32Array,
 ) => {
   const count = heights.length;
   const tiltScale = (100 * PANORAMA_RAYS) / (2 * Math.PI);
-  let steepest = -Infinity;
-  let code = 0;
+  const codesPerRadian = CODES_PER_DEGREE / RADIANS;
+  const levelCode = 90 * CODES_PER_DEGREE + 0.5;
+  const [dropPerM2, opaque, atan] = [DROP_PER_M2, OPAQUE, Math.atan];
+  let {rise: steepest, code} = crest;
   let step = 0;
   for (; step < count; step++) {
     const eleM = heights[step];
     if (eleM !== eleM) break;
     const distanceM = awayM[step];
-    const rise = riseTo(eyeM, eleM, distanceM);
+    // `riseTo`, written out: on Hermes a call costs as much as the rest of the loop.
+    const rise = (eleM - eyeM) / distanceM - distanceM * dropPerM2;
     if (rise > steepest) {
       steepest = rise;
-      code = (Math.atan(rise) / RADIANS + 90) * CODES_PER_DEGREE + 0.5;
+      code = (atan(rise) * codesPerRadian + levelCode) | 0;
     }
     const tilt = 128 + ((((eleM - beside[step]) * tiltScale) / distanceM) | 0);
     const blue = eleM === 0 ? 0 : tilt < 1 ? 1 : tilt > 255 ? 255 : tilt;
-    row[step] = OPAQUE | (blue << 16) | code;
+    row[step] = opaque | (blue << 16) | code;
   }
-  // Nothing is drawn behind unknown ground, which might hide it.
-  row.fill(OPAQUE | (128 << 16) | code, step, count);
+  crest.rise = steepest;
+  crest.code = code;
   return step;
 };
 
-export const sweepHorizon = async (
-  around: Surroundings,
-  eyeM: number,
-  job: Job = {},
-): Promise<Horizon> => {
-  const pace = createPacer(job);
-  const {awayM} = around;
-  const width = awayM.length;
+/** Works out the horizon a ring at a time, so that near ground can be shown first. */
+export const createHorizonSweep = (centre: LatLon) => {
+  const width = stepDistances(ringsAround(centre, PANORAMA_REACH)).length;
   const words = new Int32Array(width * PANORAMA_RAYS);
   const knownSteps = new Uint16Array(PANORAMA_RAYS);
-  let heights = new Float32Array(width);
-  let beside = new Float32Array(width);
-  readRay(around, -360 / PANORAMA_RAYS, beside);
-  for (let ray = 0; ray < PANORAMA_RAYS; ray++) {
-    readRay(around, (ray * 360) / PANORAMA_RAYS, heights);
-    const row = words.subarray(ray * width);
-    knownSteps[ray] = sweepRay(heights, beside, awayM, eyeM, row);
-    [heights, beside] = [beside, heights];
-    await pace(ray / PANORAMA_RAYS);
-  }
-  return {table: pixelsOf(words, width), knownSteps};
+  const crests = Array.from({length: PANORAMA_RAYS}, () => ({
+    rise: -Infinity,
+    code: 0,
+  }));
+  let sweptSteps = 0;
+
+  const addRing = async (ring: RingHeights, eyeM: number, job: Job) => {
+    const pace = createPacer(job);
+    const awayM = stepDistances([ring.ring]);
+    const steps = awayM.length;
+    let heights = new Float32Array(steps);
+    let beside = new Float32Array(steps);
+    readRingRay(centre, ring, -360 / PANORAMA_RAYS, beside);
+    for (let ray = 0; ray < PANORAMA_RAYS; ray++) {
+      readRingRay(centre, ring, (ray * 360) / PANORAMA_RAYS, heights);
+      const first = ray * width + sweptSteps;
+      const row = words.subarray(first, first + steps);
+      const known =
+        knownSteps[ray] < sweptSteps
+          ? 0
+          : sweepRay(heights, beside, awayM, eyeM, crests[ray], row);
+      knownSteps[ray] += known;
+      // Nothing is drawn behind unknown ground, which might hide it.
+      row.fill(OPAQUE | (128 << 16) | crests[ray].code, known);
+      [heights, beside] = [beside, heights];
+      if (ray % RAYS_A_PACE === 0) await pace();
+    }
+    sweptSteps += steps;
+  };
+
+  /** As far as the rings added so far reach. */
+  const horizon = (): Horizon => {
+    if (sweptSteps === width)
+      return {table: pixelsOf(words, width), knownSteps};
+    const part = new Int32Array(sweptSteps * PANORAMA_RAYS);
+    for (let ray = 0; ray < PANORAMA_RAYS; ray++) {
+      part.set(
+        words.subarray(ray * width, ray * width + sweptSteps),
+        ray * sweptSteps,
+      );
+    }
+    return {table: pixelsOf(part, sweptSteps), knownSteps: knownSteps.slice()};
+  };
+
+  return {addRing, horizon};
 };
 
 /** The two rays either side of a bearing, and its share of the way between. */

@@ -9,10 +9,11 @@ import {
 import {cameraDirection, steady} from '@/model/panorama/attitude';
 import {FLAG_HEIGHT, layOutFlags} from '@/model/panorama/flags';
 import {crestDeg} from '@/model/panorama/horizon';
-import {buildPanorama} from '@/model/panorama/panorama';
+import {buildPanorama, type Panorama} from '@/model/panorama/panorama';
 import {pointsAround} from '@/model/panorama/points';
 import {directionOf, moonAt} from '@/model/panorama/sky';
-import {aPoint, openMemoryRecords} from '@testing/items';
+import {SAMPLE_PEAKS} from '@/model/sample/island';
+import {aFolder, aPoint, openMemoryRecords} from '@testing/items';
 import {madeGround} from '@testing/madeGround';
 
 const TAKAO = {lat: 35.6252, lon: 139.2436};
@@ -51,6 +52,33 @@ test('a ridge hides what is low behind it, and nothing is placed behind unknown 
   expect(basis.hasGaps).toBe(true);
 });
 
+test('near ridges come first, and a crowd of points leaves the peaks their room', async () => {
+  const centre = travel(SAMPLE_PEAKS[0], 180, 9000);
+  const ports = madeGround(lat => 1 + Math.max(0, lat - centre.lat) ** 2 * 1e5);
+  const points = Array.from({length: 50}, (_, at) => ({
+    ...travel(centre, 0, 3000 + at * 10),
+    name: {en: `${at}`, ja: `${at}`},
+  }));
+  const drafts: Panorama[] = [];
+  const whole = await buildPanorama(
+    ports,
+    {centre, heightM: 2, points},
+    {},
+    draft => drafts.push(draft),
+  );
+  expect(drafts).toHaveLength(3);
+  for (const {horizon} of drafts) {
+    expect(crestDeg(horizon, 10)).toBe(
+      crestDeg(whole.horizon, 10, horizon.table.width - 1),
+    );
+  }
+  expect(crestDeg(drafts[0].horizon, 0)).toBeLessThan(
+    crestDeg(whole.horizon, 0),
+  );
+  expect(whole.sightings.findIndex(({kind}) => kind === 'peak')).toBe(8);
+  expect(whole.sightings.filter(({kind}) => kind === 'point')).toHaveLength(50);
+});
+
 test('the user’s shown points within reach serve as peaks', async () => {
   const records = await openMemoryRecords();
   await records.apply({
@@ -62,6 +90,9 @@ test('the user’s shown points within reach serve as peaks', async () => {
         lon: 139.2,
         isVisible: false,
       }),
+      aFolder('old', {isVisible: false}),
+      aFolder('inner', {folderId: 'old'}),
+      aPoint('d', {name: 'Put away', folderId: 'inner', lat: 35.7, lon: 139.2}),
       aPoint('c', {name: 'Home', lat: 43, lon: 141}),
     ],
   });

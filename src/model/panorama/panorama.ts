@@ -5,8 +5,8 @@ import type {LatLon} from '@/model/geo/types';
 import {loadPeaks, type Peak} from '@/model/landmarks/peaks';
 import {settleCloseCalls} from '@/model/panorama/closeCalls';
 import {
+  createHorizonSweep,
   PANORAMA_REACH,
-  sweepHorizon,
   type Horizon,
 } from '@/model/panorama/horizon';
 import {
@@ -16,7 +16,7 @@ import {
   type Sighting,
 } from '@/model/panorama/sightings';
 import {SAMPLE_PEAKS} from '@/model/sample/island';
-import {loadSurroundings} from '@/model/sight/surroundings';
+import {loadSurroundings, type Surroundings} from '@/model/sight/surroundings';
 import type {Basis, SightPorts} from '@/model/sight/types';
 
 export type Panorama = {
@@ -42,17 +42,48 @@ export type Viewpoint = {
   points: Peak[];
 };
 
+/** After so many rings the ridges are shown: to about 4, 16 and 64 km. */
+const DRAFT_RINGS = [2, 4, 6];
+
+/** `onDraft` gets the nearer ridges, with no names, while the further ones are read. */
 export const buildPanorama = async (
   ports: SightPorts,
   {centre, heightM, points}: Viewpoint,
   job: Job = {},
+  onDraft?: (draft: Panorama) => void,
 ): Promise<Panorama> => {
+  const {signal} = job;
+  const sweep = createHorizonSweep(centre);
+  const ridgesOf = ({groundM, rings, basis}: Surroundings): Panorama => ({
+    centre,
+    eyeM: groundM + heightM,
+    cellM: rings[0].ring.cellM,
+    horizon: sweep.horizon(),
+    sightings: [],
+    basis,
+    lacksNames: false,
+  });
+  // Names would slow the first draft down, so they are read beside the far rings.
+  let startNames = () => {};
   const [around, named] = await Promise.all([
-    loadSurroundings(ports, centre, PANORAMA_REACH, partOf(job, 0, 0.6)),
-    loadPeaks(ports.tiles, centre, job.signal),
+    loadSurroundings(
+      ports,
+      centre,
+      PANORAMA_REACH,
+      partOf(job, 0, 0.9),
+      async soFar => {
+        const {rings, groundM} = soFar;
+        await sweep.addRing(rings.at(-1)!, groundM + heightM, {signal});
+        if (DRAFT_RINGS.includes(rings.length)) onDraft?.(ridgesOf(soFar));
+        if (rings.length === DRAFT_RINGS[0]) startNames();
+      },
+    ),
+    new Promise<void>(resolve => (startNames = resolve)).then(() =>
+      loadPeaks(ports.tiles, centre, signal),
+    ),
   ]);
-  const eyeM = around.groundM + heightM;
-  const horizon = await sweepHorizon(around, eyeM, partOf(job, 0.6, 0.95));
+  const ridges = ridgesOf(around);
+  const {eyeM, horizon} = ridges;
   const as = (kind: Landmark['kind']) => (peak: Peak) => ({...peak, kind});
   const landmarks = [
     ...[...named.peaks, ...SAMPLE_PEAKS].map(as('peak')),
@@ -63,7 +94,7 @@ export const buildPanorama = async (
     horizon,
     eyeM,
     landmarks,
-    partOf(job, 0.95, 1),
+    partOf(job, 0.9, 1),
   );
   const sightings = await settleCloseCalls(
     ports.elevation,
@@ -73,17 +104,13 @@ export const buildPanorama = async (
     job,
   );
   return {
-    centre,
-    eyeM,
-    cellM: around.rings[0].ring.cellM,
-    horizon,
+    ...ridges,
     sightings,
     underfoot: landmarks.find(
       landmark =>
         Math.abs(landmark.lat - centre.lat) < 0.01 &&
         distanceM(centre, landmark) < UNDERFOOT_M,
     ),
-    basis: around.basis,
     lacksNames: named.hasGaps,
   };
 };

@@ -5,6 +5,7 @@ import type {LatLon} from '@/model/geo/types';
 import type {Peak} from '@/model/landmarks/peaks';
 import {PANORAMA_REACH} from '@/model/panorama/horizon';
 import type {RecordStore} from '@/model/records/RecordStore';
+import type {ItemSummary} from '@/model/records/types';
 
 const MOST_POINTS = 200;
 
@@ -15,11 +16,16 @@ export const pointsAround = async (
   signal?: AbortSignal,
 ): Promise<Peak[]> => {
   const pace = createPacer({signal});
+  const folders = await records.list({kinds: ['folder']});
+  const folderById = new Map(folders.map(folder => [folder.id, folder]));
+  const isShown = ({isVisible, folderId}: ItemSummary): boolean => {
+    const folder = folderId === null ? undefined : folderById.get(folderId);
+    return isVisible && (!folder || isShown(folder));
+  };
   const near: {id: string; awayM: number}[] = [];
-  for (const {id, name, isVisible, bounds} of await records.list({
-    kinds: ['point'],
-  })) {
-    if (!name || !isVisible || !bounds) continue;
+  for (const point of await records.list({kinds: ['point']})) {
+    const {id, name, bounds} = point;
+    if (!name || !isShown(point) || !bounds) continue;
     const awayM = distanceM(centre, centreOf(bounds));
     if (awayM <= PANORAMA_REACH.radiusM) near.push({id, awayM});
     await pace();

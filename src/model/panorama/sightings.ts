@@ -12,6 +12,8 @@ export const UNDERFOOT_M = 100;
 const OWN_STEPS = 2;
 /** A stated height is believed up to this far above the cell that holds it. */
 const MOST_LIFT = {fixedM: 30, perCell: 0.5};
+/** Only the nearest few of the user's points may take a peak's room. */
+const POINTS_BEFORE_PEAKS = 8;
 const SKYLINE_DEG = 0.05;
 
 export type Landmark = Peak & {kind: 'peak' | 'point'};
@@ -83,5 +85,9 @@ export const sightLandmarks = async (
     const sighting = sight(around, horizon, eyeM, landmark);
     if (sighting) sightings.push(sighting);
   }
-  return sightings.sort((a, b) => b.weight - a.weight);
+  sightings.sort((a, b) => b.weight - a.weight);
+  const spare = new Set(
+    sightings.filter(({kind}) => kind === 'point').slice(POINTS_BEFORE_PEAKS),
+  );
+  return [...sightings.filter(one => !spare.has(one)), ...spare];
 };

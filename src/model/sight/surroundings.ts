@@ -57,44 +57,58 @@ export const groundAt = (
   return out[0];
 };
 
-/** Fills `out` with the ground's height at each step along a great circle. */
+/** Fills `out` with the ground's height at each of one ring's steps along a great circle. */
+export const readRingRay = (
+  centre: LatLon,
+  heights: RingHeights,
+  bearing: number,
+  out: Float32Array,
+) => {
+  const {innerM, steps, cellM} = heights.ring;
+  const from = innerM === 0 ? centre : travel(centre, bearing, innerM);
+  const to = travel(centre, bearing, innerM + steps * cellM);
+  readLine(heights, cellOf(heights, from), cellOf(heights, to), out);
+};
+
+/** The same for every step of the ray. */
 export const readRay = (
   {centre, rings}: Surroundings,
   bearing: number,
   out: Float32Array,
 ) => {
-  let from = centre;
   let first = 0;
   for (const heights of rings) {
-    const {innerM, steps, cellM} = heights.ring;
-    const to = travel(centre, bearing, innerM + steps * cellM);
-    readLine(
-      heights,
-      cellOf(heights, from),
-      cellOf(heights, to),
-      out.subarray(first, first + steps),
-    );
-    from = to;
+    const {steps} = heights.ring;
+    readRingRay(centre, heights, bearing, out.subarray(first, first + steps));
     first += steps;
   }
 };
 
+/** Reads the rings from the centre outward. `onRing` gets all that is read so far. */
 export const loadSurroundings = async (
   ports: SightPorts,
   centre: LatLon,
   reach: Reach,
   {signal, onProgress}: Job = {},
+  onRing?: (soFar: Surroundings) => Promise<void>,
 ): Promise<Surroundings> => {
   const plan = ringsAround(centre, reach);
   const log = createBasisLog();
   const rings: RingHeights[] = [];
-  let groundM = NaN;
+  const soFar = (): Surroundings => ({
+    centre,
+    groundM: groundAt(rings, centre, 0),
+    rings: [...rings],
+    awayM: stepDistances(plan.slice(0, rings.length)),
+    basis: log.basis(),
+  });
   for (const ring of plan) {
     rings.push(await loadRing(ports, centre, ring, log, signal));
-    groundM = groundAt(rings, centre, 0);
-    if (Number.isNaN(groundM)) throw new UserError('common.elevation_offline');
+    const around = soFar();
+    if (Number.isNaN(around.groundM))
+      throw new UserError('common.elevation_offline');
+    await onRing?.(around);
     onProgress?.(rings.length / plan.length);
   }
-  const awayM = stepDistances(plan);
-  return {centre, groundM, rings, awayM, basis: log.basis()};
+  return soFar();
 };

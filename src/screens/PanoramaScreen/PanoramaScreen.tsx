@@ -41,8 +41,8 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const nameOf = useName();
-  const work = usePanorama(spot);
-  const panorama = work.value;
+  const {work, draft} = usePanorama(spot);
+  const panorama = work.value ?? draft;
   const sky = useSky(spot.centre, time);
   const gaze = useGaze(spot.centre, panorama);
   const [isFull, setIsFull] = useState(false);
@@ -71,7 +71,11 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
         </>
       }>
       {panorama ? (
-        <Outlook panorama={panorama} sky={sky} gaze={gaze}>
+        <Outlook
+          panorama={panorama}
+          sky={sky}
+          gaze={gaze}
+          isDraft={!work.value}>
           <MapButton
             icon="fullscreen"
             label={t('tools.panorama.fill_screen')}

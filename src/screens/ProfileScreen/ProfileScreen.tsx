@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
+import {IconButton} from '@/components/buttons/IconButton';
 import {Figure} from '@/components/layout/Figure';
 import {MapDock} from '@/components/layout/MapDock';
 import {MapPanel} from '@/components/layout/MapPanel';
@@ -17,8 +18,8 @@ import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
 import {useDot} from '@/hooks/tools/useDot';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useUnits} from '@/hooks/useUnits';
-import type {LatLon} from '@/model/geo/types';
-import {readProfileAt, type Profile} from '@/model/sight/profile';
+import type {Pin} from '@/model/pins/types';
+import {readProfileAt} from '@/model/sight/profile';
 import {formatDistance, formatHeight} from '@/model/units/format';
 
 const TALL = 600;
@@ -27,11 +28,17 @@ export const ProfileScreen = () => {
   const {t} = useTranslation();
   const units = useUnits();
   const {height} = useWindowDimensions();
-  const [path, setPath] = useState<LatLon[]>([]);
+  const [path, setPath] = useState<readonly Pin[]>([]);
   const work = useProfile(path);
-  const profile = work.value;
-  const [cursor, setCursor] = useState<{profile: Profile; atM: number}>();
-  const atM = cursor?.profile === profile ? cursor?.atM : undefined;
+  const [showsBuildings, setShowsBuildings] = useState(true);
+  const hasBuildings = !!work.value?.roofs.length;
+  const profile = useMemo(
+    () =>
+      showsBuildings ? work.value : work.value && {...work.value, roofs: []},
+    [work.value, showsBuildings],
+  );
+  const [cursor, setCursor] = useState<{path: readonly Pin[]; atM: number}>();
+  const atM = cursor?.path === path ? cursor.atM : undefined;
   const reading = useMemo(
     () => profile && readProfileAt(profile, atM),
     [profile, atM],
@@ -43,14 +50,22 @@ export const ProfileScreen = () => {
   return (
     <Screen
       title={t('tools.profile.title')}
-      actions={<PathActions path={path} onChange={setPath} />}>
+      actions={
+        <>
+          {hasBuildings && (
+            <IconButton
+              icon="apartment"
+              label={t('tools.profile.buildings')}
+              isOn={showsBuildings}
+              onPress={() => setShowsBuildings(!showsBuildings)}
+            />
+          )}
+          <PathActions path={path} onChange={setPath} />
+        </>
+      }>
       {/* A tablet has room for a chart of the full width. */}
       <MapDock keepsPanelBelow={height >= TALL}>
-        <PathMap
-          path={path}
-          mark={mark}
-          onTap={place => setPath([...path, place])}
-        />
+        <PathMap pins={path} mark={mark} onChange={setPath} />
         <MapPanel>
           {path.length < 2 ? (
             <Banner
@@ -92,7 +107,7 @@ export const ProfileScreen = () => {
                   <ProfileChart
                     profile={profile}
                     cursorX={reading.alongM}
-                    onCursor={x => setCursor({profile, atM: x})}
+                    onCursor={x => setCursor({path, atM: x})}
                   />
                   <BasisNote {...profile} />
                 </>

@@ -13,7 +13,7 @@ import {PathMap} from '@/components/tools/PathMap';
 import {ResultArea} from '@/components/tools/ResultArea';
 import {useProfile} from '@/hooks/tools/useProfile';
 import {useUnits} from '@/hooks/useUnits';
-import type {LatLon} from '@/model/geo/types';
+import type {Pin} from '@/model/pins/types';
 import {EYE_HEIGHT_M, judgeSight} from '@/model/sight/lineOfSight';
 import {placeAlong} from '@/model/sight/transect';
 import {
@@ -29,7 +29,7 @@ const MODES = ['line', 'map'] as const;
 export const SightScreen = () => {
   const {t} = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('line');
-  const [tapped, setTapped] = useState<LatLon[]>([]);
+  const [tapped, setTapped] = useState<readonly Pin[]>([]);
   const eyeM = EYE_HEIGHT_M[useUnits()];
   const [fromM, setFromM] = useState<number | undefined>(eyeM);
   const [toM, setToM] = useState<number | undefined>(eyeM);
@@ -38,7 +38,8 @@ export const SightScreen = () => {
     [fromM, toM],
   );
   const isLine = mode === 'line';
-  const path = useMemo(() => tapped.slice(0, isLine ? 2 : 1), [tapped, isLine]);
+  const pinCount = isLine ? 2 : 1;
+  const path = useMemo(() => tapped.slice(0, pinCount), [tapped, pinCount]);
 
   const line = useProfile(path);
   const profile = line.value;
@@ -66,17 +67,16 @@ export const SightScreen = () => {
       title={t('tools.sight.title')}
       actions={<PathActions path={path} onChange={setTapped} />}>
       <PathMap
-        path={path}
+        pins={path}
         mark={mark}
         overlay={visibility.overlay}
         area={visibility.area}
-        onTap={place =>
-          setTapped(isLine && path[0] ? [path[0], place] : [place])
-        }
+        mostPins={pinCount}
+        onChange={setTapped}
       />
       <MapPanel>
         <ModeChoice modes={MODES} value={mode} onChange={setMode} />
-        {path.length < (isLine ? 2 : 1) ? (
+        {path.length < pinCount ? (
           <Banner
             tone="info"
             icon="touch-app"

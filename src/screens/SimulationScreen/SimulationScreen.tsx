@@ -7,7 +7,7 @@ import {ModeChoice} from '@/components/tools/ModeChoice';
 import {PathActions} from '@/components/tools/PathActions';
 import {PathMap} from '@/components/tools/PathMap';
 import {ShaderView} from '@/components/tools/ShaderView';
-import type {LatLon} from '@/model/geo/types';
+import type {Pin} from '@/model/pins/types';
 import type {Viewport} from '@/model/scene/types';
 import {DroneControls} from '@/screens/SimulationScreen/components/DroneControls';
 import {SeaLevelControls} from '@/screens/SimulationScreen/components/SeaLevelControls';
@@ -15,7 +15,7 @@ import {useDrone} from '@/screens/SimulationScreen/hooks/useDrone';
 import {useSeaLevel} from '@/screens/SimulationScreen/hooks/useSeaLevel';
 
 const MODES = ['sea', 'drone'] as const;
-const NO_PATH: LatLon[] = [];
+const NO_PATH: readonly Pin[] = [];
 
 export const SimulationScreen = () => {
   const {t} = useTranslation();
@@ -33,10 +33,10 @@ export const SimulationScreen = () => {
       title={t('tools.simulation.title')}
       actions={!isSea && <PathActions path={path} onChange={setTapped} />}>
       <PathMap
-        path={path}
+        pins={path}
         mark={drone.mark}
         overlay={isSea ? sea.overlay : drone.overlay}
-        onTap={isSea ? undefined : place => setTapped([...path, place])}
+        onChange={isSea ? undefined : setTapped}
         onSettle={setViewport}
         onPan={sea.endPreview}
         cover={<ShaderView picture={sea.preview} />}

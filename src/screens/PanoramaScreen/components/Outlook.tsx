@@ -24,12 +24,15 @@ const FIRST_SCALE = 2;
 type Props = {
   panorama: Panorama;
   sky: Sky;
-  gaze: Gaze; /** A MapButton for the foot, clear of the names on the skyline. */
+  gaze: Gaze;
+  /** The far ridges and the names are still to come. */
+  isDraft?: boolean;
+  /** A MapButton for the foot, clear of the names on the skyline. */
   children?: ReactNode;
 };
 
 /** The sky, the ridges in front of it, and the names over both. */
-export const Outlook = ({panorama, sky, gaze, children}: Props) => {
+export const Outlook = ({panorama, sky, gaze, isDraft, children}: Props) => {
   const {t} = useTranslation();
   const [size, setSize] = useState<{width: number; height: number}>();
   const [scale, setScale] = useState(FIRST_SCALE);
@@ -78,6 +81,13 @@ export const Outlook = ({panorama, sky, gaze, children}: Props) => {
       </MapCorner>
       <View style={styles.foot}>{children}</View>
       <View style={styles.notice}>
+        {isDraft && (
+          <Banner
+            tone="info"
+            icon="hourglass-empty"
+            message={t('tools.panorama.draft')}
+          />
+        )}
         {gaze.isFollowing && !gaze.isHeldUp && (
           <Banner tone="info" message={t('tools.panorama.hold_up')} />
         )}

@@ -6,11 +6,13 @@ import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
-import {AppMap} from '@/components/map/AppMap';
+import {PinMap} from '@/components/pins/PinMap';
 import {HeightField} from '@/components/tools/HeightField';
+import {Note} from '@/components/tools/Note';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
 import type {LatLon} from '@/model/geo/types';
+import type {Pin} from '@/model/pins/types';
 import {EYE_HEIGHT_M} from '@/model/sight/lineOfSight';
 import type {Spot} from '@/screens/PanoramaScreen/hooks/usePanorama';
 
@@ -19,7 +21,8 @@ type Props = {spot?: Spot; onChoose: (spot: Spot) => void};
 export const SpotPicker = ({spot, onChoose}: Props) => {
   const {t} = useTranslation();
   const fix = useAppSelector(state => state.position.fix);
-  const [middle, setMiddle] = useState(spot?.centre);
+  const [pins, setPins] = useState<readonly Pin[]>(spot ? [spot.centre] : []);
+  const pin = pins.at(0);
   const eyeM = EYE_HEIGHT_M[useUnits()];
   const [heightM, setHeightM] = useState<number | undefined>(
     spot?.heightM ?? eyeM,
@@ -31,8 +34,14 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
 
   return (
     <Screen hasMap title={t('tools.panorama.choose_spot')}>
-      <AppMap hasCentreCross start={spot?.centre} onSettle={setMiddle} />
+      <PinMap
+        start={spot?.centre}
+        pins={pins}
+        mostPins={1}
+        onChange={setPins}
+      />
       <MapPanel>
+        <Note>{t('tools.panorama.move_spot')}</Note>
         <View style={styles.row}>
           <HeightField
             label={t('tools.panorama.height')}
@@ -51,8 +60,8 @@ export const SpotPicker = ({spot, onChoose}: Props) => {
           <Button
             grows
             label={t('tools.panorama.from_centre')}
-            disabled={!middle || heightM === undefined}
-            onPress={() => choose(middle)}
+            disabled={!pin || heightM === undefined}
+            onPress={() => choose(pin)}
           />
         </ButtonRow>
       </MapPanel>

@@ -1,5 +1,6 @@
 import {useLayerStack} from '@/hooks/scene/useLayerStack';
 import {useTerrainOverlays} from '@/hooks/scene/useTerrainOverlays';
+import {useTripLines} from '@/hooks/scene/useTripLines';
 import {useLayers} from '@/hooks/useLayers';
 import {useAppSelector} from '@/hooks/useStore';
 import {useTask} from '@/hooks/useTask';
@@ -23,6 +24,7 @@ export const usePrinting = (sheet: MapSheet) => {
   const task = useTask<Doubt | undefined>();
   const {scene: layers, credits} = useLayerStack(sheet.viewport);
   const overlays = useTerrainOverlays(null);
+  const trip = useTripLines();
   const choice = useAppSelector(state => state.layers);
   const {maps} = resolveStack(choice, useLayers());
 
@@ -33,6 +35,7 @@ export const usePrinting = (sheet: MapSheet) => {
       const {name, bytes, coverage, lacking} = await makePrintout(
         sheet,
         scene,
+        trip,
         owed,
         job,
       );

@@ -20,7 +20,10 @@ import {elevation} from '@/runtime/elevation';
 const FIRST_CLEARANCE_M = {metric: 30, imperial: 100 * METRES_PER_FOOT};
 
 /** The path's first place is the take-off point. */
-export const useDrone = (path: LatLon[], viewport: Viewport | undefined) => {
+export const useDrone = (
+  path: readonly LatLon[],
+  viewport: Viewport | undefined,
+) => {
   const units = useUnits();
   const [clearanceM, setClearanceM] = useState<number | undefined>(
     FIRST_CLEARANCE_M[units],
