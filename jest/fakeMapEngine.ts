@@ -10,7 +10,13 @@ import type {Camera} from '@/model/scene/types';
 export const SCREEN = {width: 200, height: 200};
 
 type Source = {props: any; answers: Map<string, Uint8Array | null>};
-type Layer = {id: string; source?: string; type: string};
+type Layer = {
+  id: string;
+  source?: string;
+  type: string;
+  style?: any;
+  sourceLayerID?: string;
+};
 
 const demand = (holds: unknown, message: string) => {
   if (!holds) throw new Error(`Mapbox: ${message}`);
@@ -37,16 +43,22 @@ export class FakeMapEngine {
     this.glyphs = style.glyphs;
   }
 
-  /** What the screen has for a tile: the topmost raster source's file. */
-  shown = (tile: TileId) =>
+  /** What the screen has for a tile: the file of the topmost layer of a type. */
+  shown = (tile: TileId, type = 'raster') =>
     this.layers
+      .filter(layer => layer.type === type)
       .map(({source}) => this.sources.get(source!)?.answers.get(tileKey(tile)))
       .findLast(Boolean);
 
-  tilesInView = (maxZoom = 22) =>
+  tilesInView = (maxZoom = 22, isVector = false) =>
     tilesIn(
       viewportOf({...this.camera, pitch: 0}, SCREEN).bounds,
-      Math.min(maxZoom, Math.round(this.camera.zoom + 1)),
+      Math.min(
+        maxZoom,
+        isVector
+          ? Math.floor(this.camera.zoom)
+          : Math.round(this.camera.zoom + 1),
+      ),
     );
 
   move(change: Partial<Camera>, isGestureActive = true) {
@@ -70,6 +82,11 @@ export class FakeMapEngine {
     const indexOf = (id: string) => this.layers.findIndex(one => one.id === id);
     demand(indexOf(layer.id) < 0, `layer ${layer.id} exists`);
     demand(indexOf(belowId) >= 0, `no layer ${belowId}`);
+    const isVector = this.sources.get(layer.source!)?.props.type === 'vector';
+    demand(
+      !isVector || layer.sourceLayerID,
+      `${layer.id} needs a source layer`,
+    );
     this.layers.splice(indexOf(belowId), 0, layer);
     return () => void this.layers.splice(indexOf(layer.id), 1);
   }
@@ -82,8 +99,12 @@ export class FakeMapEngine {
   private render() {
     for (const {props, answers} of this.sources.values()) {
       if (!props.tileUrlTemplates) continue;
-      demand(props.tileSize === 256, 'tiles are 512 points unless told');
-      for (const tile of this.tilesInView(props.maxZoomLevel)) {
+      const isVector = props.type === 'vector';
+      demand(
+        isVector || props.tileSize === 256,
+        'tiles are 512 points unless told',
+      );
+      for (const tile of this.tilesInView(props.maxZoomLevel, isVector)) {
         const key = tileKey(tile);
         if (answers.has(key)) continue;
         const file = new File(

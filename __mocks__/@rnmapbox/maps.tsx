@@ -66,9 +66,19 @@ export const Camera = ({ref, defaultSettings}: any) => {
   return null;
 };
 
-const Source = ({children, ...props}: any) => {
+/** A native source is added to the style before its layers are. */
+const Attach = (props: any) => {
   useOnce(engine => engine.addSource(props));
-  return <SourceId value={props.id}>{children}</SourceId>;
+  return null;
+};
+
+const Source = ({children, ...props}: any) => {
+  return (
+    <SourceId value={props.id}>
+      <Attach {...props} />
+      {children}
+    </SourceId>
+  );
 };
 
 export {
@@ -76,6 +86,8 @@ export {
   Source as RasterSource,
   Source as ShapeSource,
 };
+
+export const VectorSource = (props: any) => <Source {...props} type="vector" />;
 
 export const Terrain = ({sourceID}: any) => {
   useOnce(engine => {
@@ -95,11 +107,13 @@ export const Images = ({images}: any) => {
 };
 
 const layerOf = (type: string) =>
-  function Layer({id, belowLayerID, style}: any) {
+  function Layer({id, belowLayerID, sourceLayerID, style}: any) {
     const source = useContext(SourceId);
     // The library's own check, which throws on a property that it lacks.
     transformStyle(style);
-    useOnce(engine => engine.addLayer({id, source, type}, belowLayerID));
+    useOnce(engine =>
+      engine.addLayer({id, source, sourceLayerID, type, style}, belowLayerID),
+    );
     return null;
   };
 

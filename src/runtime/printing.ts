@@ -68,11 +68,10 @@ const describeSheet = (sheet: MapSheet, hasGrid: boolean, date: string) => {
   ];
 };
 
-/** `layers` is the painted part of the map's scene, and `credits` its due. */
+/** `layers` is the painted part of the map's scene, and `credits` are owed for it and `trails`. */
 export const makePrintout = async (
   sheet: MapSheet,
-  layers: Scene,
-  trip: Scene,
+  {layers, trails, trip}: Record<'layers' | 'trails' | 'trip', Scene>,
   credits: string[],
   job: Job,
 ) => {
@@ -82,13 +81,16 @@ export const makePrintout = async (
     ...describeSheet(sheet, map.showsGrid, date),
     credits.join(' · '),
   ];
+  const [contourLabels, items] = await loadFeatures(sheet, job);
   const printed = await printSheet(
     sheet,
     {
       title: `${i18n.t('common.app_name')} ${formatScale(sheet.scale)}`,
       scene: composeScene([
         layers,
-        ...(await loadFeatures(sheet, job)),
+        contourLabels,
+        trails,
+        items,
         linesToPrint(trip),
       ]),
       hasGrid: map.showsGrid,

@@ -1,4 +1,5 @@
-import {catalogueLayer} from '@/model/layers/catalogue';
+import {config} from '@/config';
+import {catalogueLayer, TRAILS_ID} from '@/model/layers/catalogue';
 import {customMapId} from '@/model/layers/customLayer';
 import {createArrivals} from '@/model/tiles/arrivals';
 import {createTileSource} from '@/model/tiles/createTileSource';
@@ -26,7 +27,9 @@ const arrivals = createArrivals();
 
 export const tiles = createTileSource({
   store: tileStore,
-  services: createTileServices(createHosts(httpGet)),
+  services: createTileServices(createHosts(httpGet), {
+    [TRAILS_ID]: config.trailsUrl,
+  }),
   arrivals,
   isOnline: () => store.getState().status.isOnline,
   unavailable: {

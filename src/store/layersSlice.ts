@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {STANDARD_MAP_ID, TERRAIN_ID} from '@/model/layers/catalogue';
+import {TERRAIN_ID, TRAILS_ID} from '@/model/layers/catalogue';
 import type {LayerStack, Overlay} from '@/model/layers/types';
 
 const RECENT_COUNT = 12;
@@ -17,7 +17,7 @@ type LayersState = LayerStack & {
 
 const initialState: LayersState = {
   baseId: TERRAIN_ID,
-  terrainMapId: STANDARD_MAP_ID,
+  terrainMapId: TRAILS_ID,
   overlays: [],
   favouriteIds: [],
   recentIds: [],
@@ -42,17 +42,23 @@ export const layersSlice = createSlice({
   initialState,
   reducers: {
     chooseBase: (state, {payload: id}: PayloadAction<string>) => {
-      state.baseId = id;
+      // The trail map has no ground of its own.
+      if (id === TRAILS_ID) state.terrainMapId = id;
+      state.baseId = id === TRAILS_ID ? TERRAIN_ID : id;
       dropOverlay(state, id);
       noteUse(state, id);
     },
     combineTerrainWith: (state, {payload}: PayloadAction<string | null>) => {
       state.terrainMapId = payload;
+      if (payload === TRAILS_ID) dropOverlay(state, payload);
       noteUse(state, payload);
     },
     addOverlay: (state, {payload: id}: PayloadAction<string>) => {
       if (state.overlays.some(overlay => overlay.id === id)) return;
-      state.overlays.push({id, opacity: FIRST_OPACITY});
+      state.overlays.push({
+        id,
+        opacity: id === TRAILS_ID ? 100 : FIRST_OPACITY,
+      });
       noteUse(state, id);
     },
     removeOverlay: (state, {payload}: PayloadAction<string>) =>

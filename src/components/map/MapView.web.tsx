@@ -1,5 +1,3 @@
-import {PIN, pinImage} from '@/model/scene/pinImage';
-
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import {
@@ -21,9 +19,9 @@ import {
 import type {MapViewProps} from '@/components/map/types';
 import {applyScene} from '@/components/map/web/applyScene';
 import {
-  createPaintedTiles,
-  type PaintedTiles,
-} from '@/components/map/web/paintedTiles';
+  createServedTiles,
+  type ServedTiles,
+} from '@/components/map/web/servedTiles';
 import {watchGestures} from '@/components/map/web/watchGestures';
 import {EmptyState} from '@/components/messages/EmptyState';
 import {useLatest} from '@/hooks/useLatest';
@@ -31,6 +29,7 @@ import {MAX_PITCH, MAX_ZOOM, MIN_ZOOM} from '@/model/scene/camera';
 import {BLANK_STYLE} from '@/model/scene/style';
 import {EMPTY_SCENE, type Camera, type Scene} from '@/model/scene/types';
 import {onTilesMayHaveArrived} from '@/runtime/tiles';
+import {mapImages} from '@/services/mapEngine/mapImages';
 
 setWorkerUrl('/vendor/maplibre-gl-worker.js');
 // The paint queue orders the work; tiles that wait on the network must not
@@ -64,7 +63,7 @@ const EngineView = (props: MapViewProps & {onLost: () => void}) => {
   const container = useRef<HTMLDivElement>(null);
   const engine = useRef<Engine>(null);
   const applied = useRef<Scene>(EMPTY_SCENE);
-  const [tiles, setTiles] = useState<PaintedTiles | 'noWebGl'>();
+  const [tiles, setTiles] = useState<ServedTiles | 'noWebGl'>();
   const is3d = !!scene.terrain;
 
   useEffect(() => {
@@ -78,8 +77,8 @@ const EngineView = (props: MapViewProps & {onLost: () => void}) => {
     applied.current = EMPTY_SCENE;
     // Browser tests find the engine here.
     Object.assign(container.current!, {map});
-    const painted = createPaintedTiles(map);
-    const stopHealing = onTilesMayHaveArrived(painted.heal);
+    const served = createServedTiles(map);
+    const stopHealing = onTilesMayHaveArrived(served.heal);
     watchGestures(map, () => latest.current);
     map.once('webglcontextlost', () => {
       if (engine.current !== map) return;
@@ -87,17 +86,16 @@ const EngineView = (props: MapViewProps & {onLost: () => void}) => {
       latest.current.onLost();
     });
     map.once('style.load', () => {
-      const {rgba: data, ...pin} = pinImage();
-      map.addImage(
-        PIN.name,
-        {...pin, data},
-        {sdf: true, pixelRatio: PIN.scale},
-      );
-      setTiles(painted);
+      for (const {name, pixels, scale, isDistanceField} of mapImages()) {
+        const {width, height, rgba: data} = pixels;
+        const options = {sdf: isDistanceField, pixelRatio: scale};
+        map.addImage(name, {width, height, data}, options);
+      }
+      setTiles(served);
     });
     return () => {
       stopHealing();
-      painted.close();
+      served.close();
       engine.current = null;
       map.remove();
     };

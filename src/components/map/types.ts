@@ -1,5 +1,8 @@
 import type {ReactNode, Ref} from 'react';
 
+import type {Geometry} from 'geojson';
+
+import {wrapDegrees} from '@/model/geo/sphere';
 import type {Bounds, LatLon} from '@/model/geo/types';
 import type {Size} from '@/model/scene/camera';
 import type {Camera, Scene, Viewport} from '@/model/scene/types';
@@ -12,8 +15,20 @@ export type MapHandle = {
 
 export type MapPress = LatLon & {
   /** Of the features within a finger's width, topmost first. */
-  features: {layerId: string; properties: Record<string, unknown>}[];
+  features: {
+    layerId: string;
+    /** The vector tile's layer that holds it. */
+    sourceLayer?: string;
+    properties: Record<string, unknown>;
+    /** Where it stands, if it is a point. */
+    place?: LatLon;
+  }[];
 };
+
+export const pointOf = (geometry: Geometry): LatLon | undefined =>
+  geometry.type === 'Point'
+    ? {lat: geometry.coordinates[1], lon: wrapDegrees(geometry.coordinates[0])}
+    : undefined;
 
 export type AppMapProps = {
   ref?: Ref<MapHandle>;

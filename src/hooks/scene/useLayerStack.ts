@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {useTrails} from '@/hooks/scene/useTrails';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
 import {useTerrainLook} from '@/hooks/useTerrainLook';
 import {creditsFor} from '@/model/layers/credits';
@@ -11,14 +12,14 @@ import {tileSource} from '@/runtime/tiles';
 
 export type {Credit};
 
-/** The base and overlays, and the credits that this view owes. */
+/** The base and overlays, the trail map above them, and the credits that this view owes. */
 export const useLayerStack = (
   viewport: Viewport | null,
   is3d = false,
   hasPlainGround = false,
-): {scene: Scene; credits: Credit[]} => {
+): {scene: Scene; trails: Scene; credits: Credit[]} => {
   const look = useTerrainLook(viewport?.bearing, hasPlainGround);
-  const stack = useChosenLayers(is3d);
+  const stack = useChosenLayers(is3d, viewport);
   const {base, terrainMap, maps} = stack;
   const painter = useMemo(
     () => basePainter({base, terrainMap}, look),
@@ -32,5 +33,6 @@ export const useLayerStack = (
     () => (viewport ? creditsFor(viewport.bounds, maps, !base || is3d) : []),
     [viewport, maps, base, is3d],
   );
-  return {scene, credits};
+  const trails = useTrails(stack.trailOpacity);
+  return {scene, trails, credits};
 };

@@ -21,11 +21,11 @@ export const useMapScene = (
   viewport: Viewport | null,
   {is3d = false, hiddenItemId, hasPlainGround}: Options = {},
 ) => {
-  const {scene: layers, credits} = useLayerStack(
-    viewport,
-    is3d,
-    hasPlainGround,
-  );
+  const {
+    scene: layers,
+    trails,
+    credits,
+  } = useLayerStack(viewport, is3d, hasPlainGround);
   const overlays = useTerrainOverlays(viewport);
   const areas = useStoredAreas();
   const grid = useGrid(viewport);
@@ -35,8 +35,18 @@ export const useMapScene = (
   const items = useRecordFeatures(viewport, hiddenItemId);
   const trip = useTripLines();
   const scene = useMemo(
-    () => composeScene([layers, overlays, areas, grid, buildings, items, trip]),
-    [layers, overlays, areas, grid, buildings, items, trip],
+    () =>
+      composeScene([
+        layers,
+        overlays,
+        trails,
+        areas,
+        grid,
+        buildings,
+        items,
+        trip,
+      ]),
+    [layers, overlays, trails, areas, grid, buildings, items, trip],
   );
   return {scene, credits, isLoadingBuildings};
 };

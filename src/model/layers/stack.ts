@@ -1,3 +1,6 @@
+import {contains} from '@/model/geo/bounds';
+import type {LatLon} from '@/model/geo/types';
+import {catalogueLayer, TRAILS_ID} from '@/model/layers/catalogue';
 import {layerPainter} from '@/model/layers/layerPainter';
 import type {LayerStack, MapLayer} from '@/model/layers/types';
 import type {TilePainter} from '@/model/pictures/types';
@@ -17,13 +20,29 @@ export const resolveStack = (
     return is3d && !layer?.supports3d ? undefined : layer;
   };
   const base = find(choice.baseId);
-  const terrainMap = base ? undefined : find(choice.terrainMapId);
-  const overlays = choice.overlays.flatMap(({id, opacity}): ShownOverlay[] => {
+  const combined = base ? undefined : find(choice.terrainMapId);
+  const shown = choice.overlays.flatMap(({id, opacity}): ShownOverlay[] => {
     const layer = find(id);
     return layer && opacity > 0 ? [{layer, opacity}] : [];
   });
-  const maps = [base, terrainMap, ...overlays.map(({layer}) => layer)];
-  return {base, terrainMap, overlays, maps: maps.filter(map => !!map)};
+  const maps = new Set([base, combined, ...shown.map(({layer}) => layer)]);
+  // The trail map is no picture: the engine draws it over all of them.
+  const hasTrails = combined?.id === TRAILS_ID;
+  const trailOverlay = shown.find(({layer}) => layer.id === TRAILS_ID);
+  return {
+    base,
+    terrainMap: hasTrails ? undefined : combined,
+    overlays: shown.filter(overlay => overlay !== trailOverlay),
+    /** From 0, which hides the trail map, to 100. */
+    trailOpacity: hasTrails ? 100 : (trailOverlay?.opacity ?? 0),
+    maps: [...maps].filter(map => !!map),
+  };
+};
+
+/** Where a chosen national map ends, the trail map takes over. */
+export const terrainMapAt = (chosenId: string | null, place: LatLon) => {
+  const {hasTrails, bounds} = catalogueLayer(chosenId ?? '') ?? {};
+  return hasTrails && bounds && !contains(bounds, place) ? TRAILS_ID : chosenId;
 };
 
 export const stackScene = (

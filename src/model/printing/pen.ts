@@ -1,5 +1,9 @@
+import {svgPathToOperators} from 'pdf-lib/cjs/api/svgPath.js';
 import {
   beginText,
+  clip,
+  concatTransformationMatrix,
+  endPath,
   endText,
   LineJoinStyle,
   lineTo,
@@ -34,6 +38,9 @@ export type Ink = readonly [number, number, number, number];
 export const BLACK: Ink = [0, 0, 0, 1];
 
 type Stroke = {ink: Ink; width: number; dashes?: number[]; isRound?: boolean};
+
+/** The halo's width is in the outline's own units. */
+type Stamping = {scale: number; ink: Ink; halo: Stroke};
 
 export type Lettering = {
   size: number;
@@ -113,6 +120,32 @@ export const createPen = (page: PDFPage, typeface: Typeface) => {
       waiting.push(() => inked(ink));
       trace(rings);
       waiting.push(() => [
+        PDFOperator.of(PDFOperatorNames.FillEvenOdd),
+        popGraphicsState(),
+      ]);
+    },
+
+    /** Keeps what follows inside a ring, until `unclip`. */
+    clip: (ring: PagePoint[]) => {
+      waiting.push(() => [pushGraphicsState()]);
+      trace([ring]);
+      waiting.push(() => [clip(), endPath()]);
+    },
+    unclip: () => void waiting.push(() => [popGraphicsState()]),
+
+    /** An SVG outline with a halo, whose origin is at the point. */
+    stamp: (outline: string, {x, y}: PagePoint, how: Stamping) => {
+      const traced = () => [
+        concatTransformationMatrix(how.scale, 0, 0, -how.scale, x, y),
+        ...svgPathToOperators(outline),
+      ];
+      waiting.push(() => [
+        ...stroked(how.halo),
+        ...traced(),
+        PDFOperator.of(PDFOperatorNames.FillNonZeroAndStroke),
+        popGraphicsState(),
+        ...inked(how.ink),
+        ...traced(),
         PDFOperator.of(PDFOperatorNames.FillEvenOdd),
         popGraphicsState(),
       ]);

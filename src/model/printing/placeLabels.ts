@@ -1,4 +1,5 @@
 import type {Pen} from '@/model/printing/pen';
+import {signOf} from '@/model/printing/printSigns';
 import {
   isInFrame,
   type MapSheet,
@@ -15,6 +16,8 @@ const BASELINE_POINTS = 15;
 /** Bound the places tried along a line, and between two of its vertices. */
 const MOST_STEPS = 2000;
 const MOST_PARTS = 200;
+/** Tiles cut a way into many pieces, each of which bears its name. */
+const REPEAT_POINTS = 150;
 
 /** Where a label may go, best first: on a point, or along what shows of a line. */
 const spotsOf = ({role, points}: PagePath, sheet: MapSheet) => {
@@ -55,6 +58,11 @@ const spotsOf = ({role, points}: PagePath, sheet: MapSheet) => {
   return [along];
 };
 
+const spanOf = ({points}: PagePath) => {
+  const [from, to] = [points[0], points[points.length - 1]];
+  return Math.hypot(to.x - from.x, to.y - from.y);
+};
+
 const collide = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
   Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
@@ -67,7 +75,10 @@ export const labelPlacer = (pen: Pen, sheet: MapSheet) => {
     isInFrame(sheet, box, -box.halfHeight) &&
     !taken.some(other => collide(box, other));
 
-  return (paths: PagePath[], style: FeatureStyle) => {
+  const spotsByText = new Map<string, PagePoint[]>();
+
+  /** The user's own names are printed wherever they fit, and a tile's more sparingly. */
+  return (paths: PagePath[], style: FeatureStyle, isFromTile: boolean) => {
     // macOS writes a voiced kana as two characters, which the font sets apart.
     const text = `${style.value('text-field')}`
       .normalize()
@@ -75,7 +86,9 @@ export const labelPlacer = (pen: Pen, sheet: MapSheet) => {
       .trim();
     const size = style.length('text-size');
     const width = pen.widthOf(text, size);
-    const isHanging = style.value('text-anchor') === 'top';
+    const sign = signOf(pen, style);
+    const padding = isFromTile ? style.length('text-padding') : 0;
+    const isHanging = !!sign || style.value('text-anchor') === 'top';
     const drop =
       (style.value<number[]>('text-offset')[1] + (isHanging ? 0.6 : 0)) * size;
 
@@ -95,15 +108,40 @@ export const labelPlacer = (pen: Pen, sheet: MapSheet) => {
     };
 
     const boxes: (Box & Spot)[] = [];
-    for (const choices of paths.flatMap(path => spotsOf(path, sheet))) {
+    const signs: Box[] = [];
+    const namesakes = spotsByText.get(text) ?? [];
+    spotsByText.set(text, namesakes);
+    const isRepeat = ({x, y}: Spot) =>
+      isFromTile &&
+      !sign &&
+      namesakes.some(at => Math.hypot(at.x - x, at.y - y) < REPEAT_POINTS);
+    const named = paths.filter(
+      path => !isFromTile || path.role === 'points' || spanOf(path) > width,
+    );
+    for (const choices of named.flatMap(path => spotsOf(path, sheet))) {
+      const signBox = sign && {
+        ...choices[0],
+        halfWidth: sign.radius,
+        halfHeight: sign.radius,
+      };
+      if (signBox && !isFree(signBox)) continue;
       const box = choices
-        .filter(spot => text && isInFrame(sheet, spot))
+        .filter(spot => text && isInFrame(sheet, spot) && !isRepeat(spot))
         // Paper cannot be zoomed, so a crowded name also tries the other side.
         .flatMap(spot => [...boxAt(spot, drop), ...boxAt(spot, -drop)])
         .find(isFree);
       if (box) {
-        taken.push(box);
+        taken.push({
+          ...box,
+          halfWidth: box.halfWidth + padding,
+          halfHeight: box.halfHeight + padding,
+        });
         boxes.push(box);
+        namesakes.push(box);
+      }
+      if (signBox && (box || !text || style.value('text-optional'))) {
+        taken.push(signBox);
+        signs.push(signBox);
       }
     }
 
@@ -113,6 +151,7 @@ export const labelPlacer = (pen: Pen, sheet: MapSheet) => {
       width: 2 * style.length('text-halo-width'),
     };
     return () => {
+      for (const at of signs) sign?.draw(at);
       for (const {angle, ...at} of boxes) {
         pen.write(text, at, {size, angle, align: 0.5, ink, halo});
       }

@@ -14,8 +14,8 @@ import type {MapSheet} from '@/model/printing/sheet';
 import {drawTile} from '@/model/scene/drawTile';
 import type {PaintedSource, Scene} from '@/model/scene/types';
 
-/** The worst state of any tile on the page. */
-export type Coverage = PaintedTile['state'];
+/** The worst state of any picture on the page, or else a gap in the trail map. */
+export type Coverage = PaintedTile['state'] | 'noTrails';
 
 const TILE_PX = 512;
 const TILES_AT_ONCE = 4;

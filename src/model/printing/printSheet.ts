@@ -62,12 +62,14 @@ export const printSheet = async (
     clip(),
     endPath(),
   );
-  const coverage = await printPictures(page, sheet, scene, drawing, job);
+  const ofPictures = await printPictures(page, sheet, scene, drawing, job);
   await pace();
   const grid = hasGrid ? gridOf(sheet) : [];
   printGridLines(pen, grid);
   await pace();
-  await printFeatures(pen, sheet, scene, job);
+  const hasAllTiles = await printFeatures(pen, sheet, scene, job);
+  const coverage: Coverage =
+    hasAllTiles || ofPictures !== 'complete' ? ofPictures : 'noTrails';
   await pen.flush(pace);
   page.pushOperators(popGraphicsState());
 

@@ -6,13 +6,17 @@ import {
   type StylePropertyExpression,
   type StylePropertySpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type {Feature} from 'geojson';
 
 import type {Ink} from '@/model/printing/pen';
 import type {SceneLayer} from '@/model/scene/types';
 
 /** The page points that one screen point of a line, dot or label takes. */
-const STYLE_POINT = 0.6;
+export const STYLE_POINT = 0.6;
+
+export type StyledFeature = {
+  form: 'Point' | 'LineString' | 'Polygon';
+  properties: Record<string, unknown>;
+};
 
 const SPECIFICATIONS = latest as unknown as Record<
   string,
@@ -38,11 +42,8 @@ export const styleReader = (layer: SceneLayer, zoom: number) => {
     return expression;
   };
 
-  return ({geometry, properties}: Feature) => {
-    const feature = {
-      type: geometry.type.replace('Multi', '') as 'Point',
-      properties: properties ?? {},
-    };
+  return ({form, properties}: StyledFeature) => {
+    const feature = {type: form, properties};
     if (!filter({zoom}, feature)) return undefined;
     const value = <Value>(name: string): Value =>
       expressionOf(name).evaluate({zoom}, feature);

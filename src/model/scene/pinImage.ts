@@ -1,6 +1,6 @@
 import type {Pixels} from '@/model/pictures/types';
 
-/** The one icon that scenes may name. `scale` is its pixels to a screen point. */
+/** The teardrop's image. `scale` is its pixels to a screen point. */
 export const PIN = {name: 'pin', scale: 2};
 
 // In screen points. The margin holds the halo.

@@ -5,10 +5,10 @@ import type {
 
 import {TILE_CELLS} from '@/model/geo/mercator';
 import type {
-  PaintedSource,
   Scene,
   SceneLayer,
   SceneSource,
+  TiledSource,
 } from '@/model/scene/types';
 
 /** What shows until a tile is drawn. */
@@ -39,11 +39,15 @@ export const composeScene = (parts: (Scene | undefined)[]): Scene => ({
   terrain: parts.findLast(part => part?.terrain)?.terrain,
 });
 
-/** The tiles that an engine may ask a painter for. */
-export const tileRangeOf = ({painter: {minZoom, maxZoom}}: PaintedSource) => ({
-  tileSize: TILE_CELLS,
-  minzoom: minZoom,
-  maxzoom: maxZoom,
+/** What gives a source its tiles. Another `id` means other tiles. */
+export const makerOf = (source: TiledSource) =>
+  source.type === 'vector' ? source : source.painter;
+
+/** The tiles that an engine may ask a source for. */
+export const tileRangeOf = (source: TiledSource) => ({
+  ...(source.type !== 'vector' && {tileSize: TILE_CELLS}),
+  minzoom: makerOf(source).minZoom,
+  maxzoom: makerOf(source).maxZoom,
 });
 
 export const specificationOf = (

@@ -8,7 +8,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import type {FeatureCollection} from 'geojson';
 
-import type {Bounds, LatLon} from '@/model/geo/types';
+import type {Bounds, LatLon, TileId} from '@/model/geo/types';
 import type {TilePainter} from '@/model/pictures/types';
 
 /** `data` is sent to the engine again only when its identity changes. */
@@ -22,7 +22,22 @@ export type PaintedSource = {
   isViewOnly?: boolean;
 };
 
-export type SceneSource = FeatureSource | PaintedSource;
+/** Mapbox Vector Tiles, which the engine draws. One `id` always gives the same tiles. */
+export type VectorSource = {
+  type: 'vector';
+  id: string;
+  minZoom: number;
+  maxZoom: number;
+  /** An incomplete tile is read again when more may be had, unless `isPatient` waits. */
+  read(
+    tile: TileId,
+    options?: {signal?: AbortSignal; isPatient?: boolean},
+  ): Promise<{bytes: Uint8Array; isComplete: boolean}>;
+};
+
+export type TiledSource = PaintedSource | VectorSource;
+
+export type SceneSource = FeatureSource | TiledSource;
 
 export type SceneLayer =
   | CircleLayerSpecification

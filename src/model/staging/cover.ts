@@ -10,7 +10,8 @@ import {
   type WorldPoint,
 } from '@/model/scene/camera';
 import {tileZoomOf} from '@/model/scene/rasterScene';
-import type {Camera, PaintedSource} from '@/model/scene/types';
+import {makerOf} from '@/model/scene/style';
+import type {Camera, TiledSource} from '@/model/scene/types';
 
 type View = Camera & Size;
 
@@ -62,7 +63,11 @@ const levelTiles = (view: View, z: number, margin: number) => {
 };
 
 /** Rings that grow coarser from the eye out to the horizon. */
-const tiltedTiles = (view: View, finest: number) => {
+const tiltedTiles = (
+  view: View,
+  finest: number,
+  zoomOf: (zoom: number) => number,
+) => {
   const reach = EYE_DISTANCE * view.height;
   const tilt = view.pitch * RADIANS;
   const [eyeX, eyeY] = groundAt(view, 0, -reach * Math.sin(tilt));
@@ -85,22 +90,28 @@ const tiltedTiles = (view: View, finest: number) => {
       Math.max(0, Math.abs(eye * 2 ** z - cell - 0.5) - 0.5) / 2 ** z;
     const away = Math.hypot(gap(eyeX, x), gap(eyeY, y)) * worldSize(view.zoom);
     const range = Math.hypot(away, reach * Math.cos(tilt));
-    return (
-      z < Math.min(finest, tileZoomOf(view.zoom - Math.log2(range / reach)))
-    );
+    return z < Math.min(finest, zoomOf(view.zoom - Math.log2(range / reach)));
   });
 };
 
 /** The files that must exist for a view, since the engine never asks twice. */
-export const coverOf = (view: View, source: PaintedSource): StagedTile[] => {
-  const {minZoom, maxZoom} = source.painter;
-  const z = Math.min(maxZoom, tileZoomOf(view.zoom));
+export const coverOf = (view: View, source: TiledSource): StagedTile[] => {
+  const {minZoom, maxZoom} = makerOf(source);
+  // Vector tiles are twice as wide as pictures, and are never shown reduced.
+  const zoomOf = source.type === 'vector' ? Math.floor : tileZoomOf;
+  const z = Math.min(maxZoom, zoomOf(view.zoom));
   const batches: TileId[][] = [];
   if (view.pitch > 0 || source.type === 'raster-dem') {
-    const tiles = tiltedTiles(view, Math.min(maxZoom, z + 1));
+    const tiles = tiltedTiles(view, Math.min(maxZoom, z + 1), zoomOf);
     for (let level = z - 6; level <= z + 1; level++) {
       batches.push(tiles.filter(tile => tile.z === level));
     }
+  } else if (source.type === 'vector') {
+    batches.push(
+      levelTiles(view, z, 0),
+      levelTiles(view, z, MARGIN),
+      levelTiles(view, z - 2, MARGIN),
+    );
   } else if (source.isViewOnly) {
     batches.push(levelTiles(view, z, 0));
   } else {

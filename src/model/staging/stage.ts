@@ -1,16 +1,21 @@
 import {tileKey} from '@/model/geo/mercator';
+import type {TileId} from '@/model/geo/types';
 import type {Drawing, Picture} from '@/model/pictures/types';
 import {drawTile} from '@/model/scene/drawTile';
 import {BARE_HATCH} from '@/model/scene/hatch';
 import type {PaintQueue} from '@/model/scene/paintQueue';
-import type {PaintedSource} from '@/model/scene/types';
+import type {TiledSource} from '@/model/scene/types';
 import type {StagedTile} from '@/model/staging/cover';
 
 /** Files kept beyond those that the view wants, for panning back. */
 export const SPARE_FILES = 200;
 
 /** The engines tell PNG from JPEG by content, so one template serves both. */
-export const STAGED_PATH = '{z}/{x}/{y}.png';
+const extensionOf = ({type}: TiledSource) =>
+  type === 'vector' ? 'pbf' : 'png';
+
+export const stagedPathOf = (source: TiledSource) =>
+  `{z}/{x}/{y}.${extensionOf(source)}`;
 
 export type StagePorts = {
   files: {
@@ -23,45 +28,59 @@ export type StagePorts = {
   onError: (error: unknown) => void;
 };
 
-/** Keeps one painter's tiles as files in `folder`; `onWrite` follows each. */
+/** Keeps one source's tiles as files in `folder`; `onWrite` follows each. */
 export const createStage = (
   {files, drawing, queue, scale, onError}: StagePorts,
-  source: PaintedSource,
+  source: TiledSource,
   folder: string,
   onWrite: (isLast: boolean) => void,
 ) => {
   /** Least recently wanted first. `stale` files are drawn again when wanted. */
   const written = new Map<string, 'complete' | 'partial' | 'stale'>();
-  const hatchedKeys = new Set<string>();
+  /** What each file that stands in for a missing tile holds. */
+  const gaps = new Map<string, string | undefined>();
   const underWay = new Map<string, AbortController>();
   const writes = new Set<Promise<unknown>>();
   let wanted: StagedTile[] = [];
   let arrivals = 0;
 
-  const pathOf = (key: string) => `${folder}/${key}.png`;
+  const pathOf = (key: string) => `${folder}/${key}.${extensionOf(source)}`;
 
   const encode = async (picture: Picture, isOpaque: boolean) =>
     picture.kind === 'encoded'
       ? picture.bytes
       : drawing.toFile(picture, isOpaque ? 'jpeg' : 'png');
 
-  /** Tells whether the file changed. */
+  /** Tells whether the file changed. With a weak signal gaps are retried for hours, on battery. */
+  const save = async (
+    key: string,
+    gap: string | undefined,
+    bytesOf: () => Promise<Uint8Array>,
+  ) => {
+    if (gap && gaps.get(key) === gap) return false;
+    await files.write(pathOf(key), await bytesOf());
+    gaps.set(key, gap);
+    return true;
+  };
+
+  const make = async (tile: TileId, signal: AbortSignal) => {
+    const key = tileKey(tile);
+    if (source.type !== 'vector') {
+      return drawTile(source, tile, {scale, signal}, (picture, isOpaque) =>
+        save(key, picture === BARE_HATCH ? 'hatch' : undefined, () =>
+          encode(picture, isOpaque),
+        ),
+      );
+    }
+    const {bytes, isComplete} = await source.read(tile, {signal});
+    const gap = isComplete ? undefined : `${bytes.length} bytes`;
+    return {drawn: await save(key, gap, async () => bytes), isComplete};
+  };
+
   const write = async ({tile}: StagedTile, signal: AbortSignal) => {
     const key = tileKey(tile);
     const arrivalsBefore = arrivals;
-    const {drawn: isChanged, isComplete} = await drawTile(
-      source,
-      tile,
-      {scale, signal},
-      async (picture, isOpaque) => {
-        // With a weak signal this is retried for hours, on battery.
-        if (picture === BARE_HATCH && hatchedKeys.has(key)) return false;
-        await files.write(pathOf(key), await encode(picture, isOpaque));
-        if (picture === BARE_HATCH) hatchedKeys.add(key);
-        else hatchedKeys.delete(key);
-        return true;
-      },
-    );
+    const {drawn: isChanged, isComplete} = await make(tile, signal);
     const unfinished = arrivals === arrivalsBefore ? 'partial' : 'stale';
     written.set(key, isComplete ? 'complete' : unfinished);
     return isChanged;
@@ -103,7 +122,7 @@ export const createStage = (
       if (written.size + underWay.size <= keys.size + SPARE_FILES) break;
       if (keys.has(key)) continue;
       written.delete(key);
-      hatchedKeys.delete(key);
+      gaps.delete(key);
       files.remove(pathOf(key)).catch(onError);
     }
   };

@@ -1,5 +1,6 @@
 import type {Size} from '@/model/scene/camera';
-import type {Camera, PaintedSource} from '@/model/scene/types';
+import {makerOf} from '@/model/scene/style';
+import type {Camera, TiledSource} from '@/model/scene/types';
 import {coverOf} from '@/model/staging/cover';
 import {createStage, type Stage, type StagePorts} from '@/model/staging/stage';
 
@@ -12,7 +13,7 @@ const SETTLE_MS = 1_000;
 export const STAGED_FOLDER = 'views';
 
 /** One mounting of a folder. Its id is never used again. */
-export type Mount = {id: string; folder: string; source: PaintedSource};
+export type Mount = {id: string; folder: string; source: TiledSource};
 
 let serial = 0;
 
@@ -65,7 +66,7 @@ export const createStagedSource = (
     settling = setTimeout(settle, SETTLE_MS);
   };
 
-  const open = (source: PaintedSource) => {
+  const open = (source: TiledSource) => {
     current?.want([]);
     cancelRemount();
     const folder = `${STAGED_FOLDER}/${++serial}`;
@@ -81,9 +82,10 @@ export const createStagedSource = (
 
   return {
     /** With no view, as in the background, nothing is drawn. */
-    show: (source: PaintedSource, view: (Camera & Size) | null) => {
-      if (current?.source.painter.id !== source.painter.id)
+    show: (source: TiledSource, view: (Camera & Size) | null) => {
+      if (!current || makerOf(current.source).id !== makerOf(source).id) {
         current = open(source);
+      }
       current.want(view ? coverOf(view, source) : []);
     },
     heal: () => current?.heal(),

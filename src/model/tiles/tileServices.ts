@@ -26,7 +26,13 @@ const templateIn = (document: Uint8Array) => {
 };
 
 /** Asks a set's service for a tile, and believes only what is plainly an answer. */
-export const createTileServices = (hosts: Hosts) => {
+export const createTileServices = (
+  hosts: Hosts,
+  /** By set id, for a publisher that hosts a set's tiles itself. */
+  ownTileJsonUrls: Record<string, string | undefined> = {},
+) => {
+  const tileJsonOf = (set: TileSet) =>
+    ownTileJsonUrls[set.id] ?? set.tileJsonUrl;
   const templates = new Map<
     string,
     {askedAt: number; template: Promise<string | undefined>}
@@ -41,8 +47,9 @@ export const createTileServices = (hosts: Hosts) => {
     return template;
   };
 
-  const templateOf = ({tileJsonUrl: url, tileUrlTemplate}: TileSet) => {
-    if (!url) return tileUrlTemplate;
+  const templateOf = (set: TileSet) => {
+    const url = tileJsonOf(set);
+    if (!url) return set.tileUrlTemplate;
     if (Date.now() - (templates.get(url)?.askedAt ?? 0) > TEMPLATE_LIFE_MS) {
       templates.set(url, {askedAt: Date.now(), template: fetchTemplate(url)});
     }
@@ -85,7 +92,7 @@ export const createTileServices = (hosts: Hosts) => {
   return {
     ask,
     silenceMs: (set: TileSet) =>
-      hosts.silenceMs(set.tileJsonUrl ?? set.tileUrlTemplate),
+      hosts.silenceMs(tileJsonOf(set) ?? set.tileUrlTemplate),
   };
 };
 

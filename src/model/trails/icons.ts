@@ -1,6 +1,13 @@
 /** Every outline is drawn in a square of this side, and filled even-odd. */
 export const ICON_SIDE = 16;
 
+/** The white rim of a sign on the map, in the same units. */
+export const SIGN_HALO = 1.2;
+
+/** With an icon's name, these name its image: on the map, and in a pin's head. */
+export const SIGN_PREFIX = 'sign-';
+export const BADGE_PREFIX = 'badge-';
+
 const INK = '#22262B';
 const RED = '#B3202A';
 const BLUE = '#1463AC';

@@ -10,10 +10,10 @@ import {
   engineLayerId,
 } from '@/components/map/phone/engineLayers';
 import {FeatureLayers} from '@/components/map/phone/FeatureLayers';
-import {PinImage} from '@/components/map/phone/PinImage';
+import {StagedImages} from '@/components/map/phone/StagedImages';
 import {StagedLayers, type Staging} from '@/components/map/phone/StagedLayers';
 import {pictureScale} from '@/components/map/pictureScale';
-import {PRESS_REACH, type MapViewProps} from '@/components/map/types';
+import {pointOf, PRESS_REACH, type MapViewProps} from '@/components/map/types';
 import {useLatest} from '@/hooks/useLatest';
 import {wrapDegrees} from '@/model/geo/sphere';
 import {isPan, MAX_PITCH, MAX_ZOOM, MIN_ZOOM} from '@/model/scene/camera';
@@ -41,6 +41,7 @@ const stopOf = ({lat, lon, zoom, bearing, pitch}: Partial<Camera>) => ({
 
 const createStaging = (): Staging => ({
   events: createNanoEvents(),
+  layerPrefixes: new Map(),
   ports: {
     files: stagingFiles,
     drawing,
@@ -105,15 +106,20 @@ export const EngineView = (props: MapViewProps & {stagingUri: string}) => {
     // A feature does not say which layer it was found in.
     for (const one of [...placed].reverse()) {
       if (!props.pressableLayerIds?.includes(one.layer.id)) continue;
+      const {source, 'source-layer': sourceLayer} = one.layer;
+      const prefix = sourceLayer ? staging.layerPrefixes.get(source) : '';
+      if (prefix === undefined) continue;
       const found = await map.current?.queryRenderedFeaturesInRect(
         [y - PRESS_REACH, x - PRESS_REACH, y + PRESS_REACH, x + PRESS_REACH],
         [],
-        [engineLayerId(one)],
+        [prefix + engineLayerId(one)],
       );
       for (const feature of found?.features ?? []) {
         features.push({
           layerId: one.layer.id,
+          sourceLayer,
           properties: feature.properties ?? {},
+          place: pointOf(feature.geometry),
         });
       }
     }
@@ -144,7 +150,7 @@ export const EngineView = (props: MapViewProps & {stagingUri: string}) => {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
-      <PinImage />
+      <StagedImages />
       {Object.entries(scene.sources).map(([id, source]) => {
         const layers = placed.filter(({layer}) => layer.source === id);
         return source.type === 'geojson' ? (
@@ -152,7 +158,7 @@ export const EngineView = (props: MapViewProps & {stagingUri: string}) => {
         ) : (
           <StagedLayers
             key={id}
-            {...{staging, stagingUri, source, view, layers}}
+            {...{id, staging, stagingUri, source, view, layers}}
             exaggeration={scene.terrain?.exaggeration}
           />
         );

@@ -1,6 +1,11 @@
 import {Fragment, useEffect, useState} from 'react';
 
-import {RasterDemSource, RasterSource, Terrain} from '@rnmapbox/maps';
+import {
+  RasterDemSource,
+  RasterSource,
+  Terrain,
+  VectorSource,
+} from '@rnmapbox/maps';
 import type {Emitter} from 'nanoevents';
 
 import {
@@ -9,8 +14,8 @@ import {
 } from '@/components/map/phone/engineLayers';
 import type {Size} from '@/model/scene/camera';
 import {tileRangeOf} from '@/model/scene/style';
-import type {Camera, PaintedSource} from '@/model/scene/types';
-import {STAGED_PATH, type StagePorts} from '@/model/staging/stage';
+import type {Camera, TiledSource} from '@/model/scene/types';
+import {stagedPathOf, type StagePorts} from '@/model/staging/stage';
 import {createStagedSource, type Mount} from '@/model/staging/stagedSource';
 import {onTilesMayHaveArrived} from '@/runtime/tiles';
 
@@ -18,12 +23,15 @@ import {onTilesMayHaveArrived} from '@/runtime/tiles';
 export type Staging = {
   ports: StagePorts;
   events: Emitter<{idle: () => void}>;
+  /** What begins the ids of each source's topmost layers, by the source's id. */
+  layerPrefixes: Map<string, string>;
 };
 
 type Props = {
+  id: string;
   staging: Staging;
   stagingUri: string;
-  source: PaintedSource;
+  source: TiledSource;
   view: (Camera & Size) | null;
   layers: PlacedLayer[];
   exaggeration?: number;
@@ -37,7 +45,7 @@ const withoutFade = ({layer, depth}: PlacedLayer) =>
   }) as PlacedLayer;
 
 export const StagedLayers = (props: Props) => {
-  const {staging, stagingUri, source, view, layers, exaggeration} = props;
+  const {id, staging, stagingUri, source, view, layers, exaggeration} = props;
   const [mounts, setMounts] = useState<Mount[]>([]);
   const [staged] = useState(() => createStagedSource(staging.ports, setMounts));
 
@@ -52,25 +60,39 @@ export const StagedLayers = (props: Props) => {
 
   useEffect(() => staged.show(source, view), [staged, source, view]);
 
+  useEffect(() => {
+    if (mounts.length === 0) return;
+    staging.layerPrefixes.set(id, `${mounts[mounts.length - 1].id}/`);
+    return () => void staging.layerPrefixes.delete(id);
+  }, [staging, id, mounts]);
+
   return mounts.map((mount, index) => {
     const {tileSize, minzoom, maxzoom} = tileRangeOf(mount.source);
     const tiles = {
       id: mount.id,
-      tileUrlTemplates: [`${stagingUri}/${mount.folder}/${STAGED_PATH}`],
-      tileSize,
+      tileUrlTemplates: [
+        `${stagingUri}/${mount.folder}/${stagedPathOf(mount.source)}`,
+      ],
       minZoomLevel: minzoom,
       maxZoomLevel: maxzoom,
     };
+    if (source.type === 'vector') {
+      return (
+        <VectorSource key={mount.id} {...tiles}>
+          {layerElements(layers, `${mount.id}/`)}
+        </VectorSource>
+      );
+    }
     if (source.type === 'raster') {
       return (
-        <RasterSource key={mount.id} {...tiles}>
+        <RasterSource key={mount.id} {...tiles} tileSize={tileSize}>
           {layerElements(layers.map(withoutFade), `${mount.id}/`)}
         </RasterSource>
       );
     }
     return (
       <Fragment key={mount.id}>
-        <RasterDemSource {...tiles} />
+        <RasterDemSource {...tiles} tileSize={tileSize} />
         {index === mounts.length - 1 && (
           <Terrain
             key={String(exaggeration)}

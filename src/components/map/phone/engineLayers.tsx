@@ -70,6 +70,7 @@ export const layerElements = (layers: PlacedLayer[], idPrefix = '') =>
       <Layer
         key={id}
         id={id}
+        sourceLayerID={placed.layer['source-layer']}
         belowLayerID={anchorId(placed.depth)}
         filter={filter}
         minZoomLevel={minzoom}

@@ -6,8 +6,8 @@ import type {
   SourceSpecification,
 } from 'maplibre-gl';
 
-import type {PaintedTiles} from '@/components/map/web/paintedTiles';
-import {specificationOf, tileRangeOf} from '@/model/scene/style';
+import type {ServedTiles} from '@/components/map/web/servedTiles';
+import {makerOf, specificationOf, tileRangeOf} from '@/model/scene/style';
 import type {Scene, SceneLayer, SceneSource} from '@/model/scene/types';
 
 const isEqual = (a: unknown, b: unknown) =>
@@ -19,7 +19,7 @@ const fixedPartOf = (source?: SceneSource) =>
 
 const applySource = (
   engine: Engine,
-  tiles: PaintedTiles,
+  tiles: ServedTiles,
   id: string,
   source: SceneSource,
   old?: SceneSource,
@@ -30,7 +30,7 @@ const applySource = (
   } else if (source.type === 'geojson') {
     if (old.type === 'geojson' && old.data === source.data) return;
     void engine.getSource<GeoJSONSource>(id)?.setData(source.data);
-  } else if (old.type === 'geojson' || old.painter.id !== source.painter.id) {
+  } else if (old.type === 'geojson' || makerOf(old).id !== makerOf(source).id) {
     // Each old tile stays on screen until its successor is drawn.
     engine.getSource<RasterTileSource>(id)?.setTiles([tiles.serve(id, source)]);
   }
@@ -39,7 +39,7 @@ const applySource = (
 /** Changes only what differs, where the engine's own diff would copy all data. */
 export const applyScene = (
   engine: Engine,
-  tiles: PaintedTiles,
+  tiles: ServedTiles,
   before: Scene,
   after: Scene,
 ) => {

@@ -1,6 +1,6 @@
 import type {Map as Engine, LngLat} from 'maplibre-gl';
 
-import {PRESS_REACH, type MapViewProps} from '@/components/map/types';
+import {pointOf, PRESS_REACH, type MapViewProps} from '@/components/map/types';
 import type {Camera} from '@/model/scene/types';
 
 const LONG_PRESS_MS = 500;
@@ -68,9 +68,11 @@ export const watchGestures = (engine: Engine, props: () => MapViewProps) => {
     );
     props().onPress?.({
       ...placeOf(lngLat),
-      features: found.map(({layer, properties}) => ({
+      features: found.map(({layer, sourceLayer, properties, geometry}) => ({
         layerId: layer.id,
+        sourceLayer,
         properties,
+        place: pointOf(geometry),
       })),
     });
   });

@@ -22,7 +22,7 @@ type Doubt = {
 
 export const usePrinting = (sheet: MapSheet) => {
   const task = useTask<Doubt | undefined>();
-  const {scene: layers, credits} = useLayerStack(sheet.viewport);
+  const {scene: layers, trails, credits} = useLayerStack(sheet.viewport);
   const overlays = useTerrainOverlays(null);
   const trip = useTripLines();
   const choice = useAppSelector(state => state.layers);
@@ -34,8 +34,7 @@ export const usePrinting = (sheet: MapSheet) => {
       const owed = [...credits.map(({text}) => text), ...(scene.credits ?? [])];
       const {name, bytes, coverage, lacking} = await makePrintout(
         sheet,
-        scene,
-        trip,
+        {layers: scene, trails, trip},
         owed,
         job,
       );

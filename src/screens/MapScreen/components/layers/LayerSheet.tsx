@@ -13,19 +13,23 @@ import {Banner} from '@/components/messages/Banner';
 import {TerrainControls} from '@/components/terrain/TerrainControls';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
 import {useLayers} from '@/hooks/useLayers';
+import {useAppSelector} from '@/hooks/useStore';
 import type {MapLayer} from '@/model/layers/types';
 import {
   LayerChooser,
   type Slot,
 } from '@/screens/MapScreen/components/layers/LayerChooser';
 import {OverlayList} from '@/screens/MapScreen/components/layers/OverlayList';
+import {TrailsOrStandardMap} from '@/screens/MapScreen/components/layers/TrailsOrStandardMap';
 import {colors} from '@/theme';
 
 const OpenLayerSheet = ({onClose}: Pick<Closable, 'onClose'>) => {
   const {t} = useTranslation();
   const layers = useLayers();
   const marksOf = useLayerMarks();
-  const {base, terrainMap, maps} = useChosenLayers();
+  const {base, maps} = useChosenLayers();
+  const terrainMapId = useAppSelector(state => state.layers.terrainMapId);
+  const terrainMap = layers.get(terrainMapId ?? '');
   const [slot, setSlot] = useState<Slot | null>(null);
 
   if (slot) {
@@ -65,6 +69,7 @@ const OpenLayerSheet = ({onClose}: Pick<Closable, 'onClose'>) => {
       <View>
         {slotRow('base', 'map', [baseName, marksOf(base)], base)}
         {!base && slotRow('combine', 'join-inner', terrainMapWords, terrainMap)}
+        {!base && <TrailsOrStandardMap />}
         {slotRow('add_overlay', 'library-add')}
         <OverlayList layers={layers} marksOf={marksOf} />
       </View>
