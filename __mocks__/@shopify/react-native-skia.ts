@@ -7,8 +7,11 @@ import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
 /** Real Skia on the CPU, with the phone binding's own ways added. */
 export const Skia = {} as typeof RealSkia;
 
-export const AlphaType = {Opaque: 1};
+export const AlphaType = {Opaque: 1, Unpremul: 3};
 export const ColorType = {RGBA_8888: 4};
+export const FillType = {EvenOdd: 1};
+export const PaintStyle = {Stroke: 1};
+export const StrokeJoin = {Round: 1};
 export const FilterMode = {Nearest: 0};
 export const MipmapMode = {None: 0};
 export const TileMode = {Clamp: 0};
