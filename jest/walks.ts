@@ -1,3 +1,5 @@
+import alea from 'alea';
+
 import {METRES_PER_DEGREE, RADIANS, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import type {Fix} from '@/model/recording/types';
@@ -40,3 +42,24 @@ export const spotsAlong = (corners: Spot[]): Spot[] =>
 /** Exact fixes of a walk at a metre a second. */
 export const fixesAlong = (corners: Spot[], firstSecond = 0) =>
   spotsAlong(corners).map((spot, index) => fixAt(spot, firstSecond + index));
+
+/**
+ * Adds a receiver's error, which drifts over about a minute: `sizeM` on each
+ * axis of the ground, and 1.6 times that in height.
+ */
+export const withDrift = (fixes: Fix[], sizeM: number, seed: number) => {
+  const random = alea(seed);
+  const normal = () =>
+    Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+  let error = [0, 0, 0].map(() => sizeM * normal());
+  return fixes.map((fix): Fix => {
+    error = error.map(axis => 0.98 * axis + 0.2 * sizeM * normal());
+    const [east, north, up] = error;
+    return {
+      ...fix,
+      ...at([east, north], fix),
+      ...(fix.ele !== undefined && {ele: fix.ele + 1.6 * up}),
+      accuracyM: 2 * sizeM,
+    };
+  });
+};

@@ -5,7 +5,11 @@ import {Mesh} from '@/model/elevation/types';
 import {UserError} from '@/model/errors/UserError';
 import {importItems} from '@/model/formats/importItems';
 import type {GuidanceEvent} from '@/model/guidance/types';
-import {measureLine, withTerrainHeights} from '@/model/recording/lineProfile';
+import {
+  measureLine,
+  pointsToMeasure,
+  withTerrainHeights,
+} from '@/model/recording/lineProfile';
 import type {Fix} from '@/model/recording/types';
 import type {Item, Route, Track} from '@/model/records/types';
 import {createTrip} from '@/model/trip/trip';
@@ -60,9 +64,9 @@ export const firstLine = (items: readonly Item[]) => {
 };
 
 /** What the line's screen shows with no heights stored. */
-export const offlineFigures = async ({points}: Track | Route) => {
+export const offlineFigures = async (line: Track | Route) => {
   const {stats, heights} = await withTerrainHeights(
-    await measureLine(points),
+    await measureLine(pointsToMeasure(line)),
     OFFLINE,
   );
   return heights === 'missing'
@@ -104,7 +108,6 @@ export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
     offTrackThresholdM: () => THRESHOLD_M,
     words: {
       trackName: () => 'Replay',
-      waypointName: () => '',
       wayBackName: () => '',
       describeError: String,
     },

@@ -5,7 +5,7 @@ import {createPacer} from '@/model/async/pacer';
 import {blocksAlong} from '@/model/downloads/blocks';
 import {MAX_BLOCKS} from '@/model/downloads/plan';
 import {UserError} from '@/model/errors/UserError';
-import {placesOf} from '@/model/records/geometry';
+import {drawnPlacesOf} from '@/model/records/geometry';
 import {records} from '@/runtime/records';
 
 /** A track, route or point, with the blocks along it. */
@@ -16,7 +16,7 @@ export const useItemBlocks = (itemId: string | undefined) =>
         if (!itemId) return undefined;
         const item = await records.get(itemId);
         if (!item) throw new UserError('common.errors.gone');
-        const lines = placesOf(item).map(({places}) => places);
+        const lines = (await drawnPlacesOf(item)).map(({places}) => places);
         const pace = createPacer({signal});
         return {item, blocks: await blocksAlong(lines, MAX_BLOCKS, pace)};
       },

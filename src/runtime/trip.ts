@@ -45,7 +45,6 @@ export const trip = createTrip({
           : 'recording.track_name',
         {when: format(startedAt, 'yyyy-MM-dd HH:mm')},
       ),
-    waypointName: number => i18n.t('guidance.waypoint', {number}),
     wayBackName: () => i18n.t('safety.back.title'),
     describeError,
   },

@@ -36,11 +36,7 @@ const tripMarks = () => [
     .walkedLine()
     .flatMap(({data}) => marksOf(data, colors.error, LINE_WIDTH))
     .reverse(),
-  ...marksOf(
-    linesOf([trip.plan()?.corners ?? []]),
-    ITEM_COLORS.blue,
-    PLAN_WIDTH,
-  ),
+  ...marksOf(linesOf(trip.plan()?.paths ?? []), ITEM_COLORS.blue, PLAN_WIDTH),
 ];
 
 /** The phone's base map around the position, and a way to draw each tile. */

@@ -17,12 +17,19 @@ const aimOffPlan = ({guidance: {current}}: AppState) => {
 
 /** The plan being followed and the live track. */
 export const useTripLines = (): Scene => {
-  const corners = usePlan()?.corners;
+  const followed = usePlan();
   const walked = useWalkedLine();
   const aim = useAppSelector(aimOffPlan);
   const fix = useAppSelector(state => aimOffPlan(state) && state.position.fix);
 
-  const plan = useMemo(() => corners && linesOf([corners]), [corners]);
+  const plan = useMemo(
+    () =>
+      followed && {
+        known: linesOf(followed.paths),
+        gaps: linesOf(followed.gaps.map(({from, to}) => [from, to])),
+      },
+    [followed],
+  );
   const beeline = useMemo(
     () => (fix && aim ? linesOf([[fix, aim]]) : undefined),
     [fix, aim],

@@ -10,50 +10,21 @@ import {createPlan, planPoints} from '@/model/guidance/plan';
 import {createPlanGuide} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
 import {vectorOf} from '@/model/guidance/space';
-import type {Guide, GuideMemory} from '@/model/guidance/types';
-import type {Fix} from '@/model/recording/types';
+import {
+  follow,
+  LOOP,
+  OUT_AND_BACK,
+  planOf,
+  STRAIGHT,
+  walk,
+} from '@testing/following';
 import {aRoute} from '@testing/items';
 import {at, fixAt, fixesAlong, spotsAlong, type Spot} from '@testing/walks';
 
-const STRAIGHT: Spot[] = [
-  [0, 0],
-  [0, 1000],
-];
-const OUT_AND_BACK: Spot[] = [
-  [0, 0],
-  [0, 1000],
-  [0, 0],
-];
-const LOOP: Spot[] = [
-  [0, 0],
-  [0, 400],
-  [400, 400],
-  [400, 0],
-  [0, 0],
-];
 const ZIGZAG = Array.from({length: 12}, (_, turn): Spot => [
   60 * (turn % 2),
   14 * turn,
 ]);
-
-const planOf = (spots: Spot[]) => createPlan(spots.map(spot => at(spot)));
-
-const walk = (guide: Guide, fixes: Fix[]) => {
-  const steps = fixes.map(fix => guide.step(fix, 50));
-  const events = steps.flatMap((step, fix) =>
-    (step?.events ?? []).map(event => ({...event, fix})),
-  );
-  const alerts = events.filter(({type}) => type !== 'turn');
-  return {
-    events,
-    alerts,
-    said: alerts.map(({type}) => type),
-    progress: steps.flatMap(step => step?.progress ?? []),
-  };
-};
-
-const follow = async (plan: Spot[], way: Spot[], memory?: GuideMemory) =>
-  walk(createPlanGuide(await planOf(plan), memory), fixesAlong(way));
 
 describe('progress', () => {
   it.each([
@@ -117,7 +88,8 @@ describe('progress', () => {
       [0, 0],
     ]);
     expect(late.progress[200].remainingM).toBeCloseTo(400, -1);
-    expect(late.said).toEqual(['arrived']);
+    // Less than half of it was walked.
+    expect(late.said).toEqual([]);
   });
 
   it('picks up after a short cut', async () => {
@@ -164,7 +136,9 @@ describe('progress', () => {
 
   it('runs in reverse', async () => {
     const route = aRoute('route', {points: LOOP.map(spot => at(spot))});
-    const guide = createPlanGuide(await createPlan(planPoints(route, true)));
+    const guide = createPlanGuide(
+      await createPlan(await planPoints(route, true)),
+    );
     expect(walk(guide, fixesAlong([...LOOP].reverse())).said).toEqual([
       'arrived',
     ]);

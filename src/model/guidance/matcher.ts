@@ -32,14 +32,20 @@ export const createMatcher = (course: Course, startM = 0) => {
   const jumpCost = (toM: number) => {
     const jumpM = toM - (best === undefined ? startM : stations[best].alongM);
     if (Math.abs(jumpM) < 2 * REACH_M) return JUMP_COST / 2;
+    const share = jumpM / course.lengthM;
     return (
       JUMP_COST +
-      (jumpM < 0 ? BACKWARD_JUMP_COST : 0) +
-      (FAR_JUMP_COST * Math.abs(jumpM)) / course.lengthM
+      Math.min(Math.max(-2 * share, 0), 1) * BACKWARD_JUMP_COST +
+      Math.abs(share) * FAR_JUMP_COST
     );
   };
 
-  const stride = (at: Vector, nearest: Foot, accuracyM: number) => {
+  const stride = (
+    at: Vector,
+    nearest: Foot,
+    accuracyM: number,
+    backwardCostPerM: number,
+  ) => {
     const from = stoodAt ?? at;
     const strideM = gapM(from, at);
     const spanM = 1.5 * strideM + 2 * STRIDE_M;
@@ -79,7 +85,7 @@ export const createMatcher = (course: Course, startM = 0) => {
           cost,
           guess.cost +
             Math.min(0.5 * error * error, WORST_STRIDE_COST) +
-            Math.min(Math.max(-gainM, 0) * BACKWARD_COST_PER_M, JUMP_COST / 2) +
+            Math.min(Math.max(-gainM, 0) * backwardCostPerM, JUMP_COST / 2) +
             Math.max(gainM - strideM - STRIDE_M, 0) * SKIP_COST_PER_M,
         );
       }
@@ -96,10 +102,17 @@ export const createMatcher = (course: Course, startM = 0) => {
     return best;
   };
 
-  return (at: Vector, nearest: Foot, accuracyM: number, isMoving: boolean) => {
+  /** With `mayRetrace`, walking backwards is no evidence against a place. */
+  return (
+    at: Vector,
+    nearest: Foot,
+    accuracyM: number,
+    isMoving: boolean,
+    mayRetrace: boolean,
+  ) => {
     const index =
       best === undefined || (isMoving && gapM(stoodAt ?? at, at) >= STRIDE_M)
-        ? stride(at, nearest, accuracyM)
+        ? stride(at, nearest, accuracyM, mayRetrace ? 0 : BACKWARD_COST_PER_M)
         : best;
     return course.footBetween(at, index - 1, index + 3);
   };

@@ -1,41 +1,93 @@
 import {forEachPaced} from '@/model/async/forEachPaced';
 import {UserError} from '@/model/errors/UserError';
+import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
+import {chainPaths, MEETING_M} from '@/model/guidance/chain';
 import {createCourse} from '@/model/guidance/course';
-import {findPasses, findTurns, type Landmark} from '@/model/guidance/cues';
-import {createOdometer, type LinePoint} from '@/model/recording/trackStats';
-import type {Route, Track} from '@/model/records/types';
+import {
+  findPasses,
+  findTurns,
+  type Landmark,
+  type Waypoint,
+} from '@/model/guidance/cues';
+import {withRealNames} from '@/model/guidance/placeNames';
+import {travelledPaths} from '@/model/recording/jumpFilter';
+import {createOdometer} from '@/model/recording/trackStats';
+import type {LinePoint} from '@/model/recording/types';
+import {pathsOf} from '@/model/records/geometry';
+import type {Route, Shape, Track} from '@/model/records/types';
 
-export type PlanPoint = LinePoint & {name?: string};
-
-/** A route with more unnamed points than this only traces a path with them. */
-const MOST_NUMBERED = 30;
-
-const routePoints = ({points}: Route, nameOf?: (count: number) => string) => {
-  const stops = points.filter(({isShape}) => !isShape);
-  const numbers = stops.length <= MOST_NUMBERED ? nameOf : undefined;
-  let count = 0;
-  return points.map(({lat, lon, ele, name, isShape}): PlanPoint => {
-    if (isShape) return {lat, lon, ele};
-    count++;
-    return {lat, lon, ele, name: name || numbers?.(count)};
-  });
+export type PlanPoint = LinePoint & {
+  name?: string;
+  /** The way from the point before is not known. */
+  followsGap?: boolean;
 };
 
-/**
- * The points in walking order. The gap between two segments has to be walked
- * too. `nameOf` names a route's unnamed waypoints by their number.
- */
-export const planPoints = (
-  item: Track | Route,
+/** A stretch that the file leaves out, between two distances along the plan. */
+export type Gap = {from: LatLon; to: LatLon; fromM: number; toM: number};
+
+/** One name twice within this distance is one place. */
+const SAME_PLACE_M = 100;
+
+const linesOfShape = ({geometry}: Shape) =>
+  pathsOf(geometry).filter(
+    ({role, positions}) => role === 'line' && positions.length > 1,
+  );
+
+export const hasLine = (shape: Shape) => linesOfShape(shape).length > 0;
+
+const pathsToFollow = async (
+  item: Track | Route | Shape,
+): Promise<PlanPoint[][]> => {
+  if (item.kind === 'track') return travelledPaths(item.points);
+  if (item.kind === 'route') return item.points.length ? [item.points] : [];
+  const paths: PlanPoint[][] = [];
+  for (const {positions} of linesOfShape(item)) {
+    const path: PlanPoint[] = [];
+    await forEachPaced(positions, position => {
+      path.push({lat: position[1], lon: position[0], ele: position[2]});
+    });
+    paths.push(path);
+  }
+  return paths;
+};
+
+/** The points in walking order, as one line. */
+export const planPoints = async (
+  item: Track | Route | Shape,
   isReversed: boolean,
-  nameOf?: (count: number) => string,
 ) => {
-  const points: PlanPoint[] =
-    item.kind === 'route'
-      ? routePoints(item, nameOf)
-      : item.points.map(point => ({...point, segment: undefined}));
-  return isReversed ? points.reverse() : points;
+  const paths = await chainPaths(await pathsToFollow(item));
+  const points: PlanPoint[] = [];
+  for (const path of isReversed ? paths.reverse() : paths) {
+    await forEachPaced(isReversed ? [...path].reverse() : path, (point, at) => {
+      const {lat, lon, ele, speedMs, accuracyM, name} = point;
+      const before = at === 0 ? points.at(-1) : undefined;
+      points.push({
+        lat,
+        lon,
+        ele,
+        // A step with no time counts in full, as a join and a route's legs must.
+        time: before || item.kind === 'route' ? undefined : point.time,
+        speedMs,
+        accuracyM,
+        name,
+        followsGap: before && distanceM(before, point) > MEETING_M,
+      });
+    });
+  }
+  return points;
+};
+
+const withoutRepeats = (waypoints: Waypoint[]) => {
+  const passedAtM = new Map<string, number>();
+  return waypoints
+    .sort((a, b) => a.alongM - b.alongM)
+    .filter(({name, alongM}) => {
+      const beforeM = passedAtM.get(name) ?? -Infinity;
+      passedAtM.set(name, alongM);
+      return alongM - beforeM > SAME_PLACE_M;
+    });
 };
 
 /**
@@ -48,24 +100,40 @@ export const createPlan = async (
 ) => {
   if (points.length === 0) throw new UserError('guidance.errors.empty');
   const corners: PlanPoint[] = [];
-  const odometer = createOdometer(corner => corners.push(corner));
+  const odometer = createOdometer({onCorner: corner => corners.push(corner)});
   await forEachPaced(points, odometer.add);
   odometer.finish();
   const end = points[points.length - 1];
   if (corners[corners.length - 1] !== end) corners.push(end);
 
   const course = await createCourse(corners);
-  const named = corners.flatMap(({name}, index) =>
-    name ? [{name, alongM: course.cornersM[index]}] : [],
-  );
-  // A route's own waypoints are the plan; a track borrows the points beside it.
-  const waypoints = named.length ? named : await findPasses(course, landmarks);
+  const named: Waypoint[] = [];
+  const gaps: Gap[] = [];
+  /** The known stretches, between the gaps. */
+  const paths: LatLon[][] = [[]];
+  await forEachPaced(corners, (corner, index) => {
+    const alongM = course.cornersM[index];
+    if (corner.name) named.push({name: corner.name, alongM});
+    if (corner.followsGap) {
+      const [from, fromM] = [corners[index - 1], course.cornersM[index - 1]];
+      gaps.push({from, fromM, to: corner, toM: alongM});
+      paths.push([]);
+    }
+    paths[paths.length - 1].push(corner);
+  });
+  const passed = await findPasses(course, landmarks);
+  const turns = await findTurns(course);
   return {
-    corners: corners as LatLon[],
+    paths,
+    gaps,
     course,
-    end,
-    turns: await findTurns(course),
-    waypoints: waypoints.sort((a, b) => a.alongM - b.alongM),
+    start: corners[0] as LatLon,
+    end: end as LatLon,
+    // The line across a gap is a guess, and so are the bends at its ends.
+    turns: turns.filter(({alongM}) =>
+      gaps.every(({fromM, toM}) => alongM < fromM || alongM > toM),
+    ),
+    waypoints: withoutRepeats(withRealNames([...named, ...passed])),
   };
 };
 

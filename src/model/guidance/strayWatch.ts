@@ -1,20 +1,24 @@
+import type {GuideMemory} from '@/model/guidance/types';
+
 const FIXES_TO_AGREE = 2;
 const ALERT_INTERVAL_MS = 60_000;
 /** Of the threshold. A walker right on it would otherwise leave and return all day. */
-const RETURN_SHARE = 0.5;
+export const RETURN_SHARE = 0.5;
 
 type Verdict = 'joined' | 'movingAway' | 'offTrack' | 'backOnCourse';
 
 /** The off-track rule, from each fix's distance to the nearest part of the plan. */
-export const createStrayWatch = (hasJoined: boolean) => {
-  let state: 'approaching' | 'onCourse' | 'offTrack' = hasJoined
-    ? 'onCourse'
-    : 'approaching';
+export const createStrayWatch = ({
+  hasJoined,
+  isOffTrack = false,
+}: Pick<GuideMemory, 'hasJoined' | 'isOffTrack'>) => {
+  let state: 'approaching' | 'onCourse' | 'offTrack' = 'approaching';
+  if (hasJoined) state = isOffTrack ? 'offTrack' : 'onCourse';
   let closestM = Infinity;
   let outside = 0;
   let inside = 0;
   let alertedAt = -Infinity;
-  let owesAllClear = false;
+  let owesAllClear = isOffTrack;
 
   const judge = (
     offM: number,

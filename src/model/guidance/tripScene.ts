@@ -26,6 +26,7 @@ const line = (
 });
 
 const PLAN_LAYERS: SceneLayer[] = [
+  line('plan-gaps', 'plan-gaps', PLAN_COLOR, 4, [0.1, 2.5]),
   line('plan-edge', 'plan', WHITE, 12),
   line('plan-line', 'plan', PLAN_COLOR, 9),
   {
@@ -53,7 +54,7 @@ const BEELINE_LAYERS = [
 ];
 
 type Parts = {
-  plan?: FeatureCollection;
+  plan?: {known: FeatureCollection; gaps: FeatureCollection};
   /** Straight from the walker to the target, or back to the plan. */
   beeline?: FeatureCollection;
   walked: LinePiece[];
@@ -64,7 +65,8 @@ export const tripScene = ({plan, beeline, walked}: Parts): Scene => {
   return {
     sources: Object.fromEntries(
       [
-        {id: 'plan', data: plan},
+        {id: 'plan', data: plan?.known},
+        {id: 'plan-gaps', data: plan?.gaps},
         {id: 'beeline', data: beeline},
         ...pieces,
       ].flatMap(({id, data}) => (data ? [[id, {type: 'geojson', data}]] : [])),

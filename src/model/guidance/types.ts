@@ -3,19 +3,21 @@ import type {Turn} from '@/model/guidance/cues';
 import type {Fix} from '@/model/recording/types';
 
 export type Phase =
-  'approaching' | 'onCourse' | 'wrongWay' | 'offTrack' | 'arrived';
+  'approaching' | 'onCourse' | 'inGap' | 'wrongWay' | 'offTrack' | 'arrived';
 
-/** The way back to the plan, from where the walker stands. */
-type WayBack = {distanceM: number; bearingDeg: number};
+/** The way back to the plan, or across a gap in it. */
+type Way = {distanceM: number; bearingDeg: number};
 
 export type GuidanceEvent =
-  | ({type: 'offTrack' | 'movingAway'} & WayBack)
+  | ({type: 'offTrack' | 'movingAway' | 'gap'} & Way)
+  | {type: 'setOffAgain'; isBackward: boolean}
   | {type: 'joined' | 'backOnCourse' | 'wrongWay' | 'arrived'}
   | {type: 'waypoint'; name: string; distanceM: number}
   | {type: 'turn'; side: Turn['side']; distanceM: number};
 
 export type Progress = {
   phase: Phase;
+  /** Off the plan, it includes the way to it. */
   remainingM: number;
   alongM: number;
   /** From the nearest part of the plan. */
@@ -30,7 +32,12 @@ export type Progress = {
 export type GuideMemory = {
   alongM: number;
   hasJoined: boolean;
+  /** Reaching the end will be an arrival, however little is walked on the way. */
   hasSetOff: boolean;
+  /** A bit for each part of the plan that has been walked. */
+  walkedParts?: number;
+  isOffTrack?: boolean;
+  hasArrived?: boolean;
 };
 
 export interface Guide {
@@ -43,3 +50,5 @@ export interface Guide {
 }
 
 export const ARRIVAL_M = 20;
+/** This far from the goal, a walker who had arrived has set off again. */
+export const SET_OFF_M = 60;

@@ -9,34 +9,42 @@ import {firstLine, readItems, replayWalk} from '@scripts/lib/replayWalk';
 import {describeShared, sharedPath} from '@testing/sharedData';
 
 describeShared('python3')('walks', () => {
-  it('hold all 42 of the scorer on its first seed', () => {
-    // Bundled once, since the scorer starts the command 18 times.
-    const folder = mkdtempSync(join(tmpdir(), 'replay-'));
-    const outfile = join(folder, 'replay.js');
-    buildSync({
-      entryPoints: ['scripts/replay.ts'],
-      bundle: true,
-      platform: 'node',
-      outfile,
-    });
-    const {stdout, stderr} = spawnSync(
-      sharedPath('walks/score'),
-      [`node ${outfile}`],
-      {encoding: 'utf8'},
-    );
-    rmSync(folder, {recursive: true});
-    expect(stdout + stderr).toContain('42 of 42 hold');
-  }, 180_000);
+  it.each([
+    ['score', 42],
+    ['rough', 39],
+  ])(
+    'hold every check of %s on its first seed',
+    (scorer, checks) => {
+      // Bundled once, since the scorer starts the command dozens of times.
+      const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+      const outfile = join(folder, 'replay.js');
+      buildSync({
+        entryPoints: ['scripts/replay.ts'],
+        bundle: true,
+        platform: 'node',
+        outfile,
+      });
+      const {stdout, stderr} = spawnSync(
+        sharedPath('walks', scorer),
+        [`node ${outfile}`],
+        {encoding: 'utf8'},
+      );
+      rmSync(folder, {recursive: true});
+      expect(stdout + stderr).toContain(`${checks} of ${checks} hold`);
+    },
+    180_000,
+  );
 
   // The plain length and the climb are bounds from above: both sum all the noise.
+  // The rises of 100 m and more bound the climb from below.
   it.each([
-    ['garmin_gpsmap64s_alps', 18_187, 1639],
-    ['kashmir_oiwa_two_tracks', 8612, 1111],
-    ['kashmir_tateshina_track', 15_246, 1855],
-    ['yamareco_kyoto_trail', 27_086, 1611],
+    ['garmin_gpsmap64s_alps', 18_187, 1639, 1003],
+    ['kashmir_oiwa_two_tracks', 8612, 1111, 500],
+    ['kashmir_tateshina_track', 15_246, 1855, 607],
+    ['yamareco_kyoto_trail', 27_086, 1611, 1151],
   ])(
     'along the real track of %s raise no alert and give sane figures',
-    async (name, plainM, plainClimbM) => {
+    async (name, plainM, plainClimbM, leastClimbM) => {
       const line = firstLine(
         await readItems(sharedPath('files/gpx', `${name}.gpx`)),
       );
@@ -53,7 +61,7 @@ describeShared('python3')('walks', () => {
       ]);
       expect(result.distanceM).toBeGreaterThan(0.88 * plainM);
       expect(result.distanceM).toBeLessThan(plainM);
-      expect(result.ascentM).toBeGreaterThan(0.45 * plainClimbM);
+      expect(result.ascentM).toBeGreaterThan(leastClimbM);
       expect(result.ascentM).toBeLessThan(plainClimbM);
     },
   );

@@ -1,8 +1,9 @@
 import {distanceM, isOnEarth} from '@/model/geo/sphere';
+import {createRedater} from '@/model/recording/redater';
 import {isAccurate, type Fix} from '@/model/recording/types';
 
 const JUMP_M = 25;
-const JUMP_MS = 5;
+const JUMP_M_PER_S = 5;
 const LONG_SILENCE_MS = 600_000;
 const CLOCK_SLACK_MS = 30_000;
 const DOUBT_MS = 2500;
@@ -11,7 +12,7 @@ const DOUBT_MS = 2500;
 const isTooFar = (from: Fix, to: Fix, slackM = 0) =>
   distanceM(from, to) >
   Math.max(JUMP_M, from.accuracyM + to.accuracyM) +
-    (JUMP_MS * (to.time - from.time)) / 1000 +
+    (JUMP_M_PER_S * (to.time - from.time)) / 1000 +
     slackM;
 
 /**
@@ -29,6 +30,7 @@ export const doubtMs = (shown: Fix | null, fix: Fix) => {
  * jumps, in place or in time, waits for the next to confirm or disown it.
  */
 export const createFixGate = (afterTime = -Infinity) => {
+  const redate = createRedater();
   let latestTime = afterTime;
   let last: Fix | undefined;
   let lastStepM = 0;
@@ -73,8 +75,11 @@ export const createFixGate = (afterTime = -Infinity) => {
   };
 
   return (batch: readonly Fix[], now: number): Fix[] =>
-    batch
-      .filter(fix => isOnEarth(fix) && Number.isFinite(fix.time))
+    redate(
+      batch.filter(fix => isOnEarth(fix) && Number.isFinite(fix.time)),
+      now,
+      latestTime,
+    )
       .sort((a, b) => a.time - b.time)
       .flatMap(fix => admit(fix, now));
 };

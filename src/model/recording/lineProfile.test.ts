@@ -3,9 +3,11 @@ import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {
   measureLine,
+  pointsToMeasure,
   sampleAt,
   withTerrainHeights,
 } from '@/model/recording/lineProfile';
+import {aRoute} from '@testing/items';
 import {at, fixesAlong} from '@testing/walks';
 
 describe('a profile', () => {
@@ -30,7 +32,7 @@ describe('a profile', () => {
     expect(sampleAt(samples, 'alongM', 255).eleM).toBeCloseTo(51);
   });
 
-  it('finds the hill between two drawn points, and keeps their heights offline', async () => {
+  it('finds the hill between two drawn points, and claims no climb offline', async () => {
     const drawn = await measureLine(line.map(point => ({...point, ele: 10})));
     const hill = groundOf(northM => 110 - Math.abs(northM - 500) / 5);
     expect((await withTerrainHeights(drawn, hill)).stats.ascentM).toBeCloseTo(
@@ -43,7 +45,7 @@ describe('a profile', () => {
           groundOf(() => NaN),
         )
       ).heights,
-    ).toBe('own');
+    ).toBe('missing');
   });
 
   it('claims no heights where some of the ground is unknown', async () => {
@@ -51,6 +53,34 @@ describe('a profile', () => {
     expect(
       (await withTerrainHeights(await measureLine(line), half)).heights,
     ).toBe('missing');
+  });
+
+  it("takes neither a route's creation times for a walk, nor -1 for a height", async () => {
+    const points = [1741, -1, -0.001, -0.001, 1790].map((ele, index) => ({
+      ...at([0, 50 * index, ele]),
+      time: index * 1000,
+    }));
+    const {stats, heights} = await measureLine(
+      pointsToMeasure(aRoute('route', {points})),
+    );
+    expect(stats).toMatchObject({
+      durationMs: 0,
+      distanceM: expect.closeTo(200),
+    });
+    expect(heights).toBe('missing');
+  });
+
+  it('draws its graph at the level of most heights, without the wild ones', async () => {
+    const fixes = fixesAlong([
+      [0, 0, 900],
+      [0, 1000, 1000],
+    ]).map((fix, second) => ({
+      ...fix,
+      ele: second < 20 ? 300 : second % 50 === 0 ? 0 : fix.ele,
+    }));
+    const heights = (await measureLine(fixes)).samples.map(({eleM}) => eleM);
+    expect(Math.min(...heights)).toBeCloseTo(900, -1);
+    expect(Math.max(...heights)).toBeCloseTo(1000, -1);
   });
 
   it('ends on the figures of the track, and gives its speed', async () => {

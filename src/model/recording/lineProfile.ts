@@ -3,14 +3,11 @@ import type {Job} from '@/model/async/pacer';
 import type {ElevationService} from '@/model/elevation/types';
 import {wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
-import {createClimbMeter, type Climb} from '@/model/recording/climb';
+import {addToTally, createTally, type Climb} from '@/model/recording/climb';
 import {firstBeyond} from '@/model/recording/firstBeyond';
-import {EXACT_STEP} from '@/model/recording/motion';
-import {
-  createOdometer,
-  type LinePoint,
-  type TrackStats,
-} from '@/model/recording/trackStats';
+import {createOdometer, type TrackStats} from '@/model/recording/trackStats';
+import type {LinePoint} from '@/model/recording/types';
+import type {Route, Track} from '@/model/records/types';
 
 /** Sums run from the line's start. An unknown height or speed is NaN. */
 export type ProfileSample = LatLon &
@@ -19,10 +16,8 @@ export type ProfileSample = LatLon &
 export type LineProfile = {
   stats: TrackStats;
   samples: ProfileSample[];
-  /** `missing`: the line has none, and the terrain's are not all to be had. */
+  /** `missing`: the line has too few, and the terrain's are not all to be had. */
   heights: 'own' | 'terrain' | 'missing';
-  /** A plan whose points are so far apart that hills lie unseen between them. */
-  isSparse: boolean;
 };
 
 const MOST_SAMPLES = 500;
@@ -33,6 +28,8 @@ const FINEST_SPACING_M = 10;
 const WORLD_M = 40_000_000;
 const SAMPLES_PER_TILE = 30;
 const FINEST_ZOOM = 14;
+/** A line beside its true path dips into each gully by about this much. */
+const TERRAIN_REVERSAL_M = 5;
 
 const mix = (a: ProfileSample, b: ProfileSample, share: number) => {
   const part = (key: keyof ProfileSample) => a[key] + (b[key] - a[key]) * share;
@@ -71,52 +68,86 @@ const withSpeeds = (samples: ProfileSample[]) =>
     return {...sample, speedMs: (to.alongM - from.alongM) / (seconds || NaN)};
   });
 
+/**
+ * A line's heights can jump and stay there. The level at which most samples lie
+ * is taken for the true one, and a sample with no height gets its neighbour's.
+ */
+const levelHeights = (samples: ProfileSample[], shiftsM: number[]) => {
+  const shiftM = [...shiftsM].sort((a, b) => a - b)[shiftsM.length >> 1];
+  let eleM = samples.find(sample => !Number.isNaN(sample.eleM))?.eleM ?? NaN;
+  for (const sample of samples) {
+    if (!Number.isNaN(sample.eleM)) eleM = sample.eleM;
+    sample.eleM = eleM + shiftM;
+  }
+};
+
+/** A route's times tell when its points were made, not when they were passed. */
+export const pointsToMeasure = (line: Track | Route): readonly LinePoint[] =>
+  line.kind === 'route' && line.points.some(({time}) => time !== undefined)
+    ? line.points.map(({lat, lon, ele}) => ({lat, lon, ele}))
+    : line.points;
+
 /** The line's figures and a graph's worth of samples, from its own points alone. */
 export const measureLine = async (
   points: readonly LinePoint[],
   job?: Job,
 ): Promise<LineProfile> => {
-  const odometer = createOdometer();
   const every = Math.ceil(points.length / MOST_SAMPLES);
   const samples: ProfileSample[] = [];
-  let withHeight = 0;
-  let alongM = 0;
-  const visit = (point: LinePoint, index: number) => {
-    odometer.add(point);
-    // Some programs write 0 for every height that they lack.
-    if (point.ele) withHeight++;
-    const isInner =
-      index < points.length - 1 &&
-      points[index + 1].segment === point.segment &&
-      points[index - 1]?.segment === point.segment;
-    if (isInner && index % every !== 0) return;
+  let lineStart = 0;
+  let shiftsM: number[] = [];
+  let unsampled: LinePoint | undefined;
+  let [count, withHeight, alongM, heightM, shiftedM] = [0, 0, 0, NaN, 0];
+
+  const sample = ({lat, lon}: LinePoint) => {
     const {distanceM, durationMs, ascentM, descentM} = odometer.stats();
     alongM = Math.max(alongM, distanceM);
     samples.push({
-      lat: point.lat,
-      lon: point.lon,
+      lat,
+      lon,
       alongM,
       elapsedMs: durationMs,
       ascentM,
       descentM,
-      eleM: point.ele ?? NaN,
+      eleM: heightM,
       speedMs: NaN,
     });
+    shiftsM.push(shiftedM);
+    unsampled = undefined;
   };
-  await forEachPaced(points, visit, job);
+  const endLine = () => {
+    if (unsampled) sample(unsampled);
+    levelHeights(samples.slice(lineStart), shiftsM);
+    lineStart = samples.length;
+    shiftsM = [];
+    heightM = NaN;
+  };
+  const odometer = createOdometer({
+    onBreak: endLine,
+    onPoint(point, eleM, shiftM) {
+      if (eleM !== undefined) {
+        withHeight++;
+        heightM = eleM;
+      }
+      shiftedM = shiftM;
+      if (count++ % every === 0 || samples.length === lineStart) sample(point);
+      else unsampled = point;
+    },
+  });
+  await forEachPaced(points, odometer.add, job);
+  odometer.finish();
+  endLine();
+
   const stats = odometer.stats();
+  // Hills lie unseen between the points of a sparse plan.
+  const isSparse =
+    stats.durationMs === 0 && stats.distanceM > SPARSE_STEP_M * (count - 1);
   return {
     stats,
-    isSparse:
-      stats.durationMs === 0 &&
-      stats.distanceM > SPARSE_STEP_M * (points.length - 1),
     samples: withSpeeds(samples),
-    heights: withHeight > points.length / 2 ? 'own' : 'missing',
+    heights: withHeight > count / 2 && !isSparse ? 'own' : 'missing',
   };
 };
-
-const wantsTerrain = ({heights, isSparse}: LineProfile) =>
-  heights === 'missing' || (heights === 'own' && isSparse);
 
 /** Gives a line with no heights, or few, those of the ground, between its points too. */
 export const withTerrainHeights = async (
@@ -125,7 +156,7 @@ export const withTerrainHeights = async (
   job?: Job,
 ): Promise<LineProfile> => {
   const {stats, samples: sparse} = profile;
-  if (!wantsTerrain(profile) || sparse.length === 0) return profile;
+  if (profile.heights !== 'missing' || sparse.length === 0) return profile;
   const spacingM = Math.max(FINEST_SPACING_M, stats.distanceM / MOST_SAMPLES);
   const dense = sparse.flatMap((sample, index) => {
     const next = sparse[index + 1] ?? sample;
@@ -140,15 +171,15 @@ export const withTerrainHeights = async (
 
   if (ground.some(({eleM}) => Number.isNaN(eleM))) return profile;
 
-  const climb = createClimbMeter();
+  const tally = createTally();
   const samples = dense.map((sample, index) => {
     const {eleM} = ground[index];
-    climb.add(eleM, EXACT_STEP);
-    return {...sample, ...climb.total(), eleM};
+    addToTally(tally, eleM, TERRAIN_REVERSAL_M);
+    return {...sample, ascentM: tally.ascentM, descentM: tally.descentM, eleM};
   });
   return {
     ...profile,
-    stats: {...stats, ...climb.total()},
+    stats: {...stats, ascentM: tally.ascentM, descentM: tally.descentM},
     samples,
     heights: 'terrain',
   };

@@ -1,5 +1,6 @@
 import type {FeatureCollection} from 'geojson';
 
+import {createJumpFilter} from '@/model/recording/jumpFilter';
 import {linesOf} from '@/model/recording/lineFeatures';
 import {segmentsOf} from '@/model/records/geometry';
 import type {TrackPoint} from '@/model/records/types';
@@ -19,7 +20,13 @@ export type LinePiece = {id: string; data: FeatureCollection};
  * tip; full blocks keep their identity, so they are never sent again.
  */
 export const createLiveLine = (stored: readonly TrackPoint[] = []) => {
-  const points = [...stored];
+  const points: TrackPoint[] = [];
+  let segment = 0;
+  let count = 0;
+  const filter = createJumpFilter(({lat, lon}, startsLine) => {
+    if (startsLine) segment++;
+    points.push({lat, lon, segment});
+  });
   const built = new Map<string, LinePiece & {from: number; to: number}>();
 
   const piece = (id: string, from: number, to: number): LinePiece => {
@@ -46,12 +53,16 @@ export const createLiveLine = (stored: readonly TrackPoint[] = []) => {
   };
   let pieces: LinePiece[] | undefined;
 
+  const add = (added: readonly TrackPoint[]) => {
+    added.forEach(filter.add);
+    count += added.length;
+    pieces = undefined;
+  };
+  add(stored);
+
   return {
-    add(added: readonly TrackPoint[]) {
-      for (const point of added) points.push(point);
-      pieces = undefined;
-    },
-    count: () => points.length,
+    add,
+    count: () => count,
     /** Built only when asked for, so never in the background. */
     pieces: () => (pieces ??= cut()),
   };

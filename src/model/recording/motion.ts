@@ -1,22 +1,18 @@
-import {METRES_PER_DEGREE, RADIANS, wrapDegrees} from '@/model/geo/sphere';
-import type {LatLon} from '@/model/geo/types';
-
-/** A fix, or a point of any line. */
-export type Reading = LatLon & {
-  ele?: number;
-  time?: number;
-  speedMs?: number;
-  accuracyM?: number;
-};
+import {METRES_PER_DEGREE} from '@/model/geo/sphere';
+import {createEastMeter} from '@/model/recording/eastMeter';
+import type {LinePoint} from '@/model/recording/types';
 
 export type Motion = {
-  /** `leap`: too far or too long after the last reading for noise to matter. */
+  /** `leap`: too far or too long after the last point for noise to matter. */
   kind: 'leap' | 'moving' | 'resting';
-  /** Metres east and north, true only between nearby readings. */
+  /** Metres east and north, true only between nearby points. */
   x: number;
   y: number;
   stepM: number;
-  stepS: number;
+  /** From the last point that was not at rest. */
+  movedM: number;
+  /** The same without the receiver's jitter, which lengthens each short step. */
+  gainedM: number;
   /** The recent mean, since single reports scatter. */
   accuracyM: number;
 };
@@ -34,81 +30,88 @@ const WANDER = 1.35;
 const WANDER_WHEN_SPEED_SAYS_REST = 2;
 /** …and from any one earlier fix. */
 const FARTHEST_WANDER = 4;
+/** A centre left further behind would be slow to notice the next stop. */
+const LEASH = 1.5 * WANDER_WHEN_SPEED_SAYS_REST;
+/** In accuracies: jitter adds little to a step this long. */
+const STRIDE = 1.5;
 
-/** A step between places that no receiver measured. */
-export const EXACT_STEP: Motion = {
-  kind: 'leap',
-  x: 0,
-  y: 0,
-  stepM: 0,
-  stepS: 0,
-  accuracyM: BEST_ACCURACY_M,
-};
+const {sqrt} = Math;
 
-/** The weight of a new value in a mean that forgets over `memory`. */
-const weightOf = (step: number, memory: number) => step / (step + memory);
-
-const restingSpeedMs = (accuracyM: number) => 0.25 + accuracyM / 56;
-
-/** Tells walking from a receiver's wander, at a fixed cost for each reading. */
+/**
+ * Tells walking from a receiver's wander, at a fixed cost for each point. Each
+ * call overwrites the last one's result.
+ */
 export const createMotionSensor = () => {
-  let last: Reading | undefined;
-  let [x, y, centreX, centreY, movedX, movedY] = [0, 0, 0, 0, 0, 0];
-  let accuracyM = 0;
-  let speedMs = 0;
-
-  const isMoving = (reading: Reading, stepS: number) => {
-    const pull = weightOf(stepS, CENTRE_MEMORY_S);
-    centreX += (x - centreX) * pull;
-    centreY += (y - centreY) * pull;
-    const wander = Math.hypot(x - centreX, y - centreY) / accuracyM;
-    // A centre left far behind would be slow to notice the next stop.
-    const leash = 1.5 * WANDER_WHEN_SPEED_SAYS_REST;
-    if (wander > leash) {
-      centreX = x + ((centreX - x) * leash) / wander;
-      centreY = y + ((centreY - y) * leash) / wander;
-    }
-    // Android reports 0 for a speed that it lacks, so speed alone proves no rest.
-    if (reading.speedMs !== undefined) {
-      speedMs += (reading.speedMs - speedMs) * weightOf(stepS, SPEED_MEMORY_S);
-      if (speedMs > restingSpeedMs(accuracyM)) return true;
-    }
-    return (
-      wander > (reading.speedMs ? WANDER_WHEN_SPEED_SAYS_REST : WANDER) ||
-      Math.hypot(x - movedX, y - movedY) > FARTHEST_WANDER * accuracyM
-    );
+  const eastM = createEastMeter();
+  const motion: Motion = {
+    kind: 'leap',
+    x: 0,
+    y: 0,
+    stepM: 0,
+    movedM: 0,
+    gainedM: 0,
+    accuracyM: 0,
   };
+  let last: LinePoint | undefined;
+  /** The walker's offsets from the recent mean, and from the last move. */
+  let [wanderX, wanderY, movedX, movedY] = [0, 0, 0, 0];
+  /** The offset from a place a few accuracies back, and the furthest that it has been. */
+  let [strideX, strideY, strideM] = [0, 0, 0];
+  let meanSpeedMs = 0;
 
-  return (reading: Reading): Motion => {
-    const from = last ?? reading;
-    const north = (reading.lat - from.lat) * METRES_PER_DEGREE;
-    const east =
-      wrapDegrees(reading.lon - from.lon) *
-      METRES_PER_DEGREE *
-      Math.cos(reading.lat * RADIANS);
-    x += east;
-    y += north;
-    const stepM = Math.hypot(east, north);
-    // A line that is walked in reverse has its times in reverse.
-    const stepS =
-      reading.time === undefined || from.time === undefined
-        ? 0
-        : Math.abs(reading.time - from.time) / 1000;
-    const reported = Math.max(reading.accuracyM ?? 0, BEST_ACCURACY_M);
-    accuracyM +=
-      (reported - accuracyM) * (last ? weightOf(stepS, ACCURACY_MEMORY_S) : 1);
-    last = reading;
+  return (point: LinePoint, stepS: number): Motion => {
+    const from = last ?? point;
+    const north = (point.lat - from.lat) * METRES_PER_DEGREE;
+    const east = eastM(from, point);
+    const stepM = sqrt(east * east + north * north);
+    const {accuracyM: claimedM = 0, speedMs} = point;
+    const reportedM = claimedM > BEST_ACCURACY_M ? claimedM : BEST_ACCURACY_M;
+    const accuracyM = last
+      ? motion.accuracyM +
+        ((reportedM - motion.accuracyM) * stepS) / (stepS + ACCURACY_MEMORY_S)
+      : reportedM;
+    last = point;
+
+    const kept = CENTRE_MEMORY_S / (stepS + CENTRE_MEMORY_S);
+    const offX = (wanderX + east) * kept;
+    const offY = (wanderY + north) * kept;
+    const wander = sqrt(offX * offX + offY * offY) / accuracyM;
+    const leashed = wander > LEASH ? LEASH / wander : 1;
+    wanderX = offX * leashed;
+    wanderY = offY * leashed;
+    movedX += east;
+    movedY += north;
+    const movedM = sqrt(movedX * movedX + movedY * movedY);
+    if (speedMs !== undefined) {
+      meanSpeedMs +=
+        ((speedMs - meanSpeedMs) * stepS) / (stepS + SPEED_MEMORY_S);
+    }
 
     const isLeap =
       stepS === 0 ||
-      stepM > Math.max(LEAP_M, 3 * accuracyM) ||
-      (reading.accuracyM === undefined && stepS > SPARSE_STEP_S);
-    const moves = isMoving(reading, stepS);
+      (stepM > LEAP_M && stepM > 3 * accuracyM) ||
+      (stepS > SPARSE_STEP_S && point.accuracyM === undefined);
+    // Android reports 0 for a speed that it lacks, so speed alone proves no rest.
+    const moves =
+      (speedMs !== undefined && meanSpeedMs > 0.25 + accuracyM / 56) ||
+      wander > (speedMs ? WANDER_WHEN_SPEED_SAYS_REST : WANDER) ||
+      movedM > FARTHEST_WANDER * accuracyM;
     if (isLeap || moves) {
-      movedX = x;
-      movedY = y;
+      strideX += movedX;
+      strideY += movedY;
+      movedX = movedY = 0;
+      const chordM = sqrt(strideX * strideX + strideY * strideY);
+      motion.gainedM = chordM > strideM ? chordM - strideM : 0;
+      strideM += motion.gainedM;
+      if (strideM > STRIDE * accuracyM) strideX = strideY = strideM = 0;
     }
-    const kind = isLeap ? 'leap' : moves ? 'moving' : 'resting';
-    return {kind, x, y, stepM, stepS, accuracyM};
+
+    motion.kind = isLeap ? 'leap' : moves ? 'moving' : 'resting';
+    motion.x += east;
+    motion.y += north;
+    motion.stepM = stepM;
+    motion.movedM = movedM;
+    motion.accuracyM = accuracyM;
+    return motion;
   };
 };

@@ -14,9 +14,11 @@ import {
   type Spot,
 } from '@testing/walks';
 
+const NOW = START_TIME + 86_400_000;
+
 const record = async (batches: Fix[][]) => {
   const recorder = await createRecorder();
-  const points = batches.flatMap(batch => recorder.take(batch, Infinity));
+  const points = batches.flatMap(batch => recorder.take(batch, NOW));
   return {points, stats: recorder.stats()};
 };
 
@@ -89,18 +91,40 @@ describe('the recorder', () => {
     expect(stats.durationMs).toBeLessThanOrEqual(200_000);
   });
 
-  it('follows a jump that the next fix confirms, as after a tunnel', async () => {
-    const {stats} = await record([
-      fixesAlong(NORTH_200),
-      fixesAlong(
-        [
-          [0, 2200],
-          [0, 2400],
-        ],
-        260,
+  it.each([
+    ['half an hour', 2000, 2400],
+    ['a minute', 260, 395],
+  ])(
+    'goes on 2 km further after %s with no fix, and counts that only if it could be walked',
+    async (_, second, metres) => {
+      const {stats} = await record([
+        fixesAlong(NORTH_200),
+        fixesAlong(
+          [
+            [0, 2200],
+            [0, 2400],
+          ],
+          second,
+        ),
+      ]);
+      expect(stats.distanceM).toBeCloseTo(metres, -1);
+    },
+  );
+
+  it.each([
+    ['1,024 weeks early', -1024 * 7 * 86_400],
+    ['1,024 weeks late', 1024 * 7 * 86_400],
+    ['three hours early', -3 * 3600],
+  ])("believes the phone's clock once the dates turn %s", async (_, errorS) => {
+    const recorder = await createRecorder();
+    const points = fixesAlong(NORTH_200).flatMap((fix, second) =>
+      recorder.take(
+        [{...fix, time: fix.time + (second && 1000 * errorS)}],
+        fix.time,
       ),
-    ]);
-    expect(stats.distanceM).toBeCloseTo(2400, -1);
+    );
+    expect(recorder.stats().distanceM).toBeCloseTo(200, -1);
+    expect(secondsOf(points).at(-1)).toBeCloseTo(200, -1);
   });
 
   it('goes on when the clock is set back', async () => {
@@ -122,7 +146,7 @@ describe('the recorder', () => {
 
   it('starts a segment after a pause and after a restart, and counts neither gap', async () => {
     const first = await createRecorder();
-    const stored = first.take(fixesAlong(NORTH_200), Infinity);
+    const stored = first.take(fixesAlong(NORTH_200), NOW);
     first.breakLine();
     stored.push(
       ...first.take(
@@ -133,7 +157,7 @@ describe('the recorder', () => {
           ],
           1000,
         ),
-        Infinity,
+        NOW,
       ),
     );
     const second = await createRecorder(stored);
@@ -147,7 +171,7 @@ describe('the recorder', () => {
           ],
           2000,
         ),
-        Infinity,
+        NOW,
       ),
     );
 
@@ -205,7 +229,9 @@ describe('track figures', () => {
       speedMs: 1,
     }));
     const corners: LatLon[] = [];
-    points.forEach(createOdometer(corner => corners.push(corner)).add);
+    points.forEach(
+      createOdometer({onCorner: corner => corners.push(corner)}).add,
+    );
     expect(corners).toHaveLength(20);
     corners.forEach((corner, turn) =>
       expect(distanceM(corner, at(hairpins[turn]))).toBeLessThan(3),

@@ -1,123 +1,142 @@
 import {distanceM, RADIANS, travel} from '@/model/geo/sphere';
-import type {Motion, Reading} from '@/model/recording/motion';
+import type {LatLon} from '@/model/geo/types';
+import type {Motion} from '@/model/recording/motion';
 
-/** Bounds the work for each reading. */
-const MOST_PENDING = 40;
-const OLDER_MARKS = 30;
+/** Bounds the work for each point. */
+const MOST_PENDING = 64;
 /** A longer one gets a corner, so that a plan keeps to gentle curves. */
 const LONG_STRETCH_M = 100;
-/** In swerves: readings this near a corner are taken for the same place. */
+/** In swerves: points this near a corner are taken for the same place. */
 const CORNER_REACH = 0.2;
+
+const {sqrt} = Math;
 
 /**
  * A smaller swerve from the straight line is taken for noise. A good receiver
  * errs slowly, which bends no line; a poor one errs both further and faster.
  */
-const swerveM = (accuracyM: number) =>
-  accuracyM * Math.min(Math.max(accuracyM / 9, 0.6), 1.7);
-
-type Mark = {reading: Reading; x: number; y: number};
-
-/** The index of the mark that strays most, and beyond `limitM`, from the line between the ends. */
-const cornerOf = (marks: Mark[], limitM: number) => {
-  const from = marks[0];
-  const alongX = marks[marks.length - 1].x - from.x;
-  const alongY = marks[marks.length - 1].y - from.y;
-  const span = alongX * alongX + alongY * alongY || 1;
-  let corner = 0;
-  let worst = limitM * limitM;
-  for (let index = 1; index < marks.length - 1; index++) {
-    const x = marks[index].x - from.x;
-    const y = marks[index].y - from.y;
-    const share = (x * alongX + y * alongY) / span;
-    const foot = share < 0 ? 0 : share > 1 ? 1 : share;
-    const offX = x - foot * alongX;
-    const offY = y - foot * alongY;
-    if (offX * offX + offY * offY > worst) {
-      worst = offX * offX + offY * offY;
-      corner = index;
-    }
-  }
-  return corner;
+const swerveM = (accuracyM: number) => {
+  const share = accuracyM / 9;
+  return accuracyM * (share < 0.6 ? 0.6 : share > 1.7 ? 1.7 : share);
 };
 
-/** The mark that strays most owes some of that to noise, so it moves to its neighbours' mean. */
-const centred = (marks: Mark[], index: number, reachM: number): Mark => {
-  const {reading, x, y} = marks[index];
-  let [count, east, north] = [0, 0, 0];
-  for (const mark of marks) {
-    if (Math.hypot(mark.x - x, mark.y - y) > reachM) continue;
-    count++;
-    east += mark.x - x;
-    north += mark.y - y;
+type Mark = {place: LatLon; x: number; y: number};
+
+/** The square of a mark's distance from the line between two others. */
+const squaredOff = (mark: Mark, {x: fromX, y: fromY}: Mark, to: Mark) => {
+  const alongX = to.x - fromX;
+  const alongY = to.y - fromY;
+  const x = mark.x - fromX;
+  const y = mark.y - fromY;
+  const share =
+    (x * alongX + y * alongY) / (alongX * alongX + alongY * alongY || 1);
+  const foot = share < 0 ? 0 : share > 1 ? 1 : share;
+  const offX = x - foot * alongX;
+  const offY = y - foot * alongY;
+  return offX * offX + offY * offY;
+};
+
+/** The mark that is furthest from the line between the ends. */
+const furthestOf = (marks: Mark[]) => {
+  const last = marks.length - 1;
+  const from = marks[0];
+  const to = marks[last];
+  let furthest = 0;
+  let worst = 0;
+  for (let index = 1; index < last; index++) {
+    const squared = squaredOff(marks[index], from, to);
+    if (squared > worst) {
+      worst = squared;
+      furthest = index;
+    }
   }
-  if (count === 1) return marks[index];
+  return {index: furthest, offM: sqrt(worst)};
+};
+
+const squaredGap = (a: Mark, b: Mark) =>
+  (a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y);
+
+/** The mark that strays most owes some of that to noise, so it moves to its neighbours' mean. */
+const centred = (marks: Mark[], corner: Mark, reachM: number): Mark => {
+  let count = 0;
+  let east = 0;
+  let north = 0;
+  for (let index = 0; index < marks.length; index++) {
+    const x = marks[index].x - corner.x;
+    const y = marks[index].y - corner.y;
+    if (x * x + y * y > reachM * reachM) continue;
+    count++;
+    east += x;
+    north += y;
+  }
+  if (count === 1) return corner;
   const bearing = Math.atan2(east, north) / RADIANS;
-  const place = travel(reading, bearing, Math.hypot(east, north) / count);
   return {
-    reading: {...reading, ...place},
-    x: x + east / count,
-    y: y + north / count,
+    place: travel(corner.place, bearing, Math.hypot(east, north) / count),
+    x: corner.x + east / count,
+    y: corner.y + north / count,
   };
 };
 
-const squaredGap = (a: Mark, b: Mark) => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
-
-/** The index of the older mark that is closest to its neighbours. */
-const mostCrowded = (marks: Mark[]) => {
-  let crowded = 1;
-  let least = Infinity;
-  for (let index = 1; index < OLDER_MARKS; index++) {
-    const gap =
-      squaredGap(marks[index - 1], marks[index]) +
-      squaredGap(marks[index], marks[index + 1]);
-    if (gap < least) {
-      least = gap;
-      crowded = index;
-    }
-  }
-  return crowded;
-};
+/** Halves the older marks. Of each pair the one further out stays, as it may be a hairpin. */
+const thinned = (marks: Mark[]) =>
+  marks.filter((mark, index) => {
+    if (index === 0 || index > MOST_PENDING / 2) return true;
+    const isFirst = index % 2 === 1;
+    const other = marks[isFirst ? index + 1 : index - 1];
+    const lead = squaredGap(marks[0], mark) - squaredGap(marks[0], other);
+    return isFirst ? lead >= 0 : lead > 0;
+  });
 
 /**
  * Measures one unbroken line between its corners, which are found as the
- * readings come. Averaging the positions instead would shorten each hairpin.
+ * points come. Averaging the positions instead would shorten each hairpin.
  */
-export const createStraightener = (onCorner?: (corner: Reading) => void) => {
+export const createStraightener = (onCorner?: (corner: LatLon) => void) => {
   let pending: Mark[] = [];
   let settledM = 0;
+  /** No mark is further than this from the line, so most points need no search. */
+  let boundM = 0;
 
   const spanTo = (index: number) =>
-    index > 0 ? distanceM(pending[0].reading, pending[index].reading) : 0;
+    index > 0 ? distanceM(pending[0].place, pending[index].place) : 0;
 
   const settle = (index: number) => {
     if (index <= 0) return;
     settledM += spanTo(index);
-    onCorner?.(pending[index].reading);
+    onCorner?.(pending[index].place);
     pending = pending.slice(index);
+    boundM = Infinity;
   };
 
   const finish = () => settle(pending.length - 1);
 
   return {
-    add(reading: Reading, {kind, x, y, accuracyM}: Motion) {
-      if (kind === 'resting') return;
-      if (pending.length === 0) onCorner?.(reading);
+    /** Takes the points that are not at rest. */
+    add(place: LatLon, {kind, x, y, accuracyM}: Motion) {
+      if (pending.length === 0) onCorner?.(place);
       if (kind === 'leap') finish();
-      const mark = {reading, x, y};
-      pending.push(mark);
+      const mark = {place, x, y};
+      const count = pending.push(mark);
       if (kind === 'leap') return finish();
+      if (count < 3) return;
       const limitM = swerveM(accuracyM);
-      const corner = cornerOf(pending, limitM);
-      if (corner > 0) {
-        pending[corner] = centred(pending, corner, CORNER_REACH * limitM);
-        settle(corner);
-      } else if (pending.length > MOST_PENDING) {
-        // Settling a short stretch could cut off a hairpin just beyond it.
-        if (squaredGap(pending[0], mark) > LONG_STRETCH_M ** 2)
-          settle(OLDER_MARKS / 2);
-        else pending.splice(mostCrowded(pending), 1);
+      // The line has swung by no more than its last end now lies off it.
+      boundM += sqrt(squaredOff(pending[count - 2], pending[0], mark));
+      if (boundM > limitM) {
+        const {index, offM} = furthestOf(pending);
+        boundM = offM;
+        if (offM > limitM) {
+          const reachM = CORNER_REACH * limitM;
+          pending[index] = centred(pending, pending[index], reachM);
+          return settle(index);
+        }
       }
+      if (count <= MOST_PENDING) return;
+      // Settling a short stretch could cut off a hairpin just beyond it.
+      if (squaredGap(pending[0], mark) > LONG_STRETCH_M ** 2) {
+        settle(MOST_PENDING / 4);
+      } else pending = thinned(pending);
     },
     finish,
     lengthM: () => settledM + spanTo(pending.length - 1),

@@ -1,72 +1,97 @@
 import {forEachPaced} from '@/model/async/forEachPaced';
 import type {Job} from '@/model/async/pacer';
+import type {LatLon} from '@/model/geo/types';
 import {createClimbMeter, type Climb} from '@/model/recording/climb';
-import {createMotionSensor, type Reading} from '@/model/recording/motion';
+import {createHeightFilter} from '@/model/recording/heightFilter';
+import {createJumpFilter} from '@/model/recording/jumpFilter';
+import {createMotionSensor} from '@/model/recording/motion';
 import {createStraightener} from '@/model/recording/straightener';
+import type {LinePoint} from '@/model/recording/types';
 
 export type TrackStats = Climb & {
   distanceM: number;
   movingMs: number;
-  /** Without the breaks between segments. */
+  /** Without the breaks between segments, or hours of silence. */
   durationMs: number;
 };
 
-/** A point of a track or of a route. */
-export type LinePoint = Reading & {segment?: number};
+type Listeners = {
+  /** Gets the places between which the distance is measured. */
+  onCorner?: (corner: LatLon) => void;
+  /** Called before each unbroken line. */
+  onBreak?: () => void;
+  /** `eleM` is given if believed, and leaves out jumps of `shiftM` in all. */
+  onPoint?: (
+    point: LinePoint,
+    eleM: number | undefined,
+    shiftM: number,
+  ) => void;
+};
 
 /** Ground covered more slowly than this had a rest in it. */
-const SLOWEST_WALK_MS = 0.3;
+const SLOWEST_WALK_M_PER_S = 0.3;
 
-/**
- * The one source of a line's figures, live or saved. Each point costs the same.
- * `onCorner` gets the points between which the distance is measured.
- */
-export const createOdometer = (onCorner?: (corner: Reading) => void) => {
-  const openSegment = (id?: number) => ({
-    id,
+/** The one source of a line's figures, live or saved. Each point costs the same. */
+export const createOdometer = ({
+  onCorner,
+  onBreak,
+  onPoint,
+}: Listeners = {}) => {
+  const openLine = (accuracyM?: number) => ({
     sense: createMotionSensor(),
-    line: createStraightener(onCorner),
-    climb: createClimbMeter(),
-    moved: {x: 0, y: 0, atMs: durationMs},
+    corners: createStraightener(onCorner),
+    heights: createHeightFilter(),
+    climb: createClimbMeter(accuracyM),
   });
-  let durationMs = 0;
-  let movingMs = 0;
+  let line = openLine();
   let closed = {distanceM: 0, ascentM: 0, descentM: 0};
-  let segment = openSegment();
+  let [durationS, movingS, restS, sinceHeightM] = [0, 0, 0, 0];
 
   const stats = (): TrackStats => {
-    const {ascentM, descentM} = segment.climb.total();
+    const {ascentM, descentM} = line.climb.total();
     return {
-      distanceM: closed.distanceM + segment.line.lengthM(),
+      distanceM: closed.distanceM + line.corners.lengthM(),
       ascentM: closed.ascentM + ascentM,
       descentM: closed.descentM + descentM,
-      movingMs,
-      durationMs,
+      movingMs: Math.round(movingS * 1000),
+      durationMs: Math.round(durationS * 1000),
     };
   };
 
-  return {
-    add(point: LinePoint) {
-      if (point.segment !== segment.id) {
-        segment.line.finish();
-        closed = stats();
-        segment = openSegment(point.segment);
+  const filter = createJumpFilter((point, startsLine, stepS) => {
+    if (startsLine) {
+      line.corners.finish();
+      onBreak?.();
+      closed = stats();
+      line = openLine(point.accuracyM);
+      restS = 0;
+    }
+    const {sense, corners, heights, climb} = line;
+    const motion = sense(point, stepS);
+    const eleM = heights.add(point.ele, motion.stepM, stepS);
+    durationS += stepS;
+    restS += stepS;
+    if (motion.kind !== 'resting') {
+      const slowestS = motion.movedM / SLOWEST_WALK_M_PER_S;
+      movingS += restS < slowestS ? restS : slowestS;
+      restS = 0;
+      corners.add(point, motion);
+      sinceHeightM += motion.gainedM;
+      if (eleM !== undefined) {
+        climb.add(eleM, sinceHeightM);
+        sinceHeightM = 0;
       }
-      const motion = segment.sense(point);
-      segment.line.add(point, motion);
-      if (point.ele !== undefined) segment.climb.add(point.ele, motion);
-      durationMs += motion.stepS * 1000;
-      if (motion.kind === 'resting') return;
-      const {x, y, atMs} = segment.moved;
-      const movedM = Math.hypot(motion.x - x, motion.y - y);
-      movingMs += Math.min(
-        durationMs - atMs,
-        (movedM / SLOWEST_WALK_MS) * 1000,
-      );
-      segment.moved = {x: motion.x, y: motion.y, atMs: durationMs};
+    }
+    onPoint?.(point, eleM, heights.shiftM());
+  });
+
+  return {
+    add: filter.add,
+    /** Settles a jump near the end, and reports the last corner. */
+    finish() {
+      filter.finish();
+      line.corners.finish();
     },
-    /** Reports the last corner. */
-    finish: () => segment.line.finish(),
     stats,
   };
 };
@@ -77,5 +102,6 @@ export const trackStats = async (
 ): Promise<TrackStats> => {
   const odometer = createOdometer();
   await forEachPaced(points, odometer.add, job);
+  odometer.finish();
   return odometer.stats();
 };

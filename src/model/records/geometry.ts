@@ -1,6 +1,7 @@
 import type {Geometry, Position} from 'geojson';
 
 import type {LatLon} from '@/model/geo/types';
+import {travelledPaths} from '@/model/recording/jumpFilter';
 import type {Item, TrackPoint} from '@/model/records/types';
 
 export type PathRole = 'points' | 'line' | 'ring' | 'hole';
@@ -107,4 +108,13 @@ export const placesOf = (item: Item): {role: PathRole; places: LatLon[]}[] => {
         places: positions.map(placeOf),
       }));
   }
+};
+
+/** The same, without the points of a track that nobody could have walked. */
+export const drawnPlacesOf = async (
+  item: Item,
+): Promise<ReturnType<typeof placesOf>> => {
+  if (item.kind !== 'track') return placesOf(item);
+  const paths = await travelledPaths(item.points);
+  return paths.map(places => ({role: 'line', places}));
 };

@@ -4,7 +4,7 @@ import simplify from 'simplify-js';
 import {mercatorX, mercatorY} from '@/model/geo/mercator';
 import type {Bounds, LatLon} from '@/model/geo/types';
 import {batchesOf} from '@/model/records/batches';
-import {placesOf, type PathRole} from '@/model/records/geometry';
+import {drawnPlacesOf, type PathRole} from '@/model/records/geometry';
 import type {Item} from '@/model/records/types';
 import {worldSize} from '@/model/scene/camera';
 
@@ -133,7 +133,7 @@ export const piecesOf = async (item: Item, pace: Pace) => {
   // Lines take the short way over the antimeridian, but not GeoJSON's.
   const isLiteral = item.kind === 'shape' && item.source === 'imported';
   let strokes: Stroke[] = [];
-  for (const {role, places} of placesOf(item)) {
+  for (const {role, places} of await drawnPlacesOf(item)) {
     if (places.length === 0) continue;
     strokes.push({
       role: places.length === 1 ? 'points' : role,

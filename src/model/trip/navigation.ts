@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import {UserError} from '@/model/errors/UserError';
 import {centreOf} from '@/model/geo/bounds';
 import {createPlan, planPoints} from '@/model/guidance/plan';
-import {createPlanGuide} from '@/model/guidance/planGuide';
+import {createPlanGuide, reversedMemory} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
 import {isSameWay} from '@/model/guidance/sameWay';
 import type {GuidanceEvent, GuideMemory} from '@/model/guidance/types';
@@ -21,6 +21,9 @@ import type {NavigationRequest, TripPorts} from '@/model/trip/types';
 
 /** Of a late batch, news this much older than the newest is no longer true. */
 const NEWS_LASTS_MS = 3000;
+
+const isWayHome = (event: GuidanceEvent) =>
+  event.type === 'setOffAgain' && event.isBackward;
 
 /** Follows one target at a time, through its edits and the app's restarts. */
 export const createNavigation = (
@@ -60,11 +63,7 @@ export const createNavigation = (
     if (target.kind === 'point') {
       session = {...common, guide: createPointGuide(target)};
     } else {
-      const points = planPoints(
-        target,
-        !!request.isReversed,
-        ports.words.waypointName,
-      );
+      const points = await planPoints(target, !!request.isReversed);
       const plan = await createPlan(points, await landmarks());
       const it = {...common, plan, guide: createPlanGuide(plan, memory)};
       session = it;
@@ -76,6 +75,17 @@ export const createNavigation = (
     publish();
   };
 
+  /** Turns round, keeping the walker's place. */
+  const reverse = () =>
+    queue.add(async () => {
+      if (!session?.plan) return;
+      const {request, plan, guide} = session;
+      await begin(
+        {...request, isReversed: !request.isReversed},
+        reversedMemory(plan, guide.memory()),
+      );
+    });
+
   const follow = (it: Session, fixes: readonly Fix[], receivedAt: number) => {
     const thresholdM = ports.offTrackThresholdM();
     let news: {time: number; events: GuidanceEvent[]}[] = [];
@@ -84,6 +94,7 @@ export const createNavigation = (
       it.eleM = fix.ele ?? it.eleM;
       it.progress = result?.progress ?? it.progress;
       if (result?.events.length) {
+        if (result.events.some(isWayHome)) reverse().catch(onError);
         news = news.filter(({time}) => fix.time - time < NEWS_LASTS_MS);
         news.push({time: fix.time, events: result.events});
       }
@@ -143,18 +154,7 @@ export const createNavigation = (
     /** Replaces any navigation under way. */
     start: (request: NavigationRequest) => queue.add(() => begin(request)),
 
-    /** Turns round, keeping the walker's place. */
-    reverse: () =>
-      queue.add(async () => {
-        if (!session?.plan) return;
-        const {request, plan, guide} = session;
-        const {alongM, hasJoined} = guide.memory();
-        const leftM = plan.course.lengthM - alongM;
-        await begin(
-          {...request, isReversed: !request.isReversed},
-          {alongM: hasJoined ? leftM : 0, hasJoined, hasSetOff: false},
-        );
-      }),
+    reverse,
 
     stop: () => queue.add(end),
 

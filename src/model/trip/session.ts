@@ -43,9 +43,6 @@ export const guidanceOf = (session: Session): Guidance => {
     progress?.remainingM ??
     Math.max((plan?.course.lengthM ?? 0) - guide.memory().alongM, 0);
   const climb = climbLeft(session);
-  const isOffPlan =
-    progress?.phase === 'approaching' || progress?.phase === 'offTrack';
-  const toWalkM = remainingM + (isOffPlan ? progress.offM : 0);
   return {
     targetId: request.targetId,
     name: target.name,
@@ -56,6 +53,6 @@ export const guidanceOf = (session: Session): Guidance => {
     remainingM,
     progress: progress ?? null,
     ascentLeftM: climb?.ascentM ?? null,
-    timeLeftMs: hikingTimeMs(toWalkM, climb),
+    timeLeftMs: hikingTimeMs(remainingM, climb),
   };
 };

@@ -87,7 +87,6 @@ export type TripPorts = {
   offTrackThresholdM(): number;
   words: {
     trackName(startedAt: number, isSimulated: boolean): string;
-    waypointName(number: number): string;
     wayBackName(): string;
     describeError(error: unknown): string;
   };

@@ -8,13 +8,19 @@ import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {useAsync} from '@/hooks/useAsync';
 import {timelineOf} from '@/model/playback/timeline';
+import {travelledPoints} from '@/model/recording/jumpFilter';
+import {pointsToMeasure} from '@/model/recording/lineProfile';
 import type {Line} from '@/model/records/splitJoin';
 import {Player} from '@/screens/PlaybackScreen/components/Player';
 
 const Playback = ({line}: {line: Line}) => {
   const {t} = useTranslation();
   const {value: timeline, isLoading} = useAsync(
-    useCallback(job => timelineOf(line.points, job), [line]),
+    useCallback(
+      async job =>
+        timelineOf(await travelledPoints(pointsToMeasure(line), job), job),
+      [line],
+    ),
   );
   if (timeline) return <Player id={line.id} timeline={timeline} />;
   return isLoading ? (

@@ -29,7 +29,7 @@ const DOT_RADIUS = 7;
 
 const LineDetail = ({line}: {line: Track | Route}) => {
   const {t} = useTranslation();
-  const {profile, isLoading, error} = useLineProfile(line.points);
+  const {profile, isLoading, error} = useLineProfile(line);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [cursor, setCursor] = useState<ProfileSample>();
   const drawn = useItemFeatures(viewport, line.id);

@@ -3,15 +3,19 @@ import {useCallback} from 'react';
 import {useAsync} from '@/hooks/useAsync';
 import {useAppSelector} from '@/hooks/useStore';
 import type {Job} from '@/model/async/pacer';
-import {measureLine, withTerrainHeights} from '@/model/recording/lineProfile';
-import type {LinePoint} from '@/model/recording/trackStats';
+import {
+  measureLine,
+  pointsToMeasure,
+  withTerrainHeights,
+} from '@/model/recording/lineProfile';
+import type {Route, Track} from '@/model/records/types';
 import {elevation} from '@/runtime/elevation';
 
 /** The line's own figures come first; heights from the terrain may need the network. */
-export const useLineProfile = (points: readonly LinePoint[]) => {
+export const useLineProfile = (line: Track | Route) => {
   const isOnline = useAppSelector(state => state.status.isOnline);
   const own = useAsync(
-    useCallback((job: Job) => measureLine(points, job), [points]),
+    useCallback((job: Job) => measureLine(pointsToMeasure(line), job), [line]),
   );
   const full = useAsync(
     useCallback(

@@ -74,6 +74,17 @@ const CourseBanner = () => {
       />
     );
   }
+  if (progress?.phase === 'inGap') {
+    return (
+      <Banner
+        tone="info"
+        title={t('guidance.phase.inGap')}
+        message={t('guidance.in_gap', {
+          direction: describeBearing(progress.bearingDeg),
+        })}
+      />
+    );
+  }
   if (progress?.phase !== 'offTrack' && progress?.phase !== 'approaching') {
     return null;
   }
