@@ -61,6 +61,9 @@ export class Directory {
   get exists() {
     return fakeDisk.folders.has(bare(this.uri));
   }
+  get name() {
+    return decodeURI(bare(this.uri).split('/').at(-1)!);
+  }
   list() {
     demand(this.exists, `No such folder: ${this.uri}`);
     const inside = (uris: Iterable<string>) =>

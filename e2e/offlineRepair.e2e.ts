@@ -1,4 +1,4 @@
-import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
+import {RESERVE_BYTES} from '@/persistence/tiles/diskRoom';
 import {button, moveMap, openTab, pressMap, TAKAO} from '@e2e/support/app';
 import {
   chooseOption,

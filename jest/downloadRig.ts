@@ -2,7 +2,6 @@ import {createDownloader} from '@/model/downloads/createDownloader';
 import {findGaps} from '@/model/downloads/findGaps';
 import type {DownloadJob, DownloadPlan} from '@/model/downloads/types';
 import {tileAt} from '@/model/geo/mercator';
-import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {createTileRig, serveJapan} from '@testing/tileRig';
 
 export const BLOCK = tileAt({lat: 35.6252, lon: 139.2436}, 13);
@@ -12,22 +11,26 @@ export const PLAN: DownloadPlan = {
   blocks: [BLOCK],
   layerIds: ['gsi-std'],
   detail: 'light',
+  heights: 'walking',
 };
 
 /** The real downloader over a rig. `until` waits for a job to have some fields. */
 export const startDownloader = async ({
   tiles,
   store,
-  database,
+  jobStore,
   net,
 }: ReturnType<typeof createTileRig>) => {
   const busy: boolean[] = [];
+  const rebuilt: string[][] = [];
   let jobs: DownloadJob[] = [];
   let look = () => {};
   const downloader = createDownloader({
     tiles,
     store,
-    jobStore: createJobStore(database),
+    jobStore,
+    isMetered: () => net.isMetered,
+    onRebuilt: kept => rebuilt.push(kept.map(job => job.name)),
     isOnline: () => net.isOnline,
     onBusy: isBusy => isBusy !== busy.at(-1) && busy.push(isBusy),
     onChange: changed => {
@@ -48,7 +51,7 @@ export const startDownloader = async ({
       };
       look();
     });
-  return {downloader, until, busy};
+  return {downloader, until, busy, rebuilt};
 };
 
 export const openApp = async () => {

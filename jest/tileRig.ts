@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {setMaxListeners} from 'node:events';
 import {crc32, deflateSync} from 'node:zlib';
 
@@ -10,12 +11,12 @@ import {createHosts} from '@/model/tiles/hosts';
 import {probeOf} from '@/model/tiles/probes';
 import {createTileServices} from '@/model/tiles/tileServices';
 import type {HttpRequest, TileSet} from '@/model/tiles/types';
+import {createJobStore, salvageJobs} from '@/persistence/tiles/createJobStore';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
-import {createDatabase} from '@/services/database/createDatabase';
 import type {Database} from '@/services/database/types';
 import type {FileStore} from '@/services/files/types';
-import {openMemoryConnection} from '@testing/memoryDatabase';
+import {openRecoverable} from '@testing/damage';
 
 // Each tile on its way listens to its download's signal.
 setMaxListeners(1000);
@@ -54,15 +55,32 @@ export const pngOf = (label: string) =>
     ]),
   );
 
+/** A whole vector tile: one layer, which holds only its label. */
+export const vectorTileOf = (label: string) =>
+  Uint8Array.of(
+    0x1a,
+    label.length + 2,
+    0x0a,
+    label.length,
+    ...Buffer.from(label),
+  );
+
 type Disk = {files: Map<string, Uint8Array>; freeBytes: number};
 
-const fileStoreOn = (disk: Disk, beforeWrite: () => void): FileStore => ({
+export const sha256 = async (bytes: Uint8Array) =>
+  Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer;
+
+export const fileStoreOn = (
+  disk: Disk,
+  beforeWrite: () => void,
+): FileStore => ({
   read: async path => disk.files.get(path),
   write: async (path, bytes) => {
     beforeWrite();
     disk.files.set(path, bytes);
   },
   remove: async path => void disk.files.delete(path),
+  walk: take => take([...disk.files.keys()]),
   uri: async path => path,
   freeBytes: async () => disk.freeBytes,
 });
@@ -85,6 +103,7 @@ export const serveJapan: Serve = (url, request) => {
   if (url.endsWith('/planet')) {
     return new Response(JSON.stringify({tiles: [`${url}/{z}/{x}/{y}.pbf`]}));
   }
+  if (url.endsWith('/7/68/45.pbf')) return new Response(vectorTileOf(url));
   return /\/(std|dem_png)\//.test(url) || HEIGHT_PROBES.includes(url)
     ? servePng(url, request)
     : new Response(null, {status: 404});
@@ -101,22 +120,25 @@ export const createTileRig = (options?: {
 }) => {
   const disk = {
     files: new Map<string, Uint8Array>(),
+    jobCopies: new Map<string, Uint8Array>(),
     freeBytes: 1e10,
   };
   let announceDeath: (() => void) | undefined;
-  const sqlite = createDatabase(
-    () => openMemoryConnection(options?.databaseFile),
+  const {database: sqlite, salvaged} = openRecoverable(
+    options?.databaseFile,
     TILE_MIGRATIONS,
+    salvageJobs,
   );
   const net = {
     serve: servePng,
     isOnline: true,
+    isMetered: false,
     requests: [] as string[],
     /** Those that check a 404, or that a service is alive. */
     checks: [] as string[],
   };
   const unavailable = new Set<string>();
-  const heard = {arrivals: 0, misses: 0};
+  const heard = {arrivals: 0, misses: 0, retries: 0};
 
   const restart = () => {
     let isDead = false;
@@ -136,7 +158,12 @@ export const createTileRig = (options?: {
       },
     };
     const fileStore = fileStoreOn(disk, beforeWrite);
-    const store = createTileStore(fileStore, database, options?.capBytes);
+    const store = createTileStore(
+      fileStore,
+      database,
+      sha256,
+      options?.capBytes,
+    );
     const hosts = createHosts(async (url, request) => {
       net.requests.push(url);
       if (request.isUncached) net.checks.push(url);
@@ -147,6 +174,7 @@ export const createTileRig = (options?: {
       services: createTileServices(hosts),
       arrivals: {
         announce: () => void heard.arrivals++,
+        announceAfter: () => void heard.retries++,
         noteAnswer: () => {},
         noteMiss: () => void heard.misses++,
       },
@@ -156,13 +184,17 @@ export const createTileRig = (options?: {
         mark: (id, isOut) => void unavailable[isOut ? 'add' : 'delete'](id),
       },
     });
-    return {store, tiles, database};
+    const jobStore = createJobStore(
+      database,
+      fileStoreOn({files: disk.jobCopies, freeBytes: 0}, beforeWrite),
+    );
+    return {store, tiles, database, jobStore};
   };
 
   /** From its next write on, nothing of the running app reaches the disk. */
   const kill = () => new Promise<void>(died => (announceDeath = died));
 
-  return {...restart(), restart, kill, disk, net, unavailable, heard};
+  return {...restart(), restart, kill, salvaged, disk, net, unavailable, heard};
 };
 
 /** Lets writes behind a reply, and checks behind them, finish. */

@@ -45,6 +45,7 @@ test('a download waits for a signal, keeps the screen awake, and names the app',
     blocks: [BLOCK],
     layerIds: ['gsi-std'],
     detail: 'light' as const,
+    heights: 'walking' as const,
   };
   await downloader.add('a', 'Takao', plan);
   expect(store.getState().downloads.jobs).toMatchObject([{problem: 'offline'}]);

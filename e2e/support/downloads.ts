@@ -12,13 +12,9 @@ export const openBlockPicker = async (page: Page) => {
   await expect(page.getByLabel('Blocks: 4')).toBeVisible();
 };
 
-/** Starts the picked download, without its maps' last two zooms to be quick. */
-export const startLightDownload = async (page: Page) => {
-  await button(page, 'Maps to store').click();
-  await page.getByRole('radio', {name: 'Smaller'}).click();
-  await button(page, 'Done').click();
-  await button(page, 'Download').click();
-};
+/** Starts the picked download as it is offered: at walking detail. */
+export const startLightDownload = (page: Page) =>
+  button(page, 'Download').click();
 
 export const downloadCompletes = (page: Page) =>
   expect(page.getByTestId('download-facts').first()).toHaveText(/^Complete/, {

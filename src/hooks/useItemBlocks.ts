@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {useAsync} from '@/hooks/useAsync';
 import {createPacer} from '@/model/async/pacer';
 import {blocksAlong} from '@/model/downloads/blocks';
-import {MAX_BLOCKS} from '@/model/downloads/plan';
+import {MAX_BLOCKS} from '@/model/downloads/estimate';
 import {UserError} from '@/model/errors/UserError';
 import {drawnPlacesOf} from '@/model/records/geometry';
 import {records} from '@/runtime/records';

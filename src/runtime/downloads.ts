@@ -5,12 +5,13 @@ import type {DownloadPlan} from '@/model/downloads/types';
 import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import {tileOfKey} from '@/model/tiles/address';
 import {createJobStore} from '@/persistence/tiles/createJobStore';
-import {showError} from '@/runtime/notices';
+import {showError, showNotice} from '@/runtime/notices';
 import {tileDatabase, tiles, tileStore} from '@/runtime/tiles';
+import {openFileStore} from '@/services/files/openFileStore';
 import {newId} from '@/services/ids/newId';
 import {holdAwake} from '@/services/screen/holdAwake';
 import {store, watchState} from '@/store';
-import {listDownloads} from '@/store/downloadsSlice';
+import {changeDownloads} from '@/store/downloadsSlice';
 import {i18n} from '@/translations/i18n';
 
 let isHoldingAwake = false;
@@ -18,9 +19,16 @@ let isHoldingAwake = false;
 export const downloader = createDownloader({
   tiles,
   store: tileStore,
-  jobStore: createJobStore(tileDatabase),
+  jobStore: createJobStore(tileDatabase, openFileStore('downloads')),
   isOnline: () => store.getState().status.isOnline,
-  onChange: jobs => store.dispatch(listDownloads(jobs)),
+  isMetered: () => store.getState().status.isMetered,
+  onChange: jobs => store.dispatch(changeDownloads({jobs, hasFailed: false})),
+  onRebuilt: ({length: count}) => {
+    // A new store starts unindexed too, and that is no news.
+    if (count === 0 && store.getState().downloads.damageCount === 0) return;
+    store.dispatch(changeDownloads({keptCount: count}));
+    showNotice(i18n.t('downloads.rebuilt', {kept: count}));
+  },
   onBusy: isBusy => {
     // A browser drops the hold when the page is hidden.
     const isWanted = isBusy && store.getState().status.isForeground;
@@ -29,16 +37,23 @@ export const downloader = createDownloader({
   },
 });
 
+/** `bytes` is what has to be fetched, where some of the plan is stored. */
+export const downloadAs = (name: string, plan: DownloadPlan, bytes?: number) =>
+  downloader.add(newId(), name, plan, bytes);
+
 /** An area goes by its coordinates until its highest peak is known. */
 export const downloadArea = async (plan: DownloadPlan) => {
-  const [id, firstName] = [newId(), areaName(plan.blocks)];
-  await downloader.add(id, firstName, plan);
+  const id = newId();
+  const nameNow = () =>
+    store.getState().downloads.jobs?.find(job => job.id === id)?.name;
+  await downloader.add(id, areaName(plan.blocks), plan);
+  const firstName = nameNow();
   const nameByPeak = async () => {
     const found = await highestIn(tiles, plan.blocks);
-    const job = store.getState().downloads.jobs?.find(each => each.id === id);
-    if (!found || job?.name !== firstName) return;
+    if (!found || nameNow() !== firstName) return;
     const peak = found.name[i18n.language === 'ja' ? 'ja' : 'en'];
-    await downloader.rename(id, i18n.t('downloads.around', {peak}));
+    const name = downloader.nameFor(i18n.t('downloads.around', {peak}));
+    await downloader.rename(id, name);
   };
   nameByPeak().catch(showError);
 };
@@ -50,13 +65,28 @@ export const storedTrailTiles = async () => {
   return held.map(({key, storedAt}) => ({tile: tileOfKey(key), storedAt}));
 };
 
-/** Called when a download has stopped, for any reason, or has been deleted. */
+/** Called when a download has stopped, for any reason, or has been deleted or rebuilt. */
 export const onDownloadsSettled = (listener: () => void) =>
-  watchState(({downloads}) => settledStates(downloads.jobs ?? []), listener);
+  watchState(
+    ({downloads}) =>
+      `${downloads.keptCount} ${settledStates(downloads.jobs ?? [])}`,
+    listener,
+  );
+
+export const loadDownloads = () =>
+  downloader.start().catch(error => {
+    store.dispatch(changeDownloads({hasFailed: true}));
+    showError(error);
+  });
 
 /** Called once at start-up. */
 export const startDownloads = () => {
   watchState(state => state.status.isOnline, downloader.reconsider);
+  watchState(state => state.status.isMetered, downloader.reconsider);
   watchState(state => state.status.isForeground, downloader.reconsider);
-  downloader.start().catch(showError);
+  watchState(
+    state => state.downloads.damageCount,
+    () => void downloader.recover().catch(showError),
+  );
+  void loadDownloads();
 };

@@ -6,24 +6,40 @@ import {createTileSource} from '@/model/tiles/createTileSource';
 import {createHosts} from '@/model/tiles/hosts';
 import {createTileServices} from '@/model/tiles/tileServices';
 import type {TileSource} from '@/model/tiles/types';
+import {salvageJobs} from '@/persistence/tiles/createJobStore';
 import {createTileStore} from '@/persistence/tiles/createTileStore';
 import {TILE_MIGRATIONS, TILE_PRAGMAS} from '@/persistence/tiles/schema';
 import {customMaps} from '@/runtime/customMaps';
 import {openDatabase} from '@/services/database/openDatabase';
+import type {Database} from '@/services/database/types';
+import {sha256} from '@/services/digest/sha256';
 import {openFileStore} from '@/services/files/openFileStore';
 import {httpGet} from '@/services/network/httpGet';
 import {store, watchState} from '@/store';
+import {changeDownloads, noteDamage} from '@/store/downloadsSlice';
 import {markUnavailable} from '@/store/layersSlice';
 
 const files = openFileStore('tiles');
 
 /** Beside the tiles, so that the phone's backup leaves out both or neither. */
-export const tileDatabase = openDatabase('tiles.db', TILE_MIGRATIONS, {
-  directory: files.directory,
-  pragmas: TILE_PRAGMAS,
+export const tileDatabase: Database = openDatabase(
+  'tiles.db',
+  TILE_MIGRATIONS,
+  {
+    directory: files.directory,
+    pragmas: TILE_PRAGMAS,
+    salvage: async databases => {
+      await salvageJobs(databases);
+      tileStore.forgetIndex();
+      store.dispatch(noteDamage());
+    },
+  },
+);
+export const tileStore = createTileStore(files, tileDatabase, sha256);
+const arrivals = createArrivals(isCutOff => {
+  if (isCutOff === store.getState().downloads.isCutOff) return;
+  store.dispatch(changeDownloads({isCutOff}));
 });
-export const tileStore = createTileStore(files, tileDatabase);
-const arrivals = createArrivals();
 
 export const tiles = createTileSource({
   store: tileStore,

@@ -2,17 +2,37 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {DownloadJob} from '@/model/downloads/types';
 
-/** Oldest first; null until the list has been read. */
-const initialState: {jobs: DownloadJob[] | null} = {jobs: null};
+type Downloads = {
+  /** Oldest first; null until the list has been read. */
+  jobs: DownloadJob[] | null;
+  /** The list could not be read. */
+  hasFailed: boolean;
+  /** How often in this run the tile database has been found damaged. */
+  damageCount: number;
+  /** The downloads that were kept when it was last rebuilt in this run. */
+  keptCount: number | null;
+  /** Tiles are not getting through, whatever the system says of the connection. */
+  isCutOff: boolean;
+};
+
+const initialState: Downloads = {
+  jobs: null,
+  hasFailed: false,
+  damageCount: 0,
+  keptCount: null,
+  isCutOff: false,
+};
 
 export const downloadsSlice = createSlice({
   name: 'downloads',
   initialState,
   reducers: {
-    listDownloads: (_, {payload}: PayloadAction<DownloadJob[]>) => ({
-      jobs: payload,
+    changeDownloads: (state, {payload}: PayloadAction<Partial<Downloads>>) => ({
+      ...state,
+      ...payload,
     }),
+    noteDamage: state => void state.damageCount++,
   },
 });
 
-export const {listDownloads} = downloadsSlice.actions;
+export const {changeDownloads, noteDamage} = downloadsSlice.actions;

@@ -4,10 +4,11 @@ import {Button} from '@/components/buttons/Button';
 import {setNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
+import {useDownloader} from '@/hooks/useDownloads';
+import {remainingBytes} from '@/model/downloads/jobChanges';
 import {canDoWithout} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
-import {downloader} from '@/runtime/downloads';
-import {showError} from '@/runtime/notices';
+import {formatBytes} from '@/model/units/format';
 
 type Props = {
   job: DownloadJob;
@@ -18,9 +19,11 @@ type Props = {
 /** How far an unfinished download has come, and what holds it up. */
 export const JobProgress = ({job, subject}: Props) => {
   const {t} = useTranslation();
+  const {showError, ...downloader} = useDownloader();
   const {state, problem, timeLeftMs, goneIds = []} = job;
   const isStopped = state === 'paused' || state === 'failed';
-  const waitingTone = problem === 'landmarks' ? 'info' : 'warning';
+  const isExpected = problem === 'landmarks' || problem === 'next_part';
+  const troubleTone = isStopped ? 'error' : 'warning';
   const share = Math.min(0.99, job.done / job.total);
   const words = [t(`downloads.states.${state}`), `${Math.floor(share * 100)}%`];
   if (subject) words.unshift(subject);
@@ -39,10 +42,18 @@ export const JobProgress = ({job, subject}: Props) => {
       <Progress label={words.join(' · ')} share={share} />
       {problem && (
         <Banner
-          tone={isStopped ? 'error' : waitingTone}
+          tone={isExpected ? 'info' : troubleTone}
           message={t(`downloads.problems.${problem}`, {
             names: setNames(goneIds),
+            size: formatBytes(remainingBytes(job)),
           })}
+        />
+      )}
+      {problem === 'metered' && (
+        <Button
+          icon="signal-cellular-alt"
+          label={t('downloads.use_metered')}
+          onPress={() => downloader.allowMetered(job.id).catch(showError)}
         />
       )}
       {mayFinish && (

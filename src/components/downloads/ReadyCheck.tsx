@@ -1,72 +1,92 @@
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {storedNames} from '@/components/layers/layerName';
+import {layerNames, setNames, storedNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
-import {useAsync} from '@/hooks/useAsync';
-import {findGaps} from '@/model/downloads/findGaps';
-import {mapsOf} from '@/model/downloads/plan';
+import type {Async} from '@/hooks/useAsync';
+import {useChosenLayers} from '@/hooks/useChosenLayers';
+import {useDownloader} from '@/hooks/useDownloads';
+import type {Gaps} from '@/model/downloads/findGaps';
+import {mapsOf, skippedHeights, unshownOffline} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
-import type {TileId} from '@/model/geo/types';
-import {showError} from '@/runtime/notices';
-import {tiles} from '@/runtime/tiles';
+import {formatBytes} from '@/model/units/format';
 import {describeError} from '@/translations/describeError';
+import {joinSentences} from '@/translations/joinSentences';
 
 type Props = {
-  /** Memoised: the disk is read again when it changes. */
-  plan: DownloadPlan;
-  /** Its maps that turned out to have nothing here. */
-  emptyIds?: string[];
-  onFetch: (gaps: TileId[]) => Promise<void>;
+  /** With the maps that turned out to have nothing here. */
+  plan: DownloadPlan & {emptyIds?: string[]};
+  check: Async<Gaps>;
+  onFetch: (gaps: Gaps) => Promise<void>;
   isQuietWhenReady?: boolean;
 };
 
-/** Reads every tile of a plan from the disk, and gives the verdict. */
-export const ReadyCheck = (props: Props) => {
-  const {plan, emptyIds, onFetch, isQuietWhenReady} = props;
+/** The verdict on whether what the map now shows will be there with no signal. */
+export const ReadyCheck = ({plan, check, onFetch, isQuietWhenReady}: Props) => {
   const {t} = useTranslation();
-  const {
-    value: gaps,
-    error,
-    isLoading,
-    progress,
-  } = useAsync(useCallback(job => findGaps(tiles, plan, job), [plan]));
-
-  const fetchGaps = {
-    label: t('downloads.ready.fetch'),
-    onPress: () => onFetch(gaps?.blocks ?? []).catch(showError),
-  };
+  const {showError} = useDownloader();
+  const shown = useChosenLayers();
+  const {value: gaps, error, isLoading, progress} = check;
 
   if (error) return <Banner tone="error" message={describeError(error)} />;
-  if (gaps?.blocks.length && !isLoading) {
+  if (isLoading || !gaps) {
+    return (
+      !isQuietWhenReady && (
+        <Progress label={t('downloads.ready.checking')} share={progress} />
+      )
+    );
+  }
+
+  const size = t('downloads.ready.size', {size: formatBytes(gaps.bytes)});
+  const fetchGaps = {
+    label: t('downloads.ready.fetch'),
+    onPress: () => onFetch(gaps).catch(showError),
+  };
+  const unshown = unshownOffline(shown, plan);
+  const warnings = [
+    unshown.length > 0 &&
+      t('downloads.pick.left_out', {names: layerNames(unshown)}),
+    unshown.some(layer => layer === shown.base) &&
+      t('downloads.ready.falls_back'),
+  ];
+
+  if (gaps.blocks.length > 0) {
+    const counts = {gaps: gaps.blocks.length, blocks: plan.blocks.length};
     return (
       <Banner
         tone="warning"
         icon="cloud-off"
         title={t('downloads.ready.no')}
-        message={t('downloads.ready.gaps', {
-          gaps: gaps.blocks.length,
-          blocks: plan.blocks.length,
-        })}
+        message={joinSentences([
+          !isQuietWhenReady &&
+            t('downloads.ready.missing', {names: setNames(gaps.setIds)}),
+          t('downloads.ready.gaps', counts),
+          size,
+          ...(isQuietWhenReady ? [] : warnings),
+        ])}
         action={fetchGaps}
       />
     );
   }
-  if (isQuietWhenReady) return null;
-  return isLoading ? (
-    <Progress label={t('downloads.ready.checking')} share={progress} />
-  ) : (
+
+  const isAsShown = unshown.length === 0;
+  if (isQuietWhenReady) {
+    return (
+      !isAsShown && <Banner tone="warning" message={joinSentences(warnings)} />
+    );
+  }
+  const {stored} = mapsOf({...plan, skippedIds: skippedHeights(plan)});
+  return (
     <Banner
-      tone="success"
-      title={t('downloads.ready.yes')}
-      message={t(
-        gaps?.hasLandmarks
-          ? 'downloads.ready.yes_message'
-          : 'downloads.ready.no_landmarks',
-        {names: storedNames(mapsOf({...plan, emptyIds}).stored)},
-      )}
-      action={gaps?.hasLandmarks ? undefined : fetchGaps}
+      tone={isAsShown ? 'success' : 'warning'}
+      title={t(isAsShown ? 'downloads.ready.yes' : 'downloads.ready.partly')}
+      message={joinSentences([
+        ...warnings,
+        t('downloads.ready.yes_message', {names: storedNames(stored)}),
+        !gaps.hasLandmarks && t('downloads.ready.no_landmarks'),
+        !gaps.hasLandmarks && size,
+      ])}
+      action={gaps.hasLandmarks ? undefined : fetchGaps}
     />
   );
 };

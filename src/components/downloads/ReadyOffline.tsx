@@ -3,18 +3,18 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
 import {JobProgress} from '@/components/downloads/JobProgress';
-import {Omissions} from '@/components/downloads/Omissions';
 import {ReadyCheck} from '@/components/downloads/ReadyCheck';
 import {Banner} from '@/components/messages/Banner';
 import {itemName} from '@/components/records/itemName';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
+import {useDownloader, useGaps} from '@/hooks/useDownloads';
 import {useItemBlocks} from '@/hooks/useItemBlocks';
 import {useAppSelector} from '@/hooks/useStore';
-import {barredLayers, estimate, isCoveredBy} from '@/model/downloads/plan';
-import type {DownloadPlan} from '@/model/downloads/types';
+import {MAX_BLOCKS} from '@/model/downloads/estimate';
+import type {Gaps} from '@/model/downloads/findGaps';
+import {planForLine, planToCheck} from '@/model/downloads/linePlans';
+import {isCoveredBy} from '@/model/downloads/plan';
 import type {TileId} from '@/model/geo/types';
-import {downloader} from '@/runtime/downloads';
-import {newId} from '@/services/ids/newId';
 import {describeError} from '@/translations/describeError';
 
 type Props = {
@@ -23,73 +23,76 @@ type Props = {
   isQuietWhenReady?: boolean;
 };
 
-const ItemCheck = ({itemId, isQuietWhenReady}: Props) => {
+type LineProps = Omit<Props, 'itemId'> & {name: string; blocks: TileId[]};
+
+const LineCheck = ({name, blocks, isQuietWhenReady}: LineProps) => {
   const {t} = useTranslation();
-  const {value, error} = useItemBlocks(itemId);
+  const {repair, downloadAs} = useDownloader();
   const {maps} = useChosenLayers();
-  const jobs = useAppSelector(state => state.downloads.jobs);
-  const layerIds = maps.map(({id}) => id).join(' ');
-  // What the user has chosen to do without is not asked for again here.
-  const skippedIds = (jobs ?? []).flatMap(job => job.skippedIds ?? []);
+  const jobs = useAppSelector(state => state.downloads.jobs) ?? [];
   const unavailableIds = useAppSelector(state => state.layers.unavailableIds);
-  const forgone = skippedIds
+  // What the user has chosen to do without is not asked for again here.
+  const forgone = jobs
+    .flatMap(job => job.skippedIds ?? [])
     .filter(id => unavailableIds.includes(id))
     .join(' ');
-  // Enough never to be hatched, and the least to fetch at a trailhead.
   const plan = useMemo(
-    (): DownloadPlan | undefined =>
-      value && {
-        blocks: value.blocks,
-        layerIds: layerIds.split(' '),
-        detail: 'light',
-        skippedIds: forgone ? forgone.split(' ') : undefined,
-      },
-    [value, layerIds, forgone],
+    () => planToCheck(blocks, maps, forgone ? forgone.split(' ') : undefined),
+    [blocks, maps, forgone],
   );
-
-  if (error) return <Banner tone="error" message={describeError(error)} />;
-  if (!value || !plan) return null;
-  if (estimate(plan.blocks.length, plan).isOverLimit) {
-    return <Banner tone="warning" message={t('downloads.ready.too_long')} />;
-  }
-
-  const covering = (jobs ?? []).filter(
+  const covering = jobs.filter(
     job => job.state !== 'deleting' && isCoveredBy(plan, job),
   );
+  const isCovered = covering.length > 0;
+  const toFetch = useMemo(
+    () => (isCovered ? plan : planForLine(plan, maps)),
+    [isCovered, plan, maps],
+  );
+  const check = useGaps(plan, toFetch);
+
   const unfinished = covering.filter(
-    job => job.problem !== 'landmarks' && !job.updatedAt,
+    job => job.state !== 'complete' && job.problem !== 'landmarks',
   );
   const underWay = unfinished.find(
     job => job.state === 'running' || job.state === 'queued',
   );
+  const stopped = unfinished.find(job => job.problem);
+  const isReady = !check.isLoading && check.value?.blocks.length === 0;
+  const subject = t('downloads.ready.subject');
+  if (underWay && !isReady)
+    return <JobProgress job={underWay} subject={subject} />;
+
   const emptyIds = covering.flatMap(job =>
     job.state === 'complete' ? (job.emptyIds ?? []) : [],
   );
-  const subject = t('downloads.ready.subject');
-  const stopped = unfinished.find(job => job.problem);
-  const fetchGaps = (gaps: TileId[]) =>
-    covering.length > 0
-      ? downloader.repair(covering[0].id, gaps)
-      : downloader.add(newId(), itemName(value.item), plan);
-
+  const fetchGaps = (gaps: Gaps) =>
+    isCovered
+      ? repair((unfinished[0] ?? covering[0]).id, gaps)
+      : downloadAs(name, toFetch, gaps.bytes);
+  // Only its first blocks have been checked.
+  if (blocks.length > MAX_BLOCKS && isReady) {
+    return <Banner tone="warning" message={t('downloads.ready.too_long')} />;
+  }
   return (
     <>
-      {underWay ? (
-        <JobProgress job={underWay} subject={subject} />
-      ) : (
-        <ReadyCheck
-          plan={plan}
-          emptyIds={emptyIds}
-          isQuietWhenReady={isQuietWhenReady}
-          onFetch={fetchGaps}
-        />
-      )}
-      {!underWay && stopped && <JobProgress job={stopped} subject={subject} />}
-      <Omissions
-        plan={isQuietWhenReady ? undefined : {...plan, emptyIds}}
-        barred={barredLayers(maps)}
+      <ReadyCheck
+        plan={{...plan, emptyIds}}
+        check={check}
+        isQuietWhenReady={isQuietWhenReady}
+        onFetch={fetchGaps}
       />
+      {stopped && !isReady && <JobProgress job={stopped} subject={subject} />}
     </>
+  );
+};
+
+const ItemCheck = ({itemId, ...props}: Props) => {
+  const {value, error} = useItemBlocks(itemId);
+  if (error) return <Banner tone="error" message={describeError(error)} />;
+  return (
+    value && (
+      <LineCheck name={itemName(value.item)} blocks={value.blocks} {...props} />
+    )
   );
 };
 

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useAsync} from '@/hooks/useAsync';
 import {useAppSelector} from '@/hooks/useStore';
 import {BLOCK_ZOOM} from '@/model/downloads/blocks';
-import {storedBlocksOf} from '@/model/downloads/blockScene';
+import {mapsOf} from '@/model/downloads/plan';
+import {storedBlocksOf} from '@/model/downloads/storedBlocks';
 import {contains} from '@/model/geo/bounds';
 import {tileAt, tileKey} from '@/model/geo/mercator';
 import {CATALOGUE} from '@/model/layers/catalogue';
@@ -42,7 +43,7 @@ export const useLayerMarks = () => {
     if (camera && layer.bounds && !contains(layer.bounds, camera)) {
       return 'elsewhere';
     }
-    if (downloads.some(job => job.layerIds.includes(layer.id))) {
+    if (downloads.some(job => mapsOf(job).stored.includes(layer))) {
       return 'downloaded';
     }
     return cached?.includes(layer) && 'cached';

@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
 
 import {useAppSelector} from '@/hooks/useStore';
-import {blocksScene, storedBlockKeys} from '@/model/downloads/blockScene';
+import {blocksScene} from '@/model/downloads/blockScene';
+import {storedBlockKeys} from '@/model/downloads/storedBlocks';
 import {EMPTY_SCENE, type Scene} from '@/model/scene/types';
 import {tileOfKey} from '@/model/tiles/address';
 import {colors} from '@/theme';

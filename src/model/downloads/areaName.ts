@@ -13,6 +13,15 @@ export const areaName = (blocks: TileId[]) => {
   return `${part(lat, 'NS')} ${part(lon, 'EW')}`;
 };
 
+/** The name, with a number after it if it is taken. */
+export const unusedName = (name: string, taken: string[]) => {
+  let candidate = name;
+  for (let number = 2; taken.includes(candidate); number++) {
+    candidate = `${name} (${number})`;
+  }
+  return candidate;
+};
+
 export const highestIn = async (
   tiles: TileSource,
   blocks: TileId[],

@@ -1,7 +1,6 @@
 import type {Feature, Position} from 'geojson';
 
 import {BLOCK_ZOOM, BLOCKS_ACROSS} from '@/model/downloads/blocks';
-import type {DownloadJob} from '@/model/downloads/types';
 import {tileBounds, tileKey, tilesIn, wrapColumn} from '@/model/geo/mercator';
 import type {Bounds, TileId} from '@/model/geo/types';
 import type {Scene, Viewport} from '@/model/scene/types';
@@ -105,13 +104,3 @@ export const gridScene = (viewport: Viewport | null, color: string) => {
   }
   return sceneOf('block-grid', [], lines, {color, fillOpacity: 0, width: 1});
 };
-
-/** The keys of the blocks that work offline. */
-export const storedBlocksOf = (job: DownloadJob) => {
-  if (job.state === 'deleting') return [];
-  return job.updatedAt ? job.blocks.map(tileKey) : job.doneBlocks;
-};
-
-/** As text, which changes only when they do. */
-export const storedBlockKeys = (jobs: DownloadJob[]) =>
-  [...new Set(jobs.flatMap(storedBlocksOf))].join(' ');

@@ -10,7 +10,9 @@ import {
   rangeAround,
   rangeBetween,
 } from '@/model/downloads/blocks';
-import {estimate, MAX_BLOCKS, trailsLack} from '@/model/downloads/plan';
+import {LEAST_DETAIL} from '@/model/downloads/contents';
+import {estimate, MAX_BLOCKS} from '@/model/downloads/estimate';
+import {defaultLayerIds} from '@/model/downloads/plan';
 import {centreOf} from '@/model/geo/bounds';
 import {tileAt} from '@/model/geo/mercator';
 import {distanceM, travel} from '@/model/geo/sphere';
@@ -57,12 +59,16 @@ test('the blocks along a leg hold its whole corridor', () =>
     ),
   ));
 
-test('a route round the world is cut short and refused', async () => {
-  const line = [-170, -20, 130].map(lon => ({lat: 10, lon}));
+test('a route twice round the world is cut short and refused', async () => {
+  const line = [-170, -20, 130, -80, 70, -140].map((lon, at) => ({
+    lat: 5 * at,
+    lon,
+  }));
   const blocks = await blocksAlong([line], MAX_BLOCKS, createPacer());
   expect(blocks.length).toBeLessThan(MAX_BLOCKS + 10);
-  const contents = {layerIds: [], detail: 'light' as const};
-  expect(estimate(blocks.length, contents).isOverLimit).toBe(true);
+  expect(estimate({...LEAST_DETAIL, blocks, layerIds: []}).isOverLimit).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -74,10 +80,10 @@ test.each([
   ['Seoraksan', 38.12, 128.47, false],
   ['Hallasan', 33.36, 126.53, false],
   ['Innsbruck', 47.27, 11.39, false],
-])('the standard map has trails at %s', (_, lat, lon, hasTrails) => {
-  const blocks = [tileAt({lat, lon}, 13)];
-  const lackWith = (...layerIds: string[]) =>
-    trailsLack({blocks, layerIds, detail: 'full'});
-  expect(lackWith('gsi-std')).toBe(hasTrails ? undefined : 'trails_none');
-  expect(lackWith()).toBe(hasTrails ? 'trails_not_chosen' : 'trails_none');
-});
+])(
+  'the standard map is in the default download at %s: %s, %s, %s',
+  (_, lat, lon, isIn) => {
+    const blocks = [tileAt({lat, lon}, 13)];
+    expect(defaultLayerIds([], {blocks})).toEqual(isIn ? ['gsi-std'] : []);
+  },
+);

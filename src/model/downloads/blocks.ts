@@ -70,6 +70,19 @@ export const blocksIn = ({left, top, right, bottom}: BlockRange) => {
   return blocks;
 };
 
+/** The blocks that touch a box, as the same list if that is all of them. */
+export const blocksWithin = (blocks: TileId[], box: Bounds | undefined) => {
+  if (!box) return blocks;
+  const {left, top, right, bottom} = rangeOver(
+    gridPlace({lat: box.north, lon: box.west}),
+    gridPlace({lat: box.south, lon: box.east}),
+  );
+  const within = blocks.filter(
+    ({x, y}) => x >= left && x <= right && y >= top && y <= bottom,
+  );
+  return within.length === blocks.length ? blocks : within;
+};
+
 export const boundsOfBlocks = (blocks: TileId[]) =>
   boundsOf(
     blocks.map(tileBounds).flatMap(({west, south, east, north}) => [

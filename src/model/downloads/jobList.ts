@@ -15,6 +15,7 @@ export const createJobList = (
   onChange: (jobs: DownloadJob[]) => void,
 ) => {
   const jobs = new Map<string, DownloadJob>();
+  let isLoaded = false;
   const all = () => [...jobs.values()];
 
   const change = async (id: string, fields: JobChange) => {
@@ -33,10 +34,12 @@ export const createJobList = (
     /** Lost progress is only checked again, so a failed save stops nothing. */
     note: (id: string, fields: JobChange) => change(id, fields).catch(() => {}),
     load: async () => {
+      if (isLoaded) return;
       for (const job of await jobStore.list()) {
         const state = job.state === 'running' ? 'queued' : job.state;
         if (!jobs.has(job.id)) jobs.set(job.id, {...job, state});
       }
+      isLoaded = true;
       onChange(all());
     },
     add: async (job: DownloadJob) => {

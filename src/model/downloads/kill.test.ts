@@ -9,6 +9,7 @@ const PLAN: DownloadPlan = {
   blocks: [tileAt({lat: 35.3606, lon: 138.7274}, 13)],
   layerIds: ['gsi-std'],
   detail: 'light',
+  heights: 'walking',
 };
 
 /**
@@ -32,14 +33,14 @@ const downloadKilledAt = async (fatalRequest: number) => {
   const last = isKilled
     ? await startDownloader({...rig, ...rig.restart()})
     : first;
-  const {bytes, hasTrails} = await last.until('a', {state: 'complete'});
+  const {bytes} = await last.until('a', {state: 'complete'});
   const index = await rig
     .restart()
-    .database.all('SELECT key, size, checksum, holds, isDoubted FROM tiles');
+    .database.all('SELECT key, size, digest, holds, isDoubted FROM tiles');
   return {
     isKilled,
     requests: rig.net.requests.length,
-    result: {files: rig.disk.files, index, bytes, hasTrails},
+    result: {files: rig.disk.files, index, bytes},
   };
 };
 

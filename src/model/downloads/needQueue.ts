@@ -17,6 +17,8 @@ import type {
 
 /** More than a host takes, so that its line stays busy while others are written. */
 const NEEDS_AT_ONCE = 16 * REQUESTS_PER_HOST;
+/** Few, so that a download stops asking the trail service soon after it fails. */
+const VECTOR_NEEDS_AT_ONCE = 2 * REQUESTS_PER_HOST;
 /** Neighbouring blocks share their margins, overviews and panoramas. */
 const ANSWERS_KEPT = 20_000;
 
@@ -46,8 +48,9 @@ export const createNeedQueue = (work: Work, signal?: AbortSignal) => {
     let answer = answers.get(key);
     if (!answer) {
       const host = hostOf(need.set.tileUrlTemplate);
-      const queue =
-        queues.get(host) ?? new PQueue({concurrency: NEEDS_AT_ONCE});
+      const concurrency =
+        need.set.kind === 'vector' ? VECTOR_NEEDS_AT_ONCE : NEEDS_AT_ONCE;
+      const queue = queues.get(host) ?? new PQueue({concurrency});
       queues.set(host, queue);
       answer = queue.add(() => run(need), {throwOnTimeout: true});
       answers.set(key, answer);
@@ -73,13 +76,9 @@ export const createNeedQueue = (work: Work, signal?: AbortSignal) => {
     return sets.filter(({id}) => !plan.skippedIds?.includes(id));
   };
 
-  const hasLandmarks = async (blocks: TileId[]) => {
-    const sets = await lackedBy(async each => {
-      for (const block of blocks) {
-        await pace();
-        if (!isStopped()) await visitLandmarks(block, each);
-      }
-    });
+  const hasLandmarks = async (block: TileId) => {
+    await pace();
+    const sets = await lackedBy(each => visitLandmarks(block, each));
     return sets.length === 0;
   };
 

@@ -1,4 +1,5 @@
 import {isCancellation} from '@/model/async/cancellation';
+import {completed} from '@/model/downloads/jobChanges';
 import type {JobChange, JobList} from '@/model/downloads/jobList';
 import {runPass, type PassProgress} from '@/model/downloads/runPass';
 import {createTimeLeft} from '@/model/downloads/timeLeft';
@@ -7,6 +8,8 @@ import type {Tiles} from '@/model/tiles/createTileSource';
 import {DiskFullError, type TileStore} from '@/model/tiles/TileStore';
 
 const REPORT_MS = 1_000;
+/** Each report saves the job with its lists of blocks, so a large one reports less often. */
+const BLOCKS_SAVED_PER_SECOND = 2_000;
 /** Adding up a download's size reads its whole index. */
 const TILES_SIZED_PER_REPORT = 20_000;
 
@@ -25,15 +28,18 @@ const startReports = (
   const sizeEvery = Math.ceil(job.total / TILES_SIZED_PER_REPORT);
   let reports = 0;
   const noteBytes = (bytes: number) => jobs.note(job.id, {bytes});
-  return setInterval(() => {
-    const timeLeftMs = timeLeft(progress.done, Date.now());
-    const problem = progress.done > job.done ? undefined : job.problem;
-    if (jobs.get(job.id)?.state !== 'running') return;
-    void jobs.note(job.id, {...progress, timeLeftMs, problem});
-    if (++reports % sizeEvery === 0) {
-      store.heldBytes(job.id).then(noteBytes, () => {});
-    }
-  }, REPORT_MS);
+  return setInterval(
+    () => {
+      const timeLeftMs = timeLeft(progress.done, Date.now());
+      const problem = progress.done > job.done ? undefined : job.problem;
+      if (jobs.get(job.id)?.state !== 'running') return;
+      void jobs.note(job.id, {...progress, timeLeftMs, problem});
+      if (++reports % sizeEvery === 0) {
+        store.heldBytes(job.id).then(noteBytes, () => {});
+      }
+    },
+    REPORT_MS * Math.ceil(job.blocks.length / BLOCKS_SAVED_PER_SECOND),
+  );
 };
 
 const attempt = async (
@@ -42,12 +48,17 @@ const attempt = async (
   progress: PassProgress,
   signal: AbortSignal,
 ): Promise<JobChange> => {
-  const {lacking, hasLandmarks} = await runPass({tiles, job, signal, progress});
+  const {lacking, hasLandmarks, hasNextPart} = await runPass({
+    tiles,
+    job,
+    signal,
+    progress,
+  });
+  if (hasNextPart) return {state: 'paused', problem: 'next_part'};
   if (lacking.length === 0) {
-    const whole = {done: job.total, updatedAt: undefined};
     return hasLandmarks
-      ? {...whole, state: 'complete', problem: undefined}
-      : {...whole, state: 'queued', problem: 'landmarks'};
+      ? completed(job)
+      : {...completed(job), state: 'queued', problem: 'landmarks'};
   }
   const verdicts = await Promise.all(lacking.map(tiles.checkService));
   const goneIds = lacking.map(({id}) => id);
@@ -75,8 +86,8 @@ export const runJob = async (
   signal: AbortSignal,
 ) => {
   const {store, jobs} = ports;
-  const {id, done, doneBlocks, hasTrails, emptyIds} = job;
-  const progress = {done, doneBlocks, hasTrails, emptyIds};
+  const {id, done, doneBlocks, emptyIds, partBytes} = job;
+  const progress = {done, doneBlocks, emptyIds, partBytes};
   void jobs.note(id, {state: 'running'});
   const reports = startReports(ports, job, progress);
   const outcome = await attempt(ports, job, progress, signal).catch(error =>

@@ -1,20 +1,21 @@
 import {BLOCK_ZOOM} from '@/model/downloads/blocks';
+import {TRAIL_PART_BYTES} from '@/model/downloads/estimate';
 import {createNeedQueue} from '@/model/downloads/needQueue';
-import {layersOf, WALKING_ZOOM} from '@/model/downloads/plan';
 import type {DownloadJob} from '@/model/downloads/types';
 import {tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
+import {TRAILS_ID} from '@/model/layers/catalogue';
 import type {Tiles} from '@/model/tiles/createTileSource';
 import type {KeptStatus, TileNeed, TileSet} from '@/model/tiles/types';
 
 /** The next block fills the lines while the last one's final tiles come in. */
 const BLOCKS_AT_ONCE = 2;
 /** After so many failures in a row, a set is left until the next pass. */
-const FAILURES_IN_A_ROW = 48;
+const FAILURES_IN_A_ROW = {raster: 48, dem: 48, vector: 6};
 
 export type PassProgress = Pick<
   DownloadJob,
-  'done' | 'doneBlocks' | 'hasTrails' | 'emptyIds'
+  'done' | 'doneBlocks' | 'emptyIds' | 'partBytes'
 >;
 
 type Pass = {
@@ -27,11 +28,11 @@ type Pass = {
 
 /**
  * Tries once for what the job lacks, and gives the sets that it still lacks.
- * Peak names and buildings are judged apart.
+ * Peak names and buildings are judged apart. It begins no block once it has
+ * had a part's worth from the trail service.
  */
 export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   const tilesPerBlock = job.total / job.blocks.length;
-  const trailMaps = layersOf(job).filter(layer => layer.hasTrails);
   const failures = new Map<string, {status: KeptStatus; count: number}>();
   const lacking = new Set<TileSet>();
   let blocksSeen = progress.doneBlocks.length;
@@ -49,19 +50,26 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
   };
 
   const noteFound = ({set, tile}: TileNeed) => {
-    progress.hasTrails ||=
-      tile.z === WALKING_ZOOM && trailMaps.some(({id}) => id === set.id);
     const isDetail = tile.z >= Math.min(BLOCK_ZOOM, set.maxZoom);
     if (isDetail && progress.emptyIds?.includes(set.id)) {
       progress.emptyIds = progress.emptyIds.filter(id => id !== set.id);
     }
   };
 
+  const holder = {
+    id: job.id,
+    updatedAt: job.updatedAt,
+    onFetched: ({set}: TileNeed, bytes: number) => {
+      if (set.id !== TRAILS_ID) return;
+      progress.partBytes = (progress.partBytes ?? 0) + bytes;
+    },
+  };
+
   const needs = createNeedQueue(async need => {
     const {id, kind} = need.set;
     const run = failures.get(id);
-    if (run && run.count >= FAILURES_IN_A_ROW) return run.status;
-    const status = await tiles.keep(job, need, signal);
+    if (run && run.count >= FAILURES_IN_A_ROW[kind]) return run.status;
+    const status = await tiles.keep(holder, need, signal);
     // Offline, the terrain needs even a dead survey's 404s to go on to the next.
     if (status === 'unreachable' || (status === 'doubted' && kind !== 'dem')) {
       failures.set(id, {status, count: (failures.get(id)?.count ?? 0) + 1});
@@ -71,8 +79,14 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
     return status;
   }, signal);
 
+  let hasLandmarks = true;
+  const storeLandmarks = async (block: TileId) => {
+    if (!(await needs.hasLandmarks(block))) hasLandmarks = false;
+  };
+
   const storeBlock = async (block: TileId) => {
     const sets = await needs.lackedIn(block, job);
+    await storeLandmarks(block);
     sets.forEach(set => lacking.add(set));
     if (needs.isStopped()) return;
     if (sets.every(({id}) => failures.get(id)?.status !== 'unreachable'))
@@ -83,15 +97,18 @@ export const runPass = async ({tiles, job, signal, progress}: Pass) => {
 
   const done = new Set(progress.doneBlocks);
   const waiting = job.blocks.filter(block => !done.has(tileKey(block)));
+  const isPartFull = () => (progress.partBytes ?? 0) >= TRAIL_PART_BYTES;
   const lane = async () => {
-    while (waiting.length > 0 && !needs.isStopped()) {
+    while (waiting.length > 0 && !needs.isStopped() && !isPartFull()) {
       await storeBlock(waiting.shift()!);
     }
   };
-  const [hasLandmarks] = await Promise.all([
-    needs.hasLandmarks(job.blocks),
-    ...Array.from({length: BLOCKS_AT_ONCE}, lane),
-  ]);
+  await Promise.all(Array.from({length: BLOCKS_AT_ONCE}, lane));
+  const hasNextPart = waiting.length > 0;
+  for (const block of job.blocks) {
+    if (hasNextPart || needs.isStopped()) break;
+    if (done.has(tileKey(block))) await storeLandmarks(block);
+  }
   needs.finish();
-  return {lacking: [...lacking], hasLandmarks};
+  return {lacking: [...lacking], hasLandmarks, hasNextPart};
 };

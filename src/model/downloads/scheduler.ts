@@ -1,3 +1,4 @@
+import {needsUnmetered} from '@/model/downloads/jobChanges';
 import {setsOver} from '@/model/downloads/plan';
 import {runJob, type RunPorts} from '@/model/downloads/runJob';
 import type {DownloadJob} from '@/model/downloads/types';
@@ -9,6 +10,7 @@ const LAST_CHECK_MS = 30 * 60_000;
 
 export type SchedulerPorts = RunPorts & {
   isOnline: () => boolean;
+  isMetered: () => boolean;
   /** Busy until the work is done, or has failed for a minute or so. */
   onBusy: (isBusy: boolean) => void;
 };
@@ -18,7 +20,7 @@ const awaitsService = ({state, problem}: DownloadJob) =>
 
 /** Runs downloads one at a time, and keeps at them until they lack nothing. */
 export const createScheduler = (ports: SchedulerPorts) => {
-  const {tiles, jobs, isOnline} = ports;
+  const {tiles, jobs, isOnline, isMetered} = ports;
   const retries = new Map<string, {at: number; delayMs: number}>();
   let active: {id: string; stop: AbortController; end: Promise<void>} | null =
     null;
@@ -28,6 +30,9 @@ export const createScheduler = (ports: SchedulerPorts) => {
   const setBusy = (value: boolean) => ports.onBusy((isBusy = value));
   const dueAt = (job: DownloadJob) => retries.get(job.id)?.at ?? 0;
   const delayOf = (job: DownloadJob) => retries.get(job.id)?.delayMs ?? 0;
+
+  const awaitsUnmetered = (job: DownloadJob) =>
+    isMetered() && needsUnmetered(job);
 
   /** Queues the job if something that it lacks is being served again. */
   const checkServices = async (job: DownloadJob) => {
@@ -61,10 +66,21 @@ export const createScheduler = (ports: SchedulerPorts) => {
     }
   };
 
+  const noteMetered = () => {
+    for (const job of jobs.all().filter(({state}) => state === 'queued')) {
+      const isHeld = awaitsUnmetered(job);
+      if (isHeld === (job.problem === 'metered')) continue;
+      void jobs.note(job.id, {problem: isHeld ? 'metered' : undefined});
+    }
+  };
+
   const advance = () => {
+    noteMetered();
     if (active) return ports.onBusy(isBusy);
     clearTimeout(timer);
-    const queued = jobs.all().filter(job => job.state === 'queued');
+    const queued = jobs
+      .all()
+      .filter(job => job.state === 'queued' && !awaitsUnmetered(job));
     setBusy(isOnline() && queued.some(job => delayOf(job) < LAST_RETRY_MS));
     if (!isOnline()) return noteOffline(queued);
 
@@ -93,10 +109,12 @@ export const createScheduler = (ports: SchedulerPorts) => {
       active.stop.abort();
       await active.end;
     },
-    /** The connection came or went, or the app is in front again. */
+    /** The connection came, went or changed, or the app is in front again. */
     reconsider: () => {
       retries.clear();
-      if (!isOnline()) active?.stop.abort();
+      const running = active && jobs.get(active.id);
+      if (!isOnline() || (running && awaitsUnmetered(running)))
+        active?.stop.abort();
       advance();
     },
   };

@@ -45,12 +45,16 @@ export const storeTileHeights = async (tile: TileId, store: NeedHandler) => {
   await Promise.all(fetchedSources(windowOfTile(tile)).map(storeSource));
 };
 
-/** Stores what the terrain, contours and readout read for a block at every zoom, coarsest first. */
-export const storeHeights = async (block: TileId, store: NeedHandler) => {
+/** Stores what the terrain, contours and readout read for a block, up to `lastZoom`, coarsest first. */
+export const storeHeights = async (
+  block: TileId,
+  store: NeedHandler,
+  lastZoom = Infinity,
+) => {
   const window = windowOfTile(block);
   const [finest] = fetchedSources(window);
   if (!finest) return;
-  for (let z = 1; z <= finest.maxZoom; z++) {
+  for (let z = 1; z <= Math.min(lastZoom, finest.maxZoom); z++) {
     const area = growWindow(windowAtZoom(window, z), MARGIN_CELLS);
     await Promise.all(heightNeeds(area).map(need => store(need)));
   }

@@ -85,7 +85,9 @@ export const layerPainter = (
       if (result.status === 'found') {
         return {picture: pictureOf(result.bytes, tile, z), state: 'complete'};
       }
-      return {picture: null, state: role === 'base' ? 'missing' : 'complete'};
+      if (role === 'base') return {picture: null, state: 'missing'};
+      const {isProvisional} = result;
+      return {picture: null, state: 'complete', isProvisional};
     },
   };
 };

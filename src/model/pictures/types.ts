@@ -51,6 +51,8 @@ export type PaintedTile = {
    * arrived, and the map hatches `missing` ones.
    */
   state: 'complete' | 'standIn' | 'missing';
+  /** Drawn from a 404 that may be an outage, so it is painted again too. */
+  isProvisional?: boolean;
 };
 
 export type PaintOptions = {

@@ -35,7 +35,7 @@ export const drawTile = async <Drawn>(
     const isOpaque = !isHeights && painter.isOpaque && !!painted.picture;
     return {
       drawn: await draw(picture, isOpaque),
-      isComplete: painted.state === 'complete',
+      isComplete: painted.state === 'complete' && !painted.isProvisional,
     };
   };
   if (painter.bounds && !overlaps(painter.bounds, tileBounds(tile))) {

@@ -25,7 +25,7 @@ export interface TileStore {
   lists(key: string): Promise<boolean>;
   /** Whether there is no tile, beyond doubt. Reads no file. */
   provesAbsent(key: string): Promise<boolean>;
-  /** Rejects with `DiskFullError` rather than use the room kept for recording. */
+  /** Evicts the cache, and then rejects with `DiskFullError`, rather than use the room kept for recording. */
   write(key: string, tile: StoredTile): Promise<void>;
   drop(key: string): Promise<void>;
   /** May come before the tile does. */
@@ -38,9 +38,17 @@ export interface TileStore {
   /** The keys of a few tiles that the set has served. */
   served(setId: string): Promise<string[]>;
   usage(): Promise<StoreUsage>;
-  /** What tiles may still take. */
+  /** What downloads may still take, counting the cache that would make way. */
   roomBytes(): Promise<number>;
   clearCache(): Promise<void>;
+  /**
+   * Whether the index is new, and may not list every file. Until `indexFiles`
+   * ends, a file is listed when it is read and nothing is evicted.
+   */
+  isUnindexed(): Promise<boolean>;
+  indexFiles(): Promise<void>;
+  /** The database has been replaced by an empty one. */
+  forgetIndex(): void;
 }
 
 export class DiskFullError extends Error {}

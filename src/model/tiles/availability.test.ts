@@ -1,3 +1,4 @@
+import {layerPainter} from '@/model/layers/layerPainter';
 import {aSet, aTile, createTileRig, servePng, settle} from '@testing/tileRig';
 
 const MAP = aSet();
@@ -49,7 +50,7 @@ test('a layer that loses the tiles it served is unavailable, and keeps them', as
   expect(unavailable.size).toBe(0);
 });
 
-test('a 404 seen once is asked for again after a minute, and twice after a week', async () => {
+test('a 404 seen once is asked for again after a minute, and a confirmed one after a week', async () => {
   const {net, view, heard} = await openRig();
   net.serve = noTile;
   expect([await view(1), await view(2)]).toEqual(['absent', 'absent']);
@@ -66,6 +67,48 @@ test('a 404 seen once is asked for again after a minute, and twice after a week'
   advanceClock(2 * DAY_MS);
   await view(2);
   expect(await view(2)).toBe('found');
+});
+
+describe('an overlay that was viewed through a long 404 outage', () => {
+  const afterOutage = async (set = MAP) => {
+    const rig = await openRig();
+    rig.net.serve = set.probe ? serveOnly('/13/9/') : noTile;
+    for (let minute = 0; minute < 3; minute++) {
+      await rig.view(1, set);
+      advanceClock(61_000);
+    }
+    await rig.view(1, set);
+    rig.net.serve = servePng;
+    advanceClock(1_000);
+    return rig;
+  };
+
+  test.each([MAP, aSet({probe: aTile(9)})])(
+    'is asked for at once after a restart',
+    async set => {
+      const {restart, heard} = await afterOutage(set);
+      const {tiles} = restart();
+      const paint = () =>
+        layerPainter(tiles, set, 'overlay').paint(aTile(1), {scale: 1});
+      expect(await paint()).toMatchObject({picture: null, isProvisional: true});
+      await settle();
+      expect(heard.arrivals).toBe(1);
+      expect((await paint()).picture).not.toBeNull();
+    },
+  );
+
+  test('comes back while it stays on screen', async () => {
+    const {view, heard} = await afterOutage();
+    expect(heard.retries).toBeGreaterThan(0);
+    advanceClock(61_000);
+    expect([await view(1), await view(1)]).toEqual(['absent', 'found']);
+  });
+
+  test('comes back as soon as any tile of it is served', async () => {
+    const {view} = await afterOutage();
+    await view(2);
+    expect([await view(1), await view(1)]).toEqual(['absent', 'found']);
+  });
 });
 
 test('a download asks twice for a missing tile, once for those under it, and again when viewed much later', async () => {

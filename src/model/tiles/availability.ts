@@ -8,9 +8,9 @@ import type {TileStore} from '@/model/tiles/TileStore';
 import type {TileNeed, TileSet} from '@/model/tiles/types';
 
 const HOST_PROBES_TRIED = 4;
-/** How long a verdict stands for a 404 that is shown as sea, and for any other. */
-const LATELY_MS = 5_000;
-const SUSPICION_MS = 60_000;
+/** How long a status stands for a 404 that is shown as sea, and for any other. */
+const SEA_STATUS_LIFE_MS = 5_000;
+const STATUS_LIFE_MS = 60_000;
 
 /** Which sets have stopped serving. It outlives the app's run. */
 export type UnavailableSets = {
@@ -18,19 +18,22 @@ export type UnavailableSets = {
   mark(setId: string, isUnavailable: boolean): void;
 };
 
-export type Verdict = 'serving' | 'gone' | 'unreachable';
+export type ServiceStatus = 'serving' | 'gone' | 'unreachable';
 
 /** A tile known to exist. With its `etag`, asking again costs no body. */
-type Witness = TileNeed & {etag?: string | null};
+type Probe = TileNeed & {etag?: string | null};
 
-/** Takes whether the caller is in a hurry. */
-type Hearing = (isUrgent: boolean) => Promise<Verdict>;
+/** Takes whether the tile is wanted on screen. */
+type HealthCheck = (isUrgent: boolean) => Promise<ServiceStatus>;
 
-type Watch = {
-  lastServed?: Witness;
+type Health = {
+  lastServed?: Probe;
   /** The keys of a few tiles that earlier runs stored. */
   stored?: Promise<string[]>;
-  last?: {verdict: Verdict; at: number};
+  /** When it first served, if no tile of it was known before that. */
+  firstServedAt?: number;
+  checksUnderWay: number;
+  last?: {status: ServiceStatus; at: number};
 };
 
 /**
@@ -42,30 +45,31 @@ export const createAvailability = (
   store: TileStore,
   unavailable: UnavailableSets,
 ) => {
-  const watches = new Map<string, Watch>();
-  const lastOfHost = new Map<string, Witness>();
-  const hearings = new Map<string, Hearing>();
+  const healthBySet = new Map<string, Health>();
+  const lastOfHost = new Map<string, Probe>();
+  const healthChecks = new Map<string, HealthCheck>();
 
-  const watchOf = ({id}: TileSet) => {
-    const watch = watches.get(id) ?? {};
-    watches.set(id, watch);
-    return watch;
+  const healthOf = ({id}: TileSet) => {
+    const health = healthBySet.get(id) ?? {checksUnderWay: 0};
+    healthBySet.set(id, health);
+    return health;
   };
 
-  const noteServed = (witness: Witness) => {
-    const {set} = witness;
-    const last = {verdict: 'serving', at: Date.now()} as const;
-    Object.assign(watchOf(set), {lastServed: witness, last});
-    lastOfHost.set(hostOf(set.tileUrlTemplate), witness);
+  const noteServed = (probe: Probe) => {
+    const {set} = probe;
+    const last = {status: 'serving', at: Date.now()} as const;
+    const health = Object.assign(healthOf(set), {lastServed: probe, last});
+    health.firstServedAt ??= last.at;
+    lastOfHost.set(hostOf(set.tileUrlTemplate), probe);
     if (unavailable.has(set.id)) unavailable.mark(set.id, false);
   };
 
-  const hear = async (
-    witnesses: Witness[],
+  const sendProbes = async (
+    probes: Probe[],
     isUrgent: boolean,
-  ): Promise<Verdict> => {
+  ): Promise<ServiceStatus> => {
     const asked = new Set<string>();
-    for (const {set, tile, etag} of witnesses) {
+    for (const {set, tile, etag} of probes) {
       if (asked.has(storeKey(set, tile))) continue;
       asked.add(storeKey(set, tile));
       const request = {isUrgent, isUncached: true, etag};
@@ -78,63 +82,82 @@ export const createAvailability = (
     return asked.size > 0 ? 'gone' : 'serving';
   };
 
-  const ownWitnesses = async (set: TileSet) => {
-    const watch = watchOf(set);
-    watch.stored ??= store.served(set.id).catch(() => []);
-    const known = [probeOf(set), ...(await watch.stored).map(tileOfKey)];
-    return [watch.lastServed, ...known.map(tile => tile && {set, tile})].filter(
-      witness => !!witness,
+  /** The set's published probe, and tiles that it served in earlier runs. */
+  const knownTiles = async (set: TileSet) => {
+    const health = healthOf(set);
+    health.stored ??= store.served(set.id).catch(() => []);
+    return [probeOf(set), ...(await health.stored).map(tileOfKey)].filter(
+      tile => !!tile,
     );
   };
 
-  const hostWitnesses = async (set: TileSet) =>
+  const ownProbes = async (set: TileSet) => {
+    const known = await knownTiles(set);
+    return [
+      healthOf(set).lastServed,
+      ...known.map(tile => ({set, tile})),
+    ].filter(probe => !!probe);
+  };
+
+  const probesOfHost = async (set: TileSet) =>
     [
       lastOfHost.get(hostOf(set.tileUrlTemplate)),
       ...hostProbes(set).slice(0, HOST_PROBES_TRIED),
-    ].filter(witness => !!witness);
+    ].filter(probe => !!probe);
 
-  /** Callers share a hearing, but only one that starts after they ask. */
-  const hearingOf = (key: string, witnesses: () => Promise<Witness[]>) => {
-    const hearing =
-      hearings.get(key) ??
-      createBatcher(new PQueue({concurrency: 1}), async (hurries: boolean[]) =>
-        hear(await witnesses(), hurries.includes(true)),
+  /** Callers share a check, but only one that starts after they ask. */
+  const sharedCheck = (key: string, probes: () => Promise<Probe[]>) => {
+    const healthCheck =
+      healthChecks.get(key) ??
+      createBatcher(
+        new PQueue({concurrency: 1}),
+        async (urgencies: boolean[]) =>
+          sendProbes(await probes(), urgencies.includes(true)),
       );
-    hearings.set(key, hearing);
-    return hearing;
+    healthChecks.set(key, healthCheck);
+    return healthCheck;
   };
 
   const check = async (set: TileSet, isUrgent = false) => {
-    const hasOwn = (await ownWitnesses(set)).length > 0;
-    const verdict = await (
+    const health = healthOf(set);
+    health.checksUnderWay++;
+    const hasOwn = (await ownProbes(set)).length > 0;
+    const status = await (
       hasOwn
-        ? hearingOf(set.id, () => ownWitnesses(set))
-        : hearingOf(hostOf(set.tileUrlTemplate), () => hostWitnesses(set))
+        ? sharedCheck(set.id, () => ownProbes(set))
+        : sharedCheck(hostOf(set.tileUrlTemplate), () => probesOfHost(set))
     )(isUrgent);
-    watchOf(set).last = {verdict, at: Date.now()};
-    if (verdict === 'gone' && hasOwn && !unavailable.has(set.id)) {
+    health.checksUnderWay--;
+    health.last = {status, at: Date.now()};
+    if (status === 'gone' && hasOwn && !unavailable.has(set.id)) {
       unavailable.mark(set.id, true);
     }
-    return verdict;
+    return status;
   };
 
-  const verdictWithin = (set: TileSet, ageMs: number) => {
-    const {last} = watchOf(set);
+  const statusWithin = (set: TileSet, ageMs: number) => {
+    const {last} = healthOf(set);
     const isRecent = last && Math.abs(Date.now() - last.at) < ageMs;
-    return isRecent && last.verdict !== 'unreachable'
-      ? last.verdict
-      : undefined;
+    return isRecent && last.status !== 'unreachable' ? last.status : undefined;
   };
 
   return {
     noteServed,
     check,
-    checkLately: async (set: TileSet, isUrgent?: boolean) =>
-      verdictWithin(set, LATELY_MS) ?? check(set, isUrgent),
+    recentStatus: async (set: TileSet, isUrgent?: boolean) =>
+      statusWithin(set, SEA_STATUS_LIFE_MS) ?? check(set, isUrgent),
+    /**
+     * Since when an outage of the set could be told from a gap in it; undefined
+     * while none of its own tiles is known to exist.
+     */
+    probedSince: async (set: TileSet) =>
+      (await knownTiles(set)).length > 0 ? 0 : healthOf(set).firstServedAt,
     /** After a 404: marks the set if it has gone. */
-    suspect: async (set: TileSet) => {
-      const own = await ownWitnesses(set);
-      if (own.length > 0 && !verdictWithin(set, SUSPICION_MS)) await check(set);
+    checkAfter404: async (set: TileSet) => {
+      const own = await ownProbes(set);
+      const isKnown =
+        healthOf(set).checksUnderWay > 0 || statusWithin(set, STATUS_LIFE_MS);
+      if (own.length > 0 && !isKnown) await check(set);
     },
   };
 };

@@ -91,16 +91,6 @@ export const wholeTile = (kind: TileSet['kind'], body: Uint8Array) => {
   return bytes && isWholeVectorTile(bytes) ? bytes : undefined;
 };
 
-/** FNV-1a a word at a time, since a CRC by bytes is too slow on Hermes. */
-export const checksum = (bytes: Uint8Array) => {
-  const aligned = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
-  const count = bytes.length >> 2;
-  const words = new Int32Array(aligned.buffer, aligned.byteOffset, count);
-  const {imul} = Math;
-  let sum = bytes.length;
-  for (let at = 0; at < count; at++) sum = imul(sum ^ words[at], 16777619);
-  for (let at = count * 4; at < bytes.length; at++) {
-    sum = imul(sum ^ bytes[at], 16777619);
-  }
-  return sum;
-};
+/** Whether a stored file is a whole tile, of any kind. */
+export const isTileFile = (bytes: Uint8Array) =>
+  bytes.length > 0 && (!!pictureWidth(bytes) || isWholeVectorTile(bytes));

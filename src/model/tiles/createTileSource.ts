@@ -6,7 +6,11 @@ import {
   createAvailability,
   type UnavailableSets,
 } from '@/model/tiles/availability';
-import {createFetcher, waitFor} from '@/model/tiles/fetcher';
+import {
+  createFetcher,
+  UNCONFIRMED_404_LIFE_MS,
+  waitFor,
+} from '@/model/tiles/fetcher';
 import type {TileServices} from '@/model/tiles/tileServices';
 import type {KnownTile, TileStore} from '@/model/tiles/TileStore';
 import type {
@@ -20,6 +24,13 @@ import type {
 /** Past this, the map draws what it has and the tile is painted if it comes. */
 const SILENCE_MS = 3_000;
 
+/** For a map on screen that has never been seen to serve. */
+const UNPROBED_RETRY_MS = 5 * 60_000;
+
+const PROVISIONALLY_ABSENT: TileResult = {
+  status: 'absent',
+  isProvisional: true,
+};
 const ABSENT: TileResult = {status: 'absent'};
 const UNREACHABLE: TileResult = {status: 'unreachable'};
 
@@ -31,8 +42,12 @@ type Ports = {
   isOnline: () => boolean;
 };
 
-/** A tile stored before `updatedAt` is asked for again. */
-type Holder = {id: string; updatedAt?: number};
+type Holder = {
+  id: string;
+  /** A tile stored before this is asked for again. */
+  updatedAt?: number;
+  onFetched?: (need: TileNeed, bytes: number) => void;
+};
 
 const resultOf = (tile?: KnownTile): TileResult => {
   if (!tile) return UNREACHABLE;
@@ -61,6 +76,25 @@ export const createTileSource = (ports: Ports) => {
     if (fresh?.bytes && !stale.bytes) arrivals.announce();
   };
 
+  const startedAt = Date.now();
+
+  /**
+   * An outage can pass for a gap in a map, and a blank hazard map says "safe".
+   * So each 404 is asked for again once a run, and after a minute for as long
+   * as nothing has shown that the map is being served.
+   */
+  const recheckAbsence = async (need: TileNeed, known: KnownTile) => {
+    const since = await availability.probedSince(need.set);
+    const trustedFrom = since ?? Date.now() - UNCONFIRMED_404_LIFE_MS;
+    const isOld =
+      isDue(known) || known.storedAt < Math.max(startedAt, trustedFrom);
+    if (isOld) void renew(need, known);
+    if (known.isDoubted) arrivals.announceAfter(UNCONFIRMED_404_LIFE_MS);
+    else if (since === undefined) arrivals.announceAfter(UNPROBED_RETRY_MS);
+    else if (!isOld) return ABSENT;
+    return PROVISIONALLY_ABSENT;
+  };
+
   const get = async (
     set: TileSet,
     tile: TileId,
@@ -69,14 +103,18 @@ export const createTileSource = (ports: Ports) => {
     const {signal, storedOnly, patienceMs = Infinity} = request;
     throwIfCancelled(signal);
     if (!mayHold(set, tile)) return ABSENT;
-    const known = await fetcher.recall(storeKey(set, tile));
+    const known = await fetcher.lookUp(storeKey(set, tile));
     throwIfCancelled(signal);
     if (storedOnly || !isOnline()) return resultOf(known);
 
+    const isMap = set.kind !== 'dem';
+    if (known && !known.bytes && isMap)
+      return recheckAbsence({set, tile}, known);
     if (known) {
       if (isDue(known)) void renew({set, tile}, known);
       // Otherwise nothing would ask again once an outage is over.
-      if (known.isDoubted && unavailable.has(set.id)) arrivals.noteMiss();
+      if (known.isDoubted && unavailable.has(set.id))
+        arrivals.announceAfter(UNCONFIRMED_404_LIFE_MS);
       return resultOf(known);
     }
 
@@ -92,12 +130,14 @@ export const createTileSource = (ports: Ports) => {
       arrivals.noteMiss();
       void coming.then(late => late && arrivals.announce());
     }
-    return resultOf(fetched);
+    return fetched && !fetched.bytes && isMap
+      ? recheckAbsence({set, tile}, fetched)
+      : resultOf(fetched);
   };
 
   /** Puts a tile in the download store. It is on disk once this resolves. */
   const keep = async (
-    {id, updatedAt = 0}: Holder,
+    {id, updatedAt = 0, onFetched}: Holder,
     need: TileNeed,
     signal: AbortSignal,
   ): Promise<KeptStatus> => {
@@ -110,6 +150,7 @@ export const createTileSource = (ports: Ports) => {
       throwIfCancelled(signal);
       if (!isOnline()) return undefined;
       const tile = await waitFor(fetcher.fetch(need, {signal, stale}), signal);
+      onFetched?.(need, tile?.bytes?.length ?? 0);
       throwIfCancelled(signal);
       return tile;
     };

@@ -2,7 +2,7 @@ import QuickLRU from 'quick-lru';
 
 import {ancestorAt} from '@/model/geo/mercator';
 import {storeKey} from '@/model/tiles/address';
-import type {Availability, Verdict} from '@/model/tiles/availability';
+import type {Availability, ServiceStatus} from '@/model/tiles/availability';
 import type {TileServices} from '@/model/tiles/tileServices';
 import type {KnownTile, TileStore} from '@/model/tiles/TileStore';
 import type {TileNeed, TileSet} from '@/model/tiles/types';
@@ -10,7 +10,7 @@ import type {TileNeed, TileSet} from '@/model/tiles/types';
 /** For tiles on their way to the disk, and those that may not be put there. */
 const TILES_IN_MEMORY = 96;
 const WATCH_MS = 250;
-const DOUBT_LIFE_MS = 60_000;
+export const UNCONFIRMED_404_LIFE_MS = 60_000;
 
 type Ports = {
   store: TileStore;
@@ -21,7 +21,7 @@ type Ports = {
 
 export type Fetched = KnownTile & {isSaved: Promise<boolean>};
 
-type Wish = {
+type FetchOptions = {
   /** A caller with none never gives up. */
   signal?: AbortSignal;
   isUrgent?: boolean;
@@ -29,8 +29,8 @@ type Wish = {
   stale?: KnownTile;
 };
 
-type Flight = {
-  signals: Wish['signal'][];
+type PendingFetch = {
+  signals: FetchOptions['signal'][];
   fetched: Promise<Fetched | undefined>;
 };
 
@@ -42,7 +42,7 @@ const isProvenAbsent = (tile?: KnownTile) =>
 
 /** The tile, unless the caller stops waiting first. */
 export const waitFor = (
-  fetched: Flight['fetched'],
+  fetched: PendingFetch['fetched'],
   signal: AbortSignal | undefined,
   isTooSlow = () => false,
 ) =>
@@ -65,10 +65,10 @@ export const waitFor = (
  */
 export const createFetcher = (ports: Ports) => {
   const {store, services, availability} = ports;
-  const flights = new Map<string, Flight>();
+  const pendingByKey = new Map<string, PendingFetch>();
   const unsaved = new QuickLRU<string, Fetched>({maxSize: TILES_IN_MEMORY});
 
-  const recall = async (key: string): Promise<KnownTile | undefined> =>
+  const lookUp = async (key: string): Promise<KnownTile | undefined> =>
     unsaved.get(key) ??
     (await store.read(key).catch(() => undefined)) ??
     unsaved.get(key);
@@ -96,28 +96,32 @@ export const createFetcher = (ports: Ports) => {
   };
 
   /** Whether a 404 is doubted; undefined if it must not be used at all. */
-  const doubtOf = async (need: TileNeed, wish: Wish, verdict?: Verdict) => {
-    if (verdict === 'serving' || isProvenAbsent(wish.stale)) return false;
+  const isUnconfirmed404 = async (
+    need: TileNeed,
+    options: FetchOptions,
+    service?: ServiceStatus,
+  ) => {
+    if (service === 'serving' || isProvenAbsent(options.stale)) return false;
     if (await hasNoParent(need).catch(() => false)) return false;
     if (!decidesSea(need.set)) {
-      void availability.suspect(need.set);
+      void availability.checkAfter404(need.set);
       return true;
     }
-    verdict ??= await availability.checkLately(need.set, wish.isUrgent);
-    return verdict === 'serving' ? true : undefined;
+    service ??= await availability.recentStatus(need.set, options.isUrgent);
+    return service === 'serving' ? true : undefined;
   };
 
   const fetchTile = async (
     need: TileNeed,
-    wish: Wish,
+    options: FetchOptions,
     isWanted: () => boolean,
   ) => {
     const {set, tile} = need;
-    const {stale, isUrgent = false} = wish;
-    const verdict = stale?.isDoubted
+    const {stale, isUrgent = false} = options;
+    const service = stale?.isDoubted
       ? await availability.check(set)
       : undefined;
-    if (verdict === 'unreachable') return undefined;
+    if (service === 'unreachable') return undefined;
     const answer = await services.ask(set, tile, {
       isUrgent,
       isWanted,
@@ -133,12 +137,16 @@ export const createFetcher = (ports: Ports) => {
     if (answer.status !== 'absent') availability.noteServed({...need, etag});
     // A tile that the service has lost is still worth drawing.
     const bytes = answer.status === 'found' ? answer.bytes : stale?.bytes;
-    const isDoubted = bytes ? false : await doubtOf(need, wish, verdict);
+    const isDoubted = bytes
+      ? false
+      : await isUnconfirmed404(need, options, service);
     if (isDoubted === undefined) return undefined;
     ports.onAnswer();
 
     const storedAt = Date.now();
-    const life = {expiresAt: isDoubted ? storedAt + DOUBT_LIFE_MS : expiresAt};
+    const life = {
+      expiresAt: isDoubted ? storedAt + UNCONFIRMED_404_LIFE_MS : expiresAt,
+    };
     return remember(
       storeKey(set, tile),
       {bytes, etag, isDoubted, storedAt, ...life},
@@ -148,22 +156,25 @@ export const createFetcher = (ports: Ports) => {
 
   return {
     /** What has been fetched or stored, however old. */
-    recall,
+    lookUp,
     unsaved: (key: string) => unsaved.get(key),
     forget: (key: string) => void unsaved.delete(key),
     /** Undefined if there was no answer. Callers share one request. */
-    fetch: (need: TileNeed, wish: Wish) => {
+    fetch: (need: TileNeed, options: FetchOptions) => {
       const key = storeKey(need.set, need.tile);
-      let flight = flights.get(key);
-      flight?.signals.push(wish.signal);
-      if (!flight) {
-        const signals = [wish.signal];
+      let pending = pendingByKey.get(key);
+      pending?.signals.push(options.signal);
+      if (!pending) {
+        const signals = [options.signal];
         const isWanted = () => signals.some(signal => !signal?.aborted);
-        const fetched = fetchTile(need, wish, isWanted);
-        flight = {signals, fetched: fetched.finally(() => flights.delete(key))};
-        flights.set(key, flight);
+        const fetched = fetchTile(need, options, isWanted);
+        pending = {
+          signals,
+          fetched: fetched.finally(() => pendingByKey.delete(key)),
+        };
+        pendingByKey.set(key, pending);
       }
-      return flight.fetched;
+      return pending.fetched;
     },
   };
 };

@@ -1,10 +1,13 @@
 import PQueue from 'p-queue';
 
+import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import {hostOf} from '@/model/tiles/address';
 import {retryDelayMs} from '@/model/tiles/cacheHeaders';
 import type {HttpGet, HttpRequest} from '@/model/tiles/types';
 
 export const REQUESTS_PER_HOST = 4;
+/** What the trail service's terms allow. */
+const TRAIL_REQUESTS = 3;
 /** Of silence, so that a large tile on a slow link still arrives. */
 const STALL_MS = 10_000;
 
@@ -26,6 +29,11 @@ type Host = {
   silentSince: number;
 };
 
+const requestsAtOnce = (url: string) =>
+  hostOf(url) === hostOf(OPEN_FREE_MAP.tileUrlTemplate)
+    ? TRAIL_REQUESTS
+    : REQUESTS_PER_HOST;
+
 const readBody = async (response: Response, onData: () => void) => {
   const reader = response.body?.getReader();
   const chunks: Uint8Array[] = [];
@@ -46,7 +54,7 @@ export const createHosts = (httpGet: HttpGet, stallMs = STALL_MS) => {
 
   const hostFor = (url: string) => {
     const host = hosts.get(hostOf(url)) ?? {
-      queue: new PQueue({concurrency: REQUESTS_PER_HOST}),
+      queue: new PQueue({concurrency: requestsAtOnce(url)}),
       closedUntil: 0,
       stalls: 0,
       isStalling: false,
@@ -72,7 +80,7 @@ export const createHosts = (httpGet: HttpGet, stallMs = STALL_MS) => {
           resolve(undefined);
         }, stallMs);
       };
-      const hear = () => {
+      const noteData = () => {
         host.silentSince = Date.now();
         rewind();
       };
@@ -85,10 +93,10 @@ export const createHosts = (httpGet: HttpGet, stallMs = STALL_MS) => {
           host.closedUntil = Math.max(host.closedUntil, until);
         }
         const {status, headers} = response;
-        hear();
+        noteData();
         // Most replies are 404s, whose few bytes the next request need not await.
         if (status !== 200) resolve({status, headers, body: new Uint8Array()});
-        const body = await readBody(response, hear);
+        const body = await readBody(response, noteData);
         // An aborted body may end as if it were whole.
         if (signal.aborted) return undefined;
         host.isStalling = false;

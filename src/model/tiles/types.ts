@@ -24,8 +24,11 @@ export type TileSet = {
 
 export type TileResult =
   | {status: 'found'; bytes: Uint8Array}
-  /** The service has answered that it has nothing here. */
-  | {status: 'absent'}
+  /**
+   * The service has answered that it has nothing here. A provisional answer may
+   * be an outage, so what is drawn from it should be drawn again later.
+   */
+  | {status: 'absent'; isProvisional?: true}
   /** Not stored, and the service could not be asked. */
   | {status: 'unreachable'};
 

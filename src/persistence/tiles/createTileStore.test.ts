@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {DiskFullError} from '@/model/tiles/TileStore';
-import {RESERVE_BYTES} from '@/persistence/tiles/createTileStore';
+import {RESERVE_BYTES} from '@/persistence/tiles/diskRoom';
 import {createTileRig, settle} from '@testing/tileRig';
 
 const TILE = {bytes: new Uint8Array(4000).fill(7), etag: null, expiresAt: 0};
@@ -11,6 +11,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('the cache evicts what was used longest ago, and never a download', async () => {
   const {store, disk} = createTileRig({capBytes: 3 * TILE_COST});
+  await store.indexFiles();
   const clock = jest.spyOn(Date, 'now');
   await store.hold('trip', 'held');
   for (const [hour, key] of ['held', 'a', 'b', 'c', 'a', 'd'].entries()) {
@@ -30,6 +31,8 @@ test('the cache evicts what was used longest ago, and never a download', async (
 test('the room kept for recording is never used', async () => {
   const {store, disk} = createTileRig();
   disk.freeBytes = RESERVE_BYTES + 5000;
+  await store.indexFiles();
+  await store.hold('trip', 'a');
   await store.write('a', TILE);
   disk.freeBytes -= 4000;
   await expect(store.write('b', TILE)).rejects.toBeInstanceOf(DiskFullError);
@@ -45,6 +48,7 @@ test('files, holds and totals agree after any changes', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(change, {minLength: 10}), async changes => {
       const {store, disk} = createTileRig();
+      await store.indexFiles();
       const stored = new Set<string>();
       const holds = {one: new Set<string>(), two: new Set<string>()};
       const isHeld = (key: string) => holds.one.has(key) || holds.two.has(key);
@@ -81,5 +85,36 @@ test('files, holds and totals agree after any changes', async () => {
       });
     }),
     {numRuns: 40},
+  );
+});
+
+test('on a nearly full disk the cache makes way, and only as far as it must', async () => {
+  const {store, disk} = createTileRig();
+  await store.indexFiles();
+  const tile = {...TILE, bytes: new Uint8Array(2e6)};
+  for (let at = 0; at < 10; at++) await store.write(`cached/${at}`, tile);
+  disk.freeBytes = RESERVE_BYTES - 1e6;
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  expect(await store.roomBytes()).toBeGreaterThan(18e6);
+
+  await store.hold('trip', 'held');
+  await store.write('held', tile);
+  expect(disk.files.has('held')).toBe(true);
+  expect(disk.files.size).toBe(7);
+});
+
+test('any two flipped bits are found', async () => {
+  const {store, disk} = createTileRig();
+  const bit = fc.oneof(
+    fc.nat(31_999),
+    fc.nat(999).map(word => word * 32 + 31),
+  );
+  const bits = fc.uniqueArray(bit, {minLength: 2, maxLength: 2});
+  await fc.assert(
+    fc.asyncProperty(bits, async places => {
+      await store.write('a', {...TILE, bytes: TILE.bytes.slice()});
+      for (const at of places) disk.files.get('a')![at >> 3] ^= 1 << (at & 7);
+      expect(await store.read('a')).toBeUndefined();
+    }),
   );
 });

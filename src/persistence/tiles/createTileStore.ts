@@ -2,23 +2,25 @@ import PQueue from 'p-queue';
 
 import {createBatcher} from '@/model/async/batcher';
 import {createPacer} from '@/model/async/pacer';
-import {checksum} from '@/model/tiles/contents';
+import {isTileFile} from '@/model/tiles/contents';
+import type {StoredTile, TileStore} from '@/model/tiles/TileStore';
 import {
-  DiskFullError,
-  type StoredTile,
-  type TileStore,
-} from '@/model/tiles/TileStore';
+  digestOf,
+  isUndamaged,
+  type Sha256,
+} from '@/persistence/tiles/checksums';
+import {createDiskRoom} from '@/persistence/tiles/diskRoom';
 import {createTileIndex, type TileRow} from '@/persistence/tiles/tileIndex';
 import type {Database} from '@/services/database/types';
 import type {FileStore} from '@/services/files/types';
 
 export const CACHE_CAP_BYTES = 2e9;
-/** Tiles never take this last room, so that a recording can always be saved. */
-export const RESERVE_BYTES = 200e6;
-const FREE_SPACE_LIFE_MS = 2_000;
 /** The order of eviction need be no finer, and each use costs a write. */
 const USE_RESOLUTION_MS = 60_000;
 const ROWS_PER_STEP = 64;
+const FILES_PER_STEP = 16;
+/** The folder also has the database, staged tiles and half-written files. */
+const TILE_PATH = /^[^/]+\/\d+\/\d+\/\d+$/;
 
 type Write = StoredTile & {key: string};
 
@@ -26,6 +28,7 @@ type Write = StoredTile & {key: string};
 export const createTileStore = (
   files: FileStore,
   database: Database,
+  sha256: Sha256,
   capBytes = CACHE_CAP_BYTES,
 ): TileStore => {
   const index = createTileIndex(database);
@@ -33,20 +36,6 @@ export const createTileStore = (
   const changes = new PQueue({concurrency: 1});
   const inTurn = <Result>(change: () => Promise<Result>) =>
     changes.add(change, {throwOnTimeout: true});
-  const room = {bytes: 0, measuredAt: 0};
-
-  const roomBytes = async () => {
-    room.bytes = Math.max(0, (await files.freeBytes()) - RESERVE_BYTES);
-    room.measuredAt = Date.now();
-    return room.bytes;
-  };
-
-  const claimRoom = async (bytes: number) => {
-    const isOld = Date.now() - room.measuredAt > FREE_SPACE_LIFE_MS;
-    if (isOld || room.bytes <= bytes) await roomBytes();
-    if (room.bytes <= bytes) throw new DiskFullError();
-    room.bytes -= bytes;
-  };
 
   // Files go first: a row without its file heals itself, and a stray file stays.
   const erase = async (rows: {key: string; size: number | null}[]) => {
@@ -56,7 +45,7 @@ export const createTileStore = (
 
   const evictDownTo = async (targetBytes: number) => {
     let excess = (await index.usage()).cacheBytes - targetBytes;
-    if (excess <= 0) return false;
+    if (excess <= 0 || (await index.isUnindexed())) return false;
     const oldest = await index.leastRecentlyUsed(ROWS_PER_STEP);
     await erase(oldest.filter(({cost}) => (excess -= cost) + cost > 0));
     return oldest.length > 0 && excess > 0;
@@ -68,21 +57,52 @@ export const createTileStore = (
     while (await inTurn(step)) await pace();
   };
 
-  const write = createBatcher(changes, async (writes: Write[]) => {
-    await claimRoom(writes.reduce((sum, w) => sum + (w.bytes?.length ?? 0), 0));
-    await Promise.all(writes.map(w => w.bytes && files.write(w.key, w.bytes)));
-    await index.put(
-      writes.map(({key, bytes, etag, expiresAt, isDoubted}) => ({
-        key,
-        size: bytes?.length ?? 0,
-        checksum: bytes ? checksum(bytes) : 0,
-        etag,
-        expiresAt,
-        isDoubted: Number(!!isDoubted),
-      })),
-    );
-    while (await evictDownTo(capBytes));
+  const shrinkCacheTo = async (targetBytes: number) => {
+    const pace = createPacer();
+    while (await evictDownTo(targetBytes)) await pace();
+  };
+
+  const room = createDiskRoom({
+    freeBytes: files.freeBytes,
+    cacheBytes: async () => (await index.usage()).cacheBytes,
+    shrinkCacheTo,
   });
+
+  const entryOf = async ({key, bytes, etag, expiresAt, isDoubted}: Write) => ({
+    key,
+    size: bytes?.length ?? 0,
+    digest: bytes ? await digestOf(sha256, bytes) : null,
+    etag,
+    expiresAt,
+    isDoubted: Number(!!isDoubted),
+  });
+
+  const write = createBatcher(changes, async (writes: Write[]) => {
+    await room.claim(
+      writes.reduce((sum, w) => sum + (w.bytes?.length ?? 0), 0),
+    );
+    await Promise.all(writes.map(w => w.bytes && files.write(w.key, w.bytes)));
+    await index.put(await Promise.all(writes.map(entryOf)));
+    await shrinkCacheTo(capBytes);
+  });
+
+  /** With its checksum lost, a file is trusted if it is a whole tile. */
+  const indexFile = createBatcher(changes, async (keys: string[]) => {
+    const entries = [];
+    for (const key of keys) {
+      const bytes = await files.read(key);
+      if (!bytes) continue;
+      if (!isTileFile(bytes)) await files.remove(key);
+      else entries.push(await entryOf({key, bytes, etag: null, expiresAt: 0}));
+    }
+    if (entries.length > 0) await index.put(entries);
+  });
+
+  const indexIfUnlisted = async (key: string) => {
+    if (!(await index.find(key)) && (await index.isUnindexed()))
+      await indexFile(key);
+  };
+
   const writesEnd = createBatcher(changes, async (_: string[]) => {});
   const hold = createBatcher(changes, index.hold);
   const touch = createBatcher(changes, index.touch);
@@ -90,7 +110,8 @@ export const createTileStore = (
   const load = async (key: string) => {
     const row = await index.find(key);
     const bytes = row?.size ? await files.read(key) : undefined;
-    const isSound = !row?.size || (!!bytes && checksum(bytes) === row.checksum);
+    const isSound =
+      !row?.size || (!!bytes && (await isUndamaged(sha256, bytes, row)));
     return {row, bytes, isSound};
   };
 
@@ -111,6 +132,7 @@ export const createTileStore = (
 
   return {
     read: async key => {
+      await indexIfUnlisted(key);
       const loaded = await load(key);
       const {row, bytes} = loaded.isSound ? loaded : await loadOrDrop(key);
       if (!row) return undefined;
@@ -144,7 +166,22 @@ export const createTileStore = (
     heldTiles: index.heldTiles,
     served: index.served,
     usage: index.usage,
-    roomBytes,
+    roomBytes: room.roomBytes,
     clearCache: () => repeat(() => evictDownTo(0)),
+    isUnindexed: index.isUnindexed,
+    indexFiles: async () => {
+      const pace = createPacer();
+      await files.walk(async paths => {
+        const keys = paths.filter(path => TILE_PATH.test(path));
+        for (let at = 0; at < keys.length; at += FILES_PER_STEP) {
+          await Promise.all(
+            keys.slice(at, at + FILES_PER_STEP).map(indexIfUnlisted),
+          );
+          await pace();
+        }
+      });
+      await inTurn(index.markIndexed);
+    },
+    forgetIndex: index.forgetAll,
   };
 };

@@ -1,4 +1,3 @@
-import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {TILE_MIGRATIONS} from '@/persistence/tiles/schema';
 import {createDatabase} from '@/services/database/createDatabase';
 import {openMemoryConnection} from '@testing/memoryDatabase';
@@ -19,7 +18,10 @@ test('a first-version store keeps its finished downloads, and doubts other 404s'
     {key: 'b', isDoubted: 1},
     {key: 'c', isDoubted: 0},
   ]);
-  expect(await createJobStore(database).list()).toEqual([
+  const rows = await database.all<{job: string}>(
+    'SELECT job FROM downloads ORDER BY rowid',
+  );
+  expect(rows.map(row => JSON.parse(row.job))).toEqual([
     {state: 'complete', doneBlocks: ['13/1/1']},
     {state: 'failed', doneBlocks: []},
   ]);

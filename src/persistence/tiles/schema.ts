@@ -62,4 +62,8 @@ export const TILE_MIGRATIONS = [
     WHERE job ->> 'state' = 'complete');
   UPDATE downloads SET job = json_set(job, '$.doneBlocks', json('[]'))
     WHERE job ->> 'state' != 'complete'`,
+  // `digest` takes over from `checksum`. An empty index may stand for a lost one.
+  `ALTER TABLE tiles ADD COLUMN digest INTEGER;
+  ALTER TABLE usage ADD COLUMN isUnindexed INTEGER NOT NULL DEFAULT 0;
+  UPDATE usage SET isUnindexed = NOT EXISTS (SELECT 1 FROM tiles)`,
 ];

@@ -15,12 +15,13 @@ const KEYS_UNDER = "key > ?1 || '/' AND key < ?1 || '0'";
 export type TileEntry = {
   key: string;
   size: number;
-  checksum: number;
+  digest: number | null;
   etag: string | null;
   expiresAt: number;
   isDoubted: number;
 };
 export type TileRow = TileEntry & {
+  checksum: number;
   storedAt: number;
   usedAt: number;
   holds: number;
@@ -39,8 +40,8 @@ export const createTileIndex = (database: Database) => {
     new PQueue({concurrency: 1}),
     async (keys: string[]) => {
       const rows = await database.all<TileRow>(
-        `SELECT key, size, checksum, etag, expiresAt, isDoubted, storedAt,
-           usedAt, holds
+        `SELECT key, size, digest, checksum, etag, expiresAt, isDoubted,
+           storedAt, usedAt, holds
          FROM tiles WHERE ${KEYS_IN}`,
         [JSON.stringify(keys)],
       );
@@ -50,22 +51,42 @@ export const createTileIndex = (database: Database) => {
     },
   );
 
+  let isUnindexed: boolean | undefined;
+
   return {
+    isUnindexed: async () => {
+      if (isUnindexed !== undefined) return isUnindexed;
+      const [row] = await database.all<{isUnindexed: number}>(
+        'SELECT isUnindexed FROM usage',
+      );
+      return (isUnindexed = !!row.isUnindexed);
+    },
+
+    markIndexed: async () => {
+      await database.run('UPDATE usage SET isUnindexed = 0');
+      isUnindexed = false;
+    },
+
+    forgetAll: () => {
+      recent.clear();
+      isUnindexed = undefined;
+    },
+
     find: async (key: string) =>
       recent.has(key) ? recent.get(key) : (await load(key)).get(key),
 
     put: async (entries: TileEntry[]) => {
       await database.run(
         `INSERT INTO tiles
-           (key, size, checksum, etag, expiresAt, isDoubted, storedAt, usedAt,
-            holds)
-         SELECT value ->> 'key', value ->> 'size', value ->> 'checksum',
+           (key, size, digest, checksum, etag, expiresAt, isDoubted, storedAt,
+            usedAt, holds)
+         SELECT value ->> 'key', value ->> 'size', value ->> 'digest', 0,
            value ->> 'etag', value ->> 'expiresAt', value ->> 'isDoubted',
            ?2, ?2,
            (SELECT count(*) FROM holds WHERE holds.key = entry.value ->> 'key')
          FROM json_each(?1) AS entry WHERE true
          ON CONFLICT (key) DO UPDATE SET size = excluded.size,
-           checksum = excluded.checksum, etag = excluded.etag,
+           digest = excluded.digest, etag = excluded.etag,
            expiresAt = excluded.expiresAt, isDoubted = excluded.isDoubted,
            storedAt = ?2, usedAt = ?2`,
         [JSON.stringify(entries), Date.now()],

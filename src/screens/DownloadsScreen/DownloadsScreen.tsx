@@ -11,10 +11,12 @@ import {SwitchRow} from '@/components/inputs/SwitchRow';
 import {Screen} from '@/components/layout/Screen';
 import {EmptyState} from '@/components/messages/EmptyState';
 import {Loading} from '@/components/messages/Loading';
+import {useDownloader} from '@/hooks/useDownloads';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import type {DownloadJob} from '@/model/downloads/types';
 import {DownloadCard} from '@/screens/DownloadsScreen/components/DownloadCard';
 import {DownloadMenu} from '@/screens/DownloadsScreen/components/DownloadMenu';
+import {StorageSummary} from '@/screens/DownloadsScreen/components/StorageSummary';
 import {showStoredAreas} from '@/store/layersSlice';
 import {colors, spacing} from '@/theme';
 
@@ -25,6 +27,8 @@ export const DownloadsScreen = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const jobs = useAppSelector(state => state.downloads.jobs);
+  const hasFailed = useAppSelector(state => state.downloads.hasFailed);
+  const {loadDownloads} = useDownloader();
   const showsAreas = useAppSelector(state => state.layers.showsStoredAreas);
   const newestFirst = useMemo(() => [...(jobs ?? [])].reverse(), [jobs]);
   const [menu, setMenu] = useState<{job: DownloadJob; opening: number}>();
@@ -44,7 +48,13 @@ export const DownloadsScreen = () => {
 
   return (
     <Screen isTab title={t('common.tabs.DOWNLOADS')}>
-      {!jobs && <Loading />}
+      {jobs && <StorageSummary />}
+      {!jobs && !hasFailed && <Loading />}
+      {!jobs && hasFailed && (
+        <EmptyState icon="error-outline" message={t('downloads.unreadable')}>
+          <Button label={t('downloads.try_again')} onPress={loadDownloads} />
+        </EmptyState>
+      )}
       {jobs?.length === 0 && (
         <EmptyState icon="download-for-offline" message={t('downloads.empty')}>
           {newButton}

@@ -17,25 +17,21 @@ import {AppMap} from '@/components/map/AppMap';
 import type {MapHandle} from '@/components/map/types';
 import {Banner} from '@/components/messages/Banner';
 import {itemName} from '@/components/records/itemName';
-import {useChosenLayers} from '@/hooks/useChosenLayers';
+import {useDownloader} from '@/hooks/useDownloads';
 import {boundsOfBlocks} from '@/model/downloads/blocks';
 import {
   barredLayers,
-  estimate,
-  layersOf,
+  defaultLayerIds,
   layersOver,
-  type Contents,
+  mapsOf,
 } from '@/model/downloads/plan';
-import {catalogueLayer, STANDARD_MAP_ID} from '@/model/layers/catalogue';
 import type {Viewport} from '@/model/scene/types';
-import {downloadArea, downloader} from '@/runtime/downloads';
-import {showError} from '@/runtime/notices';
 import {ContentsSheet} from '@/screens/NewDownloadScreen/components/ContentsSheet';
 import {Forecast} from '@/screens/NewDownloadScreen/components/Forecast';
 import {LineSheet} from '@/screens/NewDownloadScreen/components/LineSheet';
 import {useArea} from '@/screens/NewDownloadScreen/hooks/useArea';
 import {useAreaScene} from '@/screens/NewDownloadScreen/hooks/useAreaScene';
-import {newId} from '@/services/ids/newId';
+import {usePlan} from '@/screens/NewDownloadScreen/hooks/usePlan';
 import {colors, radii, spacing} from '@/theme';
 import {describeError} from '@/translations/describeError';
 
@@ -50,17 +46,12 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [sheet, setSheet] = useState<'lines' | 'contents' | null>(null);
   const [isStarting, setIsStarting] = useState(false);
-  const area = useArea(alongItemId);
+  const area = useArea(viewport, alongItemId);
   const {along, blocks, blockCount} = area;
   const scene = useAreaScene(viewport, area.range, blocks);
 
-  const {maps} = useChosenLayers();
-  const [contents, setContents] = useState<Contents>({
-    layerIds: maps.map(({id}) => id),
-    detail: 'full',
-  });
-  const layers = layersOf(contents);
-  const plan = {...contents, blocks, layerIds: layers.map(({id}) => id)};
+  const {plan, size, choose, shown} = usePlan(blocks, blockCount);
+  const {downloadArea, downloadAs, showError} = useDownloader();
 
   const isMapReady = !!viewport;
   useEffect(() => {
@@ -73,7 +64,7 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
     setIsStarting(true);
     try {
       await (along
-        ? downloader.add(newId(), itemName(along.item), plan)
+        ? downloadAs(itemName(along.item), plan)
         : downloadArea(plan));
       navigation.dispatch(StackActions.popTo('TABS', {screen: 'DOWNLOADS'}));
     } catch (error) {
@@ -82,11 +73,19 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
     }
   };
 
-  const startButton = (
+  // Nobody should download an area that they cannot see.
+  const startButton = area.isOutOfView ? (
+    <Button
+      variant="outlined"
+      icon="center-focus-strong"
+      label={t('downloads.pick.show_chosen')}
+      onPress={() => area.bounds && map.current?.frame(area.bounds)}
+    />
+  ) : (
     <Button
       icon="download"
       label={t('downloads.pick.start')}
-      disabled={blockCount === 0 || estimate(blockCount, plan).isOverLimit}
+      disabled={blockCount === 0 || !size || size.isOverLimit}
       isBusy={isStarting}
       onPress={start}
     />
@@ -101,10 +100,7 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
           start={START}
           scene={scene}
           onPress={area.pressAt}
-          onSettle={view => {
-            setViewport(view);
-            area.startAround(view);
-          }}>
+          onSettle={setViewport}>
           <View pointerEvents="none" style={styles.hint}>
             <Text numberOfLines={2}>
               {along ? itemName(along.item) : t(`downloads.pick.${step}`)}
@@ -128,9 +124,7 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
             <ListRow
               isFlush
               title={t('downloads.pick.contents')}
-              description={storedNames(
-                blocks.length > 0 ? layersOver(plan) : layers,
-              )}
+              description={`${storedNames(mapsOf(plan).stored)} · ${t(`downloads.pick.heights_summary.${plan.heights}`)}`}
               mark={<Icon name="chevron-right" />}
               onPress={() => setSheet('contents')}
             />
@@ -139,9 +133,9 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
             <Banner tone="error" message={describeError(area.error)} />
           )}
           <Forecast
-            plan={plan}
+            size={size}
             blockCount={blockCount}
-            barred={barredLayers(maps)}
+            barred={barredLayers(shown, plan)}
           />
           {isWide && startButton}
         </MapPanel>
@@ -153,8 +147,12 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
       {sheet === 'contents' && (
         <ContentsSheet
           contents={plan}
-          offered={[catalogueLayer(STANDARD_MAP_ID)!, ...maps]}
-          onChange={setContents}
+          offered={[
+            ...layersOver({blocks, layerIds: defaultLayerIds(shown, plan)}),
+            ...barredLayers(shown, plan),
+          ]}
+          bytes={size?.bytes}
+          onChange={choose}
           onClose={() => setSheet(null)}
         />
       )}

@@ -3,6 +3,7 @@ import {openDB, type IDBPDatabase} from 'idb';
 import type {FileArea, FileStore} from '@/services/files/types';
 
 const FILES = 'files';
+const PATHS_PER_STEP = 500;
 
 export const openFileStore = (area: FileArea): FileStore => {
   let opening: Promise<IDBPDatabase> | undefined;
@@ -49,6 +50,17 @@ export const openFileStore = (area: FileArea): FileStore => {
         );
       objectUrls.set(path, url);
       return url;
+    },
+    walk: async take => {
+      for (let last = ''; ;) {
+        const rest = IDBKeyRange.lowerBound(last, true);
+        const keys = await (
+          await open()
+        ).getAllKeys(FILES, rest, PATHS_PER_STEP);
+        if (keys.length === 0) return;
+        last = String(keys.at(-1));
+        await take(keys.map(String));
+      }
     },
     freeBytes: async () => {
       const {quota = 0, usage = 0} = await navigator.storage.estimate();

@@ -10,10 +10,12 @@ export interface FileStore {
    * folder has one too, without a closing slash.
    */
   uri(path: string): Promise<string>;
+  /** Hands `take` the path of every file, some at a time. */
+  walk(take: (paths: string[]) => Promise<void>): Promise<void>;
   /** The room left on the disk that holds the store. */
   freeBytes(): Promise<number>;
   /** Where a database that belongs with these files goes; none in a browser. */
   directory?: string;
 }
 
-export type FileArea = 'photos' | 'tiles' | 'staging';
+export type FileArea = 'photos' | 'tiles' | 'staging' | 'downloads';

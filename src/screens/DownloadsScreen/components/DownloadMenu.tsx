@@ -6,11 +6,10 @@ import {useNavigation} from '@react-navigation/native';
 import {ActionMenu} from '@/components/dialogs/ActionMenu';
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {NameDialog} from '@/components/dialogs/NameDialog';
+import {useDownloader} from '@/hooks/useDownloads';
 import {useAppDispatch} from '@/hooks/useStore';
 import {boundsOfBlocks} from '@/model/downloads/blocks';
 import type {DownloadJob} from '@/model/downloads/types';
-import {downloader} from '@/runtime/downloads';
-import {showError} from '@/runtime/notices';
 import {showStoredAreas} from '@/store/layersSlice';
 
 type Props = {job: DownloadJob};
@@ -19,6 +18,7 @@ type Props = {job: DownloadJob};
 export const DownloadMenu = ({job}: Props) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {showError, ...downloader} = useDownloader();
   const navigation = useNavigation();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete' | null>('menu');
   const dialog = (own: typeof step) => ({

@@ -7,18 +7,20 @@ import {Button} from '@/components/buttons/Button';
 import {Sheet} from '@/components/dialogs/Sheet';
 import {Choice} from '@/components/inputs/Choice';
 import {LayerBrowser} from '@/components/layers/LayerBrowser';
-import {layerName} from '@/components/layers/layerName';
+import {layerName, storedNames} from '@/components/layers/layerName';
 import {ListRow} from '@/components/lists/ListRow';
-import {layersOf, type Contents} from '@/model/downloads/plan';
-import {CATALOGUE} from '@/model/layers/catalogue';
+import {layersOf, type Contents} from '@/model/downloads/contents';
+import {CATALOGUE, TRAIL_MAP, TRAILS_ID} from '@/model/layers/catalogue';
 import type {MapLayer} from '@/model/layers/types';
+import {formatBytes} from '@/model/units/format';
 import {colors} from '@/theme';
 
 type Props = {
   contents: Contents;
   /** Listed whether they are chosen or not. */
   offered: MapLayer[];
-  onChange: (contents: Contents) => void;
+  bytes: number | undefined;
+  onChange: (change: Partial<Contents>) => void;
   onClose: () => void;
 };
 
@@ -26,6 +28,7 @@ type Props = {
 export const ContentsSheet = ({
   contents,
   offered,
+  bytes,
   onChange,
   onClose,
 }: Props) => {
@@ -36,19 +39,20 @@ export const ContentsSheet = ({
 
   const choose = ({id}: MapLayer, isChosen: boolean) => {
     const others = layerIds.filter(each => each !== id);
-    onChange({...contents, layerIds: isChosen ? [...others, id] : others});
+    onChange({layerIds: isChosen ? [...others, id] : others});
   };
 
   if (isBrowsing) {
     return (
       <LayerBrowser
         title={t('downloads.pick.add_map')}
-        chosenIds={layerIds}
+        chosenIds={[TRAILS_ID, ...layerIds]}
         onClose={() => setIsBrowsing(false)}
         onPick={layer => {
+          setIsBrowsing(false);
+          if (layer.id === TRAILS_ID) return;
           setListed([...listed, layer]);
           if (!layer.restriction) choose(layer, true);
-          setIsBrowsing(false);
         }}
       />
     );
@@ -82,14 +86,30 @@ export const ContentsSheet = ({
     <Sheet
       isOpen
       size="fitted"
-      title={t('downloads.pick.contents')}
+      title={
+        bytes === undefined
+          ? t('downloads.pick.contents')
+          : t('downloads.pick.contents_sized', {size: formatBytes(bytes)})
+      }
       onClose={onClose}>
+      <View>
+        <Choice
+          label={t('downloads.pick.heights')}
+          options={(['coarse', 'walking', 'full'] as const).map(value => ({
+            value,
+            label: t(`downloads.pick.heights_names.${value}`),
+          }))}
+          value={contents.heights}
+          onChange={heights => onChange({heights})}
+        />
+        <Text>{t(`downloads.pick.heights_hints.${contents.heights}`)}</Text>
+      </View>
       <View>
         <ListRow
           isFlush
           icon="check"
           iconColor={colors.primary}
-          title={t('layers.terrain')}
+          title={storedNames([TRAIL_MAP])}
           description={t('downloads.pick.always')}
         />
         {CATALOGUE.filter(layer => listed.includes(layer)).map(row)}
@@ -100,18 +120,20 @@ export const ContentsSheet = ({
         label={t('downloads.pick.add_map')}
         onPress={() => setIsBrowsing(true)}
       />
-      <View>
-        <Choice
-          label={t('downloads.pick.detail')}
-          options={(['full', 'light'] as const).map(value => ({
-            value,
-            label: t(`downloads.pick.${value}`),
-          }))}
-          value={contents.detail}
-          onChange={detail => onChange({...contents, detail})}
-        />
-        <Text>{t('downloads.pick.light_hint')}</Text>
-      </View>
+      {layerIds.length > 0 && (
+        <View>
+          <Choice
+            label={t('downloads.pick.detail')}
+            options={(['light', 'full'] as const).map(value => ({
+              value,
+              label: t(`downloads.pick.${value}`),
+            }))}
+            value={contents.detail}
+            onChange={detail => onChange({detail})}
+          />
+          <Text>{t('downloads.pick.light_hint')}</Text>
+        </View>
+      )}
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
