@@ -1,11 +1,4 @@
-import {
-  button,
-  openTab,
-  openTool,
-  pressMap,
-  TAKAO,
-  withMap,
-} from '@e2e/support/app';
+import {button, openTab, pressMap, TAKAO, withMap} from '@e2e/support/app';
 import {choosePhotos} from '@e2e/support/photos';
 import {
   act,
@@ -25,14 +18,11 @@ test('adds a point at typed coordinates, with a note and a photo', async ({
   page,
 }) => {
   await openPlainly(page, {...TAKAO, ...near(8, 0)});
-  await openTool(page, 'Go to coordinates');
-  await submit(page, 'Coordinates', '139.2436, 35.6252');
-  await expect(page.getByText('Enter one place')).toBeVisible();
-  await submit(
-    page,
-    'Coordinates',
-    '北緯３５度３７分３０．７秒　東経１３９度１４分３７秒',
-  );
+  const field = page.getByTestId('search-field');
+  await field.fill('139.2436, 35.6252');
+  await expect(page.getByText('Coordinates go latitude first')).toBeVisible();
+  await field.fill('北緯３５度３７分３０．７秒　東経１３９度１４分３７秒');
+  await field.press('Enter');
   await expect
     .poll(() => withMap(page, map => map.getCenter().lng))
     .toBeCloseTo(TAKAO.lon, 4);

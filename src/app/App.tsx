@@ -16,6 +16,7 @@ import {ImportDialog} from '@/components/transfer/ImportDialog';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {startDownloads} from '@/runtime/downloads';
 import {startFirstView} from '@/runtime/firstView';
+import {startSearch} from '@/runtime/search';
 import {screenStore} from '@/store/screenStore';
 import {colors, paperTheme} from '@/theme';
 import {i18n} from '@/translations/i18n';
@@ -40,6 +41,7 @@ const startWithScreen = () => {
   if (hasStarted) return;
   hasStarted = true;
   startServices();
+  startSearch();
   startDownloads();
   startFirstView();
 };

@@ -1,13 +1,6 @@
-import {createContext, useContext, useEffect, type ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -16,6 +9,7 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {IconButton} from '@/components/buttons/IconButton';
 import type {Closable} from '@/components/dialogs/Dialog';
 import {useIsWide} from '@/components/layout/MapDock';
+import {useBackButton} from '@/hooks/useBackButton';
 import {colors, radii, SIDE_PANEL_WIDTH, spacing} from '@/theme';
 
 const SNAP_POINTS = {half: ['55%', '92%'], full: ['92%'], fitted: undefined};
@@ -27,16 +21,6 @@ type Props = Closable & {
   /** Scrolls, in a padded and spaced column. */
   children: ReactNode;
 };
-
-const useBackButton = (onPress: () => void) =>
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onPress]);
 
 // The library renders the handle itself, and passes it none of our props.
 const HeadProps = createContext({title: '', onClose: () => {}});

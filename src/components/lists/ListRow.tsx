@@ -10,6 +10,8 @@ export type ListRowProps = {
   description?: string;
   icon?: IconName;
   iconColor?: string;
+  /** In place of `icon`. */
+  leading?: ReactNode;
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'menuitem' | 'link';
   isChecked?: boolean;
@@ -27,6 +29,7 @@ export const ListRow = ({
   description,
   icon,
   iconColor,
+  leading,
   onPress,
   role = 'button',
   isChecked,
@@ -37,7 +40,7 @@ export const ListRow = ({
 }: ListRowProps) => {
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon ? <Icon name={icon} color={iconColor} /> : leading}
       <View style={styles.words}>
         <Text variant="bodyLarge" numberOfLines={2}>
           {title}

@@ -12,7 +12,6 @@ import {coordinatesSchema} from '@/schemas/coordinates';
 
 type Props = Closable & {
   title: string;
-  submitLabel?: string;
   initialText?: string;
   onSubmit: (place: LatLon) => unknown;
 };

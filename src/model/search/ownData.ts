@@ -3,16 +3,13 @@ import {centreOf} from '@/model/geo/bounds';
 import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import type {RecordStore} from '@/model/records/RecordStore';
-import type {ItemSummary} from '@/model/records/types';
 import {keyOf, tailKeysOf, wordsOf} from '@/model/search/fold';
+import type {Spot} from '@/model/search/types';
 
 const MOST_FOUND = 20;
 const NAME_LENGTH = 200;
 
-/** One of the user's points, tracks, routes or shapes, with its centre. */
-export type OwnItem = LatLon & {item: ItemSummary};
-
-type Listed = {own: OwnItem; tails: string};
+type Listed = {own: Spot; tails: string};
 
 const tailsOf = (name: string) =>
   `|${tailKeysOf(wordsOf(name.slice(0, NAME_LENGTH))).join('|')}|`;
@@ -31,7 +28,7 @@ export const createOwnDataSearch = (
       if (!item.bounds) return;
       const tails = known.get(item.name) ?? tailsOf(item.name);
       kept.set(item.name, tails);
-      all.push({own: {...centreOf(item.bounds), item}, tails});
+      all.push({own: {...centreOf(item.bounds), type: 'own', item}, tails});
     });
     tailsByName = kept;
     return all;
@@ -47,12 +44,12 @@ export const createOwnDataSearch = (
   };
 
   /** Whole names first, and then the nearest. */
-  return async (typed: string, near: LatLon): Promise<OwnItem[]> => {
+  return async (typed: string, near: LatLon): Promise<Spot[]> => {
     const words = wordsOf(typed);
     if (words.length === 0) return [];
     const phrase = `|${keyOf(words)}`;
     const parts = typed.split(/\s+/).map(part => `|${keyOf(wordsOf(part))}`);
-    const best: {own: OwnItem; rank: number}[] = [];
+    const best: {own: Spot; rank: number}[] = [];
     await forEachPaced(await current(), ({own, tails}) => {
       if (!tails.includes(phrase) && !parts.every(p => tails.includes(p))) {
         return;

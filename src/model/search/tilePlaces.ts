@@ -4,7 +4,7 @@ import {PbfReader} from 'pbf';
 import {createPacer, type Job} from '@/model/async/pacer';
 import {latOfMercator, lonOfMercator} from '@/model/geo/mercator';
 import {wrapDegrees} from '@/model/geo/sphere';
-import type {TileId} from '@/model/geo/types';
+import type {LatLon, TileId} from '@/model/geo/types';
 import type {FeatureKind, Place} from '@/model/search/types';
 import {placeKindOf, placeNameOf, type Tags} from '@/model/trails/places';
 
@@ -42,7 +42,27 @@ const anchorOf = (feature: VectorTileFeature, {z, x, y}: TileId) => {
 
 const kindOf = (layer: string, tags: Tags) =>
   placeKindOf(layer, tags) ??
-  (tags.class === 'aerialway' ? 'lift' : NAMED_LAYERS[layer]);
+  (tags.class === 'aerialway' ? 'lift' : (NAMED_LAYERS[layer] ?? 'other'));
+
+/** Its names are empty where it has none, as a spring often has not. */
+export const placeOfFeature = (
+  layer: string,
+  tags: Tags,
+  {lat, lon}: LatLon,
+): Place => {
+  const name = String(tags.name ?? '');
+  return {
+    lat,
+    lon,
+    kind: kindOf(layer, tags),
+    name,
+    names: {
+      en: placeNameOf(tags, 'en') || name,
+      ja: placeNameOf(tags, 'ja') || name,
+    },
+    eleM: typeof tags.ele === 'number' ? tags.ele : undefined,
+  };
+};
 
 /** A way's own name, and the name of each marked route along it. */
 const namedTagsOf = (tags: Tags): Tags[] => [
@@ -70,20 +90,8 @@ export const readTilePlaces = async (
       for (const tags of namedTagsOf(feature.properties)) {
         const anchor = anchorOf(feature, tile);
         if (!anchor) continue;
-        const name = String(tags.name);
-        places.push({
-          lat: anchor.lat,
-          lon: anchor.lon,
-          kind: kindOf(layer, tags),
-          name,
-          names: {
-            en: placeNameOf(tags, 'en') || name,
-            ja: placeNameOf(tags, 'ja') || name,
-          },
-          eleM: typeof tags.ele === 'number' ? tags.ele : undefined,
-          tags,
-          isLine: feature.type > 1,
-        });
+        const place = placeOfFeature(layer, tags, anchor);
+        places.push(Object.assign(place, {tags, isLine: feature.type > 1}));
       }
     }
   }

@@ -1,4 +1,5 @@
 import type {LatLon} from '@/model/geo/types';
+import type {ItemSummary} from '@/model/records/types';
 import type {NameLanguage, PlaceKind} from '@/model/trails/places';
 
 /** The map's own kinds, and what it leaves undrawn but can still be found. */
@@ -12,3 +13,11 @@ export type Place = LatLon & {
   names: Record<NameLanguage, string>;
   eleM?: number;
 };
+
+/** What a search or a tap gives: a feature, one of the user's items, or bare ground. */
+export type Spot = LatLon &
+  (
+    | {type: 'feature'; place: Place}
+    | {type: 'own'; item: ItemSummary}
+    | {type: 'ground'}
+  );

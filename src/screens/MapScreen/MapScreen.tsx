@@ -18,10 +18,16 @@ import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import type {Bounds} from '@/model/geo/types';
 import {FollowButton} from '@/screens/MapScreen/components/FollowButton';
 import {LayerSheet} from '@/screens/MapScreen/components/layers/LayerSheet';
+import {
+  MapSearch,
+  SEARCH_ROOM,
+} from '@/screens/MapScreen/components/search/MapSearch';
+import {SpotCard} from '@/screens/MapScreen/components/search/SpotCard';
 import {Toolbar} from '@/screens/MapScreen/components/Toolbar';
 import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
 import {TripPanel} from '@/screens/MapScreen/components/trip/TripPanel';
 import {useCameraRequests} from '@/screens/MapScreen/hooks/useCameraRequests';
+import {useChosenSpot} from '@/screens/MapScreen/hooks/useChosenSpot';
 import {useItemPresses} from '@/screens/MapScreen/hooks/useItemPresses';
 import {changeMap} from '@/store/mapSlice';
 import {colors, spacing, TOUCH_TARGET} from '@/theme';
@@ -35,11 +41,14 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
     state => state.map.isFollowing && state.position.fix !== null,
   );
   const isGuiding = useAppSelector(state => !!state.guidance.current);
+  const isRecording = useAppSelector(state => !!state.recording.current);
+  const isOnTrip = isGuiding || isRecording;
   const [map, setMap] = useState<MapHandle | null>(null);
   const [showsLayers, setShowsLayers] = useState(false);
   const isWide = useIsWide();
-  const presses = useItemPresses();
-  const goTo = useCameraRequests(map, frame);
+  const chosen = useChosenSpot(map);
+  const presses = useItemPresses(chosen.showTapped);
+  useCameraRequests(map, frame);
 
   return (
     <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
@@ -49,13 +58,20 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
           <AppMap
             ref={setMap}
             hasCentreCross={!isOnPosition}
+            scene={chosen.scene}
             {...presses}
             onPan={() => dispatch(changeMap({isFollowing: false}))}
-            onSettle={({lat, lon, zoom, bearing}) =>
-              dispatch(changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}))
-            }>
+            onSettle={viewport => {
+              const {lat, lon, zoom, bearing} = viewport;
+              chosen.noteViewport(viewport);
+              dispatch(
+                changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}),
+              );
+            }}>
             <View style={styles.notices}>
-              <CentreReadout place={camera} />
+              <View style={isOnTrip ? styles.besideSearch : styles.underSearch}>
+                <CentreReadout place={camera} />
+              </View>
               <TripBanners />
               <TerrainLockedNotice />
             </View>
@@ -85,13 +101,21 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
                 onPress={() => map?.moveTo({bearing: 0}, 300)}
               />
             </MapCorner>
+            {chosen.spot && (
+              <SpotCard spot={chosen.spot} onChange={chosen.setSpot} />
+            )}
+            <MapSearch
+              near={camera}
+              isFolded={isOnTrip}
+              onPick={chosen.showFound}
+            />
           </AppMap>
         ) : (
           <Loading />
         )}
         <TripPanel />
       </MapDock>
-      <Toolbar onGoTo={goTo} />
+      <Toolbar />
       <LayerSheet isOpen={showsLayers} onClose={() => setShowsLayers(false)} />
     </View>
   );
@@ -106,6 +130,13 @@ const styles = StyleSheet.create({
     marginRight: TOUCH_TARGET + 2 * spacing.sm,
     gap: spacing.xs,
     pointerEvents: 'box-none',
+  },
+  underSearch: {marginTop: SEARCH_ROOM, pointerEvents: 'none'},
+  besideSearch: {
+    marginLeft: SEARCH_ROOM,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   legend: {
     position: 'absolute',

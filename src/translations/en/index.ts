@@ -8,6 +8,7 @@ import print from '@/translations/en/print.json';
 import recording from '@/translations/en/recording.json';
 import records from '@/translations/en/records.json';
 import safety from '@/translations/en/safety.json';
+import search from '@/translations/en/search.json';
 import terrain from '@/translations/en/terrain.json';
 import tools from '@/translations/en/tools.json';
 import trails from '@/translations/en/trails.json';
@@ -21,6 +22,7 @@ export const en = {
   downloads,
   terrain,
   trails,
+  search,
   recording,
   guidance,
   safety,

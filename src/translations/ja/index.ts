@@ -8,6 +8,7 @@ import print from '@/translations/ja/print.json';
 import recording from '@/translations/ja/recording.json';
 import records from '@/translations/ja/records.json';
 import safety from '@/translations/ja/safety.json';
+import search from '@/translations/ja/search.json';
 import terrain from '@/translations/ja/terrain.json';
 import tools from '@/translations/ja/tools.json';
 import trails from '@/translations/ja/trails.json';
@@ -21,6 +22,7 @@ export const ja = {
   downloads,
   terrain,
   trails,
+  search,
   recording,
   guidance,
   safety,

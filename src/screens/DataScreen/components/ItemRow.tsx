@@ -3,24 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '@/components/buttons/IconButton';
-import type {IconName} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
+import {ITEM_ICONS} from '@/components/records/itemIcons';
 import {factsOf, itemName} from '@/components/records/itemName';
 import {useUnits} from '@/hooks/useUnits';
 import {styleOf} from '@/model/records/itemStyle';
 import type {TreeRow} from '@/model/records/tree';
-import type {ItemKind, ItemSummary} from '@/model/records/types';
+import type {ItemSummary} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {editItem, reorderItem} from '@/runtime/recordEdits';
 import {colors, spacing} from '@/theme';
-
-const ICONS: Record<ItemKind, IconName> = {
-  folder: 'folder',
-  point: 'place',
-  track: 'timeline',
-  route: 'route',
-  shape: 'category',
-};
 
 const MAX_INDENTS = 5;
 
@@ -78,7 +70,7 @@ export const ItemRow = memo(function ItemRow(props: Props) {
         testID="data-row"
         title={name}
         description={factsOf(item, units)}
-        icon={isExpanded ? 'folder-open' : ICONS[kind]}
+        icon={isExpanded ? 'folder-open' : ITEM_ICONS[kind]}
         iconColor={styleOf(item).color}
         onPress={() => props.onPress(props.row)}
         trailing={controls}

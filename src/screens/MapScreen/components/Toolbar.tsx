@@ -5,18 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 
 import {ToolbarButton} from '@/components/buttons/ToolbarButton';
-import {GoToDialog} from '@/components/records/GoToDialog';
-import type {LatLon} from '@/model/geo/types';
 import {ToolsSheet} from '@/screens/MapScreen/components/ToolsSheet';
 import {TripTools} from '@/screens/MapScreen/components/trip/TripTools';
 import {colors} from '@/theme';
 
-export const Toolbar = ({onGoTo}: {onGoTo: (place: LatLon) => void}) => {
+export const Toolbar = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [open, setOpen] = useState<'tools' | 'goTo'>();
-  const close = (which: typeof open) => () =>
-    setOpen(current => (current === which ? undefined : current));
+  const [showsTools, setShowsTools] = useState(false);
   return (
     <View role="toolbar" style={styles.bar}>
       <TripTools />
@@ -28,19 +24,10 @@ export const Toolbar = ({onGoTo}: {onGoTo: (place: LatLon) => void}) => {
       <ToolbarButton
         icon="apps"
         label={t('map.tools.title')}
-        onPress={() => setOpen('tools')}
+        onPress={() => setShowsTools(true)}
         testID="open-tools"
       />
-      <ToolsSheet
-        isOpen={open === 'tools'}
-        onClose={close('tools')}
-        onGoTo={() => setOpen('goTo')}
-      />
-      <GoToDialog
-        isOpen={open === 'goTo'}
-        onClose={close('goTo')}
-        onGo={onGoTo}
-      />
+      <ToolsSheet isOpen={showsTools} onClose={() => setShowsTools(false)} />
     </View>
   );
 };

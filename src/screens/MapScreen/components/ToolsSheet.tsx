@@ -20,10 +20,7 @@ const LOCKABLE_TOOLS = [
   ['print', 'print', 'PRINT'],
 ] as const;
 
-export const ToolsSheet = ({
-  onGoTo,
-  ...sheet
-}: Closable & {onGoTo: () => void}) => {
+export const ToolsSheet = (sheet: Closable) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const gate = useGate();
@@ -41,7 +38,6 @@ export const ToolsSheet = ({
       icon: 'download',
       run: () => navigation.navigate('NEW_DOWNLOAD'),
     },
-    {name: 'go_to', icon: 'pin-drop', run: onGoTo},
     {
       name: 'send',
       icon: 'directions-car',

@@ -1,4 +1,4 @@
-import {useCallback, useEffect} from 'react';
+import {useEffect} from 'react';
 
 import {useLinkingURL} from 'expo-linking';
 
@@ -8,7 +8,6 @@ import type {MapHandle} from '@/components/map/types';
 import {useAppDispatch} from '@/hooks/useStore';
 import type {Bounds} from '@/model/geo/types';
 import {TERRAIN_ID} from '@/model/layers/catalogue';
-import type {Camera} from '@/model/scene/types';
 import {linkedCamera} from '@/runtime/firstView';
 import {chooseBase} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
@@ -16,33 +15,24 @@ import {spacing, TOUCH_TARGET} from '@/theme';
 
 const CLEAR_OF_BUTTONS = TOUCH_TARGET + spacing.lg;
 
-/** Moves the map for links and other screens; the result moves it on demand. */
+/** Moves the map for links and other screens. */
 export const useCameraRequests = (map: MapHandle | null, frame?: Bounds) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const url = useLinkingURL();
-
-  const goTo = useCallback(
-    (camera: Partial<Camera>) => {
-      dispatch(changeMap({isFollowing: false}));
-      map?.moveTo(camera);
-    },
-    [dispatch, map],
-  );
 
   useEffect(() => {
     const camera = linkedCamera(url);
     if (!map || !camera) return;
     navigation.navigate('TABS', {screen: 'MAP'});
     dispatch(chooseBase(TERRAIN_ID));
-    goTo(camera);
-  }, [url, map, goTo, navigation, dispatch]);
+    dispatch(changeMap({isFollowing: false}));
+    map.moveTo(camera);
+  }, [url, map, navigation, dispatch]);
 
   useEffect(() => {
     if (!map || !frame) return;
     dispatch(changeMap({isFollowing: false}));
     map.frame(frame, CLEAR_OF_BUTTONS);
   }, [frame, map, dispatch]);
-
-  return goTo;
 };
