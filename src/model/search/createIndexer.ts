@@ -11,17 +11,21 @@ import {readTilePlaces} from '@/model/search/tilePlaces';
 import {tilesAround} from '@/model/sight/tilesAround';
 import type {TileSource} from '@/model/tiles/types';
 
-/** Coarser tiles keep only the greater peaks and places, and reach further. */
+export const VIEW_REACH_M = 100_000;
+/** In the order of reading. Coarser tiles keep only the greater peaks and places. */
 const RINGS = [
-  {z: 14, radiusM: 2_500},
-  {z: 12, radiusM: 8_000},
+  {z: 14, radiusM: 1_000},
   {z: 11, radiusM: 15_000},
   {z: 9, radiusM: 40_000},
-  {z: 7, radiusM: 100_000},
+  {z: 7, radiusM: VIEW_REACH_M},
+  {z: 12, radiusM: 8_000},
+  {z: 14, radiusM: 4_000},
+  // What the map has lately shown, at no cost in data.
+  {z: 14, radiusM: 10_000, storedOnly: true},
 ];
-export const VIEW_REACH_M = RINGS[RINGS.length - 1].radiusM;
-/** Tiles are tiny near the poles, and a ring would hold hundreds. */
-const MOST_TILES_A_RING = 36;
+const ZOOMS = new Set(RINGS.map(({z}) => z));
+/** Tiles are tiny near the poles, and a ring would hold thousands. */
+const MOST_TILES_A_RING = 200;
 /** How long names from outside the downloads are kept. */
 const VIEWED_LIFE_MS = 30 * 24 * 3600_000;
 const PRIORITY = {rebuild: 2, view: 1, download: 0};
@@ -74,7 +78,7 @@ export const createIndexer = ({index, tiles, heldTiles}: Ports) => {
 
   const followDownloads = async () => {
     const held = new Map<string, HeldTile>();
-    for (const {z} of RINGS) {
+    for (const z of ZOOMS) {
       await forEachPaced(await heldTiles(z), each =>
         held.set(tileKey(each.tile), each),
       );
@@ -109,14 +113,17 @@ export const createIndexer = ({index, tiles, heldTiles}: Ports) => {
     lookAround: async (centre: LatLon, signal?: AbortSignal) => {
       const indexed = await inTurn(PRIORITY.view, async all => all);
       let isWhole = true;
-      for (const {z, radiusM} of RINGS) {
+      for (const {z, radiusM, storedOnly} of RINGS) {
         const ring = tilesAround(centre, radiusM, z)
           .slice(0, MOST_TILES_A_RING)
           .filter(tile => !indexed.has(tileKey(tile)));
         await Promise.all(
           ring.map(async tile => {
-            const got = await tiles.get(OPEN_FREE_MAP, tile, {signal});
-            if (got.status === 'unreachable') isWhole = false;
+            const got = await tiles.get(OPEN_FREE_MAP, tile, {
+              signal,
+              storedOnly,
+            });
+            if (got.status === 'unreachable' && !storedOnly) isWhole = false;
             if (got.status !== 'found') return;
             const version = {tile, storedAt: Date.now(), isDownloaded: false};
             await add(version, got.bytes);

@@ -1,13 +1,7 @@
-import {
-  latOfMercator,
-  lonOfMercator,
-  mercatorX,
-  mercatorY,
-} from '@/model/geo/mercator';
-import {RADIANS, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
-import {groundAt, worldSize, type Size} from '@/model/scene/camera';
+import type {Size} from '@/model/scene/camera';
 import type {Camera} from '@/model/scene/types';
+import {offsetInView, placeInView} from '@/model/scene/viewOffset';
 import type {FeatureKind, Spot} from '@/model/search/types';
 
 /** Paths and names both show here. */
@@ -38,19 +32,10 @@ export const centreClearOf = (
   spot: LatLon,
   view: Camera & Size,
 ): LatLon | undefined => {
-  const size = worldSize(view.zoom);
-  const east = (mercatorX(wrapDegrees(spot.lon - view.lon)) - 0.5) * size;
-  const north = (mercatorY(view.lat) - mercatorY(spot.lat)) * size;
-  const sin = Math.sin(view.bearing * RADIANS);
-  const cos = Math.cos(view.bearing * RADIANS);
-  const fromLeft = view.width / 2 + east * cos - north * sin;
-  const fromFoot = view.height / 2 + east * sin + north * cos;
-  const right = fromLeft - card.width - MARGIN;
-  const ahead = fromFoot - card.height - MARGIN;
-  if (right >= 0 || ahead >= 0) return undefined;
-  const [x, y] =
-    view.width - card.width >= ROOM_BESIDE
-      ? groundAt(view, right, 0)
-      : groundAt(view, 0, ahead);
-  return {lat: latOfMercator(y), lon: wrapDegrees(lonOfMercator(x))};
+  const offset = offsetInView(view, spot);
+  const right = view.width / 2 + offset.right - card.width - MARGIN;
+  const up = view.height / 2 + offset.up - card.height - MARGIN;
+  if (right >= 0 || up >= 0) return undefined;
+  const hasRoomBeside = view.width - card.width >= ROOM_BESIDE;
+  return placeInView(view, hasRoomBeside ? {right, up: 0} : {right: 0, up});
 };
