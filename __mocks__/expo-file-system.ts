@@ -108,11 +108,29 @@ export class File {
     demandParent(this.uri, options);
     fakeDisk.files.set(this.uri, new Uint8Array());
   }
-  write(content: string | Uint8Array) {
+  write(content: string | Uint8Array, {append = false} = {}) {
     demandParent(this.uri);
     const bytes = new Uint8Array(Buffer.from(content));
     demand(bytes.length <= Paths.availableDiskSpace, 'No space left on device');
-    fakeDisk.files.set(this.uri, bytes);
+    const before = append && this.exists ? [this.bytesSync()] : [];
+    const whole = new Uint8Array(Buffer.concat([...before, bytes]));
+    fakeDisk.files.set(this.uri, whole);
+  }
+  /** Android gives no handle on another app's file. */
+  open() {
+    demand(this.exists && this.uri.startsWith('file:'), 'No file handle');
+    const bytes = fakeDisk.files.get(this.uri)!;
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return bytes.slice(this.offset, (this.offset += length));
+      },
+      close() {},
+    };
+  }
+  async copy(target: File) {
+    demand(!target.exists, 'The destination already exists');
+    target.write(this.bytesSync());
   }
   bytesSync() {
     demand(this.exists, `No such file: ${this.uri}`);
@@ -137,6 +155,8 @@ export class File {
     this.uri = target.uri;
   }
 }
+
+export const FileMode = {ReadOnly: 'r'};
 
 export const Paths = {
   join,

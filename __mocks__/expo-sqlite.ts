@@ -16,6 +16,9 @@ const open = async (
     execAsync: exec,
     runAsync: run,
     getAllAsync: all,
+    getEachAsync: async function* (sql: string) {
+      yield* await all(sql);
+    },
     prepareAsync: async (sql: string) => ({
       executeAsync: async (values: SqlValue[]) => {
         const rows = await all(sql, values);

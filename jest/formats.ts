@@ -2,7 +2,9 @@ import {readFileSync} from 'node:fs';
 import {isDeepStrictEqual} from 'node:util';
 
 import {exportItems} from '@/model/formats/exportItems';
-import {importItems} from '@/model/formats/importItems';
+import {importItems, streamItems} from '@/model/formats/importItems';
+import {selectionOf} from '@/model/formats/selectItems';
+import {inMemory} from '@/model/formats/streams';
 import type {Format} from '@/model/formats/types';
 import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
@@ -20,8 +22,20 @@ export const read = (content: string | Uint8Array, name = 'file') =>
     destination,
   );
 
-export const write = async (items: Item[], format: Format, isZip = false) =>
-  Buffer.from((await exportItems(items, {name: 'out', format, isZip})).bytes);
+export const write = async (items: Item[], format: Format, isZip = false) => {
+  const parts: Uint8Array[] = [];
+  const sink = async (bytes: Uint8Array) => void parts.push(bytes);
+  await exportItems(selectionOf(items), {name: 'out', format, isZip}, sink);
+  return Buffer.concat(parts);
+};
+
+/** A file as the importer takes it. */
+export const fileOf = (content: string | Uint8Array, name = 'file') =>
+  inMemory({name, bytes: Buffer.from(content)});
+
+/** What an import names as left out. */
+export const leftOutOf = (content: string | Uint8Array, name?: string) =>
+  streamItems(fileOf(content, name), destination, async () => {});
 
 /** What the user is told of a file that is refused. */
 export const refusalOf = (content: string | Uint8Array, name?: string) =>

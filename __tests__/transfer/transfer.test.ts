@@ -4,6 +4,7 @@ import {fakePicker} from 'expo-document-picker';
 import {fakeDisk, File} from 'expo-file-system';
 import {fakePrinter} from 'expo-print';
 
+import {selectItems} from '@/model/formats/selectItems';
 import {records} from '@/runtime/records';
 import {
   chooseFileToImport,
@@ -46,7 +47,7 @@ it('imports a picked Shift_JIS file, drops its copy and shares it as UTF-8', asy
   expect(fakeDisk.files.size).toBe(0);
 
   await shareItems(
-    await records.getTrees(),
+    await selectItems(records),
     {name: '山/道', format: 'gpx', isZip: false},
     {},
   );
@@ -70,7 +71,7 @@ it('offers GeoJSON first for a survey, and GPX once there is a walk too', async 
 it('refuses a file over the limit without reading it', async () => {
   const {document} = (await pick({name: 'a.gpx', bytes: BYTES}))!;
   const read = jest.fn();
-  const request = {document: {...document, size: 201e6, read}, folderId: null};
+  const request = {document: {...document, size: 8001e6, read}, folderId: null};
   await expect(importDocument(request, {})).rejects.toThrow('too_large');
   expect(read).not.toHaveBeenCalled();
 });

@@ -3,6 +3,7 @@ import {createHttpServer} from '@/model/backup/httpServer';
 import {createLocalBilling, NO_STORE} from '@/model/entitlement/billing';
 import {startBackup} from '@/runtime/backup';
 import {startEntitlement} from '@/runtime/entitlement';
+import {startTransfer} from '@/runtime/transfer';
 import {startWatch} from '@/runtime/watch';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
 
@@ -10,5 +11,6 @@ import {openWatchLink} from '@/services/watchLink/openWatchLink';
 export const startServices = () => {
   startEntitlement(config.hasLocalBilling ? createLocalBilling() : NO_STORE);
   if (config.backupUrl) startBackup(createHttpServer(config.backupUrl));
+  startTransfer();
   startWatch(openWatchLink());
 };

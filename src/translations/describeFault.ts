@@ -1,4 +1,5 @@
 import {UserError} from '@/model/errors/UserError';
+import {OMISSIONS, type LeftOut} from '@/model/formats/collector';
 import {describeError} from '@/translations/describeError';
 import {i18n} from '@/translations/i18n';
 
@@ -17,3 +18,10 @@ export const describeFault = (error: unknown) => {
   const cause = describeError(error);
   return place ? `${place}: ${cause}` : cause;
 };
+
+/** Each kind of thing that an import left out, with the names of those things. */
+export const describeLeftOut = (leftOut: LeftOut) =>
+  OMISSIONS.filter(what => leftOut[what].length > 0).map(what => ({
+    title: i18n.t(`transfer.left_out.${what}`, {count: leftOut[what].length}),
+    names: leftOut[what],
+  }));

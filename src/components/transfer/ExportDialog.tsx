@@ -29,18 +29,20 @@ const OpenExport = ({ids, onClose}: Props) => {
   );
   const task = useTask<void>();
 
-  const {items = [], lossesIn} = loaded.value ?? {};
+  const {selection, lossesIn} = loaded.value ?? {};
+  const items = selection?.heads ?? [];
   const format = chosenFormat ?? loaded.value?.firstFormat ?? 'gpx';
   const losses = lossesIn?.({format, isZip}) ?? [];
   const error = task.status === 'failed' ? task.error : loaded.error;
 
   const share = () =>
+    selection &&
     task.start(async job => {
       const only = items.find(item => item.id === chosenIds?.[0]);
       const name =
         (chosenIds?.length === 1 && only?.name) ||
         `${t('common.app_name')} ${formatDate(Date.now(), 'yyyy-MM-dd')}`;
-      await shareItems(items, {name, format, isZip}, job);
+      await shareItems(selection, {name, format, isZip}, job);
       onClose();
     });
 
@@ -68,7 +70,7 @@ const OpenExport = ({ids, onClose}: Props) => {
         <Progress label={t('transfer.export.running')} share={task.progress} />
       )}
       {!!error && <Banner tone="error" message={describeError(error)} />}
-      {loaded.value?.items.length === 0 && (
+      {selection?.heads.length === 0 && (
         <Banner tone="info" message={t('transfer.export.nothing')} />
       )}
       <Choice

@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 
@@ -9,14 +8,9 @@ import {Dialog} from '@/components/dialogs/Dialog';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
 import {ImportOutcome} from '@/components/transfer/ImportOutcome';
+import {useImport, type Imported} from '@/hooks/useImport';
 import {useAppDispatch} from '@/hooks/useStore';
-import {useTask} from '@/hooks/useTask';
 import {customLayerId} from '@/model/layers/customLayer';
-import {
-  importDocument,
-  onImportRequest,
-  type Imported,
-} from '@/runtime/transfer';
 import {addOverlay, setOverlayOpacity} from '@/store/layersSlice';
 import {changeMap} from '@/store/mapSlice';
 import {describeFault} from '@/translations/describeFault';
@@ -28,18 +22,8 @@ export const ImportDialog = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [fileName, setFileName] = useState('');
-  const task = useTask<Imported>();
-  const {start, dismiss} = task;
-
-  useEffect(
-    () =>
-      onImportRequest(request => {
-        setFileName(request.document.name);
-        void start(job => importDocument(request, job));
-      }),
-    [start],
-  );
+  const {task, fileName, isOffered, answer} = useImport();
+  const dismiss = isOffered ? () => answer(false) : task.dismiss;
 
   const {bounds: frame, map} = task.status === 'done' ? task.result : NOTHING;
   const showOnMap = () => {
@@ -55,7 +39,7 @@ export const ImportDialog = () => {
 
   return (
     <Dialog
-      isOpen={task.status !== 'idle'}
+      isOpen={isOffered || task.status !== 'idle'}
       isSticky={task.status === 'running'}
       onClose={dismiss}
       title={t('transfer.import.action')}
@@ -64,11 +48,20 @@ export const ImportDialog = () => {
           <Button
             variant="text"
             label={t(
-              task.status === 'running' ? 'common.cancel' : 'common.close',
+              isOffered || task.status === 'running'
+                ? 'common.cancel'
+                : 'common.close',
             )}
             testID="import-close"
             onPress={dismiss}
           />
+          {isOffered && (
+            <Button
+              label={t('transfer.import.action')}
+              testID="import-accept"
+              onPress={() => answer(true)}
+            />
+          )}
           {frame && (
             <Button
               label={t('transfer.import.show')}

@@ -1,22 +1,29 @@
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '@/components/messages/Banner';
+import type {Imported} from '@/hooks/useImport';
 import type {ItemKind} from '@/model/records/types';
-import type {Imported} from '@/runtime/transfer';
+import {describeFault, describeLeftOut} from '@/translations/describeFault';
 
 const KINDS: ItemKind[] = ['track', 'route', 'point', 'shape', 'folder'];
-const LISTED_FILES = 5;
+const LISTED_NAMES = 5;
+
+const listOf = (names: string[]) =>
+  [
+    ...names.slice(0, LISTED_NAMES),
+    ...(names.length > LISTED_NAMES ? ['…'] : []),
+  ].join('\n');
 
 /** What an import saved, and what it left out. */
-export const ImportOutcome = ({counts, map, skipped = {}}: Imported) => {
+export const ImportOutcome = (imported: Imported) => {
   const {t} = useTranslation();
-  const {files = [], placemarks = 0} = skipped;
+  const {counts, folderName, map, mapFault, leftOut} = imported;
   const found = KINDS.filter(kind => counts[kind]).map(kind =>
     t(`transfer.import.${kind}`, {count: counts[kind]}),
   );
+  if (folderName !== undefined)
+    found.push(t('transfer.import.in_folder', {name: folderName}));
   if (map) found.push(t('transfer.import.map', {name: map.name}));
-  const listed = files.slice(0, LISTED_FILES);
-  if (files.length > LISTED_FILES) listed.push('…');
 
   return (
     <>
@@ -26,20 +33,22 @@ export const ImportOutcome = ({counts, map, skipped = {}}: Imported) => {
         message={found.join('\n') || t('transfer.import.nothing')}
         testID="import-outcome"
       />
-      {files.length > 0 && (
+      {mapFault && (
         <Banner
           tone="warning"
-          title={t('transfer.import.skipped_file', {count: files.length})}
-          message={listed.join('\n')}
+          title={t('transfer.left_out.map')}
+          message={describeFault(mapFault)}
         />
       )}
-      {placemarks > 0 && (
-        <Banner
-          tone="warning"
-          title={t('transfer.import.skipped_placemark', {count: placemarks})}
-          message={t('transfer.import.placemark_advice')}
-        />
-      )}
+      {leftOut &&
+        describeLeftOut(leftOut).map(({title, names}) => (
+          <Banner
+            key={title}
+            tone="warning"
+            title={title}
+            message={listOf(names)}
+          />
+        ))}
     </>
   );
 };

@@ -6,12 +6,11 @@ import {
   shrinkTiles,
   TILE_PX,
 } from '@/model/customMaps/overlayPictures';
-import {readOverlays, type Overlay} from '@/model/customMaps/readOverlays';
+import type {Overlay} from '@/model/customMaps/readOverlays';
 import {MAX_MAP_ZOOM, type MapReader} from '@/model/customMaps/types';
 import {UserError} from '@/model/errors/UserError';
 import {withoutExtension} from '@/model/formats/names';
-import type {NamedFile, Pace} from '@/model/formats/types';
-import {readZip} from '@/model/formats/zip';
+import type {Pace} from '@/model/formats/types';
 import {centreOf, overlaps} from '@/model/geo/bounds';
 import {mercatorY, tileBounds} from '@/model/geo/mercator';
 import {RADIANS} from '@/model/geo/sphere';
@@ -40,12 +39,17 @@ const isOpaque = ({rgba}: Pixels) => {
 
 /** Redraws ground overlays as web tiles, so that they cost nothing to show. */
 export const readKmz =
-  (file: NamedFile, drawing: Drawing, pace: Pace): MapReader =>
+  (
+    fileName: string,
+    sheets: Overlay[],
+    drawing: Drawing,
+    pace: Pace,
+  ): MapReader =>
   async keep => {
-    const quietly = () => pace();
-    const overlays = (
-      await readOverlays(await readZip(file.bytes, quietly), quietly)
-    ).map(overlay => ({...overlay, reach: reachOf(overlay)}));
+    const overlays = sheets.map(overlay => ({
+      ...overlay,
+      reach: reachOf(overlay),
+    }));
     const finest = overlays.reduce(
       (zoom, overlay) => Math.max(zoom, detailZoomOf(overlay)),
       MIN_DETAIL_ZOOM,
@@ -109,7 +113,7 @@ export const readKmz =
     await draw({z: 0, x: 0, y: 0}, overlays);
 
     return {
-      name: withoutExtension(file.name),
+      name: withoutExtension(fileName),
       bounds: unionOf(overlays.map(overlay => overlay.reach)),
       minZoom: 0,
       maxZoom,

@@ -8,14 +8,12 @@ import {
 } from '@/model/customMaps/types';
 import {UserError} from '@/model/errors/UserError';
 import {withoutExtension} from '@/model/formats/names';
-import type {NamedFile, Pace} from '@/model/formats/types';
+import type {Pace} from '@/model/formats/types';
 import {tileBounds, tileKey} from '@/model/geo/mercator';
 import type {Bounds, TileId} from '@/model/geo/types';
 import {unionOf} from '@/model/geo/union';
 
 const TILES_PER_STEP = 50;
-/** Header bytes that are 2 in a file saved with a write-ahead log. */
-const JOURNAL_MODE_AT = [18, 19];
 
 type Extent = Record<'z' | 'count' | 'x0' | 'x1' | 'y0' | 'y1', number>;
 
@@ -41,15 +39,9 @@ const boundsOfTiles = (coarseFirst: Extent[]) =>
 
 /** The tiles say what the map is, since its metadata may be absent or wrong. */
 export const readMbtiles =
-  (
-    file: NamedFile,
-    open: (bytes: Uint8Array) => Promise<SqliteFile>,
-    pace: Pace,
-  ): MapReader =>
+  (fileName: string, open: () => Promise<SqliteFile>, pace: Pace): MapReader =>
   async keep => {
-    // SQLite will not open such a file from memory.
-    for (const at of JOURNAL_MODE_AT) file.bytes[at] = 1;
-    const sqlite = await open(file.bytes);
+    const sqlite = await open();
     const ask = <Row>(sql: string) =>
       sqlite.all<Row>(sql).catch(() => {
         throw new UserError('transfer.errors.mbtiles');
@@ -80,27 +72,31 @@ export const readMbtiles =
       }
 
       const total = extents.reduce((sum, {count}) => sum + count, 0);
-      for (let done = 0; done < total; done += TILES_PER_STEP) {
-        const rows = await ask<TileId & HexRow>(
-          `SELECT z, x, y, hex(bytes) AS hex FROM ${tiles}
-           LIMIT ${TILES_PER_STEP} OFFSET ${done}`,
-        );
-        const batch: MapTile[] = [];
-        for (const row of rows) {
-          const bytes = blobOf(row);
-          if (!pictureSize(bytes)) {
-            throw new UserError('transfer.errors.mbtiles_tile', {
-              value: tileKey(row),
-            });
-          }
-          batch.push({z: row.z, x: row.x, y: row.y, bytes});
-          await pace(done / total);
+      const batch: MapTile[] = [];
+      let done = 0;
+      // Only a fault in reading is the file's.
+      let isReading = true;
+      const take = async (row: TileId & HexRow) => {
+        isReading = false;
+        const bytes = blobOf(row);
+        if (!pictureSize(bytes)) {
+          const value = tileKey(row);
+          throw new UserError('transfer.errors.mbtiles_tile', {value});
         }
-        await keep(batch);
-      }
+        batch.push({z: row.z, x: row.x, y: row.y, bytes});
+        if (batch.length === TILES_PER_STEP) await keep(batch.splice(0));
+        await pace(++done / total);
+        isReading = true;
+      };
+      await sqlite
+        .each(`SELECT z, x, y, hex(bytes) AS hex FROM ${tiles}`, take)
+        .catch(error => {
+          throw isReading ? new UserError('transfer.errors.mbtiles') : error;
+        });
+      if (batch.length > 0) await keep(batch);
 
       return {
-        name: name || withoutExtension(file.name),
+        name: name || withoutExtension(fileName),
         bounds: boundsOfTiles(extents),
         minZoom: extents[0].z,
         maxZoom: extents[extents.length - 1].z,

@@ -1,11 +1,18 @@
 import {pictureSize} from '@/model/customMaps/pictureSize';
 import {UserError} from '@/model/errors/UserError';
 import {faultAt} from '@/model/formats/faults';
-import {checkSize} from '@/model/formats/limits';
-import {extensionOf} from '@/model/formats/names';
-import type {NamedFile, Pace} from '@/model/formats/types';
+import {isKmlName} from '@/model/formats/fileKind';
+import {checkSizeInMemory, checkUnpackedSize} from '@/model/formats/limits';
+import {readWhole} from '@/model/formats/streams';
+import type {
+  FileStream,
+  NamedFile,
+  Pace,
+  SeekableFile,
+} from '@/model/formats/types';
 import {checkLatitude, parseNumber} from '@/model/formats/values';
-import {readXml, type XmlRule} from '@/model/formats/xml';
+import {readXml, type XmlRule} from '@/model/formats/xml/readXml';
+import {listZip} from '@/model/formats/zip/readZip';
 import type {Bounds} from '@/model/geo/types';
 
 /** A picture on a rectangle of latitude and longitude. */
@@ -16,6 +23,10 @@ export type Overlay = NamedFile & {
   /** Degrees anticlockwise about the box's centre. */
   rotation: number;
   drawOrder: number;
+};
+
+type Placed = Pick<Overlay, 'box' | 'rotation' | 'drawOrder'> & {
+  file: FileStream;
 };
 
 const SIDES = ['north', 'south', 'east', 'west', 'rotation'] as const;
@@ -41,8 +52,8 @@ const normalPath = (path: string) =>
     .toLowerCase();
 
 const overlayRule = (
-  find: (href: string) => NamedFile | undefined,
-  overlays: Overlay[],
+  find: (href: string) => FileStream | undefined,
+  overlays: Placed[],
 ): XmlRule => {
   let href: string;
   let drawOrder: number;
@@ -76,33 +87,47 @@ const overlayRule = (
       };
       const file = find(href);
       if (!file) throw new UserError('transfer.errors.kmz_link', {value: href});
-      const size = pictureSize(file.bytes);
-      if (!size) throw new UserError('transfer.errors.picture', {value: href});
-      const {width, height} = size;
-      checkSize(width * height * 4);
-      overlays.push({...file, width, height, box, rotation, drawOrder});
+      overlays.push({file, box, rotation, drawOrder});
     },
   };
 };
 
+const sizeOf = (files: FileStream[]) =>
+  files.reduce((sum, {size}) => sum + size, 0);
+
 /** A KMZ's ground overlays, lowest first. Links are never followed outside it. */
-export const readOverlays = async (entries: NamedFile[], pace: Pace) => {
+export const readOverlays = async (kmz: SeekableFile, pace: Pace) => {
+  const entries = await listZip(kmz, pace);
   const files = new Map(entries.map(file => [normalPath(file.name), file]));
-  const overlays: Overlay[] = [];
-  for (const {name, bytes} of entries) {
-    if (extensionOf(name) !== 'kml') continue;
-    const directory = name.replace(/[^/]*$/, '');
+  const documents = entries.filter(({name}) => isKmlName(name));
+  checkUnpackedSize(sizeOf(documents), kmz.size);
+  const placed: Placed[] = [];
+  for (const document of documents) {
+    const directory = document.name.replace(/[^/]*$/, '');
     const children: Record<string, XmlRule> = {
       GroundOverlay: overlayRule(
         href => files.get(normalPath(directory + href)),
-        overlays,
+        placed,
       ),
     };
     children.kml = children.Document = children.Folder = {children};
-    await readXml(bytes, children, pace).catch(error => {
-      throw faultAt(error, {entry: name});
+    await readXml(document, children, pace).catch(error => {
+      throw faultAt(error, {entry: document.name});
     });
   }
-  if (overlays.length === 0) throw new UserError('transfer.errors.kmz_empty');
+
+  checkSizeInMemory(sizeOf([...new Set(placed.map(({file}) => file))]));
+  const pictures = new Map<FileStream, NamedFile>();
+  const overlays: Overlay[] = [];
+  for (const {file, ...placing} of placed) {
+    const picture = pictures.get(file) ?? (await readWhole(file, pace));
+    pictures.set(file, picture);
+    const size = pictureSize(picture.bytes);
+    if (!size)
+      throw new UserError('transfer.errors.picture', {value: file.name});
+    const {width, height} = size;
+    checkSizeInMemory(width * height * 4);
+    overlays.push({...picture, width, height, ...placing});
+  }
   return overlays.sort((a, b) => a.drawOrder - b.drawOrder);
 };

@@ -19,6 +19,8 @@ export type MapReader = (
 /** An SQLite file that a user has brought, opened for reading. */
 export type SqliteFile = {
   all<Row>(sql: string): Promise<Row[]>;
+  /** Steps through one query, which a view or a table with no index needs. */
+  each<Row>(sql: string, take: (row: Row) => Promise<void>): Promise<void>;
   close(): Promise<void>;
 };
 

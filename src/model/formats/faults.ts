@@ -7,6 +7,7 @@ export const faultAt = (
   error: unknown,
   where:
     | {line: number; column: number}
+    | {offset: number}
     | {feature: number}
     | {record: number; byte: number}
     | {entry: string},

@@ -5,6 +5,8 @@ import {waypointKey} from '@/model/formats/gdb/writeGdb';
 import {OTHER_LISTS_KEY} from '@/model/formats/geojson/properties';
 import {CARRIED_KEY} from '@/model/formats/gpx/carried';
 import {CONTROL_CHARACTERS} from '@/model/formats/output';
+import {fieldsInUse, READINGS} from '@/model/formats/readings';
+import type {Selection} from '@/model/formats/selectItems';
 import {shownProperties} from '@/model/formats/shownProperties';
 import type {ExportChoice, Format, LinePoint} from '@/model/formats/types';
 import type {Item, Photo} from '@/model/records/types';
@@ -13,6 +15,7 @@ const AT_RISK = {
   gpx: ['shapes', 'properties', 'bend_heights', 'control_characters', 'photos'],
   gdb: [
     'folders',
+    'hidden',
     'shapes',
     'properties',
     'links',
@@ -62,12 +65,17 @@ const nameChecker = () => {
 };
 
 /** Gives the way to ask what these items have that a format cannot hold. */
-export const findLosses = async (items: Item[], photos: Photo[], job?: Job) => {
+export const findLosses = async (
+  {heads, readEach}: Selection,
+  photos: Photo[],
+  job?: Job,
+) => {
   const pace = createPacer(job);
   const photographed = new Set(photos.map(photo => photo.pointId));
   const hasUnfitName = nameChecker();
   const tests: Record<Loss, (item: Item) => unknown> = {
     folders: item => item.kind === 'folder',
+    hidden: item => item.kind !== 'folder' && !item.isVisible,
     shapes: item => item.kind === 'shape',
     photos: item => photographed.has(item.id),
     properties: item =>
@@ -91,18 +99,27 @@ export const findLosses = async (items: Item[], photos: Photo[], job?: Job) => {
       pointsOf(item).some(
         ({time}) => time !== undefined && gdbSeconds(time) !== time / 1000,
       ),
-    speeds: item =>
-      pointsOf(item).some(p => (p.speedMs ?? p.accuracyM) !== undefined),
+    speeds: async item => {
+      const points = pointsOf(item);
+      const fields = await fieldsInUse(points, pace);
+      return READINGS.some(
+        ({key}) => fields.has(key) && points.some(p => p[key] !== undefined),
+      );
+    },
     styles: hasStyleBeyondGarmin,
   };
 
   const found = new Set<string>();
-  for (const [index, item] of items.entries()) {
-    for (const [loss, test] of Object.entries(tests)) {
-      if (!found.has(loss) && test(item)) found.add(loss);
-    }
-    await pace(index / items.length);
-  }
+  let done = 0;
+  await readEach(
+    heads.map(head => head.id),
+    async item => {
+      for (const [loss, test] of Object.entries(tests)) {
+        if (!found.has(loss) && (await test(item))) found.add(loss);
+      }
+      await pace(++done / heads.length);
+    },
+  );
   return ({format, isZip}: Omit<ExportChoice, 'name'>): Loss[] =>
     AT_RISK[format].filter(
       loss => found.has(loss) && !(isZip && loss === 'folders'),

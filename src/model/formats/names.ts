@@ -2,7 +2,7 @@ const MAX_FILE_NAME_CHARACTERS = 60;
 
 /** A name that every file system takes, and that cannot leave its folder. */
 export const safeFileName = (name: string) =>
-  Array.from(name.replace(/[\x00-\x1f/\\:*?"<>|]/g, '_'))
+  Array.from(name.normalize().replace(/[\x00-\x1f/\\:*?"<>|]/g, '_'))
     .slice(0, MAX_FILE_NAME_CHARACTERS)
     .join('')
     .replace(/^[. ]+|[. ]+$/g, '')

@@ -1,8 +1,10 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 
-import type {Pace} from '@/model/formats/types';
+import {checkFileSize} from '@/model/formats/limits';
+import type {Sink} from '@/model/formats/types';
 
 const BATCH = 256;
+const FLUSH_BYTES = 262_144;
 
 /** Characters that XML 1.0 cannot hold even escaped. GDB ends text at NUL. */
 export const CONTROL_CHARACTERS = /[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g;
@@ -29,21 +31,47 @@ export const inBatches = async <Value>(
   }
 };
 
-/** A UTF-8 file, built in pieces so that no one string holds all of it. */
-export const createTextOutput = (pace: Pace) => {
-  const parts: Uint8Array[] = [];
-  const write = (text: string) => void parts.push(utf8fromStringLoose(text));
-  return {
-    write,
-    writeEach: <Value>(
-      values: Value[],
-      format: (value: Value, index: number) => string,
-    ) =>
-      inBatches(values, pace, (batch, start) =>
-        write(batch.map((value, at) => format(value, start + at)).join('')),
-      ),
-    bytes: () => joinBytes(parts),
-  };
+export type Output = {
+  put(bytes: Uint8Array): void;
+  /** As UTF-8. */
+  write(text: string): void;
+  writeEach<Value>(
+    values: Value[],
+    format: (value: Value, index: number) => string,
+  ): Promise<void>;
+  /** Hands on what has built up, as well as handing the thread back. */
+  pace(): Promise<void>;
+  size(): number;
 };
 
-export type TextOutput = ReturnType<typeof createTextOutput>;
+/** Lets `fill` write a file of any size, of which little is held at a time. */
+export const writeFile = async (
+  sink: Sink,
+  pace: () => Promise<void>,
+  fill: (out: Output) => Promise<void>,
+) => {
+  const parts: Uint8Array[] = [];
+  let [size, flushed] = [0, 0];
+  const flush = () => {
+    checkFileSize((flushed = size));
+    return sink(joinBytes(parts.splice(0)));
+  };
+  const out: Output = {
+    put: bytes => {
+      parts.push(bytes);
+      size += bytes.length;
+    },
+    write: text => out.put(utf8fromStringLoose(text)),
+    writeEach: (values, format) =>
+      inBatches(values, out.pace, (batch, start) =>
+        out.write(batch.map((value, at) => format(value, start + at)).join('')),
+      ),
+    pace: async () => {
+      if (size - flushed >= FLUSH_BYTES) await flush();
+      await pace();
+    },
+    size: () => size,
+  };
+  await fill(out);
+  await flush();
+};

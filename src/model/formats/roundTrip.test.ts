@@ -3,6 +3,7 @@ import {unzipSync} from 'fflate';
 
 import {UserError} from '@/model/errors/UserError';
 import {findLosses} from '@/model/formats/losses';
+import {selectionOf} from '@/model/formats/selectItems';
 import {FORMATS} from '@/model/formats/types';
 import type {Item} from '@/model/records/types';
 import {ofKind, read, refusalOf, write} from '@testing/formats';
@@ -57,6 +58,9 @@ const anyItem = fc.oneof(
           name: label,
           speedMs: maybe(fc.nat(9)),
           accuracyM: maybe(fc.nat(30)),
+          heartBpm: maybe(fc.nat(200)),
+          hdop: maybe(between(9)),
+          powerW: maybe(fc.nat(400)),
         }),
         {minLength: 1, maxLength: 3},
       ),
@@ -108,6 +112,16 @@ it.each(['gpx', 'geojson'] as const)('%s keeps a whole tree', format =>
         treeOf(items),
       );
     }),
+  ),
+);
+
+it.each(['gpx', 'geojson'] as const)('a zip of %s keeps a whole tree', format =>
+  fc.assert(
+    fc.asyncProperty(anyTree, async items => {
+      const again = await read(await write(items, format, true));
+      expect(treeOf(again)).toEqual(treeOf(items));
+    }),
+    {numRuns: 40},
   ),
 );
 
@@ -180,7 +194,7 @@ it('gives back the fields that only other programs use, also by way of GeoJSON',
 });
 
 it('says what a format cannot hold, and only that', async () => {
-  const lossesIn = await findLosses(SAMPLE, [
+  const lossesIn = await findLosses(selectionOf(SAMPLE), [
     {id: 'p', pointId: '頂上', path: ''},
   ]);
   expect(lossesIn({format: 'geojson', isZip: false})).toEqual(['photos']);
@@ -237,6 +251,7 @@ it('a zip has a directory for each folder, and reads back as folders', async () 
   const bytes = await write(SAMPLE, 'gdb', true);
   expect(Object.keys(unzipSync(bytes)).sort()).toEqual([
     'out.gdb',
+    'terrain-map-folders.txt',
     '山/',
     '山/_empty/',
     '山/山.gdb',
@@ -244,7 +259,7 @@ it('a zip has a directory for each folder, and reads back as folders', async () 
   const items = await read(bytes);
   const [folder] = ofKind(items, 'folder');
   expect(items.filter(item => item.folderId === folder.id)).toMatchObject([
-    {name: '_empty'},
+    {name: '../empty'},
     {name: '頂上'},
   ]);
 });

@@ -1,4 +1,5 @@
 import {badValue} from '@/model/formats/faults';
+import {wrapDegrees} from '@/model/geo/sphere';
 
 const DECIMAL = /^\s*[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?\s*$/i;
 const UNKNOWN = /^([-+]?(nan|inf|infinity)|null|none|undefined|n\/a|)$/i;
@@ -7,8 +8,12 @@ const TIME =
 /** Garmin's programs write 1e25 for a height that they do not know. */
 export const UNKNOWN_HEIGHT_M = 1e24;
 
+// Patterns are slow on Hermes. Only decimal notation gives a fraction, so a
+// number that has one needs no further check.
 export const parseNumber = (text: string) => {
-  if (DECIMAL.test(text) && Number.isFinite(+text)) return +text;
+  const value = +text;
+  if (value % 1) return value;
+  if (DECIMAL.test(text) && Number.isFinite(value)) return value;
   throw badValue('transfer.errors.number', text);
 };
 
@@ -22,18 +27,33 @@ export const checkLongitude = (degrees: number) => {
   throw badValue('transfer.errors.longitude', degrees);
 };
 
+/** Programs count on past the antimeridian, or from 0 to 360. */
+export const wrapLongitude = (degrees: number) =>
+  Math.abs(degrees) > 180 && Math.abs(degrees) <= 360
+    ? +wrapDegrees(degrees).toFixed(12)
+    : checkLongitude(degrees);
+
 /** A height, speed or accuracy, which programs leave unknown in many ways. */
 export const parseMeasure = (text: string) => {
-  if (DECIMAL.test(text)) {
-    const value = Number(text);
+  const value = +text;
+  if (value % 1 || DECIMAL.test(text)) {
     return Math.abs(value) < UNKNOWN_HEIGHT_M ? value : undefined;
   }
   if (UNKNOWN.test(text)) return undefined;
   throw badValue('transfer.errors.number', text);
 };
 
+/** The usual form, on a day that every month has, which `Date` reads quickly. */
+const isPlainTime = (text: string) =>
+  text[10] === 'T' &&
+  (text[0] === '1' || text[0] === '2') &&
+  (text[text.length - 1] === 'Z' || text[text.length - 6] === '+') &&
+  (text[8] < '2' || (text[8] === '2' && text[9] < '9'));
+
 /** Reads ISO 8601. A time with no zone is UTC, where `Date` would go local. */
 export const parseTime = (text: string) => {
+  const plain = isPlainTime(text) && Date.parse(text);
+  if (plain) return plain;
   const parts = TIME.exec(text);
   if (!parts) {
     if (UNKNOWN.test(text)) return undefined;

@@ -1,6 +1,6 @@
 import type {Position} from 'geojson';
 
-import type {Entry} from '@/model/formats/arrange';
+import type {Contents, Entry} from '@/model/formats/arrange';
 import {inBatches} from '@/model/formats/output';
 import type {Pace} from '@/model/formats/types';
 import {pathsOf} from '@/model/records/geometry';
@@ -32,21 +32,21 @@ const splitShape = async (shape: Shape, pace: Pace) => {
   return points.length > 0 ? [...spots, track] : spots;
 };
 
-/** For formats with no shapes: lines and outlines become tracks. */
-export const withoutShapes = async (entries: Entry[], pace: Pace) => {
-  const points: Entry<Point>[] = [];
-  const routes: Entry<Route>[] = [];
-  const tracks: Entry<Track>[] = [];
-  for (const {item: whole, extras} of entries) {
+type Kinds = {point: Point; route: Route; track: Track};
+
+/** For formats with no shapes: their lines and outlines count as tracks. */
+export const eachOfKind = <Kind extends keyof Kinds>(
+  {each}: Contents,
+  kind: Kind,
+  pace: Pace,
+  take: (entry: Entry<Kinds[Kind]>) => Promise<void>,
+) =>
+  each(kind === 'route' ? [kind] : [kind, 'shape'], async entry => {
+    const {item: whole, extras} = entry;
     const items =
       whole.kind === 'shape' ? await splitShape(whole, pace) : [whole];
     for (const item of items) {
-      if (item.kind === 'point') points.push({item, extras});
-      else if (item.kind === 'route') routes.push({item, extras});
-      else tracks.push({item, extras});
+      if (item.kind === kind) await take({item: item as Kinds[Kind], extras});
+      await pace();
     }
-    await pace();
-  }
-  const count = points.length + routes.length + tracks.length;
-  return {points, routes, tracks, count};
-};
+  });

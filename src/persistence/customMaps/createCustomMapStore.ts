@@ -5,7 +5,7 @@ import {blobOf, type HexRow} from '@/model/customMaps/blobs';
 import type {CustomMap, MapReader, MapTile} from '@/model/customMaps/types';
 import type {TileId} from '@/model/geo/types';
 import type {TileResult} from '@/model/tiles/types';
-import type {Database} from '@/services/database/types';
+import type {Database, Sql} from '@/services/database/types';
 
 export const CUSTOM_MAP_MIGRATIONS = [
   `CREATE TABLE maps (id TEXT PRIMARY KEY, description TEXT NOT NULL);
@@ -13,6 +13,12 @@ export const CUSTOM_MAP_MIGRATIONS = [
      map TEXT, z INTEGER, x INTEGER, y INTEGER, bytes BLOB NOT NULL,
      PRIMARY KEY (map, z, x, y))`,
 ];
+
+export const putTiles = (sql: Sql, id: string, tiles: MapTile[]) =>
+  sql.run(
+    `INSERT OR REPLACE INTO tiles VALUES ${tiles.map(() => '(?,?,?,?,?)')}`,
+    tiles.flatMap(({z, x, y, bytes}) => [id, z, x, y, bytes]),
+  );
 
 export const createCustomMapStore = (database: Database) => {
   const events = createNanoEvents<{change: () => void}>();
@@ -31,12 +37,6 @@ export const createCustomMapStore = (database: Database) => {
         );
       }
     });
-
-  const keep = (id: string, tiles: MapTile[]) =>
-    database.run(
-      `INSERT OR REPLACE INTO tiles VALUES ${tiles.map(() => '(?,?,?,?,?)')}`,
-      tiles.flatMap(({z, x, y, bytes}) => [id, z, x, y, bytes]),
-    );
 
   return {
     list: async () =>
@@ -59,7 +59,7 @@ export const createCustomMapStore = (database: Database) => {
     add: async (id: string, read: MapReader) => {
       let map!: CustomMap;
       await change(async () => {
-        map = {id, ...(await read(tiles => keep(id, tiles)))};
+        map = {id, ...(await read(tiles => putTiles(database, id, tiles)))};
         await database.run('INSERT INTO maps VALUES (?, ?)', [
           id,
           JSON.stringify(map),
@@ -72,6 +72,9 @@ export const createCustomMapStore = (database: Database) => {
       await change(() => database.run('DELETE FROM maps WHERE id = ?', [id]));
       await database.run('VACUUM');
     },
+
+    /** Tells listeners of a change that was made underneath, by a salvage. */
+    refresh: () => events.emit('change'),
 
     /** Returns the way to stop. */
     onChange: (listener: () => void) => events.on('change', listener),

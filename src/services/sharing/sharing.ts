@@ -1,13 +1,29 @@
 import Share from 'react-native-share';
 
-import {handOver} from '@/services/sharing/handOver';
+import type {Sink} from '@/model/formats/types';
+import {outboxFile} from '@/services/sharing/handOver';
+
+/** Shares what `write` gives its sink, or nothing if it throws. */
+const shareStream = async (
+  name: string,
+  mimeType: string,
+  write: (sink: Sink) => Promise<void>,
+) => {
+  const file = outboxFile(name);
+  try {
+    await write(async bytes => file.write(bytes, {append: true}));
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  await Share.open({url: file.uri, type: mimeType, failOnCancel: false});
+};
 
 /** Closing the share sheet without choosing is no error. */
 export const sharing = {
-  shareFile: async (name: string, mimeType: string, bytes: Uint8Array) => {
-    const url = handOver(name, bytes);
-    await Share.open({url, type: mimeType, failOnCancel: false});
-  },
+  shareStream,
+  shareFile: (name: string, mimeType: string, bytes: Uint8Array) =>
+    shareStream(name, mimeType, sink => sink(bytes)),
   shareText: async (message: string) => {
     await Share.open({message, failOnCancel: false});
   },

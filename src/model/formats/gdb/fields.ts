@@ -1,4 +1,3 @@
-import type {TextDecoder} from '@exodus/bytes/encoding.js';
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 
 import {UserError} from '@/model/errors/UserError';
@@ -7,11 +6,10 @@ import {CONTROL_CHARACTERS} from '@/model/formats/output';
 import {checkLatitude, UNKNOWN_HEIGHT_M} from '@/model/formats/values';
 import type {LatLon} from '@/model/geo/types';
 
+export type TextReader = {decode(bytes: Uint8Array): string};
+
 /** Reads GDB's little-endian fields in turn, never past the end. */
-export const fieldReader = (
-  bytes: Uint8Array,
-  decoder: InstanceType<typeof TextDecoder>,
-) => {
+export const fieldReader = (bytes: Uint8Array, decoder: TextReader) => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   let at = 0;
   const skip = (length: number) => {
@@ -106,7 +104,13 @@ export const fieldWriter = () => {
       bytes[start + 4] = type.charCodeAt(0);
       return () => view.setUint32(start, length - start - 5, true);
     },
-    bytes: () => bytes.slice(0, length),
+    /** What has been written since the last call. */
+    take: () => {
+      const taken = bytes.slice(0, length);
+      bytes.fill(0, 0, length);
+      length = 0;
+      return taken;
+    },
   };
 };
 

@@ -4,16 +4,16 @@ import {UserError} from '@/model/errors/UserError';
 import type {Collector, Draft} from '@/model/formats/collector';
 import {faultAt} from '@/model/formats/faults';
 import {GARMIN_COLOURS} from '@/model/formats/garminColours';
-import {fieldReader, type FieldReader} from '@/model/formats/gdb/fields';
+import {createCodePageProbe} from '@/model/formats/gdb/codePage';
 import {
-  GDB_SIGNATURE,
-  ICONS,
-  USER_CLASS,
-  VERSION_2,
-  VERSION_3,
-} from '@/model/formats/gdb/layout';
-import {openingText} from '@/model/formats/text';
-import type {LinePoint, Pace} from '@/model/formats/types';
+  fieldReader,
+  type FieldReader,
+  type TextReader,
+} from '@/model/formats/gdb/fields';
+import {ICONS, USER_CLASS} from '@/model/formats/gdb/layout';
+import {openRecords} from '@/model/formats/gdb/openRecords';
+import {checkPointCount} from '@/model/formats/limits';
+import type {FileStream, LinePoint, Pace} from '@/model/formats/types';
 import type {TrackPoint} from '@/model/records/types';
 
 const SUBCLASS_BYTES = 22;
@@ -139,7 +139,9 @@ const readTrack = async (
   for (let left = fields.count(); left > 0; left--) {
     const {lat, lon} = fields.place();
     const ele = fields.measure();
-    points.push({lat, lon, segment: 0, ele, time: fields.time()});
+    checkPointCount(
+      points.push({lat, lon, segment: 0, ele, time: fields.time()}),
+    );
     fields.measure(); // depth
     fields.measure(); // temperature
     if (left % POINTS_PER_STEP === 0) await pace();
@@ -147,58 +149,53 @@ const readTrack = async (
   return {kind: 'track', state: 'done', name, note: '', style, points};
 };
 
-/** Reads the GDB of MapSource and BaseCamp, versions 2 and 3. */
-export const readGdb = async (
-  bytes: Uint8Array,
-  collector: Collector,
-  pace: Pace,
+const readRecords = async (
+  {isV3, next, where}: Awaited<ReturnType<typeof openRecords>>,
+  decoder: TextReader,
+  add: (draft: Draft) => void,
+  pace: (byte: number) => Promise<void>,
 ) => {
-  if (!openingText(bytes).startsWith(GDB_SIGNATURE)) {
-    throw new UserError('transfer.errors.gdb_not_garmin');
-  }
-  let decoder = new TextDecoder('windows-1252');
-  const file = fieldReader(bytes, decoder);
-  file.skip(GDB_SIGNATURE.length);
-  const where = {record: 0, byte: 0};
-
-  const nextRecord = () => {
-    where.record++;
-    where.byte = file.skip(0);
-    const left = bytes.length - where.byte - 5;
-    const length = left < 0 ? 0 : file.u32();
-    if (length > left) throw new UserError('transfer.errors.truncated');
-    const type = String.fromCharCode(file.u8());
-    const start = file.skip(length);
-    const body = bytes.subarray(start, start + length);
-    return {type, fields: fieldReader(body, decoder)};
-  };
-
+  const waypoints = new Map<string, Waypoint>();
+  const step = () => pace(where.byte);
   try {
-    const version = nextRecord().fields.u8();
-    if (version !== VERSION_2 && version !== VERSION_3) {
-      throw new UserError('transfer.errors.gdb_version');
-    }
-    const isV3 = version === VERSION_3;
-    if (isV3) decoder = new TextDecoder('utf-8');
-    nextRecord(); // the program that wrote the file
-    file.text();
-
-    const waypoints = new Map<string, Waypoint>();
-    const step = () => pace(where.byte / bytes.length);
-    for (let next = nextRecord(); next.type !== 'V'; next = nextRecord()) {
-      const {type, fields} = next;
-      if (type === 'W') {
+    for (
+      let record = await next();
+      record.type !== 'V';
+      record = await next()
+    ) {
+      const fields = fieldReader(record.body, decoder);
+      if (record.type === 'W') {
         const {isUsers, point} = readWaypoint(fields, isV3);
         waypoints.set(point.name, point);
-        if (isUsers) collector.add({kind: 'point', ...point});
-      } else if (type === 'R') {
-        collector.add(await readRoute(fields, isV3, waypoints, step));
-      } else if (type === 'T') {
-        collector.add(await readTrack(fields, step));
-      }
+        if (isUsers) add({kind: 'point', ...point});
+      } else if (record.type === 'R') {
+        add(await readRoute(fields, isV3, waypoints, step));
+      } else if (record.type === 'T') add(await readTrack(fields, step));
       await step();
     }
   } catch (error) {
     throw faultAt(error, where);
   }
+};
+
+/** Reads the GDB of MapSource and BaseCamp, versions 2 and 3. */
+export const readGdb = async (
+  file: FileStream,
+  collector: Collector,
+  pace: Pace,
+) => {
+  const records = await openRecords(file);
+  const probe = createCodePageProbe();
+  if (!records.isV3) {
+    await readRecords(
+      await openRecords(file),
+      probe,
+      () => {},
+      () => pace(),
+    );
+  }
+  const decoder = new TextDecoder(records.isV3 ? 'utf-8' : probe.encoding());
+  await readRecords(records, decoder, collector.add, at =>
+    pace(at / file.size),
+  );
 };

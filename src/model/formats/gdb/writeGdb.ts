@@ -1,6 +1,6 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 
-import type {Arrangement} from '@/model/formats/arrange';
+import type {Contents} from '@/model/formats/arrange';
 import {nearestGarminColour} from '@/model/formats/garminColours';
 import {fieldWriter, type FieldWriter} from '@/model/formats/gdb/fields';
 import {
@@ -12,10 +12,15 @@ import {
   VERSION_3,
 } from '@/model/formats/gdb/layout';
 import {legsOf} from '@/model/formats/legs';
+import {checkItemSize} from '@/model/formats/limits';
 import {uniqueNamer} from '@/model/formats/names';
-import {CONTROL_CHARACTERS, inBatches} from '@/model/formats/output';
+import {
+  CONTROL_CHARACTERS,
+  inBatches,
+  type Output,
+} from '@/model/formats/output';
 import type {LinePoint, Pace} from '@/model/formats/types';
-import {withoutShapes} from '@/model/formats/withoutShapes';
+import {eachOfKind} from '@/model/formats/withoutShapes';
 import {boundsOf} from '@/model/geo/bounds';
 import {segmentsOf} from '@/model/records/geometry';
 import type {
@@ -143,9 +148,16 @@ export const waypointKey = ({name, lat, lon, ele, time}: RoutePoint) =>
   [name, lat, lon, ele, time].join('\n');
 
 /** Writes version 3, the first that holds Japanese. */
-export const writeGdb = async ({entries}: Arrangement, pace: Pace) => {
-  const {points, routes, tracks} = await withoutShapes(entries, pace);
+export const writeGdb = async (contents: Contents, file: Output) => {
+  const {pace} = file;
   const out = fieldWriter();
+  let count = 0;
+  // A record starts with its length, so only whole records are handed on.
+  const handOn = () => {
+    const bytes = out.take();
+    checkItemSize(bytes.length);
+    file.put(bytes);
+  };
   writeHeader(out);
 
   // Routes refer to waypoints by name, so a repeated name would move a point.
@@ -158,35 +170,44 @@ export const writeGdb = async ({entries}: Arrangement, pace: Pace) => {
     written.set(waypointKey(point), id);
     return id;
   };
-  for (const {item} of points) {
+  await eachOfKind(contents, 'point', pace, async ({item}) => {
     addWaypoint(item, USER_CLASS);
-    await pace();
-  }
+    count++;
+    handOn();
+  });
 
-  const legsByRoute = [];
-  for (const {item} of routes) {
+  const legsWithWaypoints = async (route: Route) => {
     const legs = [];
-    for (const leg of legsOf(item.points)) {
+    for (const leg of legsOf(route.points)) {
       const id =
         written.get(waypointKey(leg[0])) ?? addWaypoint(leg[0], HELPER_CLASS);
       legs.push({id, points: leg});
+      handOn();
       await pace();
     }
-    legsByRoute.push(legs);
-  }
-  for (const [at, {item}] of routes.entries()) {
-    await writeRoute(out, item, legsByRoute[at], pace);
-  }
+    return legs;
+  };
+  // Every waypoint comes before the first route.
+  await eachOfKind(contents, 'route', pace, async ({item}) => {
+    await legsWithWaypoints(item);
+  });
+  await eachOfKind(contents, 'route', pace, async ({item}) => {
+    await writeRoute(out, item, await legsWithWaypoints(item), pace);
+    count++;
+    handOn();
+  });
 
-  for (const [at, {item}] of tracks.entries()) {
+  await eachOfKind(contents, 'track', pace, async ({item}) => {
     // One track would join the segments with lines that were never walked.
     const segments = item.points.length > 0 ? segmentsOf(item.points) : [[]];
     for (const segment of segments) await writeTrack(out, item, segment, pace);
-    await pace(at / tracks.length);
-  }
+    count += segments.length;
+    handOn();
+  });
 
   const end = out.record('V');
   out.raw([0, 1]);
   end();
-  return out.bytes();
+  handOn();
+  return count;
 };

@@ -73,7 +73,7 @@ const readCoordinates = async (
   return parts;
 };
 
-const closeRing = (ring: Position[]) => {
+export const closeRing = (ring: Position[]) => {
   const [first, last] = [ring[0], ring[ring.length - 1]];
   if (first && (first[0] !== last[0] || first[1] !== last[1])) ring.push(first);
 };

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 
 import {parseJson} from '@/model/formats/geojson/parseJson';
+import {streamOf} from '@/model/formats/streams';
+import {readText} from '@/model/formats/text';
 import {describeFault} from '@/translations/describeFault';
+import {fileOf} from '@testing/formats';
 
-const parsed = (text: string) => parseJson(text, async () => {});
+const parsed = (text: string) =>
+  readText(streamOf(fileOf(text)), 'utf-8', async () => {}, parseJson);
 const refusalOf = (text: string) =>
   parsed(text).then(() => 'accepted', describeFault);
 
@@ -66,7 +70,7 @@ it.each([
   ['a cut', JSON.stringify({POSITIONS}).slice(0, -9), 'ends too early'],
   ['a last comma', `[${JSON.stringify(POSITIONS)},]`, 'not valid JSON'],
   ['a second value', '{}\n{}', 'Line 2, column 1'],
-  ['endless nesting', '['.repeat(1e6), 'not valid JSON'],
+  ['endless nesting', '['.repeat(1e6), 'nested more than 100'],
 ])('refuses %s', async (_, text, message) => {
   expect(await refusalOf(text)).toContain(message);
 });

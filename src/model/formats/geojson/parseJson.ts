@@ -2,11 +2,10 @@ import {parse} from '@humanwhocodes/momoa';
 
 import {UserError} from '@/model/errors/UserError';
 import {faultAt} from '@/model/formats/faults';
-import {placeAfter} from '@/model/formats/text';
-import type {Pace} from '@/model/formats/types';
+import {checkItemSize, checkNesting} from '@/model/formats/limits';
+import type {NextText} from '@/model/formats/text';
 
 const PIECE_CHARACTERS = 16_384;
-const MAX_DEPTH = 64;
 
 /** Stands in a piece for what is parsed in another. */
 const STAND_IN = '\0elsewhere';
@@ -16,14 +15,6 @@ const STAND_IN_JSON = JSON.stringify(STAND_IN);
 const FRAMES: Record<string, [string, string] | undefined> = {
   '[': [`[${STAND_IN_JSON}`, ']'],
   '{': [`{${STAND_IN_JSON}:0`, '}'],
-};
-
-const syntaxFault = (text: string, at: number) => {
-  const isAtEnd = at >= text.trimEnd().length;
-  return faultAt(
-    new UserError(`transfer.errors.${isAtEnd ? 'truncated' : 'json'}`),
-    placeAfter(text.slice(0, at)),
-  );
 };
 
 /** `JSON.parse` names no position on Hermes. */
@@ -38,26 +29,11 @@ const faultOffset = (json: string) => {
   }
 };
 
-const parsePiece = (
-  text: string,
-  [from, to]: [number, number],
-  before = '',
-  after = '',
-) => {
-  const json = before + text.slice(from, to) + after;
-  try {
-    return JSON.parse(json);
-  } catch {
-    const at = from + faultOffset(json) - before.length;
-    throw syntaxFault(text, Math.max(from, Math.min(at, to)));
-  }
-};
-
 /**
  * Where a piece of an array or object ends: at the closing bracket, or once it
  * is long enough, at a comma or at the opening bracket of a member.
  */
-const endOfPiece = (text: string, from: number) => {
+const endOfPiece = (text: string, from: number, around: number) => {
   const limit = from + PIECE_CHARACTERS;
   let depth = 0;
   let member = from;
@@ -69,6 +45,7 @@ const endOfPiece = (text: string, from: number) => {
       }
     } else if (mark === '[' || mark === '{') {
       if (depth++ === 0) member = at;
+      checkNesting(around + depth);
     } else if (mark === ']' || mark === '}') {
       if (depth-- === 0) return at;
     }
@@ -78,61 +55,114 @@ const endOfPiece = (text: string, from: number) => {
   return text.length;
 };
 
-/** Parses the value at `start`, and says where it ends. */
-const parseValue = async (
-  text: string,
-  start: number,
-  pace: Pace,
-  depth = 0,
-): Promise<{value: unknown; end: number}> => {
-  const frame = FRAMES[text[start]];
-  if (!frame) {
-    return {value: parsePiece(text, [start, text.length]), end: text.length};
-  }
-  if (depth > MAX_DEPTH) throw syntaxFault(text, start);
-  const [lead, closer] = frame;
-  const members: unknown[] = [];
-  for (let from = start; ;) {
-    const isFirst = from === start;
-    const end = endOfPiece(text, isFirst ? from + 1 : from);
-    const isCut = text[end] === ',';
-    const isNested = !!FRAMES[text[end]];
-    const isLast = !isCut && !isNested;
-    const piece = parsePiece(
-      text,
-      [from, isLast ? end + 1 : end],
-      isFirst ? '' : lead,
-      isLast ? '' : (isNested ? STAND_IN_JSON : '') + closer,
-    );
-    if (isFirst && isLast) return {value: piece, end: end + 1};
+type Take = (members: unknown[]) => Promise<void>;
+/** Asked of each long member of the root object, with the members before it. */
+type Divert = (key: string, root: Record<string, unknown>) => Take | undefined;
 
-    const isArray = Array.isArray(piece);
-    if (!isFirst && isArray) piece.shift();
-    delete piece[STAND_IN];
-    from = end;
-    await pace(end / text.length);
-    if (isNested) {
-      const nested = await parseValue(text, end, pace, depth + 1);
-      const key = isArray
-        ? piece.length - 1
-        : Object.keys(piece).find(name => piece[name] === STAND_IN)!;
-      piece[key] = nested.value;
-      from = nested.end;
-    }
-    members.push(...(isArray ? piece : Object.entries(piece)));
-    if (isLast) {
-      const entries = members as [string, unknown][];
-      return {
-        value: isArray ? members : Object.fromEntries(entries),
-        end: end + 1,
-      };
-    }
-  }
-};
+/**
+ * `JSON.parse` a piece at a time. An array that `divert` takes is handed over
+ * in parts, and left empty. Our own, because Hermes interprets JavaScript but
+ * parses JSON natively: @streamparser/json is several times slower there.
+ */
+export const parseJson = async (next: NextText, divert?: Divert) => {
+  /** What has been read and not yet parsed, and how much came before it. */
+  let text = '';
+  let offset = 0;
+  let heldFrom = 0;
+  let isAtEnd = false;
 
-/** `JSON.parse` a piece at a time, handing the thread back between them. */
-export const parseJson = async (text: string, pace: Pace) => {
-  const {value, end} = await parseValue(text, text.search(/\S|$/), pace);
-  parsePiece(text, [end, text.length], STAND_IN_JSON);
+  const fill = async (length: number) => {
+    while (text.length < length && !isAtEnd) {
+      const piece = await next();
+      isAtEnd = piece === undefined;
+      text += piece ?? '';
+    }
+  };
+  const drop = (length: number) => {
+    text = text.slice(length);
+    offset += length;
+  };
+  /** Tells whether anything is left. */
+  const skipBlanks = async () => {
+    do {
+      await fill(PIECE_CHARACTERS);
+      drop(text.search(/\S|$/));
+    } while (!text && !isAtEnd);
+    return text !== '';
+  };
+  const faultHere = (at: number) => {
+    const isCut = isAtEnd && at >= text.trimEnd().length;
+    const key = `transfer.errors.${isCut ? 'truncated' : 'json'}`;
+    return faultAt(new UserError(key), {offset: offset + at});
+  };
+
+  const takePiece = (length: number, before = '', after = '') => {
+    const json = before + text.slice(0, length) + after;
+    try {
+      const piece = JSON.parse(json);
+      drop(length);
+      return piece;
+    } catch {
+      const at = faultOffset(json) - before.length;
+      throw faultHere(Math.max(0, Math.min(at, length, text.length)));
+    }
+  };
+
+  const findEnd = async (from: number, depth: number) => {
+    for (let wanted = 1.5 * PIECE_CHARACTERS; ; wanted *= 2) {
+      await fill(wanted);
+      try {
+        const end = endOfPiece(text, from, depth);
+        checkItemSize(offset + end - heldFrom);
+        if (end < text.length || isAtEnd) return end;
+      } catch (error) {
+        throw faultAt(error, {offset});
+      }
+    }
+  };
+
+  const parseValue = async (depth: number, take?: Take): Promise<unknown> => {
+    const frame = FRAMES[text[0]];
+    if (!frame) return takePiece(text.length);
+    const [lead, closer] = frame;
+    const members: unknown[] = [];
+    const asObject = (entries: unknown[]) =>
+      Object.fromEntries(entries as [string, unknown][]);
+    for (let isFirst = true; ; isFirst = false) {
+      const end = await findEnd(isFirst ? 1 : 0, depth);
+      const isNested = !!FRAMES[text[end]];
+      const isLast = !isNested && text[end] !== ',';
+      const piece = takePiece(
+        isLast ? end + 1 : end,
+        isFirst ? '' : lead,
+        isLast ? '' : (isNested ? STAND_IN_JSON : '') + closer,
+      );
+      if (isFirst && isLast) return piece;
+
+      const isArray = Array.isArray(piece);
+      if (!isFirst && isArray) piece.shift();
+      delete piece[STAND_IN];
+      if (isNested && isArray) {
+        if (take) heldFrom = offset;
+        piece[piece.length - 1] = await parseValue(depth + 1);
+      } else if (isNested) {
+        const key = Object.keys(piece).find(name => piece[name] === STAND_IN)!;
+        const taker =
+          depth === 1
+            ? divert?.(key, {...asObject(members), ...piece})
+            : undefined;
+        piece[key] = await parseValue(depth + 1, taker);
+      }
+      if (take && isArray) {
+        await take(piece);
+        heldFrom = offset;
+      } else members.push(...(isArray ? piece : Object.entries(piece)));
+      if (isLast) return isArray ? members : asObject(members);
+    }
+  };
+
+  await skipBlanks();
+  const value = await parseValue(1);
+  if (await skipBlanks()) throw faultHere(0);
   return value;
 };

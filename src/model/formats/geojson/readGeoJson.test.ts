@@ -1,4 +1,5 @@
 import {findLosses} from '@/model/formats/losses';
+import {selectionOf} from '@/model/formats/selectItems';
 import {shownProperties} from '@/model/formats/shownProperties';
 import {ofKind, read, refusalOf, write} from '@testing/formats';
 
@@ -124,7 +125,10 @@ it('lists the attributes that are not shown as a name, note or style', async () 
 it('warns that GPX loses attributes only where there are some', async () => {
   const lossesOf = async (properties: object) => {
     const items = await read(collection([feature(SPOT, properties)]));
-    return (await findLosses(items, []))({format: 'gpx', isZip: false});
+    return (await findLosses(selectionOf(items), []))({
+      format: 'gpx',
+      isZip: false,
+    });
   };
   expect(await lossesOf({name: 'A', 'marker-color': 'red'})).toEqual([]);
   expect(await lossesOf({name: 'A', code: 7})).toEqual(['properties']);

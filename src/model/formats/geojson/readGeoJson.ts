@@ -20,11 +20,13 @@ import {
   readMeaning,
 } from '@/model/formats/geojson/properties';
 import {inBatches} from '@/model/formats/output';
-import {stageOf} from '@/model/formats/stage';
-import {readText} from '@/model/formats/text';
-import type {LinePoint, Pace} from '@/model/formats/types';
+import {READINGS} from '@/model/formats/readings';
+import {openingOf, readText} from '@/model/formats/text';
+import type {FileStream, LinePoint, Pace} from '@/model/formats/types';
 import {parseMeasure, parseTime} from '@/model/formats/values';
 import {placeOfPosition} from '@/model/formats/withoutShapes';
+
+const COLLECTION = 'FeatureCollection';
 
 const asNumber = (value: unknown) =>
   typeof value === 'number' ? value : parseMeasure(String(value).trim());
@@ -51,8 +53,7 @@ const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
 const LISTS: Record<string, [keyof LinePoint, (value: unknown) => unknown]> = {
   times: ['time', asTime],
   elevations: ['ele', asNumber],
-  speeds: ['speedMs', asNumber],
-  accuracies: ['accuracyM', asNumber],
+  ...Object.fromEntries(READINGS.map(({list, key}) => [list, [key, asNumber]])),
   names: ['name', String],
   notes: ['note', String],
   symbols: ['symbol', String],
@@ -154,34 +155,47 @@ const readFeature = async (feature: Members, pace: Pace) => {
 };
 
 export const readGeoJson = async (
-  bytes: Uint8Array,
+  file: FileStream,
   collector: Collector,
   pace: Pace,
 ) => {
-  const third = (index: number) => stageOf(pace, index, 3);
-  const pieces: string[] = [];
-  await readText(bytes, 'utf-8', third(0), piece => pieces.push(piece));
-  const value = await parseJson(pieces.splice(0).join(''), third(1));
+  let count = 0;
+  const addFeatures = async (members: unknown[], root: Members) => {
+    for (const member of members) {
+      count++;
+      try {
+        checkCrs(root);
+        if (!isObject(member) || !(root.type ?? member.type)) {
+          throw new UserError('transfer.errors.not_geojson');
+        }
+        const isFeature = member.type === 'Feature' || 'geometry' in member;
+        const feature = isFeature ? member : {geometry: member};
+        const {draft, extras} = await readFeature(feature, pace);
+        collector.add(draft, extras);
+      } catch (error) {
+        throw faultAt(error, {feature: count});
+      }
+      await pace();
+    }
+  };
 
+  // A long list of features is taken as it comes, and is empty in `value`.
+  const {marked} = await openingOf(file);
+  const value = await readText(file, marked ?? 'utf-8', pace, next =>
+    parseJson(next, (key, root) =>
+      key === 'features' && (root.type ?? COLLECTION) === COLLECTION
+        ? members => addFeatures(members, root)
+        : undefined,
+    ),
+  );
   const root = isObject(value) ? value : {};
-  const features = root.type === 'FeatureCollection' ? root.features : [root];
+  const features = root.type === COLLECTION ? root.features : [root];
   if (typeof root.type !== 'string' || !Array.isArray(features)) {
     throw new UserError('transfer.errors.not_geojson');
   }
+  await addFeatures(features, root);
+  checkCrs(root);
   if (root.terrainMapFolders) {
     collector.describeFolders(readFolderExtras(root.terrainMapFolders));
-  }
-  for (const [index, member] of features.entries()) {
-    try {
-      checkCrs(root);
-      if (!isObject(member)) throw new UserError('transfer.errors.not_geojson');
-      const isFeature = member.type === 'Feature' || 'geometry' in member;
-      const feature = isFeature ? member : {geometry: member};
-      const {draft, extras} = await readFeature(feature, pace);
-      collector.add(draft, extras);
-    } catch (error) {
-      throw faultAt(error, {feature: index + 1});
-    }
-    await third(2)(index / features.length);
   }
 };

@@ -1,6 +1,6 @@
 import type {Geometry} from 'geojson';
 
-import type {Arrangement, Entry} from '@/model/formats/arrange';
+import type {Contents, Entry} from '@/model/formats/arrange';
 import type {ItemExtras} from '@/model/formats/extras';
 import {
   EXTRAS_KEY,
@@ -9,15 +9,17 @@ import {
   POINTS_KEY,
   withMeaning,
 } from '@/model/formats/geojson/properties';
-import {createTextOutput, type TextOutput} from '@/model/formats/output';
-import type {LinePoint, Pace} from '@/model/formats/types';
+import {checkItemSize} from '@/model/formats/limits';
+import type {Output} from '@/model/formats/output';
+import {fieldsInUse, READINGS} from '@/model/formats/readings';
+import type {LinePoint} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
 import {segmentsOf} from '@/model/records/geometry';
 
 const positionOf = ({lon, lat, ele}: LinePoint, hasHeight = true) =>
   hasHeight && ele !== undefined ? [lon, lat, ele] : [lon, lat];
 
-const writeCoordinates = async (out: TextOutput, parts: unknown[]) => {
+const writeCoordinates = async (out: Output, parts: unknown[]) => {
   out.write('[');
   const isFlat = parts.every(
     part => !Array.isArray(part) || typeof part[0] === 'number',
@@ -37,7 +39,7 @@ const writeCoordinates = async (out: TextOutput, parts: unknown[]) => {
 };
 
 const writeGeometry = async (
-  out: TextOutput,
+  out: Output,
   geometry: Geometry | null,
 ): Promise<void> => {
   if (!geometry) return out.write('null');
@@ -56,7 +58,7 @@ const writeGeometry = async (
 
 /** Writes a value for each point, nested as the geometry's coordinates are. */
 const writeAlong = async (
-  {write, writeEach}: TextOutput,
+  {write, writeEach}: Output,
   lines: LinePoint[][],
   value: (point: LinePoint) => unknown,
 ) => {
@@ -73,14 +75,21 @@ const writeAlong = async (
 };
 
 /** Ends a feature whose last property has been written. */
-const writeLine = async (out: TextOutput, lines: LinePoint[][], pace: Pace) => {
+const writeLine = async (
+  out: Output,
+  points: LinePoint[],
+  lines: LinePoint[][],
+) => {
   // Readers take a height that is missing from one position as 0 m.
   const hasHeights = lines.every(line => line.every(p => p.ele !== undefined));
+  const fields = await fieldsInUse(points, out.pace);
+  const readings = READINGS.filter(({key}) => fields.has(key));
   const possible = Object.entries<(point: LinePoint) => unknown>({
     times: ({time}) => (time === undefined ? time : formatTime(time)),
     elevations: point => (hasHeights ? undefined : point.ele),
-    speeds: point => point.speedMs,
-    accuracies: point => point.accuracyM,
+    ...Object.fromEntries(
+      readings.map(({list, key}) => [list, (point: LinePoint) => point[key]]),
+    ),
     names: point => point.name,
     notes: point => point.note,
     symbols: point => point.symbol,
@@ -92,7 +101,7 @@ const writeLine = async (out: TextOutput, lines: LinePoint[][], pace: Pace) => {
     if (lines.some(line => line.some(point => value(point) !== undefined))) {
       lists.push([name, value]);
     }
-    await pace();
+    await out.pace();
   }
   for (const [index, [name, value]] of lists.entries()) {
     out.write(`${index ? ',' : `,"${POINTS_KEY}":{`}"${name}":`);
@@ -107,7 +116,7 @@ const writeLine = async (out: TextOutput, lines: LinePoint[][], pace: Pace) => {
   out.write('}}');
 };
 
-const propertiesOf = ({item, extras}: Entry, hasFolders: boolean) => {
+const propertiesOf = ({item, extras}: Entry, isAmongFolders: boolean) => {
   const {name, note, style, properties: imported = {}} = item;
   const isSpot =
     item.kind === 'point' ||
@@ -126,7 +135,7 @@ const propertiesOf = ({item, extras}: Entry, hasFolders: boolean) => {
     item.kind === 'shape' ? !isSpot : isSpot && time === undefined;
   const own: ItemExtras = {
     kind: isKindPlain ? undefined : item.kind,
-    order: hasFolders ? extras.order : undefined,
+    order: isAmongFolders ? extras.order : undefined,
     isHidden: extras.isHidden,
     isSimulated: extras.isSimulated,
     isDrawn: (item.kind === 'shape' && item.source === 'drawn') || undefined,
@@ -141,23 +150,24 @@ const propertiesOf = ({item, extras}: Entry, hasFolders: boolean) => {
 };
 
 export const writeGeoJson = async (
-  {folders, entries}: Arrangement,
-  pace: Pace,
+  {folders, isAmongFolders, each}: Contents,
+  out: Output,
 ) => {
-  const out = createTextOutput(pace);
-  const hasFolders = folders.length > 0;
+  let count = 0;
   out.write('{"type":"FeatureCollection",');
-  if (hasFolders) out.write(`"terrainMapFolders":${JSON.stringify(folders)},`);
+  if (folders.length > 0)
+    out.write(`"terrainMapFolders":${JSON.stringify(folders)},`);
   out.write('"features":[');
 
-  for (const [index, entry] of entries.entries()) {
+  await each(['point', 'route', 'track', 'shape'], async entry => {
     const {item} = entry;
+    const start = out.size();
     const feature = {
       type: 'Feature',
       id: item.properties?.[ID_KEY],
-      properties: propertiesOf(entry, hasFolders),
+      properties: propertiesOf(entry, isAmongFolders),
     };
-    out.write(index > 0 ? ',\n' : '\n');
+    out.write(count++ > 0 ? ',\n' : '\n');
     if (item.kind === 'point') {
       const geometry = {type: 'Point', coordinates: positionOf(item)};
       out.write(JSON.stringify({...feature, geometry}));
@@ -169,14 +179,14 @@ export const writeGeoJson = async (
       out.write(JSON.stringify(feature).slice(0, -'}}'.length));
       await writeLine(
         out,
+        item.points,
         item.kind === 'track'
           ? segmentsOf(item.points)
           : [item.points].filter(line => line.length > 0),
-        pace,
       );
     }
-    await pace(index / entries.length);
-  }
+    checkItemSize(out.size() - start);
+  });
   out.write('\n]}\n');
-  return out.bytes();
+  return count;
 };

@@ -129,21 +129,21 @@ it.each([
   ],
   [gpx('\n<link href="?a&b"/>\n'), 'Line 2, column 15: An ampersand'],
   [gpx(`\n<a>&${'<b/>\n'.repeat(9000)}</a>`), 'Line 2, column 4: An ampersand'],
-  [gpx('<trk>\n</rte>'), 'Line 2, column 6: This closing tag'],
+  [gpx('<trk>\n</rte>'), 'Line 2, column 1: This closing tag'],
   [
     '<gpx>\n<trk><name><![CDATA[A & B',
-    'Line 2, column 25: The file ends too early',
+    'Line 2, column 26: The file ends too early',
   ],
   [
     `<!DOCTYPE gpx [<!ENTITY a "b">]>\n${named('&a;')}`,
-    'Line 2, column 38: This entity',
+    'Line 2, column 36: This entity',
   ],
   [declared('ebcdic') + gpx(''), 'The encoding “ebcdic” is unknown'],
   [
     Buffer.from(`\n${named(SHIFT_JIS_YAMA)}`, 'latin1'),
     'Line 2, column 36: The text here is not valid UTF-8',
   ],
-  ['<kml></kml>', 'The file holds <kml>'],
+  ['<html></html>', 'The file holds <html>'],
   ['', 'The file is empty'],
 ])('names the place and cause of fault %#', async (content, message) => {
   expect(await refusalOf(content)).toContain(message);

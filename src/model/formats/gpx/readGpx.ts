@@ -8,25 +8,25 @@ import {
 import {GARMIN_COLOURS} from '@/model/formats/garminColours';
 import {CARRIED_KEY, type Carried} from '@/model/formats/gpx/carried';
 import {KASHMIR_DASHED, swapRedAndBlue} from '@/model/formats/gpx/kashmir';
-import type {LinePoint, Pace} from '@/model/formats/types';
+import {readingRules} from '@/model/formats/gpx/readingRules';
+import {checkPointCount} from '@/model/formats/limits';
+import type {LinePoint} from '@/model/formats/types';
 import {
   checkLatitude,
-  checkLongitude,
   parseMeasure,
   parseNumber,
   parseTime,
+  wrapLongitude,
 } from '@/model/formats/values';
-import {readXml, type XmlRule} from '@/model/formats/xml';
+import type {XmlRule, XmlRules} from '@/model/formats/xml/readXml';
 import type {LatLon} from '@/model/geo/types';
 import type {ItemStyle, TrackPoint} from '@/model/records/types';
-
-type Rules = Record<string, XmlRule>;
 
 const readPlace = ({lat, lon}: Record<string, string | undefined>): LatLon => {
   if (!lat || !lon) throw new UserError('transfer.errors.no_position');
   return {
     lat: checkLatitude(parseNumber(lat)),
-    lon: checkLongitude(parseNumber(lon)),
+    lon: wrapLongitude(parseNumber(lon)),
   };
 };
 
@@ -66,7 +66,7 @@ const describer = () => {
       },
     },
   };
-  const extensions: Rules = {
+  const extensions: XmlRules = {
     TrackExtension: garmin,
     RouteExtension: garmin,
     color: {text: recolour},
@@ -101,7 +101,7 @@ const describer = () => {
       url: {text: addLink},
       type: {text: type => type && carry({type})},
       extensions: {children: extensions},
-    } satisfies Rules,
+    } satisfies XmlRules,
     take: () => {
       const common = {
         name,
@@ -119,7 +119,10 @@ const describer = () => {
 };
 
 /** Rules that fill in the point being read, with more for its extensions. */
-const pointRules = (current: () => LinePoint, extensions?: Rules): Rules => {
+const pointRules = (
+  current: () => LinePoint,
+  extensions?: XmlRules,
+): XmlRules => {
   const note: XmlRule = {
     text: text => (current().note = addNote(current().note, text)),
   };
@@ -153,14 +156,16 @@ const routeRule = (collector: Collector): XmlRule => {
   let points: LinePoint[];
   let point: LinePoint;
   const rpt: XmlRule = {
-    open: attributes => points.push({...readPlace(attributes), isShape: true}),
+    open: attributes =>
+      checkPointCount(points.push({...readPlace(attributes), isShape: true})),
   };
   return {
     open: () => (points = []),
     children: {
       ...rules,
       rtept: {
-        open: attributes => points.push((point = readPlace(attributes))),
+        open: attributes =>
+          checkPointCount(points.push((point = readPlace(attributes)))),
         children: pointRules(() => point, {
           RoutePointExtension: {children: {rpt}},
         }),
@@ -178,21 +183,15 @@ const trackRule = (collector: Collector): XmlRule => {
   let points: TrackPoint[];
   let point: TrackPoint;
   let segment: number;
-  const speed: XmlRule = {text: text => (point.speedMs = parseMeasure(text))};
+  const {rules: readings, other} = readingRules(() => point, collector);
+  const own = pointRules(() => point, readings);
   const trkpt: XmlRule = {
     open: attributes => {
       const {lat, lon} = readPlace(attributes);
-      points.push((point = {lat, lon, segment}));
+      checkPointCount(points.push((point = {lat, lon, segment})));
     },
-    children: {
-      speed,
-      ...pointRules(() => point, {
-        TrackPointExtension: {children: {speed}},
-        terrainMapAccuracy: {
-          text: text => (point.accuracyM = parseMeasure(text)),
-        },
-      }),
-    },
+    children: {...readings, ...own, extensions: {...own.extensions, other}},
+    other,
   };
   const startSegment = () =>
     (segment = points.length && points[points.length - 1].segment + 1);
@@ -220,19 +219,16 @@ const trackRule = (collector: Collector): XmlRule => {
 };
 
 /** Elements are known by their parent, whatever the version or namespace. */
-export const readGpx = (
-  bytes: Uint8Array,
-  collector: Collector,
-  pace: Pace,
-) => {
+export const gpxRule = (collector: Collector): XmlRule => {
   const terrainMapFolders: XmlRule = {
     text: text => collector.describeFolders(readFolderExtras(text)),
   };
-  const children: Rules = {
-    wpt: waypointRule(collector),
-    rte: routeRule(collector),
-    trk: trackRule(collector),
-    extensions: {children: {terrainMapFolders}},
+  return {
+    children: {
+      wpt: waypointRule(collector),
+      rte: routeRule(collector),
+      trk: trackRule(collector),
+      extensions: {children: {terrainMapFolders}},
+    },
   };
-  return readXml(bytes, {gpx: {children}}, pace);
 };

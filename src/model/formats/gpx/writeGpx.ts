@@ -1,4 +1,4 @@
-import type {Arrangement, Entry} from '@/model/formats/arrange';
+import type {Contents, Entry} from '@/model/formats/arrange';
 import {
   GARMIN_COLOURS,
   nearestGarminColour,
@@ -10,10 +10,16 @@ import {
   swapRedAndBlue,
 } from '@/model/formats/gpx/kashmir';
 import {legsOf} from '@/model/formats/legs';
-import {CONTROL_CHARACTERS, createTextOutput} from '@/model/formats/output';
-import type {LinePoint, Pace} from '@/model/formats/types';
+import {CONTROL_CHARACTERS, type Output} from '@/model/formats/output';
+import {
+  fieldsInUse,
+  GARMIN_READINGS,
+  RECEIVER_READINGS,
+  type Reading,
+} from '@/model/formats/readings';
+import type {LinePoint} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
-import {withoutShapes} from '@/model/formats/withoutShapes';
+import {eachOfKind} from '@/model/formats/withoutShapes';
 import type {LatLon} from '@/model/geo/types';
 import {segmentsOf} from '@/model/records/geometry';
 import type {Point, Route, Track} from '@/model/records/types';
@@ -24,6 +30,7 @@ const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
  xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3"
  xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2"
  xmlns:kashmir3d="http://www.kashmir3d.com/namespace/kashmir3d"
+ xmlns:pwr="http://www.garmin.com/xmlschemas/PowerExtension/v1"
  xmlns:otm="urn:offline-terrain-map:gpx:1">
 `;
 
@@ -102,10 +109,16 @@ const heading = ({item, extras}: Entry<Point | Route | Track>) => {
 const waypoint = (entry: Entry<Point>) =>
   `<wpt ${position(entry.item)}>${measures(entry.item)}${heading(entry)}</wpt>\n`;
 
-const linePoint = (tag: string, point: LinePoint, extensions: string) => {
+const linePoint = (
+  tag: string,
+  point: LinePoint,
+  extensions: string,
+  fix = '',
+) => {
   const body =
     measures(point) +
-    labels(point) +
+    (point.name || point.note || point.symbol ? labels(point) : '') +
+    fix +
     wrap('extensions', extensions + text('kashmir3d:icon', point.icon));
   return `<${tag} ${position(point)}>${body}</${tag}>\n`;
 };
@@ -115,44 +128,63 @@ const routePoint = ([point, ...bends]: LinePoint[]) => {
   return linePoint('rtept', point, wrap('gpxx:RoutePointExtension', shape));
 };
 
-const trackPoint = (point: LinePoint) =>
-  linePoint(
-    'trkpt',
-    point,
-    wrap('gpxtpx:TrackPointExtension', number('gpxtpx:speed', point.speedMs)) +
-      number('otm:terrainMapAccuracy', point.accuracyM),
-  );
+/** Writes the readings that a track has, without asking each point for the rest. */
+const trackPointWriter = (fields: Set<string>) => {
+  const writerOf = (readings: readonly Reading[], prefix = '') => {
+    const used = readings.filter(({key}) => fields.has(key));
+    return (point: LinePoint) =>
+      used.reduce(
+        (all, {key, tag}) => all + number(prefix + tag, point[key]),
+        '',
+      );
+  };
+  const garmin = writerOf(GARMIN_READINGS, 'gpxtpx:');
+  const receiver = writerOf(RECEIVER_READINGS);
+  return (point: LinePoint) =>
+    linePoint(
+      'trkpt',
+      point,
+      wrap('gpxtpx:TrackPointExtension', garmin(point)) +
+        number('pwr:PowerInWatts', point.powerW) +
+        number('otm:terrainMapAccuracy', point.accuracyM),
+      receiver(point),
+    );
+};
 
-export const writeGpx = async ({folders, entries}: Arrangement, pace: Pace) => {
-  const {points, routes, tracks, count} = await withoutShapes(entries, pace);
-  const {write, writeEach, bytes} = createTextOutput(pace);
-  let done = 0;
+export const writeGpx = async (contents: Contents, out: Output) => {
+  const {write, writeEach, pace} = out;
+  let count = 0;
 
   write(HEADER);
-  for (const point of points) {
+  await eachOfKind(contents, 'point', pace, async point => {
     write(waypoint(point));
-    await pace(++done / count);
-  }
-  for (const route of routes) {
+    count++;
+  });
+  await eachOfKind(contents, 'route', pace, async route => {
     write(`<rte>${heading(route)}\n`);
     await writeEach(legsOf(route.item.points), routePoint);
     write('</rte>\n');
-    await pace(++done / count);
-  }
-  for (const track of tracks) {
+    count++;
+  });
+  await eachOfKind(contents, 'track', pace, async track => {
+    const {points} = track.item;
+    const trackPoint = trackPointWriter(await fieldsInUse(points, pace));
     write(`<trk>${heading(track)}\n`);
-    for (const segment of segmentsOf(track.item.points)) {
+    for (const segment of segmentsOf(points)) {
       write('<trkseg>\n');
       await writeEach(segment, trackPoint);
       write('</trkseg>\n');
     }
     write('</trk>\n');
-    await pace(++done / count);
-  }
-  if (folders.length > 0) {
-    const list = text('otm:terrainMapFolders', JSON.stringify(folders));
+    count++;
+  });
+  if (contents.folders.length > 0) {
+    const list = text(
+      'otm:terrainMapFolders',
+      JSON.stringify(contents.folders),
+    );
     write(`${wrap('extensions', list)}\n`);
   }
   write('</gpx>\n');
-  return bytes();
+  return count;
 };
