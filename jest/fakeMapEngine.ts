@@ -1,6 +1,7 @@
 import {File} from 'expo-file-system';
 
 import {validateStyleMin} from '@maplibre/maplibre-gl-style-spec';
+import {PbfReader} from 'pbf';
 
 import {tileKey, tilesIn} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
@@ -9,7 +10,11 @@ import type {Camera} from '@/model/scene/types';
 
 export const SCREEN = {width: 200, height: 200};
 
-type Source = {props: any; answers: Map<string, Uint8Array | null>};
+type Source = {
+  props: any;
+  answers: Map<string, Uint8Array | null>;
+  isLoaded?: boolean;
+};
 type Layer = {
   id: string;
   source?: string;
@@ -25,6 +30,8 @@ const demand = (holds: unknown, message: string) => {
 /**
  * Mapbox's rules: a source's props are read once, a tile's file is asked for
  * once, ids are unique, and a layer goes where it is told when it is added.
+ * A map has one terrain, which is flat until its source has loaded, and a
+ * source loads only while something uses it.
  */
 export class FakeMapEngine {
   static open: FakeMapEngine[] = [];
@@ -32,8 +39,15 @@ export class FakeMapEngine {
   sources = new Map<string, Source>();
   layers: Layer[];
   terrain?: string;
+  /** The times that raised ground has fallen flat. */
+  groundDrops = 0;
+  isGroundRaised = false;
+  images: Record<string, {url: string}> = {};
+  /** What a press finds, by the end of a layer's id. */
+  pressed: Record<string, object> = {};
   glyphs: string;
   camera: Camera = {lat: 0, lon: 0, zoom: 0, bearing: 0, pitch: 0};
+  private isClosed = false;
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(public props: any) {
@@ -75,7 +89,67 @@ export class FakeMapEngine {
     demand(!this.sources.has(props.id), `source ${props.id} exists`);
     this.sources.set(props.id, {props, answers: new Map()});
     this.render();
-    return () => void this.sources.delete(props.id);
+    return () => {
+      this.sources.delete(props.id);
+      this.checkGround();
+    };
+  }
+
+  setTerrain(sourceId?: string) {
+    demand(!sourceId || this.sources.has(sourceId), 'no such source');
+    this.terrain = sourceId;
+    this.checkGround();
+    this.render();
+  }
+
+  featuresOf(layerId: string) {
+    demand(
+      this.layers.some(({id}) => id === layerId),
+      `no layer ${layerId}`,
+    );
+    return Object.entries(this.pressed)
+      .filter(([name]) => layerId.includes(`${name}@`))
+      .map(([, feature]) => feature);
+  }
+
+  /** A label as it is drawn: a character with no glyph is left out. */
+  lettering = (text: string) =>
+    [...text]
+      .map(character => {
+        if (/[\u4e00-\u9fff\uac00-\ud7af]/.test(character)) return character;
+        const glyph = this.glyphOf(character.charCodeAt(0));
+        if (!glyph) return '';
+        // No font has the private-use characters, so theirs is the stand-in.
+        return glyph === this.glyphOf(0xe000) ? '□' : character;
+      })
+      .join('');
+
+  private glyphOf(id: number) {
+    const first = id - (id % 256);
+    const uri = this.glyphs
+      .replace('{fontstack}', 'NotoSans')
+      .replace('{range}', `${first}-${first + 255}`);
+    demand(new File(uri).exists, 'a missing range holds up its whole source');
+    const bitmaps = new Map<number, string>();
+    const readGlyph = (field, glyph, reader) => {
+      if (field === 1) glyph.id = reader.readVarint();
+      if (field === 2) glyph.bitmap = reader.readBytes().join();
+    };
+    const readStack = (field, _, reader) => {
+      const glyph = field === 3 && reader.readMessage(readGlyph, {});
+      if (glyph) bitmaps.set(glyph.id, glyph.bitmap ?? 'space');
+    };
+    new PbfReader(new File(uri).bytesSync()).readFields(
+      (_, __, reader) => reader.readMessage(readStack, null),
+      null,
+    );
+    return bitmaps.get(id);
+  }
+
+  private checkGround() {
+    const isRaised = !!this.sources.get(this.terrain!)?.isLoaded;
+    if (this.isGroundRaised && !isRaised) this.groundDrops++;
+    this.isGroundRaised = isRaised;
   }
 
   addLayer(layer: Layer, belowId: string) {
@@ -92,11 +166,13 @@ export class FakeMapEngine {
   }
 
   close() {
+    this.isClosed = true;
     clearTimeout(this.timer);
     FakeMapEngine.open = FakeMapEngine.open.filter(one => one !== this);
   }
 
   private render() {
+    if (this.isClosed) return;
     for (const {props, answers} of this.sources.values()) {
       if (!props.tileUrlTemplates) continue;
       const isVector = props.type === 'vector';
@@ -114,6 +190,13 @@ export class FakeMapEngine {
       }
     }
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.props.onMapIdle(), 20);
+    this.timer = setTimeout(() => {
+      for (const [id, source] of this.sources) {
+        source.isLoaded ||=
+          id === this.terrain || this.layers.some(one => one.source === id);
+      }
+      this.checkGround();
+      this.props.onMapIdle();
+    }, 20);
   }
 }

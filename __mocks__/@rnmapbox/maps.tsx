@@ -40,7 +40,9 @@ export const MapView = ({ref, children, ...props}: any) => {
     return () => engine.close();
   }, [engine]);
   useImperativeHandle(ref, () => ({
-    queryRenderedFeaturesInRect: async () => ({features: []}),
+    queryRenderedFeaturesInRect: async (_rect, _filter, layerIds) => ({
+      features: layerIds.flatMap(id => engine.featuresOf(id)),
+    }),
   }));
   return (
     <View testID={props.testID}>
@@ -89,12 +91,11 @@ export {
 
 export const VectorSource = (props: any) => <Source {...props} type="vector" />;
 
+/** Each one replaces the map's terrain, and unmounting any of them removes it. */
 export const Terrain = ({sourceID}: any) => {
   useOnce(engine => {
-    if (!engine.sources.has(sourceID))
-      throw new Error('Mapbox: no such source');
-    engine.terrain = sourceID;
-    return () => void (engine.terrain = undefined);
+    engine.setTerrain(sourceID);
+    return () => engine.setTerrain(undefined);
   });
   return null;
 };
@@ -103,6 +104,7 @@ export const Images = ({images}: any) => {
   for (const {url} of Object.values<any>(images)) {
     if (!url.startsWith('file://')) throw new Error('Mapbox: no such image');
   }
+  useOnce(engine => void Object.assign(engine.images, images));
   return null;
 };
 
@@ -120,6 +122,7 @@ const layerOf = (type: string) =>
 export const CircleLayer = layerOf('circle');
 export const FillExtrusionLayer = layerOf('fill-extrusion');
 export const FillLayer = layerOf('fill');
+export const HillshadeLayer = layerOf('hillshade');
 export const LineLayer = layerOf('line');
 export const RasterLayer = layerOf('raster');
 export const SymbolLayer = layerOf('symbol');

@@ -4,6 +4,7 @@ import {I18nextProvider} from 'react-i18next';
 import {fakeDisk} from 'expo-file-system';
 
 import {account} from '@rnmapbox/maps';
+import {whenSkiaIsReady} from '@shopify/react-native-skia';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 
 import {MapView} from '@/components/map/MapView';
@@ -11,6 +12,10 @@ import {config} from '@/config';
 import {tileKey} from '@/model/geo/mercator';
 import {positionScene} from '@/model/scene/positionScene';
 import {composeScene} from '@/model/scene/style';
+import {pictureWidth} from '@/model/tiles/contents';
+import {PLACE_ICON_NAMES, SIGN_PREFIX} from '@/model/trails/icons';
+import {TRAIL_PRESS_LAYERS, trailScene} from '@/model/trails/trailScene';
+import {trailTiles} from '@/model/trails/trailTiles';
 import {store} from '@/store';
 import {changeStatus} from '@/store/statusSlice';
 import {i18n} from '@/translations/i18n';
@@ -56,6 +61,8 @@ const mapWith = (scene, extra = {}) => (
     />
   </I18nextProvider>
 );
+
+beforeAll(whenSkiaIsReady);
 
 const engine = () => FakeMapEngine.open[0];
 const stagedTiles = () =>
@@ -106,30 +113,96 @@ test('an enlarged tile heals when the signal returns', async () => {
   await expectToShow('sharp');
 });
 
-test('terrain follows the newest source of heights', async () => {
-  const terrain = {source: 'base', exaggeration: 1};
-  render(mapWith({...layerScene('ground', undefined, 'raster-dem'), terrain}));
-  await waitFor(() => {
-    const {answers} = engine().sources.get(engine().terrain!)!;
-    expect([...answers.values()].map(Boolean)).toEqual(
-      engine()
+test('3D ground takes new heights and a new stretch without falling flat', async () => {
+  const ground = layerScene('ground', undefined, 'raster-dem');
+  const stretched = exaggeration =>
+    mapWith({...ground, terrain: {source: 'base', exaggeration}});
+  const expectHeights = () =>
+    waitFor(() => {
+      const {answers} = engine().sources.get(engine().terrain!)!;
+      const lacking = engine()
         .tilesInView()
-        .map(() => true),
-    );
-  }, PATIENT);
+        .filter(tile => !answers.get(tileKey(tile)));
+      expect([lacking, engine().isGroundRaised]).toEqual([[], true]);
+    }, PATIENT);
+  render(stretched(1));
+  await expectHeights();
+  act(() => engine().move({lat: 47.3, lon: 11.4}));
+  await expectHeights();
+  screen.rerender(stretched(2));
+  act(() => engine().move({lat: 46, lon: 8}));
+  await expectHeights();
+  expect(engine().groundDrops).toBe(0);
+  expect(engine().sources.size).toBeLessThanOrEqual(3);
+
+  screen.rerender(mapWith(layerScene('flat')));
+  expect(engine().terrain).toBeUndefined();
 });
 
-test('every range of glyphs is a file, so that no label can stall a source', async () => {
+test('a label keeps every character, or shows a box in its place', async () => {
   render(mapWith(layerScene('first')));
   await expectToShow('first');
-  const sizeOf = range =>
-    fakeDisk.files.get(
-      engine()
-        .glyphs.replace('{fontstack}', 'NotoSans')
-        .replace('{range}', range),
-    )?.length;
-  expect(sizeOf('0-255')).toBeGreaterThan(1000);
-  expect(sizeOf('65280-65535')).toBe(0);
+  for (const name of [
+    '５合目（分岐）',
+    '①▲○→★ ㈱〒',
+    '宮﨑・霞ヶ浦々ｺｰｽ〜',
+    'Pfeishütte Đỉnh Эльбрус Όλυμπος',
+    'ดอยอินทนนท์ جبل ყაზბეგი सगरमाथा 한라산',
+  ]) {
+    expect(engine().lettering(name)).toBe(name);
+  }
+  expect(engine().lettering('⛺\ufe0f camp 🐻')).toBe('□ camp □');
+});
+
+test('the trail map is staged with its signs, heals, and answers a press', async () => {
+  let status = 'unreachable';
+  const source: any = {
+    get: async (_, tile) => ({status, bytes: Buffer.from(tileKey(tile))}),
+  };
+  const look = {language: 'en', units: 'metric', opacity: 1} as const;
+  const onPress = jest.fn();
+  render(
+    mapWith(trailScene(trailTiles(source), look), {
+      initialCamera: {...START, zoom: 16.5},
+      pressableLayerIds: TRAIL_PRESS_LAYERS,
+      onPress,
+    }),
+  );
+  const expectTiles = textOf =>
+    waitFor(() => {
+      for (const tile of engine().tilesInView(14, true)) {
+        const shown = engine().shown(tile, 'line')!;
+        expect(String(Buffer.from(shown))).toBe(textOf(tile));
+      }
+      expect(engine().sources.size).toBe(1);
+    }, PATIENT);
+  await expectTiles(() => '');
+  status = 'found';
+  act(() => void store.dispatch(changeStatus({isOnline: false})));
+  act(() => void store.dispatch(changeStatus({isOnline: true})));
+  await expectTiles(tileKey);
+
+  await waitFor(() => {
+    for (const icon of PLACE_ICON_NAMES) {
+      const {url} = engine().images[SIGN_PREFIX + icon];
+      expect(pictureWidth(fakeDisk.files.get(url)!)).toBe(60);
+    }
+  }, PATIENT);
+
+  const geometry = {type: 'Point', coordinates: [139.2, 35.6]};
+  engine().pressed.summits = {geometry, properties: {name: 'Top'}};
+  engine().props.onPress({
+    geometry,
+    properties: {screenPointX: 9, screenPointY: 9},
+  });
+  await waitFor(() => expect(onPress).toHaveBeenCalled(), PATIENT);
+  expect(onPress.mock.calls[0][0].features).toMatchObject([
+    {
+      sourceLayer: 'mountain_peak',
+      properties: {name: 'Top'},
+      place: {lat: 35.6},
+    },
+  ]);
 });
 
 test('with no token the map says how to set one', async () => {

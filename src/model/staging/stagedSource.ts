@@ -6,6 +6,8 @@ import {createStage, type Stage, type StagePorts} from '@/model/staging/stage';
 
 /** New files are shown no more often, which leaves a mount time to be drawn. */
 const REMOUNT_MS = 400;
+/** The ground moves to a mount only once it has loaded, so each needs longer. */
+const REMOUNT_HEIGHTS_MS = 1_200;
 /** The engine is never idle while a finger or a moving position keeps it drawing. */
 const SETTLE_MS = 1_000;
 
@@ -72,9 +74,11 @@ export const createStagedSource = (
     const folder = `${STAGED_FOLDER}/${++serial}`;
     const stage = createStage(ports, source, folder, isLast => {
       if (stage !== current) return;
-      const isRested = Date.now() - mountedAt >= REMOUNT_MS;
+      const isGround = source.type === 'raster-dem' && mounts.length > 0;
+      const restMs = isGround ? REMOUNT_HEIGHTS_MS : REMOUNT_MS;
+      const isRested = Date.now() - mountedAt >= restMs;
       if (isLast && isRested) remount();
-      else remounting ??= setTimeout(remount, REMOUNT_MS);
+      else remounting ??= setTimeout(remount, restMs);
     });
     stages.add(stage);
     return stage;

@@ -1,45 +1,43 @@
-import latin from '@glyphs/0-255.pbf';
-import latinExtended from '@glyphs/256-511.pbf';
-import phonetic from '@glyphs/512-767.pbf';
-import greek from '@glyphs/768-1023.pbf';
-import cyrillic from '@glyphs/1024-1279.pbf';
-import latinAdditional from '@glyphs/7680-7935.pbf';
-import punctuation from '@glyphs/8192-8447.pbf';
-import letterlike from '@glyphs/8448-8703.pbf';
-import symbols from '@glyphs/9728-9983.pbf';
+import {unzipSync} from 'fflate';
 
+import japaneseGlyphs from '@/assets/glyphs.zip';
 import {createPacer} from '@/model/async/pacer';
+import {RANGE_SIZE, rangeName, wholeRange} from '@/model/labels/glyphs';
 import {LABEL_FONT} from '@/model/scene/types';
 import {readAsset} from '@/services/assets/readAsset';
 import type {FileStore} from '@/services/files/types';
+import {NOTO_RANGES} from '@/services/mapEngine/notoGlyphs';
 
-/** By first code point. The engine draws Japanese from the system's fonts. */
-const RANGES: Record<number, number> = {
-  0: latin,
-  256: latinExtended,
-  512: phonetic,
-  768: greek,
-  1024: cyrillic,
-  7680: latinAdditional,
-  8192: punctuation,
-  8448: letterlike,
-  9728: symbols,
-};
+const FOLDER = 'glyphs';
+/** Raise it when the glyphs change, so that an update stages them again. */
+const EDITION = 2;
+const CODE_POINTS = 0x10000;
 
-export const GLYPHS_PATH = 'glyphs/{fontstack}/{range}.pbf';
+export const GLYPHS_PATH = `${FOLDER}/${EDITION}/{fontstack}/{range}.pbf`;
 
 const pathOf = (first: number) =>
-  `glyphs/${LABEL_FONT[0]}/${first}-${first + 255}.pbf`;
+  GLYPHS_PATH.replace('{fontstack}', LABEL_FONT[0]).replace(
+    '{range}',
+    rangeName(first),
+  );
 
 /** A label that needs a missing file would hold up every layer of its source. */
 export const stageGlyphs = async (files: FileStore) => {
   // The last to be written: an earlier launch has done them all.
-  if (await files.read(pathOf(0x10000 - 256))) return;
+  if (await files.read(pathOf(CODE_POINTS - RANGE_SIZE))) return;
+  await files.remove(FOLDER);
+  const archive = await readAsset(japaneseGlyphs);
   const pace = createPacer();
-  for (let first = 0; first < 0x10000; first += 256) {
-    const bytes =
-      first in RANGES ? await readAsset(RANGES[first]) : new Uint8Array();
-    await files.write(pathOf(first), bytes);
+  for (let first = 0; first < CODE_POINTS; first += RANGE_SIZE) {
+    const range = rangeName(first);
+    const japanese = unzipSync(archive, {filter: ({name}) => name === range});
+    const asset = NOTO_RANGES[first];
+    const noto = asset === undefined ? undefined : await readAsset(asset);
+    await pace();
+    await files.write(
+      pathOf(first),
+      wholeRange(first, [japanese[range], noto]),
+    );
     await pace();
   }
 };

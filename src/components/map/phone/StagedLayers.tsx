@@ -1,21 +1,17 @@
-import {Fragment, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 
-import {
-  RasterDemSource,
-  RasterSource,
-  Terrain,
-  VectorSource,
-} from '@rnmapbox/maps';
+import {RasterSource, VectorSource} from '@rnmapbox/maps';
 import type {Emitter} from 'nanoevents';
 
 import {
   layerElements,
+  sourcePropsOf,
   type PlacedLayer,
 } from '@/components/map/phone/engineLayers';
+import {StagedGround} from '@/components/map/phone/StagedGround';
 import type {Size} from '@/model/scene/camera';
-import {tileRangeOf} from '@/model/scene/style';
 import type {Camera, TiledSource} from '@/model/scene/types';
-import {stagedPathOf, type StagePorts} from '@/model/staging/stage';
+import type {StagePorts} from '@/model/staging/stage';
 import {createStagedSource, type Mount} from '@/model/staging/stagedSource';
 import {onTilesMayHaveArrived} from '@/runtime/tiles';
 
@@ -66,41 +62,17 @@ export const StagedLayers = (props: Props) => {
     return () => void staging.layerPrefixes.delete(id);
   }, [staging, id, mounts]);
 
-  return mounts.map((mount, index) => {
-    const {tileSize, minzoom, maxzoom} = tileRangeOf(mount.source);
-    const tiles = {
-      id: mount.id,
-      tileUrlTemplates: [
-        `${stagingUri}/${mount.folder}/${stagedPathOf(mount.source)}`,
-      ],
-      minZoomLevel: minzoom,
-      maxZoomLevel: maxzoom,
-    };
-    if (source.type === 'vector') {
-      return (
-        <VectorSource key={mount.id} {...tiles}>
-          {layerElements(layers, `${mount.id}/`)}
-        </VectorSource>
-      );
-    }
-    if (source.type === 'raster') {
-      return (
-        <RasterSource key={mount.id} {...tiles} tileSize={tileSize}>
-          {layerElements(layers.map(withoutFade), `${mount.id}/`)}
-        </RasterSource>
-      );
-    }
-    return (
-      <Fragment key={mount.id}>
-        <RasterDemSource {...tiles} tileSize={tileSize} />
-        {index === mounts.length - 1 && (
-          <Terrain
-            key={String(exaggeration)}
-            sourceID={mount.id}
-            style={{exaggeration}}
-          />
-        )}
-      </Fragment>
-    );
-  });
+  if (source.type === 'raster-dem') {
+    return <StagedGround {...{stagingUri, mounts, exaggeration}} />;
+  }
+  const isVector = source.type === 'vector';
+  const Source = isVector ? VectorSource : RasterSource;
+  return mounts.map(mount => (
+    <Source key={mount.id} {...sourcePropsOf(mount, stagingUri)}>
+      {layerElements(
+        isVector ? layers : layers.map(withoutFade),
+        `${mount.id}/`,
+      )}
+    </Source>
+  ));
 };

@@ -9,8 +9,10 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 
-import {BLANK_STYLE} from '@/model/scene/style';
+import {BLANK_STYLE, tileRangeOf} from '@/model/scene/style';
 import type {SceneLayer} from '@/model/scene/types';
+import {stagedPathOf} from '@/model/staging/stage';
+import type {Mount} from '@/model/staging/stagedSource';
 import {GLYPHS_PATH} from '@/services/mapEngine/stageGlyphs';
 
 const COMPONENTS = {
@@ -24,7 +26,8 @@ const COMPONENTS = {
 
 const ANCHORS = 128;
 
-const anchorId = (depth: number) => `anchor-${Math.min(depth, ANCHORS - 1)}`;
+export const anchorId = (depth: number) =>
+  `anchor-${Math.min(depth, ANCHORS - 1)}`;
 
 /**
  * The engine stacks layers in the order that they arrive. Each is therefore put
@@ -43,6 +46,20 @@ export const anchoredStyle = (stagingUri: string) =>
       })),
     ],
   });
+
+export const sourcePropsOf = (
+  {id, folder, source}: Mount,
+  stagingUri: string,
+) => {
+  const {minzoom, maxzoom, ...size} = tileRangeOf(source);
+  return {
+    id,
+    tileUrlTemplates: [`${stagingUri}/${folder}/${stagedPathOf(source)}`],
+    minZoomLevel: minzoom,
+    maxZoomLevel: maxzoom,
+    ...size,
+  };
+};
 
 export type PlacedLayer = {layer: SceneLayer; depth: number};
 
