@@ -30,6 +30,8 @@ import {
 import {CONE, growLandform} from '@scripts/sample/landform';
 import {cutTread, findWay, roundOff} from '@scripts/sample/path';
 import {cutTiles} from '@scripts/sample/tiles';
+import {trailMapOf} from '@scripts/sample/trailMap';
+import {cutTrailTiles} from '@scripts/sample/trailTiles';
 
 const FOLDER = 'src/assets/sample';
 const SIDE_M = cellSizeM(SAMPLE_ISLAND.lat, SAMPLE_BLOCK.z) * TILE_CELLS;
@@ -50,7 +52,7 @@ const foot = farmCorner(0, -4);
 
 farmThePlain(field, chance);
 digChannel(field, [farmCorner(-4.5, 4.5), farmCorner(2.6, 0.4)], 3, 0.3);
-runRiver(
+const river = runRiver(
   field,
   [
     [345, 380],
@@ -122,10 +124,37 @@ const places = {
   },
 };
 
+const wayBetween = (from: Spot, to: Spot) =>
+  roundOff(findWay(walkable, from, to), 5);
+const along = (line: Spot[], share: number) =>
+  line[Math.floor(share * (line.length - 1))];
+const ridgeTrail = wayBetween(summit, highestNear(field, [640, -1090], 150));
+
+const trailMap = trailMapOf({
+  placeOf,
+  peaks: places.peaks,
+  lines: {
+    walk: way,
+    coneTrail: wayBetween(summit, highestNear(field, CONE, 150)),
+    ridgeTrail,
+    farmTrack: [farmCorner(-4, -4), foot, farmCorner(2, -4)],
+    river,
+  },
+  spots: {
+    trailhead: farmCorner(0.6, 6.4),
+    castle: [castle[0] - 60, castle[1] - 50],
+    hut: along(ridgeTrail, 0.45),
+    spring: along(way, 0.75),
+    camp: farmCorner(-4, -4),
+    village: farmCorner(-5, 3),
+  },
+});
+
 const save = async () => {
   const archive = zipSync(
     {
       ...(await cutTiles(field)),
+      ...cutTrailTiles(trailMap),
       [WALK_FILE]: [strToU8(JSON.stringify(walk)), {level: 9}],
     },
     {level: 0, mtime: new Date(2020, 0)},

@@ -86,6 +86,7 @@ export const runRiver = (field: Field, course: Spot[], {noise}: Chance) => {
     const grown = smoothstep(0, 400, index);
     return mix(height, bed, grown * smoothstep(18, 13, distanceM));
   });
+  return line;
 };
 
 export const terraceHillside = (

@@ -1,7 +1,7 @@
 import type {FeatureCollection} from 'geojson';
 
 import {cellSizeM} from '@/model/geo/mercator';
-import {CATALOGUE} from '@/model/layers/catalogue';
+import {CATALOGUE, STANDARD_MAP_ID, TRAILS_ID} from '@/model/layers/catalogue';
 import {creditsFor} from '@/model/layers/credits';
 import {customLayer} from '@/model/layers/customLayer';
 import {resolveStack} from '@/model/layers/stack';
@@ -43,8 +43,11 @@ const tripMarks = () => [
 export const composeWatchMap = async (state: AppState, zoom: number) => {
   const {fix} = state.position;
   const layers = [...(await customMaps.list()).map(customLayer), ...CATALOGUE];
+  // The watch shows pictures alone, and GSI's map is the one with paths in it.
+  const {baseId, terrainMapId: chosenId} = state.layers;
+  const terrainMapId = chosenId === TRAILS_ID ? STANDARD_MAP_ID : chosenId;
   const stack = resolveStack(
-    {...state.layers, overlays: []},
+    {baseId, terrainMapId, overlays: []},
     new Map(layers.map(layer => [layer.id, layer])),
   );
   const painter = basePainter(stack, selectTerrainLook(state));

@@ -1,7 +1,8 @@
 import {sourcesIn} from '@/model/elevation/sources';
-import {overlaps} from '@/model/geo/bounds';
+import {centreOf, contains, overlaps} from '@/model/geo/bounds';
 import type {Bounds} from '@/model/geo/types';
 import type {Credit, MapLayer} from '@/model/layers/types';
+import {SAMPLE_WATERS} from '@/model/sample/island';
 import {hostOf} from '@/model/tiles/address';
 
 /** The pages that the height services ask their credit to link to. */
@@ -23,7 +24,12 @@ export const creditsFor = (
     text: set.attribution,
     url: CREDIT_PAGES[hostOf(set.tileUrlTemplate)],
   }));
+  // The sample island's paths are made up, and are not OpenStreetMap's.
+  const isAtSample =
+    view.east - view.west < OVERVIEW_DEGREES &&
+    contains(SAMPLE_WATERS, centreOf(view));
   const maps = layers
+    .filter(({kind}) => !(isAtSample && kind === 'vector'))
     .filter(
       ({bounds, boundedFromZoom}) =>
         !bounds ||

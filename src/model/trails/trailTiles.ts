@@ -17,6 +17,11 @@ const PATIENCE_MS = 1_500;
 const bytesOf = (result: TileResult) =>
   result.status === 'found' ? result.bytes : new Uint8Array();
 
+const isSettled = (result: TileResult) =>
+  result.status === 'absent'
+    ? !result.isProvisional
+    : result.status === 'found';
+
 const quartersOf = ({z, x, y}: TileId) =>
   [0, 1, 2, 3].map(quarter => ({
     z: z + 1,
@@ -38,7 +43,7 @@ export const trailTiles = (source: TileSource): VectorSource => ({
       ...finer.map(each => source.get(TRAIL_MAP, each, {signal, patienceMs})),
     ]);
     const [bytes, ...quarters] = results.map(bytesOf);
-    const isComplete = results.every(({status}) => status !== 'unreachable');
+    const isComplete = results.every(isSettled);
     if (!isComplete || finer.length === 0) return {bytes, isComplete};
     try {
       const pace = createPacer({signal});
