@@ -3,6 +3,7 @@ import type {Feature} from 'geojson';
 import type {Bounds} from '@/model/geo/types';
 import type {Outline} from '@/model/records/types';
 import type {Viewport} from '@/model/scene/types';
+import {iconOfSymbol} from '@/model/trails/symbols';
 
 /** Two lines, in half-width characters. */
 const MAX_LABEL_WIDTH = 36;
@@ -39,6 +40,7 @@ export const featureOfOutline = (outline: Outline): Feature => ({
     id: outline.id,
     kind: outline.kind,
     label: labelOf(outline.name),
+    ...(outline.symbol && {icon: iconOfSymbol(outline.symbol) ?? ''}),
     // The layers fill in the rest, since every property is copied to the engine.
     ...outline.style,
   },

@@ -1,6 +1,7 @@
 import type {
   ExpressionSpecification,
   LineLayerSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
 import {
@@ -11,6 +12,7 @@ import {
 import {HALO, ROUND_LINE} from '@/model/scene/featureScene';
 import {PIN} from '@/model/scene/pinImage';
 import {LABEL_FONT, type SceneLayer} from '@/model/scene/types';
+import {BADGE_PREFIX, SIGN_PREFIX} from '@/model/trails/icons';
 
 const MAX_LINE_WIDTH = 20;
 
@@ -59,21 +61,57 @@ const LABEL_PAINT = {
 };
 
 const HAS_TEARDROP: ExpressionSpecification = ['==', ['get', 'kind'], 'point'];
+const HAS_ICON: ExpressionSpecification = ['to-boolean', ['get', 'icon']];
 const TEARDROP_ZOOM = 10;
 
 /** Where teardrops crowd, some are left out and their dots remain. */
-const teardropLayer = (source: string): SceneLayer => ({
+const teardropLayer = (source: string): SymbolLayerSpecification => ({
   id: `${source}-teardrop`,
   type: 'symbol',
   source,
   minzoom: TEARDROP_ZOOM,
-  filter: HAS_TEARDROP,
+  filter: ['all', HAS_TEARDROP, ['!', HAS_ICON]],
   layout: {
     'icon-image': PIN.name,
     'icon-anchor': 'bottom',
     'icon-padding': 0,
   },
   paint: {'icon-color': COLOR, 'icon-halo-color': HALO, 'icon-halo-width': 1.5},
+});
+
+/** A larger teardrop, with the icon in its head. Neither shows without the other. */
+const iconLayers = (source: string): SceneLayer[] => {
+  const teardrop = {...teardropLayer(source), filter: HAS_ICON};
+  return [
+    {
+      ...teardrop,
+      id: `${source}-icon-teardrop`,
+      layout: {
+        ...teardrop.layout,
+        'icon-size': 1.3,
+        'icon-allow-overlap': true,
+      },
+    },
+    {
+      ...teardrop,
+      id: `${source}-icon`,
+      layout: {
+        'icon-image': ['concat', BADGE_PREFIX, ['get', 'icon']],
+        'icon-offset': [0, -26],
+        'icon-allow-overlap': true,
+      },
+      paint: {},
+    },
+  ];
+};
+
+/** On paper the icon stands on the point's dot. */
+const signLayer = (source: string): SceneLayer => ({
+  id: `${source}-sign`,
+  type: 'symbol',
+  source,
+  filter: HAS_ICON,
+  layout: {'icon-image': ['concat', SIGN_PREFIX, ['get', 'icon']]},
 });
 
 /** Paper takes no teardrops, which would hide ground that cannot be panned. */
@@ -153,7 +191,14 @@ export const recordLayers = (
           6,
           4,
           13,
-          ['case', HAS_TEARDROP, radius, 7],
+          [
+            'case',
+            HAS_ICON,
+            hasTeardrops ? radius : 10,
+            HAS_TEARDROP,
+            radius,
+            7,
+          ],
         ],
         'circle-stroke-color': HALO,
         'circle-stroke-width': 2,
@@ -173,13 +218,16 @@ export const recordLayers = (
       },
       paint: LABEL_PAINT,
     },
-    ...(hasTeardrops ? [teardropLayer(source)] : []),
+    ...(hasTeardrops
+      ? [teardropLayer(source), ...iconLayers(source)]
+      : [signLayer(source)]),
   ];
 };
 
 export const RECORD_SOURCE = 'records';
 
 export const PRESSABLE_RECORD_LAYERS = [
+  'icon-teardrop',
   'teardrop',
   'pin',
   'casing',

@@ -92,6 +92,7 @@ export type ItemSummary = Omit<ItemBase, 'properties'> & {
 
 /** A simplified part of an item, for the map. */
 export type Outline = Pick<ItemSummary, 'id' | 'kind' | 'name' | 'style'> & {
+  symbol?: string;
   geometry: Geometry;
 };
 

@@ -12,12 +12,14 @@ import {Figure} from '@/components/layout/Figure';
 import {Screen} from '@/components/layout/Screen';
 import {CoordinatesDialog} from '@/components/records/CoordinatesDialog';
 import {DetailActions} from '@/components/records/DetailActions';
+import {IconChoice} from '@/components/records/IconChoice';
 import {formatMoment, itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {PropertyList} from '@/components/transfer/PropertyList';
 import {NavigateButton} from '@/components/trip/NavigateButton';
 import {useAsync} from '@/hooks/useAsync';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
+import {useSetSymbol} from '@/hooks/useSetSymbol';
 import {useUnits} from '@/hooks/useUnits';
 import {formatLatLon, formatMgrs} from '@/model/geo/coordinates';
 import type {LatLon} from '@/model/geo/types';
@@ -66,6 +68,7 @@ const PointDetail = ({point}: {point: Point}) => {
   const {t} = useTranslation();
   const {edit} = useItemNavigation();
   const [isTyping, setIsTyping] = useState(false);
+  const setSymbol = useSetSymbol(point.id);
   const mgrs = formatMgrs(point);
   const moveTo = (place: LatLon) =>
     formatLatLon(place) === formatLatLon(point) ||
@@ -116,6 +119,9 @@ const PointDetail = ({point}: {point: Point}) => {
             </Text>
           </Card>
         )}
+        <Card title={t('trails.icon')}>
+          <IconChoice symbol={point.symbol} onChange={setSymbol} />
+        </Card>
         <Card title={t('records.photos.title')}>
           <PhotoGrid pointId={point.id} />
         </Card>

@@ -11,8 +11,18 @@ export const HELPER_CLASS = 8;
 export const DEFAULT_ICON = 18;
 /** Icon numbers by the name that GPX gives them. */
 export const ICONS = new Map([
+  ['Restaurant', 11],
+  ['Campground', 38],
+  ['Restroom', 39],
+  ['Drinking Water', 41],
+  ['Parking Area', 45],
+  ['Scenic Area', 48],
+  ['Trail Head', 61],
+  ['Church', 96],
   ['Summit', 106],
   ['Flag, Blue', 141],
+  ['Ground Transportation', 229],
+  ['Lodge', 240],
 ]);
 
 /** GDB counts whole seconds from 1970, in 32 bits. */
