@@ -44,7 +44,6 @@ test('a downloaded area works to its very edge, and is hatched outside @acceptan
   server.fault = FAULTS.dropped;
   const area = tileBounds(tileAt(TAKAO, BLOCK_ZOOM));
   await openApp(page, {...centreOf(area), zoom: 14});
-  await page.getByRole('switch', {name: 'Contours'}).click();
 
   // The app believes it is online, so it asks for whatever it lacks.
   server.requests.length = 0;

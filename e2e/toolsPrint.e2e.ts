@@ -89,7 +89,7 @@ test.describe('measured with poppler', () => {
       // One sheet of terrain is enough; the other has contours alone.
       await (view === TAKAO ? openApp : openPlainMap)(page, view);
       await page.getByRole('switch', {name: 'MGRS grid'}).click();
-      await page.getByRole('switch', {name: 'Contours'}).click();
+      await page.getByRole('switch', {name: 'Contours'}).check();
       await openTab(page, 'Data');
       await importFile(page, {name: 'survey.geojson', content: surveyAt(view)});
       await openTab(page, 'Map');

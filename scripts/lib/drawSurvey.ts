@@ -3,7 +3,7 @@ import type {CellWindow} from '@/model/elevation/types';
 import {copyArea, growWindow} from '@/model/elevation/windows';
 import {TILE_CELLS} from '@/model/geo/mercator';
 import type {Drawing} from '@/model/pictures/types';
-import {BLOCK_CELLS, MARGIN_CELLS} from '@/model/relief/ground';
+import {MARGIN_CELLS, PATCH_CELLS} from '@/model/relief/ground';
 import {reliefPicture} from '@/model/relief/reliefPicture';
 import {DEFAULT_LOOK} from '@/model/relief/types';
 
@@ -46,8 +46,8 @@ const packedHeights = (
     width,
   );
 
-const inWholeBlocks = (cells: number) =>
-  Math.ceil(cells / BLOCK_CELLS) * BLOCK_CELLS;
+const inWholePatches = (cells: number) =>
+  Math.ceil(cells / PATCH_CELLS) * PATCH_CELLS;
 
 /** The terrain map of a survey, one pixel a cell, drawn a tile at a time. */
 export const drawSurvey = async (
@@ -69,12 +69,12 @@ export const drawSurvey = async (
       const width = Math.min(tileCells, whole.width - left);
       const height = Math.min(tileCells, whole.height - top);
       const area = {z: 0, left, top, width, height};
-      const blocks = {
+      const patches = {
         ...area,
-        width: inWholeBlocks(width),
-        height: inWholeBlocks(height),
+        width: inWholePatches(width),
+        height: inWholePatches(height),
       };
-      const packed = packedHeights(survey, growWindow(blocks, MARGIN_CELLS));
+      const packed = packedHeights(survey, growWindow(patches, MARGIN_CELLS));
       const tile = await drawing.toPixels(
         reliefPicture(
           {packed, cellM: survey.cellM, northingRad: 0, rowRad: 0},
@@ -86,6 +86,7 @@ export const drawSurvey = async (
             heightPx: height,
           },
           look,
+          {hasWater: wordsOf(packed).includes(NO_DATA)},
         ),
       );
       copyArea(area, wordsOf(tile), area, words, whole);

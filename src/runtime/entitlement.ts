@@ -2,7 +2,6 @@ import {NO_STORE} from '@/model/entitlement/billing';
 import {createEntitlement} from '@/model/entitlement/entitlement';
 import type {LockedFeature} from '@/model/entitlement/features';
 import type {Billing, BillingResult} from '@/model/entitlement/types';
-import {TERRAIN_ID} from '@/model/layers/catalogue';
 import {loadState, saveState} from '@/persistence/savedState';
 import {secureStore} from '@/services/secureStore/secureStore';
 import {store, watchState} from '@/store';
@@ -11,7 +10,6 @@ import {
   selectIsLocked,
   selectIsOnTrip,
 } from '@/store/entitlementSlice';
-import {changeTerrain} from '@/store/terrainSlice';
 
 const TICK_MS = 60_000;
 
@@ -45,12 +43,6 @@ export const startEntitlement = (chosenBilling: Billing) => {
       if (during === 'trial') keepMap(true);
       if (during === false) keepMap(false);
     },
-  );
-  // The plain hillshade has no tint, so contours tell the heights.
-  watchState(
-    state =>
-      selectIsLocked(state, 'terrain') && state.layers.baseId === TERRAIN_ID,
-    isPlain => isPlain && store.dispatch(changeTerrain({showsContours: true})),
   );
   watchState(
     state => state.entitlement.offer,

@@ -20,14 +20,14 @@ import {contours} from '@/runtime/terrainOverlays';
 import {readAsset} from '@/services/assets/readAsset';
 import {drawing} from '@/services/drawing/drawing';
 import {store} from '@/store';
+import {selectContourZoom} from '@/store/terrainSlice';
 import {i18n} from '@/translations/i18n';
 
 /** The map shows these when they arrive, but paper has to wait for them. */
 const loadFeatures = async ({viewport}: MapSheet, {signal}: Job) => {
-  const {terrain, settings} = store.getState();
-  const labels = terrain.showsContours
-    ? await contours.labelsIn(viewport, {signal})
-    : [];
+  const {settings} = store.getState();
+  const fromZoom = selectContourZoom(store.getState());
+  const labels = await contours.labelsIn(viewport, {signal}, fromZoom);
   const outlines = await records.outlines(viewport.bounds, viewport.zoom + 1);
   return [
     contourLabelScene(labels, settings.units),

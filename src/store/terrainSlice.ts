@@ -4,13 +4,15 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import {TERRAIN_ID} from '@/model/layers/catalogue';
+import {CONTOUR_MIN_ZOOM, WALKING_ZOOM} from '@/model/contours/levels';
+import {catalogueLayer, TERRAIN_ID, TRAILS_ID} from '@/model/layers/catalogue';
 import {
   DEFAULT_LOOK,
   type Palette,
   type TerrainLook,
   type TerrainStyle,
 } from '@/model/relief/types';
+import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {AppState} from '@/store';
 import {selectIsLocked} from '@/store/entitlementSlice';
 
@@ -19,7 +21,9 @@ type TerrainState = {
   detail: number;
   /** A copy of the saved one, so that the map need not wait for the database. */
   palette: Palette | null;
+  /** The user's choice. With neither, contours follow the map and its zoom. */
   showsContours: boolean;
+  hidesContours: boolean;
   showsMeshes: boolean;
 };
 
@@ -28,6 +32,7 @@ const initialState: TerrainState = {
   detail: DEFAULT_LOOK.detail,
   palette: null,
   showsContours: false,
+  hidesContours: false,
   showsMeshes: false,
 };
 
@@ -40,14 +45,44 @@ export const terrainSlice = createSlice({
     changeTerrain: (state, {payload}: PayloadAction<Partial<TerrainState>>) => {
       Object.assign(state, payload);
     },
+    chooseContours: (state, {payload}: PayloadAction<boolean>) => {
+      state.showsContours = payload;
+      state.hidesContours = !payload;
+    },
   },
 });
 
-export const {changeTerrain} = terrainSlice.actions;
+export const {changeTerrain, chooseContours} = terrainSlice.actions;
 
 /** Its switch is among the terrain map's controls, so it goes when they do. */
 export const selectShowsMeshes = ({terrain, layers}: AppState) =>
   terrain.showsMeshes && layers.baseId === TERRAIN_ID;
+
+/** The first tile zoom that has contours; Infinity for none. */
+export const selectContourZoom = (state: AppState) => {
+  const {terrain, layers} = state;
+  if (terrain.showsContours) return CONTOUR_MIN_ZOOM;
+  if (
+    terrain.hidesContours ||
+    layers.baseId !== TERRAIN_ID ||
+    catalogueLayer(layers.terrainMapId ?? '')?.hasContours
+  ) {
+    return Infinity;
+  }
+  // The plain hillshade has no tint, so contours tell the heights.
+  return selectIsLocked(state, 'terrain') ? CONTOUR_MIN_ZOOM : WALKING_ZOOM;
+};
+
+/** What the switches show: the user's choice, or else what is on the map. */
+export const selectShowsContours = (state: AppState) =>
+  state.terrain.showsContours ||
+  tileZoomOf(state.map.camera?.zoom ?? WALKING_ZOOM) >=
+    selectContourZoom(state);
+
+/** They cost least in the terrain's own tiles, but an overlay would cover them there. */
+export const selectAreContoursInTerrain = ({layers}: AppState) =>
+  layers.baseId === TERRAIN_ID &&
+  layers.overlays.every(({id}) => id === TRAILS_ID);
 
 /** The user's choice, or the plain hillshade while the terrain map is locked. */
 export const selectTerrainLook = createSelector(
@@ -55,6 +90,10 @@ export const selectTerrainLook = createSelector(
   (state: AppState) => state.terrain.style,
   (state: AppState) => state.terrain.detail,
   (state: AppState) => state.terrain.palette,
-  (isLocked, style, detail, palette): TerrainLook =>
-    isLocked ? LOCKED_LOOK : {style, detail, palette},
+  (state: AppState) =>
+    selectAreContoursInTerrain(state) ? selectContourZoom(state) : Infinity,
+  (isLocked, style, detail, palette, contoursFromZoom): TerrainLook => ({
+    ...(isLocked ? LOCKED_LOOK : {style, detail, palette}),
+    contoursFromZoom,
+  }),
 );

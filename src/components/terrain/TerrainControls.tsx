@@ -10,16 +10,19 @@ import {PaletteChoice} from '@/components/terrain/PaletteChoice';
 import {useIsLocked} from '@/hooks/useEntitlement';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {TERRAIN_STYLES} from '@/model/relief/types';
-import {changeTerrain} from '@/store/terrainSlice';
+import {
+  changeTerrain,
+  chooseContours,
+  selectShowsContours,
+} from '@/store/terrainSlice';
 
 /** `onLeave` is called before another screen opens, so that a sheet can close. */
 export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isLocked = useIsLocked('terrain');
-  const {style, detail, showsContours, showsMeshes} = useAppSelector(
-    state => state.terrain,
-  );
+  const {style, detail, showsMeshes} = useAppSelector(state => state.terrain);
+  const showsContours = useAppSelector(selectShowsContours);
   const change = (changes: Parameters<typeof changeTerrain>[0]) =>
     void dispatch(changeTerrain(changes));
   return (
@@ -59,7 +62,7 @@ export const TerrainControls = ({onLeave}: {onLeave?: () => void}) => {
           title={t('terrain.contours')}
           description={t('terrain.contours_hint')}
           value={showsContours}
-          onChange={value => change({showsContours: value})}
+          onChange={value => dispatch(chooseContours(value))}
         />
         <SwitchRow
           isFlush

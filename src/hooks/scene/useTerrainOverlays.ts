@@ -9,29 +9,47 @@ import {rasterScene} from '@/model/scene/rasterScene';
 import {composeScene} from '@/model/scene/style';
 import {EMPTY_SCENE, type Scene, type Viewport} from '@/model/scene/types';
 import {contours, meshPainter} from '@/runtime/terrainOverlays';
-import {selectShowsMeshes} from '@/store/terrainSlice';
+import {
+  selectAreContoursInTerrain,
+  selectContourZoom,
+  selectShowsMeshes,
+} from '@/store/terrainSlice';
 
 const MESH_OPACITY = 0.35;
 
 /** Contours and mesh coverage. */
 export const useTerrainOverlays = (viewport: Viewport | null): Scene => {
   const units = useUnits();
-  const showsContours = useAppSelector(state => state.terrain.showsContours);
+  const fromZoom = useAppSelector(selectContourZoom);
+  const areInTerrain = useAppSelector(selectAreContoursInTerrain);
   const showsMeshes = useAppSelector(selectShowsMeshes);
+  const showsContours = Number.isFinite(fromZoom);
   const labelled = showsContours ? viewport : null;
   const {value: labels} = useHeightWork(
     useCallback(
-      async (job: Job) => labelled && contours.labelsIn(labelled, job),
-      [labelled],
+      async (job: Job) =>
+        labelled && contours.labelsIn(labelled, job, fromZoom),
+      [labelled, fromZoom],
     ),
+  );
+  const lines = useMemo(
+    () =>
+      showsContours && !areInTerrain
+        ? rasterScene({
+            ...contours.painter,
+            id: `contours-${fromZoom}`,
+            minZoom: fromZoom,
+          })
+        : EMPTY_SCENE,
+    [showsContours, areInTerrain, fromZoom],
   );
   return useMemo(
     () =>
       composeScene([
         showsMeshes ? rasterScene(meshPainter, MESH_OPACITY) : EMPTY_SCENE,
-        showsContours ? rasterScene(contours.painter) : EMPTY_SCENE,
+        lines,
         showsContours ? contourLabelScene(labels ?? [], units) : EMPTY_SCENE,
       ]),
-    [showsMeshes, showsContours, labels, units],
+    [showsMeshes, showsContours, lines, labels, units],
   );
 };

@@ -5,8 +5,13 @@ import {contourPicture} from '@/model/contours/contourPicture';
 import {CONTOUR_MIN_ZOOM} from '@/model/contours/levels';
 import {placeLabels, type ContourLabel} from '@/model/contours/placeLabels';
 import {cellsOfTile} from '@/model/elevation/sources';
-import type {ElevationService, HeightGrid} from '@/model/elevation/types';
-import {growWindow, partsOf, windowAround} from '@/model/elevation/windows';
+import type {ElevationService} from '@/model/elevation/types';
+import {
+  growWindow,
+  partsOf,
+  windowAround,
+  windowAtZoom,
+} from '@/model/elevation/windows';
 import {overlaps} from '@/model/geo/bounds';
 import {tileBounds, tileKey} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
@@ -15,28 +20,29 @@ import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Viewport} from '@/model/scene/types';
 
 const MAX_ZOOM = 20;
-const GRIDS_KEPT = 16;
 const LABELLED_TILES_KEPT = 256;
 
 export const createContours = (elevation: ElevationService) => {
-  const grids = new QuickLRU<string, HeightGrid>({maxSize: GRIDS_KEPT});
   const labels = new QuickLRU<string, ContourLabel[]>({
     maxSize: LABELLED_TILES_KEPT,
   });
 
   // Neighbours read one zoom whatever data each has, so their lines always meet.
-  const gridOf = async (tile: TileId, signal?: AbortSignal) => {
-    const grid =
-      grids.get(tileKey(tile)) ??
-      (await elevation.grid(growWindow(cellsOfTile(tile), 2), {signal}));
-    if (grid.state === 'complete') grids.set(tileKey(tile), grid);
-    return grid;
+  const gridOf = (tile: TileId, signal?: AbortSignal) =>
+    elevation.grid(growWindow(cellsOfTile(tile), 2), {signal});
+
+  // A label needs no finer cells than the data's own, up to eight points wide.
+  const labelGridOf = async (tile: TileId, signal?: AbortSignal) => {
+    const cells = cellsOfTile(tile);
+    const dataZoom = await elevation.dataZoom(tile, {signal});
+    const z = Math.min(cells.z, Math.max(dataZoom, tile.z - 3));
+    return elevation.grid(growWindow(windowAtZoom(cells, z), 2), {signal});
   };
 
   const labelsOf = async (tile: TileId, signal?: AbortSignal) => {
     const known = labels.get(tileKey(tile));
     if (known) return known;
-    const grid = await gridOf(tile, signal);
+    const grid = await labelGridOf(tile, signal);
     const placed = grid.state === 'missing' ? [] : placeLabels(grid, tile);
     if (grid.state === 'complete') labels.set(tileKey(tile), placed);
     return placed;
@@ -56,9 +62,13 @@ export const createContours = (elevation: ElevationService) => {
     },
   };
 
-  const labelsIn = async (view: Viewport, job: Job = {}) => {
+  const labelsIn = async (
+    view: Viewport,
+    job: Job = {},
+    fromZoom = CONTOUR_MIN_ZOOM,
+  ) => {
     const z = Math.min(MAX_ZOOM, tileZoomOf(view.zoom));
-    if (z < CONTOUR_MIN_ZOOM) return [];
+    if (z < fromZoom) return [];
     // A tilted view reaches the horizon; only the ground nearby is labelled.
     const side = Math.hypot(view.width, view.height) * 2 ** (z - view.zoom - 1);
     const pace = createPacer(job);

@@ -101,6 +101,7 @@ const layerOf = (id: string, category: LayerCategory, entry: Entry) => {
     supports3d: !has('flatOnly'),
     isOverlay: !has('opaque'),
     hasTrails: has('trails'),
+    hasContours: has('contours') || category === 'old_map',
     attribution: credits.map(({text}) => text).join('; '),
     credits,
     legendUrl: entry.legend,

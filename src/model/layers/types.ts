@@ -32,6 +32,7 @@ export type MapLayer = TileSet & {
   isOverlay: boolean;
   /** Shows footpaths at walking scale. */
   hasTrails?: boolean;
+  hasContours?: boolean;
   /** Why `keeping` is not `download`. */
   restriction?: 'forbidden' | 'unknown';
   credits: Credit[];

@@ -8,3 +8,6 @@ export const skslColour = (hex: string) => {
   const parts = [red * alpha, green * alpha, blue * alpha, alpha];
   return `half4(${parts.map(part => part.toFixed(4)).join(', ')})`;
 };
+
+/** An opaque colour as an SkSL `float3`. */
+export const skslRgb = (hex: string) => `float3(${skslColour(hex)}.rgb)`;

@@ -1,3 +1,4 @@
+import {contourUniforms} from '@/model/contours/contourInk';
 import {
   Mesh,
   type CellWindow,
@@ -18,11 +19,16 @@ import {
 } from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {PaintOptions, TilePainter} from '@/model/pictures/types';
-import {BLOCK_CELLS, MARGIN_CELLS, type Ground} from '@/model/relief/ground';
+import {
+  MARGIN_CELLS,
+  PATCH_CELLS,
+  type Ground,
+  type ReliefView,
+} from '@/model/relief/ground';
 import {
   reliefPicture,
+  withMap,
   type MapPart,
-  type ReliefView,
 } from '@/model/relief/reliefPicture';
 import type {TerrainLook} from '@/model/relief/types';
 
@@ -33,10 +39,10 @@ const LAND_MESHES = Object.values(Mesh).filter(mesh => mesh > Mesh.sea);
 const hasLandIn = ({meshes}: HeightGrid) =>
   meshes[0] > Mesh.sea || LAND_MESHES.some(mesh => meshes.includes(mesh));
 
-/** The whole blocks of zoom `z` that hold a tile, with their margin. */
+/** The whole patches of zoom `z` that hold a tile, with their margin. */
 const groundWindow = (tile: TileId, z: number): CellWindow => {
-  const blocks = windowAtZoom(windowOfTile(tile), z - Math.log2(BLOCK_CELLS));
-  return growWindow(windowAtZoom(blocks, z), MARGIN_CELLS);
+  const patches = windowAtZoom(windowOfTile(tile), z - Math.log2(PATCH_CELLS));
+  return growWindow(windowAtZoom(patches, z), MARGIN_CELLS);
 };
 
 /** Heights at one cell a pixel, or at the data's own zoom where that is coarser. */
@@ -129,6 +135,7 @@ export const createTerrainPainter = (
     look.style,
     look.detail,
     look.lightTurnDeg ?? 0,
+    look.contoursFromZoom,
     look.palette?.stops,
     look.palette?.isBanded,
     map?.id,
@@ -144,15 +151,28 @@ export const createTerrainPainter = (
     const hasLand = hasLandIn(grid);
     const isSeaKnown =
       grid.state !== 'missing' || !grid.meshes.includes(Mesh.unknown);
-    const picture =
+    const hasContours =
+      tile.z >= (look.contoursFromZoom ?? Infinity) && grid.state !== 'missing';
+    const relief =
       hasLand || isSeaKnown || over.part
         ? reliefPicture(
             groundOf(grid),
             viewOf(tile, grid.window, options),
             look,
-            {map: over.part, hasLand, isSeaKnown},
+            {
+              contours: hasContours
+                ? contourUniforms(tile.z, options.scale)
+                : undefined,
+              hasLand,
+              hasWater:
+                grid.meshes.includes(Mesh.sea) ||
+                grid.meshes.includes(Mesh.unknown),
+              isSeaKnown,
+            },
           )
         : null;
+    const picture =
+      relief && over.part ? withMap(relief, over.part, relief.width) : relief;
 
     // A stored map is never hatched for want of the heights under it.
     if (grid.state === 'missing' && !over.part) {

@@ -1,70 +1,102 @@
 import {RADIANS} from '@/model/geo/sphere';
 import type {TerrainLook} from '@/model/relief/types';
 
+/**
+ * No style's ground is darker, in WCAG's relative luminance, so ink up to 0.05
+ * (#3f3f3f) keeps a contrast of 3:1 on any slope.
+ */
+export const MIN_LUMINANCE = 0.25;
+/** The grey of that luminance, with a level to spare for rounding. */
+const DARKEST_GREY = 1.055 * MIN_LUMINANCE ** (1 / 2.4) - 0.055 + 1 / 255;
+
+type Rgb = [red: number, green: number, blue: number];
+
 /** How much of each ingredient a style takes. */
 type Mix = {
-  /** Light, darkness of slopes and darkness of gullies, by cell. */
-  shade: [light: number, slope: number, hollow: number];
-  /** The same for whole hills and valleys. */
-  broadShade: [light: number, slope: number, hollow: number];
+  /** Tone by the way a face turns, for any slope at all, and for steepness. */
+  shade: [light: number, slope: number, steepness: number];
+  /** The same for whole hills, and the darkness of valleys. */
+  broadShade: [light: number, valley: number];
+  /** The slope that gets half of the light and shadow. */
+  evenSlope: number;
+  /** The same for the sides of a valley. */
+  gentleSlope: number;
   /** The strength of ditches, banks and edges. */
   detail: number;
-  /** How far gentle ground is exaggerated towards the look of hills. */
-  flatBoost: number;
   /** How far rises turn warm and hollows cool. */
-  broadWarmth: number;
-  fineWarmth: number;
+  warmth: number;
+  /** How far a full overview drives the height tints apart. */
+  tintSpread: number;
+  /** The deepest shadow is this colour plus this share of the tint. */
+  shadow: [...Rgb, tintShare: number];
+  /** Full light mixes in this much of this colour. */
+  sunlight: [...Rgb, share: number];
 };
 
 /** The shaders' uniforms. */
 export type Recipe = Mix & {
   /** The way that the light travels. */
   light: [east: number, south: number];
+  darkest: number;
 };
 
 const STANDARD: Mix = {
-  shade: [0.52, 0.29, 0.035],
-  broadShade: [0.3, 0.12, 0.19],
+  shade: [0.52, 0.08, 0.36],
+  broadShade: [0.16, 0.13],
+  evenSlope: 0.3,
+  gentleSlope: 0.035,
   detail: 1,
-  flatBoost: 1,
-  broadWarmth: 0.85,
-  fineWarmth: 1,
+  warmth: 1,
+  tintSpread: 1.6,
+  shadow: [0.2, 0.26, 0.32, 0.31],
+  sunlight: [1, 0.99, 0.93, 1],
 };
 
-const COLOURLESS = {broadWarmth: 0, fineWarmth: 0};
+const COLOURLESS: Partial<Mix> = {
+  warmth: 0,
+  tintSpread: 0,
+  shadow: [0, 0, 0, 0.6],
+  // Light must leave the colours of a palette or a slope class to be read.
+  sunlight: [1, 1, 1, 0.55],
+};
+
+const GREY: Mix = {...STANDARD, ...COLOURLESS, sunlight: [1, 1, 1, 0.9]};
 
 const RECIPES: Record<TerrainLook['style'], Mix> = {
   standard: STANDARD,
   plains: {
     ...STANDARD,
-    shade: [0.65, 0.5, 0.12],
+    evenSlope: 0.1,
+    gentleSlope: 0.02,
+    tintSpread: 0,
     detail: 0.8,
-    flatBoost: 1.2,
-    broadWarmth: 0.4,
+    warmth: 0.5,
   },
   mountains: {
     ...STANDARD,
-    shade: [0.72, 0.3, 0.07],
-    broadShade: [0.3, 0.04, 0.18],
+    shade: [0.68, 0.06, 0.34],
+    evenSlope: 0.32,
+    gentleSlope: 0.15,
+    tintSpread: 0.6,
     detail: 0.8,
-    flatBoost: 0.5,
-    broadWarmth: 0.4,
+    warmth: 0.5,
   },
-  grey: {...STANDARD, ...COLOURLESS},
+  grey: GREY,
   // Lightly shaded, so that a class keeps its colour on every aspect.
   slope: {
+    ...STANDARD,
     ...COLOURLESS,
-    shade: [0.3, 0.08, 0.04],
-    broadShade: [0.1, 0, 0.1],
+    shadow: [0.3, 0.3, 0.3, 0.44],
+    shade: [0.42, 0.06, 0.1],
+    broadShade: [0.08, 0.08],
     detail: 0.6,
-    flatBoost: 0.5,
   },
   hillshade: {
-    ...COLOURLESS,
-    shade: [0.8, 0.25, 0],
-    broadShade: [0, 0, 0],
+    ...GREY,
+    shade: [0.75, 0.04, 0.3],
+    broadShade: [0, 0],
+    evenSlope: 0.4,
     detail: 0,
-    flatBoost: 0,
   },
 };
 
@@ -86,8 +118,9 @@ export const recipeOf = ({
     Math.cos((45 + lightTurnDeg) * RADIANS),
     Math.sin((45 + lightTurnDeg) * RADIANS),
   ],
-  // A palette's colours mean heights, so nothing may shift their hue.
-  ...(palette && {...COLOURLESS, broadShade: [0, 0, 0]}),
+  darkest: DARKEST_GREY,
+  // A palette's colours mean heights, so nothing may shift them.
+  ...(palette &&
+    style !== 'slope' && {...COLOURLESS, broadShade: [0, 0], darkest: 0}),
   detail: RECIPES[style].detail * 2 * detail,
-  fineWarmth: palette ? 0 : RECIPES[style].fineWarmth * Math.min(1, 2 * detail),
 });

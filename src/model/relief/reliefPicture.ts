@@ -1,23 +1,199 @@
-import type {Picture, ShadedPicture, ShaderInput} from '@/model/pictures/types';
-import {colourShader} from '@/model/relief/colourShader';
+import type {contourUniforms} from '@/model/contours/contourInk';
+import type {Picture, ShadedPicture} from '@/model/pictures/types';
+import {enlargeExactly, enlargeSmoothly} from '@/model/relief/enlarging';
+import {calmed, grainPicture} from '@/model/relief/grain';
 import {
-  FINE_INSET_CELLS,
-  OPEN_WATER,
-  shadePicture,
-  slopePicture,
-} from '@/model/relief/finePasses';
-import type {Ground} from '@/model/relief/ground';
+  BLOCK_CELLS,
+  cellMAt,
+  MARGIN_CELLS,
+  PATCH_CELLS,
+  scaleUniforms,
+  type Ground,
+  type ReliefView,
+} from '@/model/relief/ground';
+import {
+  enlargedBlocks,
+  landformPicture,
+  meanHeights,
+  patchesOf,
+  slopesAround,
+} from '@/model/relief/landform';
+import {CELLS_SKSL, landShader} from '@/model/relief/landShaders';
+import {UNDER_MAP_SKSL} from '@/model/relief/lighting';
 import {rampOf} from '@/model/relief/ramps';
 import {recipeOf} from '@/model/relief/recipes';
+import {exactly, pass, smoothly} from '@/model/relief/sksl';
+import {slopePicture} from '@/model/relief/slopeClasses';
 import type {TerrainLook} from '@/model/relief/types';
+import {withWater} from '@/model/relief/water';
 
-/** The part of the ground to draw, in its cells; it keeps out of the margin. */
-export type ReliefView = {
-  left: number;
-  top: number;
-  cellsPerPx: number;
-  widthPx: number;
-  heightPx: number;
+/** Cells up to the first width are taken for a laser survey's, with its noise. */
+const CLOSE_CELL_M = 5;
+const WIDE_CELL_M = 7;
+/** Finer cells only enlarge a laser survey's noise. */
+const FINEST_SURVEY_M = 0.8;
+/** The share of the fine relief that an overview keeps. */
+const OVERVIEW_DETAIL = 0.35;
+/**
+ * The share of it that outlasts each doubling past the data. A ditch in a laser
+ * survey is still a ditch, while a wide mesh's fine relief turns into smears.
+ */
+const KEPT_PER_DOUBLING = {close: 0.9, wide: 0.55};
+/** By this many doublings, spurs stand out twice as far from their face. */
+const SPUR_DOUBLINGS = 4;
+/** How far a spline reads beyond the view. */
+const SPLINE_CELLS = 3;
+
+export type ReliefOptions = {
+  contours?: ReturnType<typeof contourUniforms>;
+  /** False spares the work of shading. */
+  hasLand?: boolean;
+  /** False promises that every cell has a height. */
+  hasWater?: boolean;
+  /** False where cells with no height may be ground that is not stored. */
+  isSeaKnown?: boolean;
+};
+
+const shadingUniforms = (
+  ground: Ground,
+  view: ReliefView,
+  look: TerrainLook,
+) => {
+  const recipe = recipeOf(look);
+  const scale = scaleUniforms(ground, view);
+  const cellM = cellMAt(ground, view.top);
+  const closeness = Math.min(
+    1,
+    Math.max(0, (WIDE_CELL_M - cellM) / (WIDE_CELL_M - CLOSE_CELL_M)),
+  );
+  const {close, wide} = KEPT_PER_DOUBLING;
+  const detail =
+    recipe.detail *
+    Math.min(1, cellM / FINEST_SURVEY_M) *
+    (1 - (1 - OVERVIEW_DETAIL) * Math.sqrt(scale.overview)) *
+    (wide + (close - wide) * closeness) ** -Math.log2(view.cellsPerPx);
+  return {...recipe, ...scale, closeness, detail};
+};
+
+type Uniforms = ReturnType<typeof shadingUniforms>;
+
+/** What `CELL_SKSL` reads besides the landform. */
+const cellsOf = (ground: Ground, uniforms: Uniforms) => {
+  const {pairs, blocks} = meanHeights(ground);
+  const grain = grainPicture(pairs, uniforms);
+  // Wide cells use only the roughness, which varies too slowly to show its blocks.
+  return uniforms.closeness > 0
+    ? {
+        blocks,
+        heights: calmed(ground.packed, grain, uniforms.closeness),
+        grain: smoothly(grain),
+      }
+    : {blocks, heights: ground.packed, grain: exactly(grain)};
+};
+
+const cellByCell = (ground: Ground, view: ReliefView, uniforms: Uniforms) => {
+  const {heights, blocks, grain} = cellsOf(ground, uniforms);
+  return {
+    uniforms: {place: [view.left, view.top, 1]},
+    inputs: [
+      exactly(heights),
+      smoothly(landformPicture(blocks, {...uniforms, rows: [0, BLOCK_CELLS]})),
+      grain,
+    ],
+  };
+};
+
+/** Slopes and heights are enlarged, and lit afterwards, so that crests stay sharp. */
+const pastTheData = (ground: Ground, view: ReliefView, uniforms: Uniforms) => {
+  const {cellsPerPx} = view;
+  const [left, top] = [view.left, view.top].map(
+    edge => Math.floor(edge) - SPLINE_CELLS,
+  );
+  const cellsIn = (px: number) => Math.ceil(px * cellsPerPx) + 2 * SPLINE_CELLS;
+  const {heights: cellHeights, blocks, grain} = cellsOf(ground, uniforms);
+  const spurGain = Math.min(1, -Math.log2(cellsPerPx) / SPUR_DOUBLINGS);
+  const cells = enlargeSmoothly(
+    pass(
+      CELLS_SKSL,
+      {width: cellsIn(view.widthPx), height: cellsIn(view.heightPx)},
+      {...uniforms, place: [left, top, 1], spurGain},
+      exactly(cellHeights),
+      smoothly(slopesAround(blocks, {...uniforms, rows: [0, BLOCK_CELLS]})),
+      grain,
+      smoothly(
+        slopesAround(patchesOf(blocks), {...uniforms, rows: [0, PATCH_CELLS]}),
+      ),
+    ),
+    {...view, left: view.left - left, top: view.top - top},
+  );
+  const heights = enlargeExactly(cellHeights, view);
+  const landform = landformPicture(enlargedBlocks(ground, view), {
+    ...uniforms,
+    rows: [view.top - MARGIN_CELLS * cellsPerPx, BLOCK_CELLS * cellsPerPx],
+  });
+  return {
+    uniforms: {
+      place: heights.place,
+      cmPerStep: heights.unit,
+      cellsPlace: cells.place,
+    },
+    inputs: [
+      exactly(heights.picture),
+      smoothly(landform),
+      smoothly(cells.picture),
+    ],
+  };
+};
+
+const landPicture = (
+  ground: Ground,
+  view: ReliefView,
+  look: TerrainLook,
+  contours: ReliefOptions['contours'],
+) => {
+  const ramp = rampOf(look);
+  const isEnlarged = view.cellsPerPx < 1;
+  const shading = shadingUniforms(ground, view, look);
+  const source = (isEnlarged ? pastTheData : cellByCell)(ground, view, shading);
+  // A palette tells centimetres apart, so it reads the heights as surveyed.
+  const tinted =
+    ramp.quantity === 'slope'
+      ? slopePicture(ground)
+      : look.palette && ground.packed;
+  const values = tinted ? enlargeExactly(tinted, view) : undefined;
+  const {sksl, uniforms} = landShader({
+    ramp,
+    isRampEditable: !!look.palette,
+    isEnlarged,
+    hasContours: !!contours,
+  });
+  return pass(
+    sksl,
+    {width: view.widthPx, height: view.heightPx},
+    {
+      ...shading,
+      ...uniforms,
+      ...source.uniforms,
+      ...contours,
+      ...(values && {valuesPlace: values.place, valueUnit: values.unit}),
+    },
+    ...source.inputs,
+    ...(values ? [exactly(values.picture)] : []),
+  );
+};
+
+/** The terrain map of some ground. */
+export const reliefPicture = (
+  ground: Ground,
+  view: ReliefView,
+  look: TerrainLook,
+  options: ReliefOptions = {},
+): ShadedPicture => {
+  const {hasLand = true, hasWater = true, isSeaKnown = true} = options;
+  const land = hasLand
+    ? landPicture(ground, view, look, options.contours)
+    : null;
+  return land && !hasWater ? land : withWater(land, ground, view, isSeaKnown);
 };
 
 /** A square part of a map's picture, in shares of its width. */
@@ -28,66 +204,12 @@ export type MapPart = {
   size: number;
 };
 
-export type ReliefOptions = {
-  map?: MapPart;
-  /** False spares the work of shading. */
-  hasLand?: boolean;
-  /** False where cells with no height may be ground that is not stored. */
-  isSeaKnown?: boolean;
-};
-
-/** A sharp cubic would show the cells once they are many pixels wide. */
-const softnessAt = ({cellsPerPx}: ReliefView) =>
-  Math.min(0.6, Math.max(0, -Math.log2(cellsPerPx) - 1) / 4);
-
-/** The terrain map of some ground, with a map multiplied over it if given. */
-export const reliefPicture = (
-  ground: Ground,
-  view: ReliefView,
-  look: TerrainLook,
-  {map, hasLand = true, isSeaKnown = true}: ReliefOptions = {},
-): ShadedPicture => {
-  const ramp = rampOf(look);
-  const recipe = recipeOf(look);
-  const isSlope = ramp.quantity === 'slope';
-  const isEnlarged = view.cellsPerPx < 1;
-  const {sksl, uniforms} = colourShader({
-    ramp,
-    isRampEditable: !!look.palette,
-    isColourless: recipe.broadWarmth === 0,
-    isSeaKnown,
-    isEnlarged,
-    hasMap: !!map,
-  });
-  const inputs: ShaderInput[] = [
-    {
-      picture: hasLand ? shadePicture(ground, recipe) : OPEN_WATER,
-      filter: isEnlarged ? 'linear' : 'nearest',
-    },
-    {
-      picture: isSlope && hasLand ? slopePicture(ground) : ground.packed,
-      filter: 'nearest',
-    },
-  ];
-  if (map)
-    inputs.push({picture: map.picture, filter: 'linear', isUnitSquare: true});
-
-  return {
-    kind: 'shaded',
-    width: view.widthPx,
-    height: view.heightPx,
-    sksl,
-    uniforms: {
-      ...uniforms,
-      view: [
-        view.left - FINE_INSET_CELLS,
-        view.top - FINE_INSET_CELLS,
-        view.cellsPerPx,
-      ],
-      valuesInset: isSlope ? 0 : FINE_INSET_CELLS,
-      softness: softnessAt(view),
-      ...(map && {mapPart: [map.left, map.top, map.size / view.widthPx]}),
-    },
-    inputs,
-  };
-};
+/** Multiplies a map over a square of relief, so its ink stays as dark as printed. */
+export const withMap = (relief: Picture, map: MapPart, sidePx: number) =>
+  pass(
+    UNDER_MAP_SKSL,
+    {width: sidePx, height: sidePx},
+    {mapPart: [map.left, map.top, map.size / sidePx]},
+    exactly(relief),
+    {...smoothly(map.picture), isUnitSquare: true},
+  );

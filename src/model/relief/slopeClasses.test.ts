@@ -1,7 +1,7 @@
 import {centimetresOf, wordsOf} from '@/model/elevation/heightGrid';
 import {tileAt} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
-import type {ShadedPicture} from '@/model/pictures/types';
+import type {Picture, ShadedPicture} from '@/model/pictures/types';
 import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
 import {DEFAULT_LOOK} from '@/model/relief/types';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
@@ -9,6 +9,12 @@ import {createMirrorElevation} from '@testing/mirrorElevation';
 import {describeShared} from '@testing/sharedData';
 
 const TRUE_ZOOM = 14;
+
+/** The last input of the land's pass, which a pass of water may follow. */
+const slopesIn = ({inputs}: ShadedPicture): Picture =>
+  inputs.length > 2
+    ? inputs[inputs.length - 1].picture
+    : slopesIn(inputs[0].picture as ShadedPicture);
 
 /** The degrees that a tile is classed by, at a cell of `TRUE_ZOOM`. */
 const slopesOf = async (tile: TileId) => {
@@ -20,7 +26,7 @@ const slopesOf = async (tile: TileId) => {
   ).paint(tile, {scale: 1});
   const slopes = await (
     await createCpuDrawing()
-  ).toPixels((picture as ShadedPicture).inputs[1].picture);
+  ).toPixels(slopesIn(picture as ShadedPicture));
   const [words, inset] = [wordsOf(slopes), (slopes.width - 256) / 2];
   const within = (cell: number) =>
     inset + ((cell >> (TRUE_ZOOM - tile.z)) & 255);

@@ -26,6 +26,8 @@ export type TerrainLook = {
   palette: Palette | null;
   /** How far the light is turned clockwise from the north-west. */
   lightTurnDeg?: number;
+  /** The first tile zoom that has contours drawn into it; none if left out. */
+  contoursFromZoom?: number;
 };
 
 export const DEFAULT_LOOK: TerrainLook = {
