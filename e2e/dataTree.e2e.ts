@@ -10,7 +10,8 @@ import {
   WALK,
 } from '@e2e/support/records';
 import {expect, test} from '@e2e/support/test';
-import {importFile} from '@e2e/support/transfer';
+import {downloadedBy, importFile} from '@e2e/support/transfer';
+import {read} from '@testing/formats';
 
 test.beforeEach(({network}) => {
   network.isCut = true;
@@ -57,4 +58,44 @@ test('organises the tree, and keeps it over a reload', async ({page}) => {
   await expect(page.getByText('The 2 items inside it')).toBeVisible();
   await inDialog(page, 'Delete').click();
   await expectTree(page, ['高尾山 hut']);
+});
+
+test('a file of many rows gets a folder, and several rows move, export and go', async ({
+  page,
+}) => {
+  const marks = ['A1', 'A2', 'B1', 'B2', 'B3', 'B4'].map(
+    name =>
+      `<Placemark><name>${name}</name><Point><coordinates>139.2,35.6</coordinates></Point></Placemark>`,
+  );
+  await openPlainly(page);
+  await openTab(page, 'Data');
+  const file = {name: 'Huts.kml', content: `<kml>${marks.join('')}</kml>`};
+  expect(await importFile(page, file)).toContain('in the folder “Huts”');
+
+  await act(page, 'A1', 'Select several');
+  await page.getByRole('checkbox', {name: 'A2'}).click();
+  await button(page, 'Move to folder').click();
+  await choose(page, 'Top level');
+  await expectTree(page, ['Huts', ' B1', ' B2', ' B3', ' B4', 'A1', 'A2']);
+
+  await page.getByLabel('Search by name').fill('b');
+  await expect(page.getByText('In Huts')).toHaveCount(4);
+  await act(page, 'B1', 'Select several');
+  await button(page, 'Select all').click();
+  await page.getByRole('checkbox', {name: 'B4'}).click();
+  await button(page, 'Export').click();
+  const {bytes} = await downloadedBy(page, () =>
+    page.getByTestId('export-confirm').click(),
+  );
+  expect((await read(bytes)).map(item => item.name)).toEqual([
+    'B1',
+    'B2',
+    'B3',
+  ]);
+
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Delete 3 items?')).toBeVisible();
+  await inDialog(page, 'Delete').click();
+  await page.getByLabel('Search by name').fill('');
+  await expectTree(page, ['Huts', ' B4', 'A1', 'A2']);
 });

@@ -1,3 +1,5 @@
+import {Image} from 'react-native';
+
 import {attachPhotos} from '@/runtime/recordEdits';
 import {photoFiles, records} from '@/runtime/records';
 import {photoLibrary} from '@/services/photos/photoLibrary';
@@ -6,6 +8,15 @@ import {aPoint} from '@testing/items';
 const {fakeDisk} = require('expo-file-system');
 const {fakePicker} = require('expo-image-picker');
 const {fakeLibrary} = require('expo-media-library');
+
+// As on a phone, it fails for a file that does not decode: here, an empty one.
+jest
+  .spyOn(Image, 'getSize')
+  .mockImplementation((uri, onSize, onError) =>
+    fakeDisk.files.get(uri).length
+      ? onSize!(4, 3)
+      : onError!(new Error('No picture')),
+  );
 
 const storedPhotos = () =>
   [...fakeDisk.files.keys()].filter(uri => uri.includes('/photos/'));
@@ -45,6 +56,15 @@ describe("a point's photos", () => {
     await expect(attachPhotos('p', 'library')).rejects.toThrow('No space');
     expect(await records.photos('p')).toEqual([]);
     expect(storedPhotos()).toEqual([]);
+  });
+
+  it('leave out one that is damaged, and say so', async () => {
+    fakeDisk.put(fakePicker.assets[0].uri, new Uint8Array());
+    await expect(attachPhotos('p', 'library')).rejects.toThrow(
+      'photo_damaged {"count":1}',
+    );
+    expect(await records.photos('p')).toHaveLength(1);
+    expect(storedPhotos()).toHaveLength(1);
   });
 
   it('come from the camera only with permission', async () => {

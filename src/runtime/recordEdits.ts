@@ -1,21 +1,32 @@
+import {UserError} from '@/model/errors/UserError';
 import type {LatLon} from '@/model/geo/types';
 import type {Draft} from '@/model/records/draft';
+import {
+  groundHeightOf,
+  ownDecimals,
+  type Ground,
+} from '@/model/records/groundHeight';
 import {newItemBase} from '@/model/records/newItem';
 import type {ItemEdit} from '@/model/records/RecordStore';
 import {changeOfDraft} from '@/model/records/saveDraft';
 import {reorderEdits} from '@/model/records/tree';
 import type {ItemSummary, Photo} from '@/model/records/types';
+import {formatHeight} from '@/model/units/format';
 import {elevation} from '@/runtime/elevation';
+import {showNotice} from '@/runtime/notices';
 import {photoFiles, records} from '@/runtime/records';
 import {newId} from '@/services/ids/newId';
+import {canShow} from '@/services/photos/canShow';
 import {pickPhotos} from '@/services/photos/pickPhotos';
 import type {PhotoSource} from '@/services/photos/types';
+import {store} from '@/store';
+import {i18n} from '@/translations/i18n';
 
 /** A weak signal must not hold up a save. */
 const HEIGHT_WAIT_MS = 2000;
 
-export const groundHeights = (places: LatLon[]) =>
-  new Promise<(number | undefined)[]>(resolve => {
+const lookUpGround = (places: LatLon[]) =>
+  new Promise<Ground[]>(resolve => {
     const lookUp = new AbortController();
     const timer = setTimeout(() => {
       resolve([]);
@@ -23,14 +34,12 @@ export const groundHeights = (places: LatLon[]) =>
     }, HEIGHT_WAIT_MS);
     elevation
       .sample(places, {signal: lookUp.signal})
-      .then(samples =>
-        samples.map(({eleM}) =>
-          Number.isNaN(eleM) ? undefined : Math.round(eleM * 100) / 100,
-        ),
-      )
       .then(resolve, () => resolve([]))
       .finally(() => clearTimeout(timer));
   });
+
+export const groundHeights = async (places: LatLon[]) =>
+  (await lookUpGround(places)).map(groundHeightOf);
 
 export const freshBase = (name = '') => newItemBase(newId(), name, Date.now());
 
@@ -44,8 +53,26 @@ export const addFolder = async (name: string) => {
   await records.apply({items: [{...base, kind: 'folder', sort}]});
 };
 
-export const saveDraft = async (draft: Draft) =>
-  records.apply(await changeOfDraft(draft, groundHeights));
+export const saveDraft = async (draft: Draft) => {
+  const change = await changeOfDraft(draft, lookUpGround);
+  await records.apply(change);
+  const [before, after] = [draft.item, change.items?.[0]];
+  if (before.kind !== 'point' || after?.kind !== 'point') return;
+  const hasMoved = before.lat !== after.lat || before.lon !== after.lon;
+  if (!hasMoved || before.ele === undefined || after.ele === undefined) return;
+  const {units} = store.getState().settings;
+  const height = formatHeight(after.ele, units, ownDecimals(after.ele));
+  const outcome = after.ele === before.ele ? 'kept' : 'changed';
+  showNotice(i18n.t(`records.point.height_${outcome}`, {height}));
+};
+
+/** To the end of a folder, in the order that they had. */
+export const moveItems = (items: ItemSummary[], folderId: string | null) =>
+  records.apply({
+    edits: [...items]
+      .sort((a, b) => a.sort - b.sort)
+      .map(({id}, at) => ({id, folderId, sort: Date.now() + at})),
+  });
 
 export const reorderItem = async (item: ItemSummary, step: -1 | 1) => {
   const siblings = await records.list({folderId: item.folderId});
@@ -77,8 +104,13 @@ export const revealItem = async (id: string) => {
 /** Copies what the user picks into the app's own storage. */
 export const attachPhotos = async (pointId: string, source: PhotoSource) => {
   const photos: Photo[] = [];
+  let damaged = 0;
   try {
-    for (const {extension, takenAt, read} of await pickPhotos(source)) {
+    for (const {uri, extension, takenAt, read} of await pickPhotos(source)) {
+      if (!(await canShow(uri))) {
+        damaged++;
+        continue;
+      }
       const id = newId();
       const path = `${id}.${extension}`;
       await photoFiles.write(path, await read());
@@ -89,4 +121,6 @@ export const attachPhotos = async (pointId: string, source: PhotoSource) => {
     await Promise.all(photos.map(({path}) => photoFiles.remove(path)));
     throw error;
   }
+  if (damaged > 0)
+    throw new UserError('records.errors.photo_damaged', {count: damaged});
 };

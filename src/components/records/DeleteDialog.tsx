@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
@@ -9,31 +9,51 @@ import {showError} from '@/runtime/notices';
 import {records} from '@/runtime/records';
 
 type Props = {
-  item: Pick<ItemSummary, 'id' | 'name' | 'kind'>;
+  /** None of them inside another. */
+  items: Pick<ItemSummary, 'id' | 'name' | 'kind'>[];
   onClose: () => void;
   onDeleted?: () => void;
 };
 
 /** Mount it to open it. */
-export const DeleteDialog = ({item, onClose, onDeleted}: Props) => {
+export const DeleteDialog = ({items, onClose, onDeleted}: Props) => {
   const {t} = useTranslation();
+  const [chosen] = useState(items);
   const {value: count} = useStored(
-    useCallback(() => records.countInside(item.id), [item.id]),
+    useCallback(async () => {
+      let inside = 0;
+      for (const {id, kind} of chosen) {
+        if (kind === 'folder') inside += await records.countInside(id);
+      }
+      return inside;
+    }, [chosen]),
   );
+  const isOne = chosen.length === 1;
   return (
     <ConfirmDialog
       isOpen={count !== undefined}
       onClose={onClose}
-      title={t('records.delete.title', {name: itemName(item)})}
+      title={
+        isOne
+          ? t('records.delete.title', {name: itemName(chosen[0])})
+          : t('records.delete.several', {count: chosen.length})
+      }
       message={
         count
-          ? t('records.delete.contents', {count})
+          ? t(
+              isOne
+                ? 'records.delete.contents'
+                : 'records.delete.their_contents',
+              {count},
+            )
           : t('records.delete.final')
       }
       confirmLabel={t('common.delete')}
       isDangerous
       onConfirm={() =>
-        records.apply({remove: [item.id]}).then(onDeleted, showError)
+        records
+          .apply({remove: chosen.map(item => item.id)})
+          .then(onDeleted, showError)
       }
     />
   );

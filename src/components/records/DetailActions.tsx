@@ -66,7 +66,7 @@ export const DetailActions = ({item}: {item: Item}) => {
       />
       {open === 'delete' && (
         <DeleteDialog
-          item={item}
+          items={[item]}
           onClose={close}
           onDeleted={navigation.goBack}
         />

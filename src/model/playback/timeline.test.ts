@@ -1,5 +1,6 @@
 import {exifTime} from '@/model/playback/exifTime';
 import {
+  countInPauses,
   elapsedUntil,
   matchPhotos,
   photosAt,
@@ -59,6 +60,7 @@ test('matches photos within the track and 60 s of a point', async () => {
     {uri: 'no time'},
   ]);
   expect(matched.map(({uri}) => uri)).toEqual(['100', '260', '740', '900']);
+  expect(countInPauses((await timelineOf(PAUSED))!, photos)).toBe(2);
 });
 
 test('shows a photo from its time on, for longer at a higher speed', async () => {

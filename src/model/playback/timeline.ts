@@ -143,6 +143,15 @@ export const matchPhotos = (timeline: Timeline, photos: TimedPhoto[]) => {
     .sort((a, b) => a.takenAt - b.takenAt);
 };
 
+/** How many were taken during the track, but while it was paused or had no fix. */
+export const countInPauses = (timeline: Timeline, photos: TimedPhoto[]) => {
+  const {from, to} = spanOf(timeline);
+  const during = photos.filter(
+    ({takenAt = NaN}) => timeline.isTimed && takenAt >= from && takenAt <= to,
+  );
+  return during.length - matchPhotos(timeline, during).length;
+};
+
 const SHOWN_ON_SCREEN_MS = 4000;
 const SHOWN_ON_TRACK_MS = 60_000;
 const SHOWN_AT_ONCE = 3;

@@ -72,7 +72,9 @@ describe('vertices', () => {
     const added = addVertex(select(draftOf(aTrack('t', {points})), 0), at(1));
     const moved = moveVertex(select(added, 3), at(7));
     const {items} = await changeOfDraft(moved, async asked =>
-      asked.map(({lon}) => (lon === 1 ? 100 : undefined)),
+      asked.map(({lon}) =>
+        lon === 1 ? {eleM: 100.26, spacingM: 10} : undefined,
+      ),
     );
     expect((items![0] as Track).points).toEqual([
       points[0],
@@ -82,11 +84,25 @@ describe('vertices', () => {
     ]);
   });
 
-  it('moves a point without carrying its old height along', async () => {
-    const point = aPoint('p', {ele: 5, symbol: 'Flag'});
-    const draft = addVertex(draftOf(point), at(3, 4));
-    expect((await changeOfDraft(draft, async () => [])).items).toEqual([
-      aPoint('p', {...at(3, 4), symbol: 'Flag'}),
+  it.each([
+    ['keeps its surveyed height', 599.15, 10, 599.15],
+    ['keeps its height where the ground is unknown', 599, undefined, 599],
+    ['takes the new ground, to the metre on a 10 m mesh', 599, 10, 581],
+    ['takes it to the decimetre on a 1 m mesh', 598.7, 1, 581.3],
+    ['takes it in place of the first release’s centimetres', 598.74, 10, 581],
+    ['takes it if it had no height', undefined, 10, 581],
+  ])('a moved point %s', async (_, ele, spacingM, expected) => {
+    const draft = addVertex(
+      draftOf(aPoint('p', {ele, symbol: 'Flag'})),
+      at(3, 4),
+    );
+    const {items} = await changeOfDraft(draft, async asked =>
+      spacingM
+        ? asked.map(({lon}) => ({eleM: lon === 3 ? 581.26 : 598.738, spacingM}))
+        : [],
+    );
+    expect(items).toEqual([
+      aPoint('p', {...at(3, 4), symbol: 'Flag', ele: expected}),
     ]);
   });
 

@@ -5,29 +5,46 @@ import {
   type Drawable,
   type Vertex,
 } from '@/model/records/draft';
+import {
+  groundHeightOf,
+  isGroundHeight,
+  type Ground,
+} from '@/model/records/groundHeight';
 import type {RecordChange} from '@/model/records/RecordStore';
 
-/** Undefined where the height of the ground is not known. */
-export type LookUpHeights = (
+/** Gives nothing for the places whose ground it cannot tell in time. */
+export type LookUpGround = (
   places: LatLon[],
-) => Promise<(number | undefined)[]>;
+) => Promise<(Ground | undefined)[]>;
 
 const verticesOf = (item: Drawable): Vertex[] => {
   if (item.kind === 'shape') return [];
   return item.kind === 'point' ? [item] : item.points;
 };
 
-/** All of a draft as one change, with ground heights for what the user placed. */
+/**
+ * All of a draft as one change, with ground heights for what the user placed.
+ * A point keeps a height of its own, which may have been surveyed.
+ */
 export const changeOfDraft = async (
   draft: Draft,
-  lookUpHeights: LookUpHeights,
+  lookUpGround: LookUpGround,
 ): Promise<RecordChange> => {
   const items = [itemOf(draft), ...draft.splitOff];
   const placed = items.flatMap(item =>
     verticesOf(item).filter(vertex => vertex.isPlaced),
   );
-  const heights = placed.length ? await lookUpHeights(placed) : [];
-  const heightOf = new Map(placed.map((vertex, at) => [vertex, heights[at]]));
+  const {item: before} = draft;
+  const held = before.kind === 'point' ? before : undefined;
+  const asked = held?.ele === undefined ? placed : [...placed, held];
+  const grounds = placed.length ? await lookUpGround(asked) : [];
+  const ownM =
+    held?.ele !== undefined && !isGroundHeight(held.ele, grounds[placed.length])
+      ? held.ele
+      : undefined;
+  const heightOf = new Map(
+    placed.map((vertex, at) => [vertex, ownM ?? groundHeightOf(grounds[at])]),
+  );
 
   const settle = <Place extends Vertex>(vertex: Place): Place =>
     vertex.isPlaced

@@ -31,7 +31,7 @@ test('lists the open folders depth first, up to the limit', async () => {
 test('offers a folder neither itself nor what is inside it', () => {
   const folders = NESTED.filter(item => item.kind === 'folder');
   const idsFor = (id: string) =>
-    destinationsFor(id, folders).map(row => row.item.id);
+    destinationsFor([id], folders).map(row => row.item.id);
   expect(idsFor('a')).toEqual(['b']);
   expect(idsFor('b1')).toEqual(['a', 'a1', 'b']);
 });

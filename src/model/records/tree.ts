@@ -6,6 +6,8 @@ export type TreeRow = {
   depth: number;
   isExpanded: boolean;
   isInHiddenFolder: boolean;
+  /** Of a search result, outermost first. */
+  folders?: ItemSummary[];
 };
 
 /** The first `limit` rows of the tree. Nothing below them is read. */
@@ -37,14 +39,45 @@ export const readTreeRows = async (
   return rows;
 };
 
-/** The folders that an item can move into, in the tree's order. */
-export const destinationsFor = (id: string, folders: ItemSummary[]) => {
+/** Gives the way to ask which folders an item lies in, outermost first. */
+const folderFinder = (folders: ItemSummary[]) => {
+  const byId = new Map(folders.map(folder => [folder.id, folder]));
+  const around = ({folderId}: ItemSummary): ItemSummary[] => {
+    const folder = byId.get(folderId ?? '');
+    return folder ? [...around(folder), folder] : [];
+  };
+  return around;
+};
+
+/** The first `limit` items whose names hold a text, with where each lies. */
+export const findRows = async (
+  store: Pick<RecordStore, 'list'>,
+  nameContains: string,
+  limit: number,
+) => {
+  const around = folderFinder(await store.list({kinds: ['folder']}));
+  return (await store.list({nameContains, limit})).map((item): TreeRow => {
+    const folders = around(item);
+    const isInHiddenFolder = folders.some(folder => !folder.isVisible);
+    return {item, depth: 0, isExpanded: false, isInHiddenFolder, folders};
+  });
+};
+
+/** Those of the items that lie in none of the others. */
+export const outermost = (items: ItemSummary[], folders: ItemSummary[]) => {
+  const ids = new Set(items.map(item => item.id));
+  const around = folderFinder(folders);
+  return items.filter(item => !around(item).some(({id}) => ids.has(id)));
+};
+
+/** The folders that these items can move into, in the tree's order. */
+export const destinationsFor = (ids: string[], folders: ItemSummary[]) => {
   const inside = (
     folderId: string | null,
     depth: number,
   ): Pick<TreeRow, 'item' | 'depth'>[] =>
     folders
-      .filter(item => item.folderId === folderId && item.id !== id)
+      .filter(item => item.folderId === folderId && !ids.includes(item.id))
       .flatMap(item => [{item, depth}, ...inside(item.id, depth + 1)]);
   return inside(null, 0);
 };

@@ -1,3 +1,5 @@
+import {buf as crc32} from 'crc-32';
+
 import {blobOf, type HexRow} from '@/model/customMaps/blobs';
 import {pictureSize} from '@/model/customMaps/pictureSize';
 import type {CustomMap} from '@/model/customMaps/types';
@@ -5,6 +7,7 @@ import type {TileId} from '@/model/geo/types';
 import {putTiles} from '@/persistence/customMaps/createCustomMapStore';
 import {readSurvivors} from '@/services/database/readSurvivors';
 import type {Salvage} from '@/services/database/types';
+import {checkedFile} from '@/services/drawing/checkedFile';
 
 export type SalvagedMaps = {
   /** The names of the maps that are still listed. */
@@ -52,7 +55,7 @@ export const salvageCustomMaps =
       async rows => {
         for (const row of rows.filter(({map}) => maps.has(map))) {
           const bytes = blobOf(row);
-          if (pictureSize(bytes)) {
+          if (pictureSize(bytes) && checkedFile(bytes, crc32)) {
             await putTiles(fresh, row.map, [{...row, bytes}]);
             drawable.add(row.map);
           } else isSound = false;

@@ -15,12 +15,14 @@ import {Loading} from '@/components/messages/Loading';
 import {ExportDialog} from '@/components/transfer/ExportDialog';
 import {ImportButton} from '@/components/transfer/ImportButton';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
+import {useSelection} from '@/hooks/useSelection';
 import type {TreeRow} from '@/model/records/tree';
 import type {ItemSummary} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {addFolder, withFoldersAround} from '@/runtime/recordEdits';
 import {ItemMenu} from '@/screens/DataScreen/components/ItemMenu';
 import {ItemRow} from '@/screens/DataScreen/components/ItemRow';
+import {SelectionActions} from '@/screens/DataScreen/components/SelectionActions';
 import {useTreeRows} from '@/screens/DataScreen/hooks/useTreeRows';
 import {spacing} from '@/theme';
 import {describeError} from '@/translations/describeError';
@@ -36,6 +38,8 @@ export const DataScreen = () => {
   const [menu, setMenu] = useState<{item: ItemSummary; key: number}>();
   const search = typed.trim();
   const {rows, error, expand, readMore} = useTreeRows(search);
+  const selection = useSelection(search);
+  const {chosen} = selection;
   const isEmpty = rows?.length === 0 && !search;
 
   const showInTree = useCallback(
@@ -67,7 +71,9 @@ export const DataScreen = () => {
     if (folderId) showInTree(folderId);
   };
 
-  const actions = (
+  const actions = chosen ? (
+    <SelectionActions selection={selection} onMoved={showInTree} />
+  ) : (
     <>
       <IconButton
         icon="create-new-folder"
@@ -104,6 +110,15 @@ export const DataScreen = () => {
             isLiteral
           />
         )}
+        {chosen && (
+          <View style={styles.selectAll}>
+            <Button
+              variant="text"
+              label={t('records.tree.select_all')}
+              onPress={selection.selectAll}
+            />
+          </View>
+        )}
       </View>
       {!!error && (
         <EmptyState icon="error-outline" message={describeError(error)} />
@@ -122,12 +137,14 @@ export const DataScreen = () => {
       {!!rows?.length && (
         <FlashList
           data={rows}
-          extraData={isReordering}
+          extraData={chosen ?? isReordering}
           keyExtractor={row => row.item.id}
           renderItem={({item: row}) => (
             <ItemRow
               row={row}
               isReordering={isReordering}
+              isSelected={chosen?.has(row.item.id)}
+              onSelect={selection.toggle}
               onPress={press}
               onMenu={openMenu}
             />
@@ -142,7 +159,14 @@ export const DataScreen = () => {
   );
 
   return (
-    <Screen isTab title={t('common.tabs.DATA')} actions={actions}>
+    <Screen
+      isTab
+      title={
+        chosen
+          ? t('records.tree.selected', {count: chosen.size})
+          : t('common.tabs.DATA')
+      }
+      actions={actions}>
       {!rows && !error && <Loading />}
       {isEmpty && (
         <EmptyState icon="folder-open" message={t('records.tree.empty')}>
@@ -160,6 +184,7 @@ export const DataScreen = () => {
         <ItemMenu
           key={menu.key}
           item={menu.item}
+          onSelect={() => selection.toggle(menu.item)}
           onReorder={() => startReordering(menu.item.folderId)}
           onMoved={showInTree}
         />
@@ -180,5 +205,6 @@ export const DataScreen = () => {
 
 const styles = StyleSheet.create({
   column: {flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center'},
+  selectAll: {alignItems: 'flex-end'},
   head: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 });

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ComponentProps} from 'react';
+import {useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
@@ -17,17 +17,14 @@ import {formatMoment, itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {PropertyList} from '@/components/transfer/PropertyList';
 import {NavigateButton} from '@/components/trip/NavigateButton';
-import {useAsync} from '@/hooks/useAsync';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
 import {useSetSymbol} from '@/hooks/useSetSymbol';
-import {useUnits} from '@/hooks/useUnits';
 import {formatLatLon, formatMgrs} from '@/model/geo/coordinates';
 import type {LatLon} from '@/model/geo/types';
 import {addVertex, draftOf} from '@/model/records/draft';
 import type {Point} from '@/model/records/types';
-import {formatHeight} from '@/model/units/format';
-import {elevation} from '@/runtime/elevation';
 import {saveDraft} from '@/runtime/recordEdits';
+import {Heights} from '@/screens/PointDetailScreen/components/Heights';
 import {PhotoGrid} from '@/screens/PointDetailScreen/components/PhotoGrid';
 
 const Fact = (props: ComponentProps<typeof Figure>) => (
@@ -35,34 +32,6 @@ const Fact = (props: ComponentProps<typeof Figure>) => (
     <Figure {...props} />
   </View>
 );
-
-/** The point's own height, or else the ground's. */
-const Height = ({point: {lat, lon, ele}}: {point: Point}) => {
-  const {t} = useTranslation();
-  const units = useUnits();
-  const {value: heightM = NaN, isLoading} = useAsync(
-    useCallback(
-      async job => ele ?? (await elevation.sample([{lat, lon}], job))[0].eleM,
-      [lat, lon, ele],
-    ),
-  );
-  // A surveyed height has centimetres, but the ground's is not that sure.
-  const decimals = ele !== undefined && Math.round(ele * 100) % 10 ? 2 : 1;
-  const known = Number.isNaN(heightM)
-    ? t('common.elevation_offline')
-    : formatHeight(heightM, units, decimals);
-  return (
-    <Fact
-      testID="point-height"
-      label={t(
-        ele === undefined
-          ? 'records.point.ground_height'
-          : 'records.point.height',
-      )}
-      value={isLoading ? '…' : known}
-    />
-  );
-};
 
 const PointDetail = ({point}: {point: Point}) => {
   const {t} = useTranslation();
@@ -92,7 +61,7 @@ const PointDetail = ({point}: {point: Point}) => {
             value={formatLatLon(point)}
           />
           {mgrs && <Fact testID="point-mgrs" label="MGRS" value={mgrs} />}
-          <Height point={point} />
+          <Heights point={point} />
           <Fact
             label={t(
               point.time === undefined

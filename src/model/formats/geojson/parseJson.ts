@@ -62,7 +62,7 @@ type Divert = (key: string, root: Record<string, unknown>) => Take | undefined;
 /**
  * `JSON.parse` a piece at a time. An array that `divert` takes is handed over
  * in parts, and left empty. Our own, because Hermes interprets JavaScript but
- * parses JSON natively: @streamparser/json is several times slower there.
+ * parses JSON natively: @streamparser/json took seven times as long there.
  */
 export const parseJson = async (next: NextText, divert?: Divert) => {
   /** What has been read and not yet parsed, and how much came before it. */

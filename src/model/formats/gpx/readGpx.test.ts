@@ -1,5 +1,12 @@
 import {importItems} from '@/model/formats/importItems';
-import {destination, ofKind, read, refusalOf} from '@testing/formats';
+import {
+  destination,
+  leftOutOf,
+  ofKind,
+  read,
+  refusalOf,
+  write,
+} from '@testing/formats';
 
 const gpx = (body: string) => `<gpx>${body}</gpx>`;
 const named = (name: string) =>
@@ -162,4 +169,26 @@ it('reports progress, and stops when cancelled', async () => {
     }),
   ).rejects.toThrow('Cancelled');
   expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+it('gives sensor readings back, and names the values that it does not keep', async () => {
+  const file =
+    gpx(`<trk><trkpt lat="1" lon="2"><hdop>4.5</hdop><fix>3d</fix><extensions>
+    <osmand:speed>1.3</osmand:speed><power>210</power><x:all><x:steps>9</x:steps></x:all>
+    <t:TrackPointExtension><t:atemp>-1</t:atemp><t:hr>131</t:hr><t:cad>0</t:cad><t:wtemp>cold</t:wtemp>
+    </t:TrackPointExtension></extensions></trkpt></trk>`);
+  const again = await read(await write(await read(file), 'geojson'));
+  expect(`${await write(again, 'gpx')}`).toContain(
+    '<hdop>4.5</hdop><extensions><gpxtpx:TrackPointExtension><gpxtpx:atemp>-1</gpxtpx:atemp>' +
+      '<gpxtpx:hr>131</gpxtpx:hr><gpxtpx:cad>0</gpxtpx:cad><gpxtpx:speed>1.3</gpxtpx:speed>' +
+      '</gpxtpx:TrackPointExtension><pwr:PowerInWatts>210</pwr:PowerInWatts>',
+  );
+  expect((await leftOutOf(file)).values).toEqual(['fix', 'steps', 'wtemp']);
+});
+
+it('takes a longitude past the antimeridian, but not one past a whole turn', async () => {
+  const at = (lon: number) => gpx(`<wpt lat="66" lon="${lon}"/>`);
+  expect(await read(at(-180.02))).toMatchObject([{lon: 179.98}]);
+  expect(await read(at(237.5))).toMatchObject([{lon: -122.5}]);
+  expect(await refusalOf(at(13945.5))).toContain('Longitude 13945.5');
 });

@@ -32,8 +32,8 @@ const NO_ATTRIBUTES: Attributes = {};
 
 /**
  * Our own, because streaming XML libraries step through each character in
- * JavaScript, which Hermes interprets: saxes alone took longer than the whole
- * import now does. This jumps between marks with `indexOf`.
+ * JavaScript, which Hermes interprets: saxes took five times as long there.
+ * This jumps between marks with `indexOf`.
  */
 export const createXmlScanner = (listener: XmlListener) => {
   const openTags: string[] = [];

@@ -9,19 +9,20 @@ import {ExportDialog} from '@/components/transfer/ExportDialog';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
 import type {ItemSummary} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
-import {editItem} from '@/runtime/recordEdits';
+import {editItem, moveItems} from '@/runtime/recordEdits';
 import {MoveDialog} from '@/screens/DataScreen/components/MoveDialog';
 
 type Step = 'menu' | 'rename' | 'move' | 'export' | 'delete';
 
 type Props = {
   item: ItemSummary;
+  onSelect: () => void;
   onReorder: () => void;
   onMoved: (folderId: string) => void;
 };
 
 /** Opens when it mounts, and leads to the dialog of the chosen action. */
-export const ItemMenu = ({item, onReorder, onMoved}: Props) => {
+export const ItemMenu = ({item, onSelect, onReorder, onMoved}: Props) => {
   const {t} = useTranslation();
   const {showOnMap, edit} = useItemNavigation();
   const [step, setStep] = useState<Step | undefined>('menu');
@@ -29,7 +30,7 @@ export const ItemMenu = ({item, onReorder, onMoved}: Props) => {
   const {id, kind, state = 'done'} = item;
 
   const move = (folderId: string | null) =>
-    editItem({id, folderId, sort: Date.now()}).then(
+    moveItems([item], folderId).then(
       () => folderId && onMoved(folderId),
       showError,
     );
@@ -64,6 +65,11 @@ export const ItemMenu = ({item, onReorder, onMoved}: Props) => {
             onPress: () => setStep('move'),
           },
           {
+            icon: 'checklist',
+            label: t('records.tree.select_several'),
+            onPress: onSelect,
+          },
+          {
             icon: 'swap-vert',
             label: t('records.tree.reorder'),
             onPress: onReorder,
@@ -90,9 +96,9 @@ export const ItemMenu = ({item, onReorder, onMoved}: Props) => {
       />
       <ExportDialog ids={[id]} isOpen={step === 'export'} onClose={close} />
       {step === 'move' && (
-        <MoveDialog item={item} onClose={close} onChoose={move} />
+        <MoveDialog items={[item]} onClose={close} onChoose={move} />
       )}
-      {step === 'delete' && <DeleteDialog item={item} onClose={close} />}
+      {step === 'delete' && <DeleteDialog items={[item]} onClose={close} />}
     </>
   );
 };

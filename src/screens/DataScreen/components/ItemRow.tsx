@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {IconButton} from '@/components/buttons/IconButton';
+import {Icon} from '@/components/icons/Icon';
 import {ListRow} from '@/components/lists/ListRow';
 import {ITEM_ICONS} from '@/components/records/itemIcons';
 import {factsOf, itemName} from '@/components/records/itemName';
@@ -12,7 +13,7 @@ import type {TreeRow} from '@/model/records/tree';
 import type {ItemSummary} from '@/model/records/types';
 import {showError} from '@/runtime/notices';
 import {editItem, reorderItem} from '@/runtime/recordEdits';
-import {colors, spacing} from '@/theme';
+import {colors, spacing, TOUCH_TARGET} from '@/theme';
 
 const MAX_INDENTS = 5;
 
@@ -23,6 +24,9 @@ export const indentAt = (depth: number) => ({
 type Props = {
   row: TreeRow;
   isReordering: boolean;
+  /** Undefined unless rows are being selected. */
+  isSelected?: boolean;
+  onSelect: (item: ItemSummary) => void;
   onPress: (row: TreeRow) => void;
   onMenu: (item: ItemSummary) => void;
 };
@@ -30,10 +34,29 @@ type Props = {
 export const ItemRow = memo(function ItemRow(props: Props) {
   const {t} = useTranslation();
   const units = useUnits();
-  const {item, depth, isExpanded, isInHiddenFolder} = props.row;
+  const {item, depth, isExpanded, isInHiddenFolder, folders = []} = props.row;
   const {id, kind, state = 'done', isVisible} = item;
   const name = itemName(item);
 
+  const {isSelected} = props;
+  const isSelecting = isSelected !== undefined;
+  const place =
+    folders.length > 0 &&
+    t('records.tree.in_folder', {path: folders.map(itemName).join(' › ')});
+
+  const tick = isSelecting && (
+    <Pressable
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={() => props.onSelect(item)}
+      style={styles.tick}>
+      <Icon
+        name={isSelected ? 'check-box' : 'check-box-outline-blank'}
+        color={isSelected ? colors.primary : undefined}
+      />
+    </Pressable>
+  );
   const controls = props.isReordering ? (
     <>
       <IconButton
@@ -69,17 +92,28 @@ export const ItemRow = memo(function ItemRow(props: Props) {
       <ListRow
         testID="data-row"
         title={name}
-        description={factsOf(item, units)}
+        description={[place, factsOf(item, units)].filter(Boolean).join('\n')}
         icon={isExpanded ? 'folder-open' : ITEM_ICONS[kind]}
         iconColor={styleOf(item).color}
-        onPress={() => props.onPress(props.row)}
-        trailing={controls}
+        onPress={() =>
+          isSelecting && (kind !== 'folder' || props.row.folders)
+            ? props.onSelect(item)
+            : props.onPress(props.row)
+        }
+        trailing={tick || controls}
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  tick: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    marginRight: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   row: {
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,

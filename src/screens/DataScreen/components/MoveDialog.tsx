@@ -12,17 +12,22 @@ import type {ItemSummary} from '@/model/records/types';
 import {indentAt} from '@/screens/DataScreen/components/ItemRow';
 
 type Props = {
-  item: ItemSummary;
+  items: ItemSummary[];
   onClose: () => void;
   onChoose: (folderId: string | null) => void;
 };
 
-export const MoveDialog = ({item, onClose, onChoose}: Props) => {
+export const MoveDialog = ({items, onClose, onChoose}: Props) => {
   const {t} = useTranslation();
   const {value: folders = []} = useItems({kinds: ['folder']});
+  const isPresent = (id: string | null) =>
+    items.every(item => item.folderId === id);
   const choices = [
     {id: null, title: t('records.tree.top'), depth: 0},
-    ...destinationsFor(item.id, folders).map(({item: folder, depth}) => ({
+    ...destinationsFor(
+      items.map(item => item.id),
+      folders,
+    ).map(({item: folder, depth}) => ({
       id: folder.id,
       title: itemName(folder),
       depth: depth + 1,
@@ -32,7 +37,11 @@ export const MoveDialog = ({item, onClose, onChoose}: Props) => {
     <Dialog
       isOpen
       onClose={onClose}
-      title={t('records.tree.move_title', {name: itemName(item)})}
+      title={
+        items.length === 1
+          ? t('records.tree.move_title', {name: itemName(items[0])})
+          : t('records.tree.move_several', {count: items.length})
+      }
       actions={<CancelButton onPress={onClose} />}>
       <View role="radiogroup">
         {choices.map(({id, title, depth}) => (
@@ -40,13 +49,13 @@ export const MoveDialog = ({item, onClose, onChoose}: Props) => {
             <ListRow
               isFlush
               role="radio"
-              isChecked={id === item.folderId}
+              isChecked={isPresent(id)}
               title={title}
               icon={id ? 'folder' : 'home'}
-              mark={id === item.folderId && <Icon name="check" />}
+              mark={isPresent(id) && <Icon name="check" />}
               onPress={() => {
                 onClose();
-                if (id !== item.folderId) onChoose(id);
+                if (!isPresent(id)) onChoose(id);
               }}
             />
           </View>

@@ -1,7 +1,7 @@
 import {useCallback, useState} from 'react';
 
 import {useStored} from '@/hooks/useRecords';
-import {readTreeRows, type TreeRow} from '@/model/records/tree';
+import {findRows, readTreeRows, type TreeRow} from '@/model/records/tree';
 import {records} from '@/runtime/records';
 
 const PAGE_ROWS = 50;
@@ -24,13 +24,7 @@ export const useTreeRows = (search: string) => {
           limit,
         );
       }
-      const found = await records.list({nameContains: search, limit});
-      return found.map(item => ({
-        item,
-        depth: 0,
-        isExpanded: false,
-        isInHiddenFolder: false,
-      }));
+      return findRows(records, search, limit);
     }, [search, expanded, limit]),
   );
 

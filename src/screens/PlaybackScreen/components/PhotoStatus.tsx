@@ -9,18 +9,29 @@ import {colors, spacing} from '@/theme';
 
 type Props = ReturnType<typeof useTrackPhotos>;
 
-export const PhotoStatus = ({access, photos, read, openSettings}: Props) => {
+export const PhotoStatus = ({
+  access,
+  photos,
+  inPauses,
+  read,
+  openSettings,
+}: Props) => {
   const {t} = useTranslation();
   const count = photos.length;
   const messages = {
     unread: photoLibrary.needsPicking ? t('records.playback.pick_hint') : '',
     none: t('records.playback.no_access'),
     limited: t('records.playback.matched_limited', {count}),
-    all: t('records.playback.matched', {count}),
+    all:
+      count === 0 && inPauses > 0 ? '' : t('records.playback.matched', {count}),
   };
+  const paused =
+    inPauses > 0 ? t('records.playback.in_pauses', {count: inPauses}) : '';
   return (
     <View style={styles.row}>
-      <Text style={styles.message}>{messages[access ?? 'unread']}</Text>
+      <Text style={styles.message}>
+        {`${messages[access ?? 'unread']} ${paused}`.trim()}
+      </Text>
       {photoLibrary.needsPicking && (
         <Button
           variant="text"

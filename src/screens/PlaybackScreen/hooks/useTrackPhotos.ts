@@ -4,6 +4,7 @@ import {Linking} from 'react-native';
 import {useStored} from '@/hooks/useRecords';
 import {useAppSelector} from '@/hooks/useStore';
 import {
+  countInPauses,
   matchPhotos,
   spanOf,
   withoutCopies,
@@ -59,13 +60,12 @@ export const useTrackPhotos = (timeline: Timeline) => {
       Linking.openSettings().catch(showError);
     },
     access: library?.access,
-    photos: useMemo(
-      () =>
-        matchPhotos(
-          timeline,
-          withoutCopies(library?.photos ?? [], attached ?? []),
-        ),
-      [timeline, library, attached],
-    ),
+    ...useMemo(() => {
+      const all = withoutCopies(library?.photos ?? [], attached ?? []);
+      return {
+        photos: matchPhotos(timeline, all),
+        inPauses: countInPauses(timeline, all),
+      };
+    }, [timeline, library, attached]),
   };
 };

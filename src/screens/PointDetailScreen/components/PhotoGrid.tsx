@@ -1,9 +1,11 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Pressable, StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
+import {Icon} from '@/components/icons/Icon';
 import {Banner} from '@/components/messages/Banner';
 import {useStored} from '@/hooks/useRecords';
 import {showError} from '@/runtime/notices';
@@ -25,6 +27,24 @@ const readPhotos = async (pointId: string): Promise<ShownPhoto[]> =>
       uri: await photoFiles.uri(photo.path).catch(() => undefined),
     })),
   );
+
+const Thumbnail = ({uri}: {uri?: string}) => {
+  const {t} = useTranslation();
+  const [failedUri, setFailedUri] = useState<string>();
+  return uri && uri !== failedUri ? (
+    <Image
+      source={{uri}}
+      resizeMethod="resize"
+      style={styles.thumbnail}
+      onError={() => setFailedUri(uri)}
+    />
+  ) : (
+    <View style={[styles.thumbnail, styles.broken]}>
+      <Icon name="broken-image" />
+      <Text variant="labelMedium">{t('records.photos.broken')}</Text>
+    </View>
+  );
+};
 
 export const PhotoGrid = ({pointId}: {pointId: string}) => {
   const {t} = useTranslation();
@@ -52,11 +72,7 @@ export const PhotoGrid = ({pointId}: {pointId: string}) => {
             aria-label={t('records.photos.numbered', {number: at + 1})}
             onPress={() => setViewed(photo)}
             style={({pressed}) => pressed && styles.pressed}>
-            <Image
-              source={{uri: photo.uri}}
-              resizeMethod="resize"
-              style={styles.thumbnail}
-            />
+            <Thumbnail uri={photo.uri} />
           </Pressable>
         ))}
       </View>
@@ -82,6 +98,7 @@ export const PhotoGrid = ({pointId}: {pointId: string}) => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  broken: {alignItems: 'center', justifyContent: 'center'},
   pressed: {opacity: 0.6},
   thumbnail: {
     width: 104,
