@@ -26,7 +26,12 @@ const app: ExpoConfig = {
     adaptiveIcon: {foregroundImage: ICON},
     // Tracks go to the user's chosen backup alone, and tiles to none.
     allowBackup: false,
-    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'VIBRATE'],
+    permissions: [
+      'RECEIVE_BOOT_COMPLETED',
+      'POST_NOTIFICATIONS',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ],
     blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
   },
   web: {output: 'single', favicon: ICON},

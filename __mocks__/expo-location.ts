@@ -6,6 +6,8 @@ import type {
   LocationTaskOptions,
 } from 'expo-location';
 
+import {deliverOnAndroid, resetAndroid, wake} from '@testing/androidSystem';
+
 export const Accuracy = {Highest: 5, BestForNavigation: 6};
 export const ActivityType = {Fitness: 3};
 
@@ -21,7 +23,10 @@ const freshSystem = () => ({
 export const system: ReturnType<typeof freshSystem> = ((
   globalThis as any
 ).locationSystem ??= freshSystem());
-export const resetSystem = () => void Object.assign(system, freshSystem());
+export const resetSystem = () => {
+  Object.assign(system, freshSystem());
+  resetAndroid();
+};
 
 export const watchers = new Set<(report: LocationObject) => unknown>();
 export const headingWatchers = new Set<LocationHeadingCallback>();
@@ -77,6 +82,7 @@ export const startLocationUpdatesAsync = async (
     throw new Error('Cannot start a foreground service from the background');
   }
   system.tasks.set(name, options);
+  wake();
 };
 
 export const stopLocationUpdatesAsync = async (name: string) => {
@@ -101,7 +107,15 @@ export const receive = async (locations: LocationObject[]) => {
     const run = require('expo-task-manager').definedTasks.get(taskName);
     if (!run) system.tasks.delete(taskName);
     else if (!isInBackground() || survivesLocking(options)) {
-      await run({data: {locations}, error: null, executionInfo: {taskName}});
+      const runTask = (passed: LocationObject[]) =>
+        run({
+          data: {locations: passed},
+          error: null,
+          executionInfo: {taskName},
+        });
+      await (isAndroid
+        ? deliverOnAndroid(locations, runTask)
+        : runTask(locations));
     }
   }
 };

@@ -4,7 +4,9 @@ type Worklet = ((...args: any[]) => unknown) & {
 };
 
 // A runtime has timers of its own, which go on when a test stops the app's.
-const runtimeTimeout = setTimeout;
+const threadTimeout = setTimeout;
+const runtimeTimeout = (run: () => void, ms: number) =>
+  threadTimeout(() => require('@testing/androidSystem').whenAwake(run), ms);
 
 /**
  * What another runtime gets. Data is copied, and a worklet is rebuilt from its

@@ -28,6 +28,7 @@ describe('prebuild', () => {
         'RECEIVE_BOOT_COMPLETED',
         'READ_MEDIA_IMAGES',
         'VIBRATE',
+        'WAKE_LOCK',
       ]),
     );
     expect(asked).not.toContain('RECORD_AUDIO');

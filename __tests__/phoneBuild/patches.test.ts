@@ -1,5 +1,5 @@
 import {execSync} from 'node:child_process';
-import {cpSync, readdirSync, readFileSync} from 'node:fs';
+import {cpSync, existsSync, readdirSync, readFileSync} from 'node:fs';
 import {delimiter, join, resolve} from 'node:path';
 
 import {makeTemporaryFolder} from '@testing/backupService';
@@ -9,9 +9,11 @@ const copy = makeTemporaryFolder();
 const installed = (path: string) =>
   readFileSync(join(copy.path, 'node_modules', path), 'utf8');
 
+const libraryOf = (patch: string) => patch.split('+').slice(0, -1).join('/');
+
 beforeAll(() => {
   const libraries = readdirSync('patches').map(name =>
-    join('node_modules', ...name.split('+').slice(0, -1)),
+    join('node_modules', libraryOf(name)),
   );
   for (const name of ['package.json', 'patches', ...libraries]) {
     cpSync(name, join(copy.path, name), {recursive: true});
@@ -39,8 +41,54 @@ test('an install leaves the speech engine outliving the activity', () => {
   );
   expect(speech).toMatch(/OnDestroy \{\s*_textToSpeech\?\.shutdown/);
   expect(speech).not.toContain('OnActivityDestroys');
-  // Otherwise Gradle links the library as it was published.
-  expect(project.expo.autolinking.android.buildFromSource).toContain(
-    'expo-speech',
+});
+
+test('an install leaves fixes going straight to the task, and JavaScript alive between them', () => {
+  const consumer = installed(
+    'expo-location/android/src/main/java/expo/modules/location/taskConsumers/LocationTaskConsumer.kt',
+  );
+  expect(consumer).toContain('mWakeLock.acquire(WAKE_LOCK_MS)');
+  expect(consumer).not.toMatch(/scheduleJob|> sLastTimestamp/);
+  expect(
+    installed(
+      'expo-task-manager/android/src/main/java/expo/modules/taskManager/TaskService.java',
+    ),
+  ).toMatch(
+    /getTaskConsumers\(appScopeKey\)\.isEmpty\(\)\) \{\s*invalidateAppRecord/,
+  );
+});
+
+/** Gradle links such a module as it was published, unless told otherwise. */
+const isPrebuilt = (library: string) => {
+  const config = join('node_modules', library, 'expo-module.config.json');
+  return (
+    existsSync(config) &&
+    !!JSON.parse(readFileSync(config, 'utf8')).android?.publication
+  );
+};
+
+/** A module built from source finds only those projects that are built too. */
+const withItsProjects = (library: string): string[] => {
+  const gradle = readFileSync(
+    join('node_modules', library, 'android/build.gradle'),
+    'utf8',
+  );
+  const projects = [...gradle.matchAll(/project\(['"]:([\w-]+)['"]\)/g)]
+    .map(([, name]) => name)
+    .filter(isPrebuilt);
+  return [library, ...projects.flatMap(withItsProjects)];
+};
+
+test('each Android module that is patched is built from source', () => {
+  const needed = readdirSync('patches')
+    .filter(name =>
+      readFileSync(join('patches', name), 'utf8').includes('/android/'),
+    )
+    .map(libraryOf)
+    .filter(isPrebuilt)
+    .flatMap(withItsProjects);
+  expect(needed).toContain('expo-location');
+  expect(project.expo.autolinking.android.buildFromSource).toEqual(
+    expect.arrayContaining(needed),
   );
 });
