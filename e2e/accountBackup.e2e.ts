@@ -3,7 +3,12 @@ import {readdirSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 
 import {button, linkTo, openTab, TAKAO} from '@e2e/support/app';
-import {openBlockPicker, startLightDownload} from '@e2e/support/downloads';
+import {
+  DOWNLOAD_TIMEOUT_MS,
+  downloadCompletes,
+  startTakaoDownload,
+  storedTiles,
+} from '@e2e/support/downloads';
 import {choosePhotos} from '@e2e/support/photos';
 import {openPlainly, putAwayAndTakeOut} from '@e2e/support/records';
 import {expect, test} from '@e2e/support/test';
@@ -44,15 +49,17 @@ test('a backup brings back folders, tracks and photos, and no downloads @accepta
   network,
   site,
 }) => {
+  test.setTimeout(DOWNLOAD_TIMEOUT_MS);
   const service = await startService();
   const uploads: string[] = [];
+  let sent = '';
   let isServerUp = false;
-  network.isCut = true;
   await context.route('https://backup.test/**', async route => {
     if (!isServerUp) return route.abort();
     const {pathname} = new URL(route.request().url());
+    sent += pathname + (route.request().postDataBuffer()?.toString() ?? '');
     if (route.request().method() === 'PUT') {
-      uploads.push(pathname.replace(/\/[\da-f-]{36}/g, ''));
+      uploads.push(pathname.replace(/\/[\da-f-]{32,}/g, ''));
     }
     await route.fulfill({
       response: await route.fetch({url: service.url + pathname}),
@@ -62,9 +69,10 @@ test('a backup brings back folders, tracks and photos, and no downloads @accepta
 
   try {
     await openPlainly(page);
-    await openBlockPicker(page);
-    await startLightDownload(page);
-    await expect(page.getByTestId('download-facts')).toBeVisible();
+    await startTakaoDownload(page);
+    await downloadCompletes(page);
+    expect(Object.keys(await storedTiles(page)).length).toBeGreaterThan(20);
+    network.isCut = true;
     await openTab(page, 'Data');
     await importFile(page, TRIP);
     await button(page, 'Hut').click();
@@ -87,7 +95,13 @@ test('a backup brings back folders, tracks and photos, and no downloads @accepta
       }
       await expect(status).toContainText('Backed up', {timeout: 2000});
     }).toPass();
-    expect(uploads).toEqual(['/backup', '/backup/photos', '/photo', '/photo']);
+    expect(uploads).toEqual([
+      '/photo.part',
+      '/backup',
+      '/backup/photos',
+      '/photo',
+      '/photo',
+    ]);
     await button(page, 'Recovery code').click();
     const code = await page.getByTestId('recovery-code').innerText();
 
@@ -116,6 +130,7 @@ test('a backup brings back folders, tracks and photos, and no downloads @accepta
 
     await openTab(page, 'Downloads');
     await expect(page.getByText('No maps are stored yet')).toBeVisible();
+    expect(await storedTiles(page)).toEqual({});
     await openTab(page, 'Data');
     await expect(button(page, 'Spring')).toBeVisible();
     await expect(button(page, 'Ascent')).toBeHidden();
@@ -123,7 +138,9 @@ test('a backup brings back folders, tracks and photos, and no downloads @accepta
     await expect(button(page, 'Ascent')).toBeVisible();
     await button(page, 'Hut').click();
     expect(await photoBytes(page)).toEqual(photos);
-    expect(uploads).toHaveLength(4);
+    expect(uploads).toHaveLength(5);
+    for (const secret of [code, 'Ascent', 'JFIF', '35.6262'])
+      expect(sent).not.toContain(secret);
     expect(readdirSync(service.folder)).toHaveLength(2);
   } finally {
     await context.unrouteAll({behavior: 'ignoreErrors'});

@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
 
 import {createBackup} from '@/model/backup/backup';
-import type {createMemoryServer} from '@/model/backup/memoryServer';
+import {closed} from '@/model/backup/entries';
+import {createMemoryServer} from '@/model/backup/memoryServer';
 import type {
   BackupPorts,
   BackupServer,
   BackupState,
-  Ledger,
 } from '@/model/backup/types';
 import {createMemorySecureStore} from '@/model/entitlement/memorySecureStore';
+import {FROZEN_RECORDS, readFrozen} from '@testing/frozenRecords';
 import {
   aFolder,
   aPoint,
@@ -17,13 +18,13 @@ import {
   openMemoryRecords,
   walkOf,
 } from '@testing/items';
+import {nodeCryptography} from '@testing/nodeCryptography';
 
-const aSavedLedger = (): BackupPorts['savedLedger'] => {
-  let saved: Ledger | undefined;
-  return {load: () => saved, save: ledger => (saved = ledger)};
-};
-
-type Kept = Pick<BackupPorts, 'records' | 'secureStore' | 'savedLedger'> & {
+type Kept = Pick<
+  BackupPorts,
+  'secureStore' | 'plainLedger' | 'salvageEnded' | 'isMetered'
+> & {
+  records: ReturnType<typeof openMemoryRecords>;
   files: Map<string, Uint8Array>;
 };
 
@@ -35,7 +36,9 @@ export const launchDevice = (
   const {
     records = openMemoryRecords(),
     secureStore = createMemorySecureStore(),
-    savedLedger = aSavedLedger(),
+    plainLedger = () => undefined,
+    salvageEnded = async () => {},
+    isMetered = () => false,
     files = new Map<string, Uint8Array>(),
   } = kept;
   const state: Partial<BackupState> = {};
@@ -44,7 +47,11 @@ export const launchDevice = (
     server,
     records,
     secureStore,
-    savedLedger,
+    store: records.forBackup,
+    plainLedger,
+    salvageEnded,
+    isMetered,
+    cryptography: nodeCryptography,
     photoFiles: {
       read: async path => files.get(path),
       write: async (path, bytes) => void files.set(path, bytes),
@@ -64,7 +71,7 @@ export const launchDevice = (
     ...backup,
     records,
     secureStore,
-    savedLedger,
+    plainLedger,
     files,
     state,
     recalled,
@@ -86,7 +93,6 @@ export const addPhoto = (device: Device, id: string) => {
 };
 
 /** Backed up, with the server's list of calls emptied. */
-
 export const aUsedPhone = async (server: MemoryServer) => {
   const phone = launchDevice(server);
   await phone.records.apply({
@@ -104,4 +110,31 @@ export const aUsedPhone = async (server: MemoryServer) => {
   expect(phone.state).toMatchObject({state: 'idle', hasChanges: false});
   server.calls.length = 0;
   return phone;
+};
+
+const byId = <Entry extends {id: string}>(entries: Entry[]) =>
+  entries.toSorted((a, b) => a.id.localeCompare(b.id));
+
+export const contentsOf = async ({records}: Pick<Device, 'records'>) => ({
+  items: byId(await records.getTrees()),
+  photos: byId(await records.photos()),
+  palettes: byId(await records.palettes()),
+});
+
+export const RESTORED_FROZEN = {
+  ...FROZEN_RECORDS,
+  items: byId(FROZEN_RECORDS.items.map(closed)),
+};
+
+export const PLAIN_CODE = '0f8fad5b-d9cb-469f-a165-70867728950e';
+
+/** Holds a frozen unencrypted backup under `PLAIN_CODE`. */
+export const aServerOfFirstRelease = async (version: number) => {
+  const server = createMemoryServer();
+  const archive = await readFrozen(`archive-${version}.gz`);
+  await server.putArchive(PLAIN_CODE, archive, null);
+  for (const {id, path} of FROZEN_RECORDS.photos) {
+    await server.putPhoto(PLAIN_CODE, id, Buffer.from(path));
+  }
+  return server;
 };

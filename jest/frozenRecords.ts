@@ -7,10 +7,10 @@ import type {Palette} from '@/model/relief/types';
 /** With `FREEZE=1`, a file that is missing is written by today's code. */
 export const readFrozen = async (
   name: string,
-  write: () => Promise<Uint8Array>,
+  write?: () => Promise<Uint8Array>,
 ) => {
   const path = join(__dirname, 'frozen', name);
-  if (process.env.FREEZE && !existsSync(path)) {
+  if (write && process.env.FREEZE && !existsSync(path)) {
     writeFileSync(path, await write());
   }
   return new Uint8Array(readFileSync(path));

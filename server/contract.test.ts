@@ -130,6 +130,21 @@ describe.each(Object.entries(BACKENDS))('%s', (_, start) => {
     expect(await a.getPhoto(user, 'kept')).toBeDefined();
   });
 
+  it('erases all of one backup, for a caller that has seen its newest archive', async () => {
+    const other = randomUUID();
+    const first = await a.putArchive(user, Buffer.of(1), null);
+    const second = await a.putArchive(user, Buffer.of(2), first);
+    for (const id of [user, other]) await a.putPhoto(id, 'door', Buffer.of(1));
+    await expect(b.erase(user, first)).rejects.toMatchObject({
+      problem: 'changed',
+    });
+    expect(await b.hasPhoto(user, 'door')).toBe(true);
+    for (const to of [b, a]) await to.erase(user, second);
+    expect(await a.version(user)).toBeNull();
+    expect(await a.hasPhoto(user, 'door')).toBe(false);
+    expect(await a.hasPhoto(other, 'door')).toBe(true);
+  });
+
   it('keeps photos by user and key', async () => {
     const [first, second] = [randomBytes(300_000), randomBytes(10)];
     await a.putPhoto(user, 'one.jpg', second);

@@ -5,9 +5,10 @@ const STATUS = {
   too_large: 413,
   storage_full: 413,
   too_many_requests: 429,
+  server_full: 507,
 };
 
-/** A 4xx answer. Its message never holds a user id. */
+/** An answer that is no fault of the server's code. Its message never holds a user id. */
 export class Refusal extends Error {
   readonly statusCode: number;
 

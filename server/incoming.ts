@@ -23,11 +23,17 @@ export const prepareIncoming = async (folder: string) => {
   }
 };
 
+type Allowance = {
+  limitBytes: number;
+  /** Refuses unless this many more bytes may be written. */
+  checkDisk(bytes: number): Promise<void>;
+};
+
 /** Streams the body to a file, and calls `store` only if all of it arrived. */
 export const receive = async <Result>(
   request: IncomingMessage,
   {incomingFolder, keepsIncoming}: Storage,
-  limitBytes: number,
+  {limitBytes, checkDisk}: Allowance,
   store: (upload: Upload) => Promise<Result>,
 ) => {
   const checkSize = (bytes: number) => {
@@ -35,7 +41,10 @@ export const receive = async <Result>(
       throw new Refusal('too_large', `The limit is ${limitBytes} bytes`);
     }
   };
-  checkSize(Number(request.headers['content-length']));
+  const statedBytes = Number(request.headers['content-length'] ?? 0);
+  checkSize(statedBytes);
+  await checkDisk(statedBytes);
+  let checkedBytes = 0;
 
   const upload = {path: join(incomingFolder, randomUUID()), size: 0};
   const file = createWriteStream(upload.path, {
@@ -48,6 +57,11 @@ export const receive = async <Result>(
       for await (const chunk of request.iterator({destroyOnReturn: false})) {
         upload.size += chunk.length;
         checkSize(upload.size);
+        // Bodies that arrive together all passed the first check.
+        if (upload.size - checkedBytes > WRITE_BYTES) {
+          checkedBytes = upload.size;
+          await checkDisk(WRITE_BYTES);
+        }
         yield chunk;
       }
     }, file);

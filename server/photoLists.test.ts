@@ -63,6 +63,20 @@ it('keeps every photo while an archive has no list', async () => {
   expect(readdirSync(pathOf('photos'))).toEqual(['door']);
 });
 
+it('takes a list as standing for later archives, with all that was stored since', async () => {
+  await backUp(1, ['door']);
+  await backUp(1, []);
+  setStoredAt(1, 'photo-lists', nameOf(2));
+  await client.putPhoto(user, 'since', Buffer.of(1));
+  setStoredAt(0.5, 'photos', 'since');
+  await backUp(5);
+  await backUp(1, []);
+  expect(readdirSync(pathOf('photos'))).toEqual(['since']);
+  await backUp(4);
+  await backUp(1, []);
+  expect(readdirSync(pathOf('photos'))).toEqual([]);
+});
+
 it('keeps a photo that came ahead of its archive', async () => {
   await backUp(5, ['door']);
   setStoredAt(1, 'archives', nameOf(2));

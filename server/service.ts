@@ -1,12 +1,17 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import fastify, {type FastifyError, type FastifyReply} from 'fastify';
+import fastify, {
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 
-import {REMOTE_KEY, USER_ID} from '@/model/backup/identity';
+import {mayHavePlainBackup, REMOTE_KEY, USER_ID} from '@/model/backup/identity';
 import {Refusal} from '@server/errors';
 import {LONGEST_UPLOAD_MS, prepareIncoming, receive} from '@server/incoming';
+import {createRoom} from '@server/room';
 import type {Limits} from '@server/settings';
-import type {Download, Storage} from '@server/storage/types';
+import type {Download, Storage, Upload} from '@server/storage/types';
 import {createVault} from '@server/vault';
 
 const LONGEST_SILENCE_MS = 120_000;
@@ -26,6 +31,9 @@ const params = {
 };
 
 const tagOf = (generation: number) => `"${generation}"`;
+
+const meantBy = (request: FastifyRequest) => (newest: number) =>
+  request.headers['if-match'] === tagOf(newest);
 
 const found = <Value>(value: Value | undefined) => {
   if (value === undefined) throw new Refusal('not_found', 'Nothing is stored');
@@ -48,7 +56,8 @@ type ServiceOptions = {
 
 export const createService = async (options: ServiceOptions) => {
   const {storage, limits, log} = options;
-  const vault = createVault(storage, limits.userBytes);
+  const room = createRoom(storage, limits);
+  const vault = createVault(storage, room);
   await prepareIncoming(storage.incomingFolder);
 
   const service = fastify({
@@ -59,7 +68,7 @@ export const createService = async (options: ServiceOptions) => {
   });
   // No cookie is involved, so any page that knows an id may use it.
   await service.register(cors, {
-    methods: ['GET', 'HEAD', 'PUT'],
+    methods: ['GET', 'HEAD', 'PUT', 'DELETE'],
     exposedHeaders: ['etag', 'retry-after'],
   });
   await service.register(rateLimit, {
@@ -77,7 +86,7 @@ export const createService = async (options: ServiceOptions) => {
 
   service.setErrorHandler((error: FastifyError, request, reply) => {
     const {statusCode = 500, message} = error;
-    if (statusCode < 500) {
+    if (statusCode < 500 || error instanceof Refusal) {
       const reason = error instanceof Refusal ? error.reason : 'bad_request';
       return reply.code(statusCode).send({error: reason, message});
     }
@@ -88,6 +97,15 @@ export const createService = async (options: ServiceOptions) => {
   });
 
   const route = {schema: {params}};
+
+  const receiveBody = <Result>(
+    {raw, params: {userId}}: FastifyRequest<Route>,
+    limitBytes: number,
+    store: (upload: Upload) => Promise<Result>,
+  ) => {
+    const checkDisk = (bytes: number) => room.checkDisk(userId, bytes);
+    return receive(raw, storage, {limitBytes, checkDisk}, store);
+  };
 
   service.head<Route>(BACKUP, route, async (request, reply) => {
     const {number} = found(await vault.newest(request.params.userId));
@@ -108,22 +126,33 @@ export const createService = async (options: ServiceOptions) => {
       newest === undefined
         ? match === undefined
         : noneMatch !== '*' && [undefined, '*', tagOf(newest)].includes(match);
-    const number = await receive(
-      request.raw,
-      storage,
-      limits.archiveBytes,
-      upload => vault.addArchive(request.params.userId, upload, mayFollow),
+    const number = await receiveBody(request, limits.archiveBytes, upload =>
+      vault.addArchive(request.params.userId, upload, mayFollow),
     );
     return reply.header('etag', tagOf(number)).code(204).send();
   });
 
   service.put<Route>(`${BACKUP}/photos`, route, async (request, reply) => {
-    const isMeant = (newest: number) =>
-      request.headers['if-match'] === tagOf(newest);
-    await receive(request.raw, storage, PHOTO_LIST_BYTES, upload =>
-      vault.putPhotoList(request.params.userId, upload, isMeant),
+    await receiveBody(request, PHOTO_LIST_BYTES, upload =>
+      vault.putPhotoList(request.params.userId, upload, meantBy(request)),
     );
     return reply.code(204).send();
+  });
+
+  // Only the first release's backups, or a leaked address could erase every generation.
+  service.delete<Route>(BACKUP, route, async (request, reply) => {
+    const {userId} = request.params;
+    if (!mayHavePlainBackup(userId)) {
+      throw new Refusal('bad_request', 'Only an unencrypted backup is erased');
+    }
+    await vault.erase(userId, meantBy(request));
+    return reply.code(204).send();
+  });
+
+  service.head<Route>(PHOTO, route, async (request, reply) => {
+    const {userId, remoteKey} = request.params;
+    found(await vault.openPhoto(userId, remoteKey)).body.destroy();
+    return reply.send();
   });
 
   service.get<Route>(PHOTO, route, async (request, reply) => {
@@ -133,7 +162,7 @@ export const createService = async (options: ServiceOptions) => {
 
   service.put<Route>(PHOTO, route, async (request, reply) => {
     const {userId, remoteKey} = request.params;
-    await receive(request.raw, storage, limits.photoBytes, upload =>
+    await receiveBody(request, limits.photoBytes, upload =>
       vault.putPhoto(userId, remoteKey, upload),
     );
     return reply.code(204).send();

@@ -9,6 +9,10 @@ export type Limits = {
   photoBytes: number;
   /** The newest archive and all photos of one user. */
   userBytes: number;
+  /** What parts may take beyond that. */
+  partBytes: number;
+  /** The free space below which newer ids are refused. */
+  reserveBytes: number;
   /** From one address, on one instance. */
   requestsPerMinute: number;
 };
@@ -23,6 +27,8 @@ const SERVICE = object({
   MAX_ARCHIVE_MB: positive(200),
   MAX_PHOTO_MB: positive(50),
   MAX_USER_MB: positive(5000),
+  MAX_PARTS_MB: positive(2000),
+  RESERVE_MB: number().min(0).default(2000),
   MAX_REQUESTS_PER_MINUTE: positive(1200).integer(),
 });
 
@@ -53,6 +59,8 @@ export const readSettings = (environment: Environment) => {
     archiveBytes: given.MAX_ARCHIVE_MB * MB,
     photoBytes: given.MAX_PHOTO_MB * MB,
     userBytes: given.MAX_USER_MB * MB,
+    partBytes: given.MAX_PARTS_MB * MB,
+    reserveBytes: given.RESERVE_MB * MB,
     requestsPerMinute: given.MAX_REQUESTS_PER_MINUTE,
   };
   return {

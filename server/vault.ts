@@ -1,19 +1,12 @@
-import {createHash} from 'node:crypto';
-
 import {Refusal} from '@server/errors';
+import {folderOf} from '@server/folders';
 import {generationsIn, nameOf, outdated} from '@server/generations';
 import {checkPhotoList, dropUnnamedPhotos} from '@server/photoLists';
-import type {Entry, Storage, Upload} from '@server/storage/types';
-
-/** The id is the user's only secret, so storage knows them by its hash. */
-const folderOf = (
-  userId: string,
-  part: 'archives' | 'photos' | 'photo-lists',
-) =>
-  `${createHash('sha256').update(userId.toLowerCase()).digest('hex')}/${part}`;
+import type {Room} from '@server/room';
+import type {Storage, Upload} from '@server/storage/types';
 
 /** Each user's archives and photos, on any storage. */
-export const createVault = (storage: Storage, userBytes: number) => {
+export const createVault = (storage: Storage, room: Room) => {
   const busy = new Map<string, Promise<unknown>>();
 
   // Or uploads sent together would each find room for themselves alone.
@@ -26,12 +19,6 @@ export const createVault = (storage: Storage, userBytes: number) => {
 
   const generations = async (userId: string) =>
     generationsIn(await storage.list(folderOf(userId, 'archives')));
-
-  const checkRoom = (files: Pick<Entry, 'size'>[]) => {
-    if (files.reduce((sum, {size}) => sum + size, 0) > userBytes) {
-      throw new Refusal('storage_full', `A user may keep ${userBytes} bytes`);
-    }
-  };
 
   return {
     newest: async (userId: string) => (await generations(userId)).at(0),
@@ -48,7 +35,7 @@ export const createVault = (storage: Storage, userBytes: number) => {
       inTurn(userId, async () => {
         const folder = folderOf(userId, 'archives');
         // Photos do not count here, since only newer archives can free their room.
-        checkRoom([upload]);
+        room.checkArchive(upload);
         // Another instance may take the next number first.
         for (let number = 0; ;) {
           const held = await generations(userId);
@@ -83,6 +70,24 @@ export const createVault = (storage: Storage, userBytes: number) => {
         await storage.replace(`${lists}/${kept[0].name}`, upload);
         const photos = folderOf(userId, 'photos');
         await dropUnnamedPhotos(storage, {lists, photos}, kept);
+        room.recount(userId);
+      }),
+
+    /** The newest archive goes last, so that a call cut short can be made again. */
+    erase: (userId: string, isMeant: (newest: number) => boolean) =>
+      inTurn(userId, async () => {
+        const [newest] = await generations(userId);
+        if (newest && !isMeant(newest.number)) {
+          throw new Refusal('changed', 'The server holds another archive');
+        }
+        for (const part of ['photos', 'photo-lists', 'archives'] as const) {
+          const folder = folderOf(userId, part);
+          const names = (await storage.list(folder)).map(({name}) => name);
+          for (const name of names.sort()) {
+            await storage.remove(`${folder}/${name}`);
+          }
+        }
+        room.recount(userId);
       }),
 
     openPhoto: (userId: string, remoteKey: string) =>
@@ -91,12 +96,8 @@ export const createVault = (storage: Storage, userBytes: number) => {
     putPhoto: (userId: string, remoteKey: string, upload: Upload) =>
       inTurn(userId, async () => {
         const folder = folderOf(userId, 'photos');
-        const photos = await storage.list(folder);
-        checkRoom([
-          upload,
-          ...(await generations(userId)).slice(0, 1),
-          ...photos.filter(({name}) => name !== remoteKey),
-        ]);
+        const [newest] = await generations(userId);
+        await room.admit(userId, remoteKey, upload.size, newest?.size ?? 0);
         await storage.replace(`${folder}/${remoteKey}`, upload);
       }),
   };

@@ -5,12 +5,16 @@ import {
   readdir,
   rename,
   stat,
+  statfs,
   unlink,
 } from 'node:fs/promises';
 import {dirname, join, resolve} from 'node:path';
 
 import {on} from '@server/errors';
 import type {Storage, Upload} from '@server/storage/types';
+
+/** What ext4 allots by default. */
+const BYTES_AN_INODE = 16_384;
 
 const flush = async (path: string) => {
   const handle = await open(path, 'r');
@@ -64,5 +68,11 @@ export const createFolderStorage = (folder: string): Storage => {
       return entries.flat();
     },
     remove: key => unlink(join(root, key)).catch(on('ENOENT', undefined)),
+    freeBytes: async () => {
+      const {bavail, bsize, files, ffree} = await statfs(root);
+      // Tiny files use up a file system's inodes before its blocks.
+      const inodeRoom = files > 0 ? ffree * BYTES_AN_INODE : Infinity;
+      return Math.min(bavail * bsize, inodeRoom);
+    },
   };
 };

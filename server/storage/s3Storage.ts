@@ -90,5 +90,7 @@ export const createS3Storage = (settings: S3Settings): Storage => {
     },
     remove: async Key =>
       void (await client.send(new DeleteObjectCommand({Bucket, Key}))),
+    // S3 has no call that tells.
+    freeBytes: async () => Infinity,
   };
 };

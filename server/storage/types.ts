@@ -20,4 +20,6 @@ export interface Storage {
   open(key: string): Promise<Download | undefined>;
   list(folder: string): Promise<Entry[]>;
   remove(key: string): Promise<void>;
+  /** The room left for stored files. */
+  freeBytes(): Promise<number>;
 }

@@ -8,6 +8,7 @@ import {Provider} from 'react-redux';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 
 import {startServices} from '@/app/startServices';
+import {DamageDialog} from '@/components/account/DamageDialog';
 import {UnlockSheet} from '@/components/account/UnlockSheet';
 import {Icon, type IconName} from '@/components/icons/Icon';
 import {ErrorBoundary} from '@/components/messages/ErrorBoundary';
@@ -61,6 +62,7 @@ export const App = () => {
                 <RootNavigator />
                 <UnlockSheet />
                 <ImportDialog />
+                <DamageDialog />
                 <NoticeBar />
               </PaperProvider>
             </ErrorBoundary>

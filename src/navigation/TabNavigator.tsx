@@ -6,6 +6,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {Icon} from '@/components/icons/Icon';
 import {ErrorBoundary} from '@/components/messages/ErrorBoundary';
+import {useIsBackupOverdue} from '@/hooks/useIsBackupOverdue';
 import type {TabParams} from '@/navigation/types';
 import {DataScreen} from '@/screens/DataScreen/DataScreen';
 import {DownloadsScreen} from '@/screens/DownloadsScreen/DownloadsScreen';
@@ -25,6 +26,10 @@ const ICONS = {
 export const TabNavigator = () => {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
+  const warning = useIsBackupOverdue() && {
+    tabBarBadge: '!',
+    tabBarAccessibilityLabel: `${t('common.tabs.SETTINGS')}: ${t('account.backup.overdue')}`,
+  };
   return (
     <Tabs.Navigator
       screenLayout={({children}) => <ErrorBoundary>{children}</ErrorBoundary>}
@@ -46,7 +51,11 @@ export const TabNavigator = () => {
       </Tabs.Screen>
       <Tabs.Screen name="DATA" component={DataScreen} />
       <Tabs.Screen name="DOWNLOADS" component={DownloadsScreen} />
-      <Tabs.Screen name="SETTINGS" component={SettingsScreen} />
+      <Tabs.Screen
+        name="SETTINGS"
+        component={SettingsScreen}
+        options={{...warning}}
+      />
     </Tabs.Navigator>
   );
 };

@@ -1,13 +1,33 @@
 import {createRecordStore} from '@/persistence/records/createRecordStore';
 import {RECORD_MIGRATIONS} from '@/persistence/records/migrations';
 import {removeDiscardedFiles} from '@/persistence/records/removeDiscardedFiles';
-import {showError} from '@/runtime/notices';
+import {salvageRecords} from '@/persistence/records/salvageRecords';
+import {showError, showNotice} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
 import {PAGE_BYTES} from '@/services/database/pageBytes';
+import type {Salvage} from '@/services/database/types';
 import {openFileStore} from '@/services/files/openFileStore';
+import {store} from '@/store';
+import {changeWarnings} from '@/store/warningsSlice';
+import {i18n} from '@/translations/i18n';
+
+let salvaging: Promise<unknown> = Promise.resolve();
+
+export const salvageEnded = () => salvaging;
+
+const salvage: Salvage = async files => {
+  showNotice(i18n.t('account.damage.salvaging'));
+  const work = salvageRecords(files, {
+    nameOfUnknown: () => i18n.t('account.damage.recovered_name'),
+    onProgress: () => records.announceChange(),
+  });
+  salvaging = work.catch(showError);
+  store.dispatch(changeWarnings({damage: await work}));
+};
 
 const database = openDatabase('records.db', RECORD_MIGRATIONS, {
   pragmas: `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -16000;`,
+  salvage,
 });
 
 export const records = createRecordStore(database);

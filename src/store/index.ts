@@ -10,8 +10,15 @@ import {settingsSlice} from '@/store/settingsSlice';
 import {statusSlice} from '@/store/statusSlice';
 import {terrainSlice} from '@/store/terrainSlice';
 import {guidanceSlice, positionSlice, recordingSlice} from '@/store/tripSlices';
+import {warningsSlice} from '@/store/warningsSlice';
 
-const SAVED_SLICES = [layersSlice, mapSlice, settingsSlice, terrainSlice];
+const SAVED_SLICES = [
+  layersSlice,
+  mapSlice,
+  settingsSlice,
+  terrainSlice,
+  warningsSlice,
+];
 
 const reducer = combineSlices(
   backupSlice,
@@ -25,6 +32,7 @@ const reducer = combineSlices(
   settingsSlice,
   statusSlice,
   terrainSlice,
+  warningsSlice,
 );
 
 export type AppState = ReturnType<typeof reducer>;

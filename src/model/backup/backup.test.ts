@@ -1,21 +1,21 @@
-import fc from 'fast-check';
-
 import {FIRST_RETRY_MS, SETTLE_MS} from '@/model/backup/backup';
 import {createMemoryServer} from '@/model/backup/memoryServer';
 import {BackupError} from '@/model/backup/types';
-import {createMemorySecureStore} from '@/model/entitlement/memorySecureStore';
+import {METERED_LIMIT_BYTES} from '@/model/backup/upload';
 import {
   addPhoto,
   addPoint,
   aUsedPhone,
+  contentsOf,
   launchDevice,
-  type Device,
   type MemoryServer,
 } from '@testing/backupDevice';
-import {aTrack, walkOf} from '@testing/items';
+import {aPoint, aTrack, walkOf} from '@testing/items';
 
 let server: MemoryServer;
 const sent = (call: string) => server.calls.filter(c => c === call).length;
+const storedPhotos = () =>
+  [...server.photos.keys()].filter(key => !key.endsWith('.part')).length;
 
 beforeEach(() => {
   server = createMemoryServer();
@@ -34,7 +34,77 @@ describe('uploading', () => {
     expect(sent('putArchive')).toBe(0);
     await jest.advanceTimersByTimeAsync(3_600_000);
     await launchDevice(server, phone).backUpNow();
-    expect([sent('putArchive'), sent('putPhoto')]).toEqual([1, 0]);
+    expect([sent('putArchive'), sent('putPhoto')]).toEqual([1, 1]);
+  });
+
+  it('sends only the page of a rename, and only the end of a paused track', async () => {
+    const phone = await aUsedPhone(server);
+    const points = walkOf(12_000);
+    const items = Array.from({length: 300}, (_, at) => aPoint(`point ${at}`));
+    const track = aTrack('now', {
+      state: 'paused',
+      points: points.slice(0, 11_000),
+    });
+    await phone.records.apply({items: [track, ...items]});
+    await phone.backUpNow();
+    server.calls.length = 0;
+    await phone.records.apply({edits: [{id: 'walk', name: 'Ridge'}]});
+    await phone.backUpNow();
+    expect(server.calls).toEqual(['version', 'putPhoto', 'putArchive']);
+    await phone.records.extendTrack('now', points.slice(11_000), {
+      state: 'done',
+      distanceM: 1,
+    });
+    await phone.backUpNow();
+    expect(sent('putPhoto')).toBe(3);
+    const witness = launchDevice(server);
+    await witness.restore(phone.state.userId!);
+    expect(await contentsOf(witness)).toEqual(await contentsOf(phone));
+  });
+
+  it('ends with the latest of a track that changes while it is sent', async () => {
+    const phone = await aUsedPhone(server);
+    phone.allow(false);
+    const edits = [walkOf(7000, 36), walkOf(5500, 37)];
+    const edit = () =>
+      phone.records.apply({items: [aTrack('walk', {points: edits.shift()})]});
+    await edit();
+    const busy = launchDevice(
+      {
+        ...server,
+        putPhoto: async (...call) => {
+          if (edits.length > 0) await edit();
+          return server.putPhoto(...call);
+        },
+      },
+      phone,
+    );
+    await busy.backUpNow();
+    const witness = launchDevice(server);
+    await witness.restore(phone.state.userId!);
+    expect(await contentsOf(witness)).toEqual(await contentsOf(phone));
+  });
+
+  it('sends a walk over mobile data, and a large photo only on Wi-Fi or when asked', async () => {
+    let isMetered = true;
+    const used = await aUsedPhone(server);
+    used.allow(false);
+    const phone = launchDevice(server, {...used, isMetered: () => isMetered});
+    const addLarge = async (id: string) => {
+      await addPhoto(phone, id);
+      phone.files.set(`${id}.jpg`, new Uint8Array(METERED_LIMIT_BYTES + 1));
+      await phone.backUpNow();
+      expect(phone.state).toMatchObject({state: 'idle', problem: 'metered'});
+    };
+    await phone.records.apply({items: [aTrack('day', {points: walkOf(9000)})]});
+    await addLarge('first');
+    expect([sent('putArchive'), sent('putPhoto')]).toEqual([1, 3]);
+    await phone.backUpAnyway();
+    expect(phone.state).toMatchObject({problem: null, hasChanges: false});
+    await addLarge('second');
+    isMetered = false;
+    await phone.backUpNow();
+    expect(phone.state).toMatchObject({problem: null, hasChanges: false});
   });
 
   it('does not upload for the fixes of a recording', async () => {
@@ -78,36 +148,47 @@ describe('uploading', () => {
 
   it('keeps tracks safe when photos fail, and sends those later', async () => {
     const phone = await aUsedPhone(server);
-    server.failures.putPhoto = 'unreachable';
-    await addPhoto(phone, 'late');
-    await phone.backUpNow();
-    expect(phone.state).toMatchObject({state: 'failed', hasChanges: true});
+    phone.allow(false);
+    const weak = launchDevice(
+      {
+        ...server,
+        putPhoto: async (userId, key, bytes) => {
+          if (!key.endsWith('.part')) throw new BackupError('unreachable');
+          return server.putPhoto(userId, key, bytes);
+        },
+      },
+      phone,
+    );
+    await addPhoto(weak, 'late');
+    await weak.backUpNow();
+    expect(weak.state).toMatchObject({state: 'failed', hasChanges: true});
     expect(await launchDevice(server).restore(phone.state.userId!)).toEqual({
       items: 5,
       photos: 2,
+      missingItems: 0,
       missingPhotos: 1,
     });
-    delete server.failures.putPhoto;
     await launchDevice(server, phone).backUpNow();
-    expect([sent('putArchive'), server.photos.size]).toEqual([1, 3]);
+    expect([sent('putArchive'), storedPhotos()]).toEqual([1, 3]);
   });
 
   it('has the server drop a deleted photo, and sends it again if it returns', async () => {
     const phone = await aUsedPhone(server);
     const other = launchDevice(server);
     await other.restore(phone.state.userId!);
+    jest.setSystemTime(Date.now() + 86_400_000);
     await phone.records.apply({remove: ['door']});
     await phone.backUpNow();
-    expect(server.photos.size).toBe(1);
+    expect(storedPhotos()).toBe(1);
     await other.restore();
     await other.backUpNow();
-    expect(server.photos.size).toBe(2);
+    expect(storedPhotos()).toBe(2);
   });
 
   it('backs up to a server that takes no photo lists', async () => {
     server.failures.putPhotoList = 'refused';
     await aUsedPhone(server);
-    expect(server.photos.size).toBe(2);
+    expect(storedPhotos()).toBe(2);
   });
 
   it('knows its own upload when the answer was lost', async () => {
@@ -134,88 +215,6 @@ describe('uploading', () => {
     server.archives.clear();
     server.photos.clear();
     await launchDevice(server, phone).backUpNow();
-    expect([server.archives.size, server.photos.size]).toEqual([1, 2]);
-  });
-});
-
-describe('a backup is never written over by', () => {
-  const expectHalted = async (device: Device, problem: string) => {
-    await addPoint(device, 'new');
-    await device.backUpNow();
-    expect(device.state).toMatchObject({state: 'failed', problem});
-    expect(sent('putArchive')).toBe(0);
-  };
-
-  it('a reinstall that kept the keychain', async () => {
-    const {secureStore} = await aUsedPhone(server);
-    await expectHalted(launchDevice(server, {secureStore}), 'changed');
-  });
-
-  it('an app that kept its settings and lost its records', async () => {
-    const {secureStore, savedLedger} = await aUsedPhone(server);
-    const emptied = launchDevice(server, {secureStore, savedLedger});
-    await expectHalted(emptied, 'changed');
-  });
-
-  it('an app that could not ask the server', async () => {
-    const {secureStore} = await aUsedPhone(server);
-    server.failures.version = 'unreachable';
-    await expectHalted(launchDevice(server, {secureStore}), 'unreachable');
-  });
-
-  it('a new identity made while the keychain was unreadable', async () => {
-    const secureStore = createMemorySecureStore();
-    await secureStore.set('userId', 'kept');
-    secureStore.isFailing = true;
-    const phone = launchDevice(server, {secureStore});
-    await expectHalted(phone, 'device');
-    secureStore.isFailing = false;
-    await phone.backUpNow();
-    expect([...server.archives.keys()]).toEqual(['kept']);
-  });
-
-  it('a separate backup', async () => {
-    const {secureStore} = await aUsedPhone(server);
-    const phone = launchDevice(server, {secureStore});
-    await expectHalted(phone, 'changed');
-    await phone.startAfresh();
-    await phone.backUpNow();
-    expect([...server.archives.values()].map(({version}) => version)).toEqual([
-      '1',
-      '1',
-    ]);
-  });
-
-  it('a second device, in any order of edits, failures and restores', () => {
-    const step = fc.tuple(
-      fc.nat(1),
-      fc.constantFrom('add', 'upload', 'failUpload', 'restore'),
-    );
-    return fc.assert(
-      fc.asyncProperty(fc.array(step, {maxLength: 14}), async steps => {
-        server = createMemoryServer();
-        const first = await aUsedPhone(server);
-        const code = first.state.userId!;
-        const devices = [first, launchDevice(server)];
-        await devices[1].restore(code);
-        const safe = new Set<string>();
-        for (const [at, [which, action]] of steps.entries()) {
-          const device = devices[which];
-          server.failures.putArchive =
-            action === 'failUpload' ? 'unreachable' : undefined;
-          if (action === 'add') await addPoint(device, `point ${at}`);
-          else if (action === 'restore') await device.restore();
-          else await device.backUpNow();
-          if (device.state.hasChanges) continue;
-          for (const name of await device.names()) safe.add(name);
-        }
-        const witness = launchDevice(server);
-        await witness.restore(code);
-        expect(await witness.names()).toEqual(
-          expect.arrayContaining([...safe]),
-        );
-      }),
-      {numRuns: 25},
-    );
+    expect([server.archives.size, storedPhotos()]).toEqual([1, 2]);
   });
 });

@@ -10,12 +10,12 @@ const PATIENCE_MS = 30_000;
 const SLOWEST_BYTES_PER_MS = 5;
 const LONGEST_WAIT_S = 60;
 
-/** Whoever reads the address can read the backup, as it holds the user's id. */
+/** Whoever reads the address can write over the backup, as it holds the user's id. */
 const PRIVATE_ADDRESS =
   /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 
 type Call = {
-  method: 'HEAD' | 'GET' | 'PUT';
+  method: 'HEAD' | 'GET' | 'PUT' | 'DELETE';
   path: string;
   body?: Uint8Array;
   headers?: Record<string, string>;
@@ -35,8 +35,8 @@ const exchange = async (address: string, call: Call): Promise<Answer> => {
   try {
     const response = await fetch(address.replace(/\/+$/, '') + call.path, {
       method: call.method,
-      headers: call.body && {
-        'content-type': 'application/octet-stream',
+      headers: {
+        ...(call.body && {'content-type': 'application/octet-stream'}),
         ...call.headers,
       },
       body: call.body as Uint8Array<ArrayBuffer> | undefined,
@@ -62,6 +62,7 @@ const exchange = async (address: string, call: Call): Promise<Answer> => {
 };
 
 const problemOf = ({status, bytes}: Answer): Problem => {
+  if (status === 507) return 'server_full';
   if (status >= 500 || status === 408 || status === 429) return 'unreachable';
   if (status === 412) return 'changed';
   if (status !== 413) return 'refused';
@@ -120,11 +121,20 @@ export const createHttpServer = (address: string): BackupServer => {
         accepted(await ask({method: 'PUT', path, body, headers, signal})),
       );
     },
+    erase: async (userId, seen, signal) => {
+      const headers = {'if-match': seen};
+      const path = backup(userId);
+      accepted(await ask({method: 'DELETE', path, headers, signal}));
+    },
     putPhotoList: async (userId, version, remoteKeys, signal) => {
       const path = `${backup(userId)}/photos`;
       const body = new TextEncoder().encode(JSON.stringify(remoteKeys));
       const headers = {'if-match': version};
       accepted(await ask({method: 'PUT', path, body, headers, signal}));
+    },
+    hasPhoto: async (userId, remoteKey, signal) => {
+      const path = photo(userId, remoteKey);
+      return (await read({method: 'HEAD', path, signal})) !== undefined;
     },
     getPhoto: async (userId, remoteKey, signal) => {
       const path = photo(userId, remoteKey);

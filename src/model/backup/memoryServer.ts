@@ -21,6 +21,14 @@ export const createMemoryServer = () => {
     return work();
   };
   const versionOf = (userId: string) => archives.get(userId)?.version ?? null;
+  const keepOnly = (userId: string, keys: string[]) => {
+    const named = new Set(keys.map(key => `${userId}/${key}`));
+    for (const path of photos.keys()) {
+      if (path.startsWith(`${userId}/`) && !named.has(path)) {
+        photos.delete(path);
+      }
+    }
+  };
 
   const server: BackupServer = {
     version: userId => answer('version', () => versionOf(userId)),
@@ -32,17 +40,22 @@ export const createMemoryServer = () => {
         archives.set(userId, {bytes: bytes.slice(), version});
         return version;
       }),
+    erase: (userId, seen) =>
+      answer('erase', () => {
+        if ((versionOf(userId) ?? seen) !== seen) {
+          throw new BackupError('changed');
+        }
+        archives.delete(userId);
+        keepOnly(userId, []);
+      }),
     // It keeps one generation, and so only that one's photos.
     putPhotoList: (userId, version, keys) =>
       answer('putPhotoList', () => {
         if (version !== versionOf(userId)) throw new BackupError('changed');
-        const named = new Set(keys.map(key => `${userId}/${key}`));
-        for (const path of photos.keys()) {
-          if (path.startsWith(`${userId}/`) && !named.has(path)) {
-            photos.delete(path);
-          }
-        }
+        keepOnly(userId, keys);
       }),
+    hasPhoto: (userId, key) =>
+      answer('hasPhoto', () => photos.has(`${userId}/${key}`)),
     getPhoto: (userId, key) =>
       answer('getPhoto', () => photos.get(`${userId}/${key}`)),
     putPhoto: (userId, key, bytes) =>

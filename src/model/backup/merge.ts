@@ -1,93 +1,104 @@
-import {createPacer, type Job} from '@/model/async/pacer';
-import type {Archive} from '@/model/backup/archive';
-import {linesOf} from '@/model/backup/archiveLines';
-import type {BackupPorts} from '@/model/backup/types';
-import type {Item} from '@/model/records/types';
-import type {Palette} from '@/model/relief/types';
+import isEqual from 'fast-deep-equal';
 
-type Ports = Pick<BackupPorts, 'records' | 'newId' | 'nameCopy'>;
-type Pace = ReturnType<typeof createPacer>;
+import {hollowOut, type ItemEntry} from '@/model/backup/entries';
+import type {ItemEdit} from '@/model/records/RecordStore';
+import type {Item, Track, TrackPoint} from '@/model/records/types';
 
-/** Without the fields that say where it is filed. */
-const contentOf = (item: Item) => {
-  const {id, name, folderId, sort, isVisible, createdAt, ...content} = item;
-  return content as Item;
+/** Whose version stands: the device's, the backup's, or both, as two records. */
+export type Side = 'ours' | 'theirs' | 'both';
+
+/** With no base, there is no telling which side changed. */
+export const sideThatChanged = <Whole>(
+  ours: Whole,
+  theirs: Whole,
+  base: Whole | undefined,
+  aspect: (whole: Whole) => unknown = whole => whole,
+): Side => {
+  const isSame = (a: Whole, b: Whole) => isEqual(aspect(a), aspect(b));
+  if (isSame(ours, theirs) || (base && isSame(base, theirs))) return 'ours';
+  return base && isSame(base, ours) ? 'theirs' : 'both';
 };
 
-const haveSameContent = async (a: Item, b: Item, pace: Pace) => {
-  const [ours, theirs] = [a, b].map(item => [...linesOf(contentOf(item))]);
-  if (ours.length !== theirs.length) return false;
-  for (const [at, line] of ours.entries()) {
-    if (JSON.stringify(line) !== JSON.stringify(theirs[at])) return false;
-    await pace();
+const WORDS = ['name', 'note'] as const;
+/** Not worth a second item: where both sides changed these, the device's stand. */
+const FILING = ['folderId', 'sort', 'isVisible', 'style'] as const;
+
+type Labels = Omit<ItemEdit, 'id'>;
+
+export const labelsOf = (item: Item): Labels =>
+  Object.fromEntries(
+    [...WORDS, ...FILING].map(field => [field, (item as Track)[field]]),
+  );
+
+/** All but its labels, so that a field added to items needs no mention here. */
+const contentOf = ({item, ...vertices}: ItemEntry) => {
+  const content: Record<string, unknown> = {...item, ...vertices};
+  for (const field of [...WORDS, ...FILING, 'createdAt', 'state']) {
+    delete content[field];
   }
-  return true;
+  return content;
 };
 
-const coloursOf = ({stops, isBanded}: Palette) =>
-  JSON.stringify([stops, isBanded]);
-
-/** A track that was still being recorded must not start to record again. */
-const closed = (item: Item): Item =>
-  item.kind === 'track' ? {...item, state: 'done'} : item;
-
-/**
- * What to add so that the device holds all that the archive does. Nothing on
- * the device is replaced: where the two differ, the archive's comes as a copy.
- */
-export const planMerge = async (archive: Archive, ports: Ports, job?: Job) => {
-  const {records, newId, nameCopy} = ports;
-  const pace = createPacer(job);
-  const summaries = await records.list();
-  const heldPalettes = await records.palettes();
-  const heldPhotos = await records.photos();
-  const nameById = new Map(summaries.map(({id, name}) => [id, name]));
-  const idsByName = new Map<string, string[]>();
-  for (const {id, name} of summaries) {
-    if (!idsByName.has(name)) idsByName.set(name, []);
-    idsByName.get(name)?.push(id);
-  }
-
-  const isHeld = async (item: Item) => {
-    // The device has the rest of a track that was archived in mid-walk.
-    if (item.kind === 'track' && item.state !== 'done') return true;
-    if (item.kind === 'folder') return true;
-    const candidates = [
-      ...(nameById.get(item.id) === item.name ? [item.id] : []),
-      ...(idsByName.get(nameCopy(item.name)) ?? []),
-    ];
-    for (const id of candidates) {
-      const held = await records.get(id);
-      if (held && (await haveSameContent(held, item, pace))) return true;
-    }
-    return false;
-  };
-
-  const copyOf = <Entry extends Item | Palette>(entry: Entry): Entry => ({
-    ...entry,
-    id: newId(),
-    name: nameCopy(entry.name),
-  });
-
-  const items: Item[] = [];
-  for (const item of archive.items) {
-    if (!nameById.has(item.id)) items.push(closed(item));
-    else if (!(await isHeld(item))) items.push(copyOf(item));
-    await pace();
-  }
-
-  const heldColours = new Set(heldPalettes.map(coloursOf));
-  const palettes = archive.palettes.flatMap(palette => {
-    if (!heldPalettes.some(({id}) => id === palette.id)) return [palette];
-    return heldColours.has(coloursOf(palette)) ? [] : [copyOf(palette)];
-  });
-
-  const photoIds = new Set(heldPhotos.map(photo => photo.id));
+/** Merges field by field, so that a rename here and a move there make one item. */
+export const compareItems = (
+  ours: ItemEntry,
+  theirs: ItemEntry,
+  base: ItemEntry | undefined,
+) => {
+  const sideOf = (field: keyof Labels) =>
+    sideThatChanged(ours, theirs, base, ({item}) => (item as Track)[field]);
+  const theirLabels = labelsOf(theirs.item);
+  const taken: Labels = Object.fromEntries(
+    [...WORDS, ...FILING]
+      .filter(field => sideOf(field) === 'theirs')
+      .map(field => [field, theirLabels[field]]),
+  );
   return {
-    items,
-    palettes,
-    photos: archive.photos.filter(photo => !photoIds.has(photo.id)),
-    heldPaths: new Set(heldPhotos.map(photo => photo.path)),
-    isDeviceEmpty: summaries.length + heldPalettes.length === 0,
+    taken,
+    doWordsClash: WORDS.some(field => sideOf(field) === 'both'),
+    content: sideThatChanged(ours, theirs, base, contentOf),
   };
+};
+
+const SLICE_VERTICES = 1000;
+
+type Pace = () => Promise<void>;
+
+/** Whether `whole` has all of `part`'s vertices, in order. */
+const includes = async (whole: unknown[], part: unknown[], pace: Pace) => {
+  let found = 0;
+  for (let at = 0; at < whole.length && found < part.length; at++) {
+    if (isEqual(whole[at], part[found])) found++;
+    if (at % SLICE_VERTICES === 0) await pace();
+  }
+  return found === part.length;
+};
+
+/** A salvage starts a new segment after each stretch that it lost. */
+const withoutSegments = (points: unknown[]) =>
+  (points as TrackPoint[]).map(({lat, lon, ele, time}) => [
+    lat,
+    lon,
+    ele,
+    time,
+  ]);
+
+/** For content that both sides may have changed. Of two takes of one walk, the fuller stands. */
+export const compareContent = async (
+  ours: Item,
+  theirs: Item,
+  pace: Pace,
+): Promise<Side> => {
+  const [ourEntry, ourVertices] = hollowOut(ours);
+  const [theirEntry, theirVertices] = hollowOut(theirs);
+  if (ourVertices.length === theirVertices.length) {
+    const isSame =
+      isEqual(contentOf(ourEntry), contentOf(theirEntry)) &&
+      (await includes(ourVertices, theirVertices, pace));
+    return isSame ? 'ours' : 'both';
+  }
+  if (ours.kind !== 'track' || theirs.kind !== 'track') return 'both';
+  const [a, b] = [ourVertices, theirVertices].map(withoutSegments);
+  if (await includes(a, b, pace)) return 'ours';
+  return (await includes(b, a, pace)) ? 'theirs' : 'both';
 };

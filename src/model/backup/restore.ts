@@ -1,78 +1,172 @@
 import type {Job} from '@/model/async/pacer';
 import {partOf} from '@/model/async/partOf';
-import {unpackArchive} from '@/model/backup/archive';
-import {freshLedger, type LedgerBook} from '@/model/backup/ledger';
-import {planMerge} from '@/model/backup/merge';
-import {BackupError, type BackupPorts} from '@/model/backup/types';
-import type {Photo} from '@/model/records/types';
+import {freshLedger, type Account} from '@/model/backup/account';
+import type {Restoration} from '@/model/backup/BackupStore';
+import {draftChanges} from '@/model/backup/draft';
+import {mayHavePlainBackup} from '@/model/backup/identity';
+import {readPlainHeader, readPlainRecords} from '@/model/backup/plainArchive';
+import {openRemote, type Remote} from '@/model/backup/remote';
+import {sealedSource, type Source} from '@/model/backup/sources';
+import {stageRecords, type BaseOf} from '@/model/backup/stageRecords';
+import {BackupError, type BackupPorts, type Ledger} from '@/model/backup/types';
 
 export type Restored = {
   items: number;
   photos: number;
-  /** Named by the archive, but they never reached the server. */
+  /** Listed by the archive, but the server does not have them whole. */
+  missingItems: number;
   missingPhotos: number;
 };
 
-const staysInsideStore = (path: string) =>
-  path.split(/[/\\]/).every(name => !/^(\.|%2e)*$/i.test(name));
+type Plan = {
+  source: Source;
+  firstLaunchAt?: number;
+  /** `known` is this install's ledger, if it is for this backup. */
+  relate(known: Ledger | undefined): {
+    baseOf: BaseOf;
+    adopt(takenIds: Set<string>): Restoration['adoption'];
+  };
+};
 
-/** Adds a backup to the device, all or nothing, and takes on its identity. */
+const STAGING_SHARE = 0.95;
+
+export const discardStaged = async (ports: BackupPorts, before?: number) => {
+  for (const path of await ports.store.discardStaged(before)) {
+    await ports.photoFiles.remove(path);
+  }
+};
+
+const planSealed = async (remote: Remote, job: Job) => {
+  const download = await remote.getArchive(job.signal);
+  if (!download) return undefined;
+  const {archive, version} = download;
+  const {stamp, sequence, pages, savedAt, firstLaunchAt} = archive;
+  const {source, texts} = sealedSource(remote, archive);
+  const relate: Plan['relate'] = known => {
+    // A server that was put back to an earlier day must not undo later edits.
+    const follows =
+      !!known?.version && (stamp === known.stamp || sequence > known.sequence);
+    const ledger = {
+      ...freshLedger(remote.address),
+      ...{version, stamp, sequence, pages, lastBackupAt: savedAt},
+      plainVersion: known?.plainVersion ?? null,
+    };
+    return {
+      baseOf: base => (follows ? base : undefined),
+      adopt: takenIds => ({
+        ledger,
+        entries: texts.map(text => ({...text, isTaken: takenIds.has(text.id)})),
+        keepsSentPhotos: follows,
+      }),
+    };
+  };
+  return {source, firstLaunchAt, relate};
+};
+
+/** The first release's backup, which the next upload replaces and then erases. */
+const planPlain = async ({server}: BackupPorts, remote: Remote, job: Job) => {
+  const {code, address} = remote;
+  if (!mayHavePlainBackup(code)) return undefined;
+  const download = await server.getArchive(code, job.signal);
+  if (!download) return undefined;
+  const {bytes, version: plainVersion} = download;
+  const {stamp, savedAt, firstLaunchAt} = await readPlainHeader(bytes, {
+    signal: job.signal,
+  });
+  const source: Source = {
+    stamp,
+    read: readPlainRecords(bytes),
+    photo: (id, signal) => server.getPhoto(code, id, signal),
+  };
+  const relate: Plan['relate'] = known => {
+    const ledger = {
+      ...freshLedger(address),
+      plainVersion,
+      lastBackupAt: savedAt,
+    };
+    return {
+      // All that differs from an archive which this install wrote is newer.
+      baseOf: (_, theirs) =>
+        known?.plainVersion === plainVersion ? theirs : undefined,
+      adopt: () =>
+        known?.version
+          ? undefined
+          : {ledger, entries: [], keepsSentPhotos: false},
+    };
+  };
+  return {source, firstLaunchAt, relate, plainVersion};
+};
+
+const merge = async (
+  ports: BackupPorts,
+  account: Account,
+  remote: Remote,
+  {source, firstLaunchAt, relate}: Plan,
+  job: Job,
+): Promise<Restored> => {
+  const {store} = ports;
+  // What was fetched stays staged, so an edit made meanwhile costs little.
+  for (;;) {
+    const {ledger} = await account.open();
+    const {baseOf, adopt} = relate(
+      ledger.address === remote.address ? ledger : undefined,
+    );
+    await store.noteNewVertices();
+    await draftChanges(ports, job.signal);
+    const staging = partOf(job, 0, STAGING_SHARE);
+    const found = await stageRecords(ports, source, baseOf, staging);
+    const {change, stagedItemIds, missingItems, missingPhotos} = found;
+    const restoration = {
+      change,
+      stagedItemIds,
+      adoption: adopt(found.takenIds),
+    };
+    if (!(await store.commit(restoration, partOf(job, STAGING_SHARE, 1)))) {
+      continue;
+    }
+    await account.takeCode(remote.code);
+    if (firstLaunchAt !== undefined) {
+      await ports.trial.recallFirstLaunch(firstLaunchAt);
+    }
+    const items = found.folderOf.size + change.palettes.length;
+    return {items, photos: change.photos.length, missingItems, missingPhotos};
+  }
+};
+
+/** Adds a backup to the device, all or nothing, and takes on its code. */
 export const restore = async (
   ports: BackupPorts,
-  book: LedgerBook,
-  userId: string,
+  account: Account,
+  code: string,
   job: Job = {},
 ): Promise<Restored> => {
-  const {server, records, photoFiles} = ports;
-  const {signal} = job;
-  const download = await server.getArchive(userId, signal);
-  if (!download) throw new BackupError('not_found');
-  const archive = await unpackArchive(download.bytes, partOf(job, 0, 0.2));
-  if (!archive.photos.every(photo => staysInsideStore(photo.path))) {
-    throw new BackupError('damaged');
-  }
+  const remote = await openRemote(ports, code);
+  // Both exist in mid-move, or if a device on the first release still uploads.
+  const sealed = await planSealed(remote, job);
+  const plain = await planPlain(ports, remote, job);
+  const plans = [sealed, plain].filter(plan => plan !== undefined);
+  if (plans.length === 0) throw new BackupError('not_found');
 
-  const revisionBefore = await records.revision();
-  const plan = await planMerge(archive, ports, {signal});
-  const photos: Photo[] = [];
-  const fetched: Photo[] = [];
+  const total = {items: 0, photos: 0, missingItems: 0, missingPhotos: 0};
   try {
-    for (const [done, photo] of plan.photos.entries()) {
-      job.onProgress?.(0.2 + (0.6 * done) / plan.photos.length);
-      if (!plan.heldPaths.has(photo.path)) {
-        const bytes = await server.getPhoto(userId, photo.id, signal);
-        if (!bytes) continue;
-        await photoFiles.write(photo.path, bytes);
-        plan.heldPaths.add(photo.path);
-        fetched.push(photo);
-      }
-      photos.push(photo);
+    for (const [at, plan] of plans.entries()) {
+      const share = partOf(job, at / plans.length, (at + 1) / plans.length);
+      const restored = await merge(ports, account, remote, plan, share);
+      total.items += restored.items;
+      total.photos += restored.photos;
+      total.missingItems += restored.missingItems;
+      // The second backup may hold the photos that the first did not.
+      total.missingPhotos = Math.max(
+        restored.missingPhotos,
+        total.missingPhotos - restored.photos,
+      );
     }
-    const {items, palettes} = plan;
-    await records.apply({items, palettes, photos}, partOf(job, 0.8, 1));
   } catch (error) {
-    for (const {path} of fetched) await photoFiles.remove(path);
+    const canResume = (error as BackupError).problem === 'unreachable';
+    if (!canResume) await discardStaged(ports);
     throw error;
   }
-
-  const known = await book.read();
-  const sent = new Set(known.userId === userId ? known.sentPhotoIds : []);
-  for (const {id} of fetched) sent.add(id);
-  await book.write({
-    ...freshLedger(userId),
-    version: download.version,
-    // A device with data of its own is left one revision ahead, and uploads.
-    revision: revisionBefore + (plan.isDeviceEmpty ? 1 : 0),
-    // A server put back to an earlier day has lost the photos sent since.
-    sentPhotoIds: archive.photos.map(({id}) => id).filter(id => sent.has(id)),
-    lastBackupAt: archive.savedAt,
-  });
-  if (archive.firstLaunchAt !== undefined) {
-    await ports.trial.recallFirstLaunch(archive.firstLaunchAt);
-  }
-  return {
-    items: plan.items.length + plan.palettes.length,
-    photos: photos.length,
-    missingPhotos: plan.photos.length - photos.length,
-  };
+  if (plain) await ports.store.changeLedger({plainVersion: plain.plainVersion});
+  await discardStaged(ports);
+  return total;
 };

@@ -1,108 +1,95 @@
-import {packArchive, unpackArchive} from '@/model/backup/archive';
-import {freshLedger, type LedgerBook} from '@/model/backup/ledger';
-import {BackupError, type BackupPorts} from '@/model/backup/types';
+import {freshLedger, type Account} from '@/model/backup/account';
+import {draftChanges} from '@/model/backup/draft';
+import {mayHavePlainBackup} from '@/model/backup/identity';
+import {publish} from '@/model/backup/publish';
+import {sendParts, sendPhotos, type Upload} from '@/model/backup/sendFiles';
+import {BackupError, type BackupPorts, type Ledger} from '@/model/backup/types';
 
-const REMEMBERED_STAMPS = 20;
+/** A day's walk goes over mobile data, and an import or a phone's photo waits. */
+export const METERED_LIMIT_BYTES = 2_000_000;
 
-export const createUploader = (ports: BackupPorts, book: LedgerBook) => {
-  const {server, records, photoFiles} = ports;
+export const createUploader = (ports: BackupPorts, account: Account) => {
+  const {server, store} = ports;
   const oversizedPhotoIds = new Set<string>();
 
-  const unsentPhotos = async () => {
-    const sent = new Set((await book.read()).sentPhotoIds);
-    return (await records.photos()).filter(photo => !sent.has(photo.id));
+  const hasChanges = async () => {
+    const ledger = await store.ledger();
+    return (
+      Boolean(ledger?.isOutOfStep || ledger?.plainVersion) || store.hasChanges()
+    );
   };
 
-  const hasNewRecords = async () =>
-    (await book.read()).revision !== (await records.revision());
-
-  const hasChanges = async () =>
-    (await hasNewRecords()) || (await unsentPhotos()).length > 0;
-
-  /** Throws unless this install may write over what the server holds. */
-  const learnWhatServerHolds = async (signal: AbortSignal) => {
-    const {userId, version, unansweredStamps} = await book.read();
-    const held = await server.version(userId, signal);
-    if (held === version) return;
-    if (held === null) return void (await book.write(freshLedger(userId)));
-    // Another device wrote it, having first restored all that this one sent.
-    if (version !== null && !(await hasNewRecords())) return;
-
-    if (unansweredStamps.length > 0) {
-      const download = await server.getArchive(userId, signal);
-      if (!download) throw new BackupError('unreachable');
-      const {stamp} = await unpackArchive(download.bytes, {signal});
-      await book.change({
-        unansweredStamps: [],
-        ...(unansweredStamps.includes(stamp) && {version: download.version}),
-      });
-      if (unansweredStamps.includes(stamp)) return;
+  const beforeFirstArchive = async ({remote, signal}: Upload, was: Ledger) => {
+    let ledger = was;
+    if (ledger.version !== null) {
+      // The server has lost the backup.
+      ledger = {...freshLedger(was.address), plainVersion: was.plainVersion};
+      await store.requireLedger();
+      await store.startLedger(ledger);
     }
+    if (!mayHavePlainBackup(remote.code)) return ledger;
+    const plainVersion = await server.version(remote.code, signal);
+    if (plainVersion !== null && plainVersion !== ledger.plainVersion) {
+      throw new BackupError('changed');
+    }
+    return store.changeLedger({plainVersion});
+  };
+
+  /** The ledger to write under; none if the server is ahead and there is nothing to add. */
+  const learnWhatServerHolds = async (upload: Upload, ledger: Ledger) => {
+    const {remote, signal} = upload;
+    const held = await remote.version(signal);
+    if (held === null) return beforeFirstArchive(upload, ledger);
+    if (held === ledger.version) return ledger;
+
+    const download = await remote.getArchive(signal);
+    if (!download) throw new BackupError('unreachable');
+    const {archive, version} = download;
+    if (ledger.unansweredStamps.includes(archive.stamp)) {
+      const {stamp, sequence} = archive;
+      return store.changeLedger({version, stamp, sequence, isOutOfStep: true});
+    }
+    // Another device wrote it, having first restored all that this one sent.
+    const isLater =
+      ledger.version !== null && archive.sequence > ledger.sequence;
+    if (isLater && !(await hasChanges())) return undefined;
     throw new BackupError('changed');
   };
 
-  const sendArchive = async (signal: AbortSignal) => {
-    const {userId, version, unansweredStamps, sentPhotoIds} = await book.read();
-    const revision = await records.revision();
-    const stamp = ports.newId();
-    const items = await records.getTrees(undefined, {signal});
-    const ids = new Set(items.map(item => item.id));
-    const archive = {
-      stamp,
-      savedAt: Date.now(),
-      firstLaunchAt: ports.trial.firstLaunchAt(),
-      items,
-      // A point added since the items were read comes in the next archive.
-      photos: (await records.photos()).filter(photo => ids.has(photo.pointId)),
-      palettes: await records.palettes(),
-    };
-    const bytes = await packArchive(archive, {signal});
-    await book.change({
-      unansweredStamps: [...unansweredStamps, stamp].slice(-REMEMBERED_STAMPS),
-    });
-    const stored = await server.putArchive(userId, bytes, version, signal);
-    const named = new Set(archive.photos.map(photo => photo.id));
-    await book.change({
-      version: stored,
-      revision,
-      unansweredStamps: [],
-      sentPhotoIds: sentPhotoIds.filter(id => named.has(id)),
-    });
-    // Without the list, the server only keeps deleted photos for longer.
-    await server
-      .putPhotoList(userId, stored, [...named], signal)
-      .catch(() => {});
-  };
-
-  const sendPhotos = async (signal: AbortSignal) => {
-    for (const {id, path} of await unsentPhotos()) {
-      if (oversizedPhotoIds.has(id)) continue;
-      const {userId, sentPhotoIds} = await book.read();
-      const bytes = await photoFiles.read(path);
-      try {
-        // The server refuses an empty file, which would hold up those after it.
-        if (bytes?.length) await server.putPhoto(userId, id, bytes, signal);
-        await book.change({sentPhotoIds: [...sentPhotoIds, id]});
-      } catch (error) {
-        if ((error as BackupError).problem !== 'too_large') throw error;
-        oversizedPhotoIds.add(id);
-      }
-    }
-    if ((await unsentPhotos()).some(({id}) => oversizedPhotoIds.has(id))) {
-      throw new BackupError('too_large');
-    }
+  const erasePlainBackup = async ({remote, signal}: Upload) => {
+    const {plainVersion} = await store.requireLedger();
+    if (plainVersion === null) return;
+    await server.erase(remote.code, plainVersion, signal);
+    await store.changeLedger({plainVersion: null});
   };
 
   return {
     hasChanges,
-    /** The archive goes first: on a weak signal, tracks matter most. */
-    upload: async (signal: AbortSignal) => {
+    /** Photos go last: on a weak signal, tracks matter most. */
+    upload: async (signal: AbortSignal, mustSpareData: () => boolean) => {
+      const {remote, ledger: known} = await account.open();
+      let sentBytes = 0;
+      const checkRoomFor = (bytes: number) => {
+        if (sentBytes + bytes > METERED_LIMIT_BYTES && mustSpareData()) {
+          throw new BackupError('metered');
+        }
+      };
+      const spend = (bytes: number) => {
+        checkRoomFor(bytes);
+        sentBytes += bytes;
+      };
+      const upload = {ports, remote, signal, checkRoomFor, spend};
+
       if (await hasChanges()) ports.onState({state: 'uploading'});
-      await learnWhatServerHolds(signal);
-      if (!(await hasChanges())) return;
-      if (await hasNewRecords()) await sendArchive(signal);
-      await sendPhotos(signal);
-      await book.change({lastBackupAt: Date.now()});
+      await store.noteNewVertices();
+      await draftChanges(ports, signal);
+      const ledger = await learnWhatServerHolds(upload, known);
+      if (!ledger || !(await hasChanges())) return;
+      await sendParts(upload);
+      await publish(upload, ledger);
+      await sendPhotos(upload, oversizedPhotoIds);
+      await erasePlainBackup(upload);
+      await store.changeLedger({lastBackupAt: Date.now()});
     },
   };
 };

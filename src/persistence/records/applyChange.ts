@@ -14,6 +14,9 @@ import type {Database, Sql} from '@/services/database/types';
 /** The share of the work that is done before the transaction opens. */
 const PREPARING_SHARE = 0.9;
 
+/** More work for the same transaction. */
+export type Around = Record<'before' | 'after', (sql: Sql) => Promise<void>>;
+
 export const countChange = (sql: Sql) =>
   sql.run('UPDATE revision SET count = count + 1');
 
@@ -78,6 +81,7 @@ export const applyChange = async (
   database: Database,
   change: RecordChange,
   job?: Job,
+  around?: Around,
 ) => {
   const {items = [], edits = [], photos = [], palettes = []} = change;
   const {remove: removed = []} = change;
@@ -94,6 +98,7 @@ export const applyChange = async (
   const checkCancelled = async () => throwIfCancelled(job?.signal);
 
   await database.transaction(async sql => {
+    await around?.before(sql);
     await refuseIfAny(
       sql,
       `SELECT 1 FROM items WHERE ${IS_OPEN} AND id IN ${LIST}`,
@@ -132,6 +137,7 @@ export const applyChange = async (
         body: JSON.stringify(palette),
       })),
     );
+    await around?.after(sql);
     await countChange(sql);
     await checkCancelled();
   });

@@ -1,10 +1,12 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {createPacer} from '@/model/async/pacer';
-import type {RecordStore} from '@/model/records/RecordStore';
+import {createPacer, type Job} from '@/model/async/pacer';
+import type {RecordChange, RecordStore} from '@/model/records/RecordStore';
 import type {Photo} from '@/model/records/types';
-import {applyChange} from '@/persistence/records/applyChange';
+import {applyChange, type Around} from '@/persistence/records/applyChange';
+import {createBackupStore} from '@/persistence/records/backup/createBackupStore';
 import {extendTrack} from '@/persistence/records/extendTrack';
+import {pastDamage} from '@/persistence/records/findDamage';
 import {
   listItems,
   readEach,
@@ -17,16 +19,29 @@ import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
 import type {Database} from '@/services/database/types';
 
 /** The database is opened with `RECORD_MIGRATIONS`. */
-export const createRecordStore = (database: Database): RecordStore => {
+export const createRecordStore = (database: Database) => {
   const events = createNanoEvents<{change: () => void}>();
   let changesUnderWay = 0;
 
-  return {
-    list: query => listItems(database, query),
-    get: async id => (await readItems(database, [id], createPacer()))[0],
-    getTrees: (ids, job) => readTrees(database, ids, job),
+  const read = <Result>(work: () => Promise<Result>) =>
+    pastDamage(database, work);
+  const announceChange = () => events.emit('change');
+
+  const apply = async (change: RecordChange, job?: Job, around?: Around) => {
+    changesUnderWay++;
+    await applyChange(database, change, job, around).finally(
+      () => changesUnderWay--,
+    );
+    announceChange();
+  };
+
+  const records: RecordStore = {
+    list: query => read(() => listItems(database, query)),
+    get: async id =>
+      (await read(() => readItems(database, [id], createPacer())))[0],
+    getTrees: (ids, job) => read(() => readTrees(database, ids, job)),
     readEach: (ids, take) => readEach(database, ids, take),
-    outlines: (...view) => readOutlines(database, ...view),
+    outlines: (...view) => read(() => readOutlines(database, ...view)),
     countInside: async folderId => {
       const [{count}] = await database.all<{count: number}>(
         `${withTree('folderId = ?')}
@@ -43,24 +58,26 @@ export const createRecordStore = (database: Database): RecordStore => {
       );
       return rows.map(withoutNulls<Photo>);
     },
-    palettes: async () => {
-      const rows = await database.all<{body: string}>(
-        'SELECT body FROM palettes ORDER BY rowid',
-      );
-      return rows.map(row => JSON.parse(row.body));
-    },
-    apply: async (change, job) => {
-      changesUnderWay++;
-      await applyChange(database, change, job).finally(() => changesUnderWay--);
-      events.emit('change');
-    },
+    palettes: () =>
+      read(async () => {
+        const rows = await database.all<{body: string}>(
+          'SELECT body FROM palettes ORDER BY rowid',
+        );
+        return rows.map(row => JSON.parse(row.body));
+      }),
+    apply,
     isChanging: () => changesUnderWay > 0,
     extendTrack: async (id, points, progress) => {
       if (await extendTrack(database, id, points, progress)) {
-        events.emit('change');
+        announceChange();
       }
     },
     revision: () => readRevision(database),
     onChange: listener => events.on('change', listener),
+  };
+  return {
+    ...records,
+    announceChange,
+    forBackup: createBackupStore(database, apply),
   };
 };

@@ -6,6 +6,7 @@ import {piecesOf} from '@/model/records/outlines';
 import type {TrackProgress} from '@/model/records/RecordStore';
 import type {Track, TrackPoint} from '@/model/records/types';
 import {countChange} from '@/persistence/records/applyChange';
+import {pastDamage} from '@/persistence/records/findDamage';
 import {
   CHUNK_VERTICES,
   chunkBody,
@@ -76,7 +77,9 @@ const append = async (
 /** If the app dies in here, the track is still open and has every point. */
 const finish = async (database: Database, id: string) => {
   const pace = createPacer();
-  const [track] = await readItems(database, [id], pace);
+  const [track] = await pastDamage(database, () =>
+    readItems(database, [id], pace),
+  );
   const rows = (await piecesOf(track, pace)).map(piece => pieceRow(id, piece));
   await database.transaction(async sql => {
     await sql.run('DELETE FROM pieces WHERE itemId = ?', [id]);

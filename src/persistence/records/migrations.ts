@@ -1,3 +1,5 @@
+import {BACKUP_TABLES} from '@/persistence/records/backup/schema';
+
 export const RECORD_MIGRATIONS = [
   `
   CREATE TABLE items (
@@ -65,4 +67,5 @@ export const RECORD_MIGRATIONS = [
   CREATE TABLE revision (count INTEGER NOT NULL);
   INSERT INTO revision VALUES (0)
   `,
+  BACKUP_TABLES,
 ];

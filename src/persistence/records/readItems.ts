@@ -2,6 +2,7 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {batchesOf} from '@/model/records/batches';
 import type {RecordQuery} from '@/model/records/RecordStore';
 import type {Item} from '@/model/records/types';
+import {pastDamage} from '@/persistence/records/findDamage';
 import {
   itemOfRow,
   searchForm,
@@ -15,6 +16,7 @@ import {
   type Pace,
   type Row,
 } from '@/persistence/records/sql';
+import {DamageError} from '@/services/database/damage';
 import type {Database, Sql, SqlValue} from '@/services/database/types';
 
 const CHUNKS_A_QUERY = 20;
@@ -50,7 +52,7 @@ export const listItems = async (sql: Sql, query: RecordQuery = {}) => {
 const readRows = async (sql: Sql, ids: string[]) => {
   const list = JSON.stringify(ids);
   const items = await sql.all<Row>(
-    `SELECT ${SUMMARY_COLUMNS}, detail FROM items WHERE id IN ${LIST}`,
+    `SELECT ${SUMMARY_COLUMNS}, detail, vertices FROM items WHERE id IN ${LIST}`,
     [list],
   );
   const chunks: {itemId: string; body: string}[] = [];
@@ -81,7 +83,11 @@ export const readItems = async (
   const rowById = new Map(rows.items.map(row => [row.id, row]));
   return ids.flatMap(id => {
     const row = rowById.get(id);
-    return row ? [itemOfRow(row, vertices.get(id) ?? [])] : [];
+    if (!row) return [];
+    const {vertices: count, ...columns} = row;
+    const found = vertices.get(id) ?? [];
+    if (found.length !== count) throw new DamageError('Vertices are missing');
+    return [itemOfRow(columns, found)];
   });
 };
 
@@ -99,7 +105,8 @@ export const readEach = async (
     );
     for (const batch of batchesOf(entries, VERTICES_A_READ, e => e.vertices)) {
       const batchIds = batch.map(entry => entry.id);
-      for (const item of await readItems(database, batchIds, pace)) {
+      const read = () => readItems(database, batchIds, pace);
+      for (const item of await pastDamage(database, read)) {
         await take(item);
       }
     }

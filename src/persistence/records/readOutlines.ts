@@ -21,7 +21,8 @@ const IN_VIEW = `
     AND (west <= ?3 AND east >= ?1
       OR west <= ?3 - 360 AND east >= ?1 - 360
       OR west <= ?3 + 360 AND east >= ?1 + 360)
-    AND coalesce(itemId = ?6, itemId NOT IN (SELECT id FROM tree))`;
+    AND coalesce(itemId = ?6, itemId NOT IN
+      (SELECT id FROM tree UNION ALL SELECT rowsId FROM staged_items))`;
 
 /** One piece stands for all that share its box on a grid. */
 const ON_GRID = `

@@ -10,7 +10,9 @@ export const removeDiscardedFiles = async (
   files: Pick<FileStore, 'remove'>,
 ) => {
   const discarded = await sql.all<{path: string; isInUse: number}>(
-    'SELECT path, path IN (SELECT path FROM photos) AS isInUse FROM discarded_files',
+    `SELECT path, path IN (SELECT path FROM photos)
+       OR path IN (SELECT path FROM staged_files) AS isInUse
+     FROM discarded_files`,
   );
   for (const {path, isInUse} of discarded) {
     if (!isInUse) await files.remove(path);

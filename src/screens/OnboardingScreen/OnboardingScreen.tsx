@@ -4,10 +4,12 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {BackupSwitch} from '@/components/account/BackupSwitch';
 import {TrialStatus} from '@/components/account/TrialStatus';
 import {Button} from '@/components/buttons/Button';
 import {Icon} from '@/components/icons/Icon';
 import {useIsWide} from '@/components/layout/MapDock';
+import {config} from '@/config';
 import {useAppDispatch} from '@/hooks/useStore';
 import {showError} from '@/runtime/notices';
 import {trip} from '@/runtime/trip';
@@ -76,6 +78,12 @@ export const OnboardingScreen = () => {
         )}
       </ScrollView>
       <View style={[styles.column, isWide && styles.row]}>
+        {/* Outside the scroll, so that nobody goes on without having seen it. */}
+        {step === 'welcome' && !!config.backupUrl && (
+          <View style={isWide && styles.wide}>
+            <BackupSwitch description={t('account.backup.explained')} />
+          </View>
+        )}
         {step !== 'welcome' && (
           <Button
             variant="text"
@@ -111,5 +119,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     gap: spacing.sm,
   },
-  row: {flexDirection: 'row', justifyContent: 'flex-end'},
+  row: {flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'center'},
+  wide: {flex: 1},
 });

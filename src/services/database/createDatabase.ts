@@ -53,6 +53,13 @@ const databaseOf = (inTurn: InTurn): Database => ({
   run: (sql, values) => inTurn(turn => turn.run(sql, values)),
   all: (sql, values) => inTurn(turn => turn.all(sql, values)),
   transaction: work => inTurn(turn => atomically(turn, () => work(turn))),
+  withoutForeignKeys: work =>
+    inTurn(async turn => {
+      await turn.exec('PRAGMA foreign_keys = OFF');
+      await atomically(turn, () => work(turn)).finally(() =>
+        turn.exec('PRAGMA foreign_keys = ON'),
+      );
+    }),
 });
 
 /**

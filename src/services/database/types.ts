@@ -17,6 +17,8 @@ export interface Database extends Sql {
    * If it meets damage, it runs once more on the salvaged database.
    */
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** A transaction that may add rows ahead of the rows that they refer to. */
+  withoutForeignKeys(work: (sql: Sql) => Promise<void>): Promise<void>;
 }
 
 /**

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {BackupSwitch} from '@/components/account/BackupSwitch';
+import {RestoreDialog} from '@/components/account/RestoreDialog';
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {Card} from '@/components/layout/Card';
 import {ListRow} from '@/components/lists/ListRow';
@@ -12,7 +13,6 @@ import {getBackup} from '@/runtime/backup';
 import {showError} from '@/runtime/notices';
 import {BackupStatus} from '@/screens/SettingsScreen/components/BackupStatus';
 import {RecoveryCodeDialog} from '@/screens/SettingsScreen/components/RecoveryCodeDialog';
-import {RestoreDialog} from '@/screens/SettingsScreen/components/RestoreDialog';
 
 const BackupControls = () => {
   const {t} = useTranslation();

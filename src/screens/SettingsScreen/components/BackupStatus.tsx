@@ -12,6 +12,7 @@ const LOOKS = {
   halted: {tone: 'warning', icon: 'cloud-download'},
   failed: {tone: 'error', icon: 'error-outline'},
   waiting: {tone: 'info', icon: 'cloud-off'},
+  metered: {tone: 'info', icon: 'wifi'},
   soon: {tone: 'info', icon: 'cloud-queue'},
   done: {tone: 'success', icon: 'cloud-done'},
   empty: {tone: 'info', icon: 'cloud-queue'},
@@ -22,6 +23,7 @@ const selectStatus = ({backup, settings, status}: AppState) => {
   if (backup.problem === 'changed' && backup.state === 'failed')
     return 'halted';
   if (backup.state !== 'idle') return backup.state;
+  if (backup.problem === 'metered' && status.isOnline) return 'metered';
   if (backup.hasChanges) return status.isOnline ? 'soon' : 'waiting';
   return backup.lastBackupAt === null ? 'empty' : 'done';
 };
@@ -32,7 +34,7 @@ export const BackupStatus = () => {
   const {problem, lastBackupAt} = useAppSelector(state => state.backup);
   const isOnline = useAppSelector(state => state.status.isOnline);
   const lines = [
-    (status === 'failed' || status === 'halted') &&
+    ['failed', 'halted', 'metered'].includes(status) &&
       problem &&
       t(`account.backup.problems.${problem}`),
     lastBackupAt !== null &&
@@ -40,9 +42,14 @@ export const BackupStatus = () => {
         time: formatMoment(lastBackupAt),
       }),
   ];
-  const retry = {
-    label: t('common.retry'),
-    onPress: () => getBackup().backUpNow(),
+  const actions: Partial<
+    Record<typeof status, {label: string; onPress(): void}>
+  > = {
+    failed: {label: t('common.retry'), onPress: () => getBackup().backUpNow()},
+    metered: {
+      label: t('account.backup.send_now'),
+      onPress: () => getBackup().backUpAnyway(),
+    },
   };
   return (
     <Banner
@@ -50,7 +57,7 @@ export const BackupStatus = () => {
       testID="backup-status"
       title={t(`account.backup.${status}`)}
       message={lines.filter(Boolean).join('\n')}
-      action={status === 'failed' && isOnline ? retry : undefined}
+      action={isOnline ? actions[status] : undefined}
     />
   );
 };

@@ -12,7 +12,8 @@ import type {Restored} from '@/model/backup/restore';
 import {getBackup} from '@/runtime/backup';
 import {showNotice} from '@/runtime/notices';
 
-const outcomeOf = ({items, photos, missingPhotos}: Restored) => {
+const outcomeOf = ({items, photos, missingItems, missingPhotos}: Restored) => {
+  if (missingItems > 0) return 'restored_with_losses';
   if (missingPhotos > 0) return 'restored_in_part';
   return items + photos > 0 ? 'restored' : 'restored_nothing';
 };
