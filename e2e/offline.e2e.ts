@@ -24,6 +24,9 @@ import {FAULTS, test} from '@e2e/support/tileServer';
 
 needsSharedData();
 
+/** The zooms that a walking download leaves to be enlarged. */
+const LEFT_OUT = /\/(std\/1[78]|dem1a_png\/1[67])\//;
+
 const STYLES = [
   'Cities and plains',
   'Mountains',
@@ -71,7 +74,7 @@ test('a downloaded area works to its very edge, and is hatched outside @acceptan
   }
   expect(
     server.requests.filter(
-      url => /\.(png|webp)$/.test(url) && !/\/std\/1[78]\//.test(url),
+      url => /\.(png|webp)$/.test(url) && !LEFT_OUT.test(url),
     ),
   ).toEqual([]);
 

@@ -1,5 +1,13 @@
 import {RESERVE_BYTES} from '@/persistence/tiles/diskRoom';
-import {button, moveMap, openTab, pressMap, TAKAO} from '@e2e/support/app';
+import {
+  button,
+  FUJI,
+  moveMap,
+  openTab,
+  pressMap,
+  TAKAO,
+  withMap,
+} from '@e2e/support/app';
 import {
   chooseOption,
   damageTile,
@@ -9,7 +17,7 @@ import {
   skipEmptySurveys,
   storedTiles,
 } from '@e2e/support/downloads';
-import {openStandardMap} from '@e2e/support/standardMap';
+import {openStandardMap, showsNoHatch} from '@e2e/support/standardMap';
 import {expect, needsSharedData} from '@e2e/support/test';
 import {FAULTS, test} from '@e2e/support/tileServer';
 import {importFile} from '@e2e/support/transfer';
@@ -22,6 +30,11 @@ test('a plan is checked, fetched past a full disk, and mended when damaged', asy
 }) => {
   await openStandardMap(page);
   await openBlockPicker(page);
+  await pressMap(page, TAKAO);
+  await pressMap(page, {...TAKAO, lat: 35.65});
+  await moveMap(page, {...FUJI, zoom: 10});
+  await expect(button(page, 'Show the chosen area')).toBeVisible();
+  await expect(button(page, 'Download')).toBeHidden();
   await moveMap(page, {...TAKAO, zoom: 4});
   await pressMap(page, {lat: 37, lon: 137});
   await pressMap(page, {lat: 34, lon: 141});
@@ -40,7 +53,8 @@ test('a plan is checked, fetched past a full disk, and mended when damaged', asy
   await button(page, 'Ready offline?').click();
   await page.evaluate(quota => {
     navigator.storage.estimate = async () => ({quota, usage: 0});
-  }, RESERVE_BYTES);
+  }, RESERVE_BYTES / 2);
+  await expect(page.getByText(/About [\d.]+ MB to fetch/)).toBeVisible();
   await button(page, 'Fetch the gaps').click();
   await expect(page.getByText('Storage is nearly full').last()).toBeVisible();
 
@@ -78,4 +92,25 @@ test('a plan is checked, fetched past a full disk, and mended when damaged', asy
   await page.getByLabel('Name', {exact: true}).last().fill('Takao');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', {name: 'Takao'})).toBeVisible();
+
+  // With other maps on show and no signal, the download still draws.
+  server.fault = FAULTS.dropped;
+  await page.evaluate(() => {
+    localStorage['state.1.layers'] = JSON.stringify({
+      baseId: 'gsi-pale',
+      overlays: [{id: 'hazard-tsunami', opacity: 70}],
+    });
+  });
+  await page.reload();
+  await moveMap(page, {lat: 35.621, lon: 139.241, zoom: 14});
+  await expect(
+    page.getByText('Not stored here: Pale map, Tsunami depth.'),
+  ).toBeVisible();
+  await showsNoHatch(page);
+  await expect
+    .poll(() => withMap(page, map => map.getLayersOrder()))
+    .toContain('stored-edge-line');
+  await openTab(page, 'Downloads');
+  await button(page, 'Ready offline?').click();
+  await expect(page.getByText('Missing: Pale map.')).toBeVisible();
 });

@@ -1,6 +1,8 @@
+import {withGapReports} from '@/model/downloads/fallback';
 import {layerPainter} from '@/model/layers/layerPainter';
 import type {MapLayer} from '@/model/layers/types';
 import type {TerrainLook} from '@/model/relief/types';
+import {fallbackPorts} from '@/runtime/fallback';
 import {terrainPainter} from '@/runtime/terrainPainter';
 import {tileSource} from '@/runtime/tiles';
 
@@ -13,5 +15,11 @@ export const basePainter = (
     ? layerPainter(tileSource, base, 'base')
     : terrainPainter(
         look,
-        terrainMap ? layerPainter(tileSource, terrainMap, 'inTerrain') : null,
+        terrainMap
+          ? withGapReports(
+              fallbackPorts,
+              terrainMap,
+              layerPainter(tileSource, terrainMap, 'inTerrain'),
+            )
+          : null,
       );

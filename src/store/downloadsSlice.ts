@@ -13,6 +13,8 @@ type Downloads = {
   keptCount: number | null;
   /** Tiles are not getting through, whatever the system says of the connection. */
   isCutOff: boolean;
+  /** A first launch opened the sample, since no map could be had. */
+  isSampleUnasked: boolean;
 };
 
 const initialState: Downloads = {
@@ -21,6 +23,7 @@ const initialState: Downloads = {
   damageCount: 0,
   keptCount: null,
   isCutOff: false,
+  isSampleUnasked: false,
 };
 
 export const downloadsSlice = createSlice({
@@ -36,3 +39,8 @@ export const downloadsSlice = createSlice({
 });
 
 export const {changeDownloads, noteDamage} = downloadsSlice.actions;
+
+export const selectHasSignal = (state: {
+  status: {isOnline: boolean};
+  downloads: Downloads;
+}) => state.status.isOnline && !state.downloads.isCutOff;

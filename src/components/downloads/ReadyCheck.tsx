@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '@/components/buttons/Button';
 import {layerNames, setNames, storedNames} from '@/components/layers/layerName';
 import {Banner} from '@/components/messages/Banner';
 import {Progress} from '@/components/messages/Progress';
@@ -37,56 +38,60 @@ export const ReadyCheck = ({plan, check, onFetch, isQuietWhenReady}: Props) => {
     );
   }
 
+  const unshown = unshownOffline(shown, plan);
+  const warning = joinSentences([
+    unshown.length > 0 &&
+      t('downloads.pick.left_out', {names: layerNames(unshown)}),
+    unshown.some(layer => layer === shown.base) &&
+      t('downloads.ready.falls_back'),
+  ]);
+  const hasGaps = gaps.blocks.length > 0;
+  const counts = {gaps: gaps.blocks.length, blocks: plan.blocks.length};
   const size = t('downloads.ready.size', {size: formatBytes(gaps.bytes)});
   const fetchGaps = {
     label: t('downloads.ready.fetch'),
     onPress: () => onFetch(gaps).catch(showError),
   };
-  const unshown = unshownOffline(shown, plan);
-  const warnings = [
-    unshown.length > 0 &&
-      t('downloads.pick.left_out', {names: layerNames(unshown)}),
-    unshown.some(layer => layer === shown.base) &&
-      t('downloads.ready.falls_back'),
-  ];
+  const notReady = {
+    tone: 'warning',
+    icon: 'cloud-off',
+    title: t('downloads.ready.no'),
+  } as const;
 
-  if (gaps.blocks.length > 0) {
-    const counts = {gaps: gaps.blocks.length, blocks: plan.blocks.length};
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-off"
-        title={t('downloads.ready.no')}
-        message={joinSentences([
-          !isQuietWhenReady &&
-            t('downloads.ready.missing', {names: setNames(gaps.setIds)}),
-          t('downloads.ready.gaps', counts),
-          size,
-          ...(isQuietWhenReady ? [] : warnings),
-        ])}
-        action={fetchGaps}
-      />
-    );
-  }
-
-  const isAsShown = unshown.length === 0;
   if (isQuietWhenReady) {
-    return (
-      !isAsShown && <Banner tone="warning" message={joinSentences(warnings)} />
-    );
+    if (hasGaps)
+      return <Banner {...notReady} message={size} action={fetchGaps} />;
+    return !!warning && <Banner tone="warning" message={warning} />;
   }
+
   const {stored} = mapsOf({...plan, skippedIds: skippedHeights(plan)});
   return (
-    <Banner
-      tone={isAsShown ? 'success' : 'warning'}
-      title={t(isAsShown ? 'downloads.ready.yes' : 'downloads.ready.partly')}
-      message={joinSentences([
-        ...warnings,
-        t('downloads.ready.yes_message', {names: storedNames(stored)}),
-        !gaps.hasLandmarks && t('downloads.ready.no_landmarks'),
-        !gaps.hasLandmarks && size,
-      ])}
-      action={gaps.hasLandmarks ? undefined : fetchGaps}
-    />
+    <>
+      {hasGaps ? (
+        <Banner
+          {...notReady}
+          message={joinSentences([
+            t('downloads.ready.missing', {names: setNames(gaps.setIds)}),
+            t('downloads.ready.gaps', counts),
+            warning,
+            size,
+          ])}
+        />
+      ) : (
+        <Banner
+          tone={warning ? 'warning' : 'success'}
+          title={t(warning ? 'downloads.ready.partly' : 'downloads.ready.yes')}
+          message={joinSentences([
+            warning,
+            t('downloads.ready.yes_message', {names: storedNames(stored)}),
+            !gaps.hasLandmarks && t('downloads.ready.no_landmarks'),
+            !gaps.hasLandmarks && size,
+          ])}
+        />
+      )}
+      {(hasGaps || !gaps.hasLandmarks) && (
+        <Button variant="outlined" icon="download" {...fetchGaps} />
+      )}
+    </>
   );
 };

@@ -12,12 +12,13 @@ import {ListRow} from '@/components/lists/ListRow';
 import {Banner} from '@/components/messages/Banner';
 import {useLayers} from '@/hooks/useLayers';
 import {useAppSelector} from '@/hooks/useStore';
-import {searchLayers} from '@/model/layers/search';
+import {coversPlace, localFirst, searchLayers} from '@/model/layers/search';
 import {
   LAYER_CATEGORIES,
   type LayerCategory,
   type MapLayer,
 } from '@/model/layers/types';
+import type {Camera} from '@/model/scene/types';
 import {recheckUnavailableLayers} from '@/runtime/tiles';
 import {colors, spacing} from '@/theme';
 
@@ -49,6 +50,8 @@ type Props = {
   onClose: () => void;
   chosenIds: (string | null)[];
   onPick: (layer: MapLayer) => void;
+  /** Where the maps are wanted, if that is not the main map's view. */
+  camera?: Camera | null;
   /** Choices that are no layer, listed first. */
   children?: ReactNode;
 };
@@ -57,14 +60,19 @@ type Props = {
 export const LayerBrowser = (props: Props) => {
   const {t} = useTranslation();
   const layers = useLayers();
-  const marksOf = useLayerMarks();
+  const camera = useAppSelector(state => props.camera ?? state.map.camera);
+  const marksOf = useLayerMarks(camera);
   const favouriteIds = useAppSelector(state => state.layers.favouriteIds);
   const recentIds = useAppSelector(state => state.layers.recentIds);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<LayerCategory[]>([]);
   useEffect(recheckUnavailableLayers, []);
 
-  const all = [...layers.values()];
+  const isLocal = (layer: MapLayer) => coversPlace(layer, camera);
+  const all = localFirst([...layers.values()], isLocal);
+  const categories = localFirst(LAYER_CATEGORIES, category =>
+    all.some(layer => layer.category === category && isLocal(layer)),
+  );
   const categoryName = (category: LayerCategory) =>
     t(`layers.categories.${category}`);
 
@@ -89,7 +97,10 @@ export const LayerBrowser = (props: Props) => {
     );
 
   const rowsOf = (ids: string[]) =>
-    ids.flatMap(id => layers.get(id) ?? []).map(row);
+    localFirst(
+      ids.flatMap(id => layers.get(id) ?? []),
+      isLocal,
+    ).map(row);
 
   const categoryRows = (category: LayerCategory) => {
     const members = all.filter(layer => layer.category === category);
@@ -137,7 +148,7 @@ export const LayerBrowser = (props: Props) => {
             t('layers.recent'),
             rowsOf(recentIds.slice(0, RECENT_SHOWN)),
           )}
-          {section(t('layers.all'), LAYER_CATEGORIES.map(categoryRows))}
+          {section(t('layers.all'), categories.map(categoryRows))}
         </>
       )}
       {matches?.length === 0 && (

@@ -10,13 +10,14 @@ import {contains} from '@/model/geo/bounds';
 import {tileAt, tileKey} from '@/model/geo/mercator';
 import {CATALOGUE} from '@/model/layers/catalogue';
 import type {MapLayer} from '@/model/layers/types';
+import type {Camera} from '@/model/scene/types';
 import {storeKey} from '@/model/tiles/address';
 import {tileStore} from '@/runtime/tiles';
 
 /** Says how a layer stands at the map's centre. No layer means the terrain. */
-export const useLayerMarks = () => {
+export const useLayerMarks = (view?: Camera | null) => {
   const {t} = useTranslation();
-  const camera = useAppSelector(state => state.map.camera);
+  const camera = useAppSelector(state => view ?? state.map.camera);
   const jobs = useAppSelector(state => state.downloads.jobs);
   const unavailableIds = useAppSelector(state => state.layers.unavailableIds);
   const shownZoom = Math.round((camera?.zoom ?? 0) + 1);

@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
 
+import {useFallback, useLeftOutLayers} from '@/hooks/scene/useFallback';
 import {useTrails} from '@/hooks/scene/useTrails';
 import {useChosenLayers} from '@/hooks/useChosenLayers';
 import {useTerrainLook} from '@/hooks/useTerrainLook';
+import {TRAIL_MAP} from '@/model/layers/catalogue';
 import {creditsFor} from '@/model/layers/credits';
 import {stackScene} from '@/model/layers/stack';
 import type {Credit} from '@/model/layers/types';
@@ -25,14 +27,18 @@ export const useLayerStack = (
     () => basePainter({base, terrainMap}, look),
     [base, terrainMap, look],
   );
-  const scene = useMemo(
+  const chosen = useMemo(
     () => stackScene(tileSource, painter, stack),
     [painter, stack],
   );
-  const credits = useMemo(
-    () => (viewport ? creditsFor(viewport.bounds, maps, !base || is3d) : []),
-    [viewport, maps, base, is3d],
-  );
-  const trails = useTrails(stack.trailOpacity);
+  const scene = useFallback(chosen, stack, look);
+  const {hasFallenBack} = useLeftOutLayers(stack, viewport);
+  const credits = useMemo(() => {
+    if (!viewport) return [];
+    return hasFallenBack
+      ? creditsFor(viewport.bounds, [...new Set([...maps, TRAIL_MAP])], true)
+      : creditsFor(viewport.bounds, maps, !base || is3d);
+  }, [viewport, maps, base, is3d, hasFallenBack]);
+  const trails = useTrails(hasFallenBack ? 100 : stack.trailOpacity);
   return {scene, trails, credits};
 };

@@ -27,7 +27,7 @@ export const useMapScene = (
     credits,
   } = useLayerStack(viewport, is3d, hasPlainGround);
   const overlays = useTerrainOverlays(viewport);
-  const areas = useStoredAreas();
+  const areas = useStoredAreas(viewport);
   const grid = useGrid(viewport);
   const {scene: buildings, isLoading: isLoadingBuildings} = useBuildings(
     is3d ? viewport : null,

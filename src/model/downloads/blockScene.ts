@@ -1,7 +1,13 @@
 import type {Feature, Position} from 'geojson';
 
 import {BLOCK_ZOOM, BLOCKS_ACROSS} from '@/model/downloads/blocks';
-import {tileBounds, tileKey, tilesIn, wrapColumn} from '@/model/geo/mercator';
+import {
+  latOfMercator,
+  lonOfMercator,
+  tileBounds,
+  tilesIn,
+  wrapColumn,
+} from '@/model/geo/mercator';
 import type {Bounds, TileId} from '@/model/geo/types';
 import type {Scene, Viewport} from '@/model/scene/types';
 
@@ -10,7 +16,7 @@ const GRID_MIN_ZOOM = 8;
 
 type AreaStyle = {color: string; fillOpacity: number; width: number};
 
-const ringOf = ({west, south, east, north}: Bounds): Position[] => [
+export const ringOf = ({west, south, east, north}: Bounds): Position[] => [
   [west, north],
   [east, north],
   [east, south],
@@ -18,24 +24,48 @@ const ringOf = ({west, south, east, north}: Bounds): Position[] => [
   [west, north],
 ];
 
-/** To the neighbours across a ring's sides, in its order. */
-const SIDES = [
-  [0, -1],
-  [1, 0],
-  [0, 1],
-  [-1, 0],
+/** Joins unit steps along one axis into runs, as [first, past the last]. */
+const runsOf = (steps: number[]) => {
+  const runs: [number, number][] = [];
+  for (const step of steps.sort((a, b) => a - b)) {
+    const last = runs.at(-1);
+    if (last?.[1] === step) last[1]++;
+    else runs.push([step, step + 1]);
+  }
+  return runs;
+};
+
+const cornerAt = (x: number, y: number): Position => [
+  lonOfMercator(x / BLOCKS_ACROSS),
+  latOfMercator(y / BLOCKS_ACROSS),
 ];
 
-const outlineOf = (blocks: TileId[]) => {
-  const keys = new Set(blocks.map(tileKey));
-  return blocks.flatMap(({z, x, y}) => {
-    const ring = ringOf(tileBounds({z, x, y}));
-    return SIDES.flatMap(([east, south], side) =>
-      keys.has(tileKey({z, x: wrapColumn(x + east, z), y: y + south}))
-        ? []
-        : [ring.slice(side, side + 2)],
-    );
-  });
+/** The sides that have no neighbour, joined into straight lines. */
+export const outlineOf = (blocks: TileId[]) => {
+  const cells = new Set(blocks.map(({x, y}) => y * BLOCKS_ACROSS + x));
+  const has = (x: number, y: number) =>
+    cells.has(y * BLOCKS_ACROSS + wrapColumn(x, BLOCK_ZOOM));
+  const [rows, columns] = [
+    new Map<number, number[]>(),
+    new Map<number, number[]>(),
+  ];
+  const add = (lines: typeof rows, line: number, step: number) => {
+    if (!lines.get(line)?.push(step)) lines.set(line, [step]);
+  };
+  for (const {x, y} of blocks) {
+    if (!has(x, y - 1)) add(rows, y, x);
+    if (!has(x, y + 1)) add(rows, y + 1, x);
+    if (!has(x - 1, y)) add(columns, x, y);
+    if (!has(x + 1, y)) add(columns, x + 1, y);
+  }
+  return [
+    ...[...rows].flatMap(([y, xs]) =>
+      runsOf(xs).map(run => run.map(x => cornerAt(x, y))),
+    ),
+    ...[...columns].flatMap(([x, ys]) =>
+      runsOf(ys).map(run => run.map(y => cornerAt(x, y))),
+    ),
+  ];
 };
 
 const sceneOf = (

@@ -1,3 +1,5 @@
+import {contains} from '@/model/geo/bounds';
+import type {LatLon} from '@/model/geo/types';
 import type {LayerCategory, MapLayer} from '@/model/layers/types';
 
 /** Japanese keyboards often give full-width digits and letters. */
@@ -15,3 +17,12 @@ export const searchLayers = (
     return words.every(word => text.includes(word));
   });
 };
+
+export const coversPlace = ({bounds}: MapLayer, place: LatLon | null) =>
+  !bounds || !place || contains(bounds, place);
+
+/** The same order, but with the maps of other places last. */
+export const localFirst = <Entry>(
+  entries: readonly Entry[],
+  isLocal: (entry: Entry) => boolean,
+) => [...entries.filter(isLocal), ...entries.filter(entry => !isLocal(entry))];

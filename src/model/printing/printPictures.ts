@@ -65,7 +65,8 @@ const paint = async (
   const listening: typeof painter.paint = async (...request) => {
     const painted = await painter.paint(...request);
     told = painted.state;
-    return painted;
+    // A sheet is drawn once, so a 404 stands.
+    return {...painted, isProvisional: false};
   };
   const {drawn, isComplete} = await drawTile(
     {type, painter: {...painter, paint: listening}},

@@ -3,8 +3,8 @@ import {createNanoEvents} from 'nanoevents';
 const GATHER_MS = 300;
 const FIRST_RETRY_MS = 1_000;
 const LAST_RETRY_MS = 15_000;
-/** A miss this long after the last answer means that there is no signal to speak of. */
-const CUT_OFF_MS = 5_000;
+/** Misses for this long, with no answer among them, mean that there is no signal. */
+const CUT_OFF_MS = 2_500;
 
 /**
  * Tells the map when painting its missing tiles again may do some good, and
@@ -15,7 +15,7 @@ export const createArrivals = (setCutOff: (isCutOff: boolean) => void) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueAt = Infinity;
   let retryMs = FIRST_RETRY_MS;
-  let answeredAt = 0;
+  let missingSince: number | undefined;
   const laterTimers = new Map<number, ReturnType<typeof setTimeout>>();
   const hasListeners = () => !!events.events.arrived?.length;
 
@@ -52,12 +52,13 @@ export const createArrivals = (setCutOff: (isCutOff: boolean) => void) => {
     /** The network works, so the next miss is tried again soon. */
     noteAnswer: () => {
       retryMs = FIRST_RETRY_MS;
-      answeredAt = Date.now();
+      missingSince = undefined;
       setCutOff(false);
     },
     /** A tile could not be had: try again, less often the longer that lasts. */
     noteMiss: () => {
-      if (Date.now() - answeredAt > CUT_OFF_MS) setCutOff(true);
+      missingSince ??= Date.now();
+      if (Date.now() - missingSince >= CUT_OFF_MS) setCutOff(true);
       if (dueAt !== Infinity) return;
       announceWithin(retryMs);
       retryMs = Math.min(LAST_RETRY_MS, retryMs * 2);

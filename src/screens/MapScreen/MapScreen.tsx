@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TerrainLockedNotice} from '@/components/account/TerrainLockedNotice';
 import {MapButton} from '@/components/buttons/MapButton';
+import {OfflineNotices} from '@/components/downloads/OfflineNotices';
 import {MapDock, useIsWide} from '@/components/layout/MapDock';
 import {AppMap} from '@/components/map/AppMap';
 import {MapCorner} from '@/components/map/overlays/MapCorner';
@@ -74,6 +75,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
               </View>
               <TripBanners />
               <TerrainLockedNotice />
+              <OfflineNotices camera={camera} onGoTo={to => map?.moveTo(to)} />
             </View>
             <View
               style={[

@@ -151,6 +151,7 @@ export const NewDownloadScreen = ({alongItemId}: {alongItemId?: string}) => {
             ...layersOver({blocks, layerIds: defaultLayerIds(shown, plan)}),
             ...barredLayers(shown, plan),
           ]}
+          camera={viewport}
           bytes={size?.bytes}
           onChange={choose}
           onClose={() => setSheet(null)}

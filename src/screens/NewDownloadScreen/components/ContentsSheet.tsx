@@ -12,6 +12,7 @@ import {ListRow} from '@/components/lists/ListRow';
 import {layersOf, type Contents} from '@/model/downloads/contents';
 import {CATALOGUE, TRAIL_MAP, TRAILS_ID} from '@/model/layers/catalogue';
 import type {MapLayer} from '@/model/layers/types';
+import type {Camera} from '@/model/scene/types';
 import {formatBytes} from '@/model/units/format';
 import {colors} from '@/theme';
 
@@ -19,6 +20,7 @@ type Props = {
   contents: Contents;
   /** Listed whether they are chosen or not. */
   offered: MapLayer[];
+  camera: Camera | null;
   bytes: number | undefined;
   onChange: (change: Partial<Contents>) => void;
   onClose: () => void;
@@ -28,6 +30,7 @@ type Props = {
 export const ContentsSheet = ({
   contents,
   offered,
+  camera,
   bytes,
   onChange,
   onClose,
@@ -46,6 +49,7 @@ export const ContentsSheet = ({
     return (
       <LayerBrowser
         title={t('downloads.pick.add_map')}
+        camera={camera}
         chosenIds={[TRAILS_ID, ...layerIds]}
         onClose={() => setIsBrowsing(false)}
         onPick={layer => {
