@@ -31,7 +31,7 @@ export const PLACE_ICONS = {
   },
   hut: {color: RED, path: 'M8 1L15.5 8H13.5V14.5H9.7V9.5H6.3V14.5H2.5V8H0.5Z'},
   shelter: {
-    color: RED,
+    color: BROWN,
     path: 'M8 2.5L15 8.5H13V14H11V8.5H5V14H3V8.5H1Z',
   },
   water: {

@@ -57,7 +57,7 @@ const CROWDING_ZOOMS: Expression = [
   'step',
   ['to-number', ['get', 'rank']],
   0,
-  7,
+  5,
   1,
   14,
   2,
@@ -135,7 +135,15 @@ export const labelLayers = (language: NameLanguage, units: Units) => {
       {
         ...BESIDE_SIGN,
         'icon-image': signOf(KIND),
-        'icon-size': ['case', IS_LANDMARK, 1, 0.85],
+        'icon-size': [
+          'match',
+          KIND,
+          LANDMARKS,
+          1,
+          ['bus', 'parking'],
+          0.72,
+          0.85,
+        ],
         'icon-padding': ['step', ['zoom'], 4, 16, 1],
         'symbol-sort-key': lookUp(
           KIND,

@@ -56,7 +56,7 @@ export const PLACE_RULES: readonly PlaceRule[] = [
   // A hut that serves meals reaches the tiles as a restaurant.
   {
     ...poi('hut', 'restaurant', 'cafe', 'hostel', 'guest_house', 'chalet'),
-    nameEndings: ['hütte', 'alm', 'alpe', ' hut', '小屋', '山荘', 'ヒュッテ'],
+    nameEndings: ['hütte', 'alm', 'alpe', '小屋', '山荘', 'ヒュッテ'],
     nameBeginnings: ['rifugio ', 'refuge ', 'refugio ', 'cabane ', 'capanna '],
   },
   poi('food', 'restaurant', 'cafe', 'biergarten'),

@@ -10,7 +10,7 @@ import {withFinerLayers} from '@/model/trails/mergeLayers';
  * last, which is the one that a walker plans at. They are taken from the last.
  */
 const PLANNING_ZOOM = TRAIL_MAP.maxZoom - 1;
-const FINER_LAYERS = ['transportation', 'poi'];
+export const FINER_LAYERS = ['transportation', 'poi'];
 /** The plain tile is shown when its quarters are slow, and mended once they come. */
 const PATIENCE_MS = 1_500;
 

@@ -46,6 +46,8 @@ const withinBudget = (pieces: string) => `
   SELECT group_concat(
     '{"id":' || json_quote(id) || ',"kind":' || json_quote(kind)
     || ',"name":' || json_quote(name) || coalesce(',"style":' || style, '')
+    || iif(kind = 'point' AND instr(detail, '"symbol":'),
+      ',"symbol":' || json_quote(json_extract(detail, '$.symbol')), '')
     || ',"geometry":' || geometry || '}')
   FROM parts CROSS JOIN pieces USING (pieceId) CROSS JOIN items ON items.rowid = itemRow
   GROUP BY part`;
