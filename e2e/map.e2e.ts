@@ -133,8 +133,10 @@ test('staging would have written every tile that the engine asks for', async ({
   const asked = await withMap(page, async map => {
     const requests: any[] = [];
     map.on('sourcedataloading', ({tile, source}) => {
-      if (!tile || source.type !== 'raster') return;
-      const {z, x, y} = tile.tileID.canonical;
+      if (!tile || !['raster', 'vector'].includes(source.type)) return;
+      // Past a vector source's last zoom, the engine cuts up that zoom's tile.
+      const last = Math.min(source.maxzoom, tile.tileID.canonical.z);
+      const {z, x, y} = tile.tileID.scaledTo(last).canonical;
       const {lat, lng} = map.getCenter().wrap();
       const view = {
         lat,
@@ -143,8 +145,9 @@ test('staging would have written every tile that the engine asks for', async ({
         bearing: map.getBearing(),
         pitch: 0,
       };
-      const painter = {minZoom: source.minzoom, maxZoom: source.maxzoom};
-      requests.push({tile: {z, x, y}, view, painter});
+      const zooms = {minZoom: source.minzoom, maxZoom: source.maxzoom};
+      const staged = {type: source.type, ...zooms, painter: zooms};
+      requests.push({tile: {z, x, y}, view, staged});
     });
     for (let step = 0; step < 60; step++) {
       map.jumpTo({
@@ -160,11 +163,12 @@ test('staging would have written every tile that the engine asks for', async ({
     return requests;
   });
   const size = (await mapOf(page).boundingBox())!;
-  const unstaged = asked.filter(({tile, view, painter}) => {
-    const cover = coverOf({...size, ...view}, {type: 'raster', painter});
-    return !cover.some(staged => tileKey(staged.tile) === tileKey(tile));
+  const unstaged = asked.filter(({tile, view, staged}) => {
+    const cover = coverOf({...size, ...view}, staged);
+    return !cover.some(each => tileKey(each.tile) === tileKey(tile));
   });
   expect(asked.length).toBeGreaterThan(200);
+  expect(asked.some(({staged}) => staged.type === 'vector')).toBe(true);
   expect(unstaged).toEqual([]);
 });
 
