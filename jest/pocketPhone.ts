@@ -1,6 +1,7 @@
 import type {LocationObject} from 'expo-location';
 
 import type {Fix} from '@/model/recording/types';
+import {startProcess} from '@testing/androidSystem';
 import {fixAt} from '@testing/walks';
 
 export const reportOf = (fix: Fix): LocationObject => ({
@@ -25,6 +26,8 @@ export const settle = () => new Promise(resume => setImmediate(resume));
  */
 export const launch = async (state: 'active' | 'background') => {
   jest.resetModules();
+  jest.clearAllTimers();
+  startProcess(state === 'background');
   jest.doMock('@/app/App', () => ({App: () => null}));
   const {AppState, Vibration} = require('react-native');
   const listeners: ((state: string) => void)[] = [];
@@ -37,6 +40,7 @@ export const launch = async (state: 'active' | 'background') => {
   const phone = {
     ...(require('@/runtime/trip') as typeof import('@/runtime/trip')),
     ...(require('@/runtime/records') as typeof import('@/runtime/records')),
+    ...(require('@/runtime/faultLog') as typeof import('@/runtime/faultLog')),
     ...(require('@/store') as typeof import('@/store')),
     location,
     vibrate,
@@ -71,9 +75,9 @@ export const launch = async (state: 'active' | 'background') => {
 };
 
 /** A first launch, with fake timers so that none outlives the run that set it. */
-export const install = () => {
+export const install = (now = fixAt([0, 0], 86_400).time) => {
   jest.useFakeTimers({
-    now: fixAt([0, 0], 86_400).time,
+    now,
     doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
   });
   require('expo-location').resetSystem();

@@ -1,4 +1,5 @@
 import {surviveErrors} from '@/app/surviveErrors';
+import {faultLog} from '@/runtime/faultLog';
 import {store} from '@/store';
 
 test('an uncaught error is shown, and reaches the system as not fatal', () => {
@@ -9,4 +10,7 @@ test('an uncaught error is shown, and reaches the system as not fatal', () => {
   ErrorUtils.reportFatalError(error);
   expect(system.mock.calls).toEqual([[error, false]]);
   expect(store.getState().status.notice).toContain('a bad press');
+  expect(faultLog.entries()).toMatchObject([
+    {failure: expect.stringMatching(/a bad press\nat .*surviveErrors/)},
+  ]);
 });

@@ -6,6 +6,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {startTrip, trip} from '@/runtime/trip';
 import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
+import {TripChips} from '@/screens/MapScreen/components/trip/TripChips';
 import {TripTools} from '@/screens/MapScreen/components/trip/TripTools';
 import {store} from '@/store';
 import {i18n} from '@/translations/i18n';
@@ -19,6 +20,7 @@ const renderTools = () =>
     <Provider store={store}>
       <I18nextProvider i18n={i18n}>
         <TripBanners />
+        <TripChips />
         <TripTools />
       </I18nextProvider>
     </Provider>,

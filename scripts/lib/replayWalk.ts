@@ -117,6 +117,7 @@ export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
       },
       warnOfNoSignal: ignore,
     },
+    log: {add: ignore, addError: ignore},
     onNotice: ignore,
     onError: error => errors.push(error),
   });

@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 
+import {faultLog} from '@/runtime/faultLog';
 import {showError} from '@/runtime/notices';
 
 /**
@@ -7,7 +8,15 @@ import {showError} from '@/runtime/notices';
  * and the recording with it. No error boundary sees those.
  */
 export const surviveErrors = () => {
-  if (Platform.OS === 'web') return;
+  if (Platform.OS === 'web') {
+    addEventListener('error', ({error, message}) =>
+      faultLog.addError(error ?? message),
+    );
+    addEventListener('unhandledrejection', ({reason}) =>
+      faultLog.addError(reason),
+    );
+    return;
+  }
   const report = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler(error => {
     report(error, false);

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 
 import type {Job} from '@/model/async/pacer';
+import {faultLog} from '@/runtime/faultLog';
 
 export type Async<Value> = {
   /** The latest result, which stays while the next one loads. */
@@ -32,7 +33,11 @@ export const useAsync = <Value>(work: Work<Value>): Async<Value> => {
       onProgress: share => isCurrent() && setStep({work, share}),
     }).then(
       value => isCurrent() && setDone({work, value}),
-      error => isCurrent() && setDone({work, error}),
+      error => {
+        if (!isCurrent()) return;
+        faultLog.addError(error);
+        setDone({work, error});
+      },
     );
     return () => run.abort();
   }, [work]);

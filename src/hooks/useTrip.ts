@@ -1,7 +1,9 @@
-import {useSyncExternalStore} from 'react';
+import {useState, useSyncExternalStore} from 'react';
 
+import {useAppDispatch} from '@/hooks/useStore';
 import {showError} from '@/runtime/notices';
 import {trip} from '@/runtime/trip';
+import {changeMap} from '@/store/mapSlice';
 
 const reported =
   <Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) =>
@@ -31,3 +33,15 @@ export const usePlanProfile = () =>
 
 export const useWalkedLine = () =>
   useSyncExternalStore(subscribeInFront, trip.walkedLine);
+
+export const useBackToStart = (onStarted: () => void) => {
+  const dispatch = useAppDispatch();
+  const [isBusy, setBusy] = useState(false);
+  const goBack = reported(async () => {
+    setBusy(true);
+    await trip.goBackToStart().finally(() => setBusy(false));
+    dispatch(changeMap({isFollowing: true}));
+    onStarted();
+  });
+  return {goBack, isBusy};
+};

@@ -1,6 +1,6 @@
 import type {GuidanceEvent} from '@/model/guidance/types';
 import type {TripPorts} from '@/model/trip/types';
-import {soundAlarm, speak, vibrate} from '@/services/voice/voice';
+import {soundAlarm, speak} from '@/services/voice/voice';
 import {store} from '@/store';
 import {describeEvent} from '@/translations/describeGuidance';
 import {i18n} from '@/translations/i18n';
@@ -11,20 +11,20 @@ const ALARMING: GuidanceEvent['type'][] = [
   'wrongWay',
 ];
 
-export const announcer: TripPorts['announcer'] = {
-  async announce(events) {
-    const {isVoiceOn, units} = store.getState().settings;
-    const text = events.map(event => describeEvent(event, units)).join(' ');
-    await Promise.all([
-      events.some(({type}) => ALARMING.includes(type)) && soundAlarm(),
-      isVoiceOn && speak(text, i18n.language),
-    ]);
-  },
+const sound = async (text: string, isAlarming: boolean) => {
+  await Promise.all([
+    isAlarming && soundAlarm(),
+    store.getState().settings.isVoiceOn && speak(text, i18n.language),
+  ]);
+};
 
-  async warnOfNoSignal(isNavigating) {
-    vibrate();
-    if (isNavigating && store.getState().settings.isVoiceOn) {
-      await speak(i18n.t('guidance.voice.no_signal'), i18n.language);
-    }
+export const announcer: TripPorts['announcer'] = {
+  announce(events) {
+    const {units} = store.getState().settings;
+    return sound(
+      events.map(event => describeEvent(event, units)).join(' '),
+      events.some(({type}) => ALARMING.includes(type)),
+    );
   },
+  warnOfNoSignal: () => sound(i18n.t('guidance.voice.no_signal'), true),
 };

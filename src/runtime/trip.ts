@@ -8,6 +8,7 @@ import {heldPoints} from '@/persistence/heldPoints';
 import {loadState, saveState} from '@/persistence/savedState';
 import {announcer} from '@/runtime/announcer';
 import {elevation} from '@/runtime/elevation';
+import {faultLog} from '@/runtime/faultLog';
 import {linkedCamera} from '@/runtime/firstView';
 import {showError, showNotice} from '@/runtime/notices';
 import {records} from '@/runtime/records';
@@ -49,6 +50,7 @@ export const trip = createTrip({
     describeError,
   },
   announcer,
+  log: faultLog,
   onNotice: notice => showNotice(i18n.t(NOTICES[notice])),
   onError: showError,
 });

@@ -6,12 +6,15 @@ type MapState = {
   /** Where the main map was left; null until it has first been shown. */
   camera: Camera | null;
   isFollowing: boolean;
+  /** While following. */
+  turnsWithHeading: boolean;
   showsGrid: boolean;
 };
 
 const initialState: MapState = {
   camera: null,
   isFollowing: false,
+  turnsWithHeading: false,
   showsGrid: false,
 };
 

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/buttons/Button';
@@ -21,11 +21,19 @@ type Props = {
   itemId: string;
   /** Checks without being asked, and shows only what is wrong. */
   isQuietWhenReady?: boolean;
+  isAskedAtOnce?: boolean;
+  /** Shown in place of all else, while there are gaps that no download is filling. */
+  briefWarning?: ReactNode;
 };
 
 type LineProps = Omit<Props, 'itemId'> & {name: string; blocks: TileId[]};
 
-const LineCheck = ({name, blocks, isQuietWhenReady}: LineProps) => {
+const LineCheck = ({
+  name,
+  blocks,
+  isQuietWhenReady,
+  briefWarning,
+}: LineProps) => {
   const {t} = useTranslation();
   const {repair, downloadAs} = useDownloader();
   const {maps} = useChosenLayers();
@@ -58,6 +66,9 @@ const LineCheck = ({name, blocks, isQuietWhenReady}: LineProps) => {
   );
   const stopped = unfinished.find(job => job.problem);
   const isReady = !check.isLoading && check.value?.blocks.length === 0;
+  if (briefWarning) {
+    return !underWay && !!check.value?.blocks.length && briefWarning;
+  }
   const subject = t('downloads.ready.subject');
   if (underWay && !isReady)
     return <JobProgress job={underWay} subject={subject} />;
@@ -99,7 +110,7 @@ const ItemCheck = ({itemId, ...props}: Props) => {
 /** Checks the disk for a track, route or point, and offers to fetch the gaps. */
 export const ReadyOffline = (props: Props) => {
   const {t} = useTranslation();
-  const [isAsked, setIsAsked] = useState(false);
+  const [isAsked, setIsAsked] = useState(!!props.isAskedAtOnce);
   return isAsked || props.isQuietWhenReady ? (
     <ItemCheck {...props} />
   ) : (

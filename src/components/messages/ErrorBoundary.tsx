@@ -2,6 +2,7 @@ import {Component, type PropsWithChildren} from 'react';
 
 import {Button} from '@/components/buttons/Button';
 import {EmptyState} from '@/components/messages/EmptyState';
+import {faultLog} from '@/runtime/faultLog';
 import {i18n} from '@/translations/i18n';
 
 type Props = PropsWithChildren<{onBack?: () => void}>;
@@ -11,6 +12,10 @@ export class ErrorBoundary extends Component<Props> {
   override state = {hasFailed: false};
 
   static getDerivedStateFromError = () => ({hasFailed: true});
+
+  override componentDidCatch(error: unknown) {
+    faultLog.addError(error);
+  }
 
   override render() {
     const {children, onBack} = this.props;

@@ -30,7 +30,6 @@ export const useStartNavigation = () => {
       withLocation(() => setOff(() => trip.navigate(targetId, isReversed))),
     navigateToPlace: (place: NamedPlace) =>
       withLocation(() => setOff(() => trip.navigateToPlace(place))),
-    goBackToStart: () => withLocation(() => setOff(trip.goBackToStart)),
     simulate: (targetId: string) =>
       setOff(() => trip.simulateWalk(targetId)).catch(showError),
   };

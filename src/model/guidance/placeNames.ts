@@ -1,6 +1,6 @@
-/** What receivers and planners put before a point's number. */
+/** What receivers and planners put before a point's number, and this app before its time. */
 const COUNTER =
-  /^(?:(?:way|route|track|via|shaping)? ?(?:point|pt|punkt)|wegpunkt|wpt?|rp?t|[rt]p|trk|poi|pos(?:ition)?|mark|no|nr|地点|ポイント|ウェイポイント|経由[地点]|通過点)?[\s.:#_-]*\d*$/i;
+  /^(?:(?:way|route|track|via|shaping)? ?(?:point|pt|punkt)|wegpunkt|wpt?|rp?t|[rt]p|trk|poi|pos(?:ition)?|mark|no|nr|地点|ポイント|ウェイポイント|経由[地点]|通過点)?[\s.:#_-]*\d*(?::\d\d)?$/i;
 /** `AM0004`, and a date or time such as `12-JUN-09 14:22`. */
 const CODE = /^[a-z]{0,8}[\s._-]?0\d+$|^[a-z]{1,4}[._-]?\d{4,}$/i;
 const STAMP =

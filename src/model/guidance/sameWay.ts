@@ -1,13 +1,16 @@
 import type {LatLon} from '@/model/geo/types';
-import type {Point, Route, Track} from '@/model/records/types';
+import {placesOf} from '@/model/records/geometry';
+import type {Point, Route, Shape, Track} from '@/model/records/types';
 
-type Target = Point | Route | Track;
+type Target = Point | Route | Track | Shape;
 type Stop = LatLon & {name?: string};
 
 const stopsOf = (target: Target): readonly Stop[] =>
   target.kind === 'point'
     ? [{lat: target.lat, lon: target.lon}]
-    : target.points;
+    : target.kind === 'shape'
+      ? placesOf(target).flatMap(({places}) => places)
+      : target.points;
 
 /** Whether guidance that began on `followed` can go on unchanged. */
 export const isSameWay = (followed: Target, saved: Target) => {

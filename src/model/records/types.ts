@@ -37,6 +37,9 @@ export type Point = ItemBase &
     style?: ItemStyle;
   };
 
+export type GapCause =
+  'pause' | 'restart' | 'locationOff' | 'poorSignal' | 'noSignal';
+
 export type TrackPoint = LatLon & {
   /** No line joins points of different segments. */
   segment: number;
@@ -44,6 +47,8 @@ export type TrackPoint = LatLon & {
   time?: number;
   speedMs?: number;
   accuracyM?: number;
+  /** Why the recorder kept no point for a while before this one. */
+  gapCause?: GapCause;
 };
 
 export type Track = ItemBase & {

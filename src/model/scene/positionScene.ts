@@ -5,6 +5,8 @@ import {travel, wrapDegrees} from '@/model/geo/sphere';
 import type {Fix} from '@/model/recording/types';
 import {EMPTY_SCENE, type Scene, type SceneLayer} from '@/model/scene/types';
 
+export const POSITION_DOT_LAYER = 'position-dot';
+
 const BLUE = '#1A73E8';
 const BEAM_POINTS = 44;
 const BEAM_DEG = 50;

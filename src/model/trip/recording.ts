@@ -6,9 +6,10 @@ import {
   type LiveLine,
 } from '@/model/recording/liveLine';
 import {createRecorder, type Recorder} from '@/model/recording/recorder';
-import type {Fix} from '@/model/recording/types';
+import {isAccurate, type Fix} from '@/model/recording/types';
 import {newItemBase} from '@/model/records/newItem';
 import type {Track, TrackPoint} from '@/model/records/types';
+import {createGapMarker, type GapMarker} from '@/model/trip/gaps';
 import type {Recording, SharedState} from '@/model/trip/state';
 import type {TripPorts} from '@/model/trip/types';
 
@@ -18,6 +19,7 @@ type OpenTrack = Pick<
 > & {
   recorder: Recorder;
   line: LiveLine;
+  gaps: GapMarker;
   points: TrackPoint[];
   /** Held while the database is busy or failing, and written with the next. */
   unsaved: TrackPoint[];
@@ -44,7 +46,7 @@ const shownOf = (open: OpenTrack): Recording => {
 
 /** Keeps the open track: each fix is on disk before anything shows it. */
 export const createRecording = (ports: TripPorts, shared: SharedState) => {
-  const {clock, records, heldPoints, words} = ports;
+  const {clock, records, heldPoints, words, log} = ports;
   const queue = new PQueue({concurrency: 1});
   let open: OpenTrack | undefined;
   let hasLooked = false;
@@ -72,6 +74,7 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
   const saveOrHold = async (it: OpenTrack) => {
     if (!records.isChanging()) {
       await save(it, it.state).catch(error => {
+        if (!it.saveError) log.addError(error);
         it.saveError = words.describeError(error);
       });
     }
@@ -89,9 +92,14 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
       saveError: null,
       recorder: await createRecorder(points),
       line: createLiveLine(points),
+      gaps: createGapMarker(
+        gap => log.add({kind: 'gap', ...gap}),
+        points.at(-1),
+      ),
       points,
       unsaved,
     };
+    open.gaps.suspect(open.state === 'paused' ? 'pause' : 'restart');
     if (unsaved.length > 0) await saveOrHold(open);
   };
 
@@ -135,9 +143,10 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
   const keep = async (batches: Batch[], areSimulated: boolean) => {
     const it = open;
     if (it?.state !== 'recording' || it.isSimulated !== areSimulated) return;
-    const kept = batches.flatMap(({fixes, receivedAt}) =>
-      it.recorder.take(fixes, receivedAt),
-    );
+    const kept = batches.flatMap(({fixes, receivedAt}) => {
+      if (!fixes.some(isAccurate)) it.gaps.suspect('poorSignal');
+      return it.recorder.take(fixes, receivedAt).map(it.gaps.mark);
+    });
     if (kept.length === 0) return;
     for (const point of kept) {
       it.points.push(point);
@@ -153,6 +162,7 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
       if (!open || open.state === state) return;
       await save(open, state);
       open.recorder.breakLine();
+      open.gaps.suspect('pause');
       open.keptAt = null;
       show();
     });
@@ -176,6 +186,8 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
         show();
         heldPoints.reserveRoom();
       }),
+
+    noteLocationOff: () => open?.gaps.suspect('locationOff'),
 
     pause: () => changeState('paused'),
     resume: () => changeState('recording'),

@@ -2,7 +2,8 @@ import {hikingTimeMs} from '@/model/guidance/forecast';
 import type {Plan} from '@/model/guidance/plan';
 import type {Guide, Progress} from '@/model/guidance/types';
 import type {createFixGate} from '@/model/recording/fixGate';
-import {sampleAt, type LineProfile} from '@/model/recording/lineProfile';
+import type {LineProfile} from '@/model/recording/lineProfile';
+import {climbBetween} from '@/model/trip/placesAhead';
 import type {Guidance} from '@/model/trip/state';
 import {goalOf, type Target} from '@/model/trip/targets';
 import type {NavigationRequest} from '@/model/trip/types';
@@ -29,12 +30,7 @@ const climbLeft = ({profile, progress, target, eleM}: Session) => {
     const riseM = target.ele - eleM;
     return {ascentM: Math.max(riseM, 0), descentM: Math.max(-riseM, 0)};
   }
-  if (!profile || profile.heights === 'missing') return undefined;
-  const done = sampleAt(profile.samples, 'alongM', progress?.alongM ?? 0);
-  return {
-    ascentM: Math.max(profile.stats.ascentM - done.ascentM, 0),
-    descentM: Math.max(profile.stats.descentM - done.descentM, 0),
-  };
+  return climbBetween(profile, progress?.alongM ?? 0, Infinity);
 };
 
 export const guidanceOf = (session: Session): Guidance => {

@@ -1,10 +1,5 @@
 import {isAccurate, type Fix} from '@/model/recording/types';
-import {
-  isNavigating,
-  needsFixes,
-  type Position,
-  type SharedState,
-} from '@/model/trip/state';
+import {needsFixes, type Position, type SharedState} from '@/model/trip/state';
 import type {TripPorts} from '@/model/trip/types';
 
 const SILENCE_MS = 15_000;
@@ -12,6 +7,8 @@ const SILENCE_MS = 15_000;
 const FIRST_FIX_MS = 120_000;
 /** One poor fix among good ones is no news. */
 const POOR_FIXES = 3;
+const HELD_UP_MS = 2000;
+/** The wake lock in expo-location's patch must outlast this. */
 const WARNING_INTERVAL_MS = 300_000;
 
 /** Judges the signal while a trip needs fixes, and warns when it fails. */
@@ -31,7 +28,7 @@ export const createSignalWatch = (
     if (now < dueAt || !needsFixes(state.get())) return;
     warnedAt = now;
     warningDueAt = Infinity;
-    announcer.warnOfNoSignal(isNavigating(state.get().guidance)).catch(onError);
+    announcer.warnOfNoSignal().catch(onError);
   };
 
   /** Soon after another warning, this one waits, and a good fix cancels it. */
@@ -55,7 +52,12 @@ export const createSignalWatch = (
         const leftMs = Math.ceil(heardAt + SILENCE_MS - clock.elapsedMs());
         if (leftMs <= 0) report('lost');
         warnIfDue();
-        await clock.wait(leftMs > 0 ? leftMs : SILENCE_MS);
+        const waitMs = leftMs > 0 ? leftMs : SILENCE_MS;
+        const dueAt = clock.elapsedMs() + waitMs;
+        await clock.wait(waitMs);
+        // The app itself was held up, and fixes may be waiting behind this timer.
+        if (clock.elapsedMs() - dueAt > HELD_UP_MS)
+          await clock.wait(HELD_UP_MS);
       }
     } finally {
       isListening = false;

@@ -12,6 +12,8 @@ export type Position = Omit<Access, 'permission'> & {
   fix: Fix | null;
   /** From true north; null with no compass. */
   headingDeg: number | null;
+  /** The way that the walker last moved, from true north. */
+  courseDeg: number | null;
   /** `unknown` until it has been read at start-up. */
   permission: 'unknown' | Access['permission'];
   /** Watched only during a recording or navigation. */
@@ -60,6 +62,7 @@ export type TripState = {
 export const NO_POSITION: Position = {
   fix: null,
   headingDeg: null,
+  courseDeg: null,
   permission: 'unknown',
   isPrecise: true,
   hasGps: true,
@@ -72,6 +75,9 @@ export const liveDurationMs = ({durationMs, keptAt}: Recording, now: number) =>
 
 export const isNavigating = (guidance: Guidance | null) =>
   !!guidance && guidance.progress?.phase !== 'arrived';
+
+export const isAstray = (progress: Progress | null) =>
+  progress?.phase === 'offTrack' || progress?.phase === 'wrongWay';
 
 /** A walker may set off again from a line's end, and is then guarded again. */
 export const isGuarded = (guidance: Guidance | null) =>

@@ -1,15 +1,18 @@
+import {hasLine} from '@/model/guidance/plan';
 import {newItemBase} from '@/model/records/newItem';
-import type {Item, Point, Route, Track} from '@/model/records/types';
+import type {Item, Point, Route, Shape, Track} from '@/model/records/types';
 import {withoutDeadEnds} from '@/model/trip/deadEnds';
 import type {TripRecording} from '@/model/trip/recording';
 import type {Guidance} from '@/model/trip/state';
 import type {NavigationRequest, TripPorts} from '@/model/trip/types';
 
-export type Target = Point | Route | Track;
+export type Target = Point | Route | Track | Shape;
 
 /** What guidance follows for this item, if it can be followed. */
 const targetOf = (item: Item | undefined): Target | undefined =>
-  item?.kind === 'folder' || item?.kind === 'shape' ? undefined : item;
+  item?.kind === 'folder' || (item?.kind === 'shape' && !hasLine(item))
+    ? undefined
+    : item;
 
 export const goalOf = (request: NavigationRequest): Guidance['goal'] =>
   request.place ? 'place' : request.backFromCount ? 'start' : 'record';

@@ -49,14 +49,34 @@ export const createTrip = (ports: TripPorts) => {
     const isDenied = access.permission === 'denied';
     const hasFix = !isDenied || state.get().position.simulation;
     state.changePosition(hasFix ? access : {...access, fix: null});
-    if (isDenied) signal.warn();
+    if (isDenied) {
+      signal.warn();
+      recording.noteLocationOff();
+    }
     return access.permission;
   };
   const recheck = () => void checkAccess().catch(onError);
 
+  /** Tells whether all of it was found. */
+  const restore = async () => {
+    const results = await Promise.allSettled([
+      checkAccess(),
+      recording.restore(),
+      navigation.restore(),
+    ]);
+    const {recording: open, guidance, isForeground: hasScreen} = state.get();
+    if (open || guidance) ports.log.add({kind: 'restart', hasScreen});
+    const failure = results.find(result => result.status === 'rejected');
+    if (failure) onError(failure.reason);
+    return !failure;
+  };
+  let restoring: Promise<boolean> | undefined;
+
   const listen = () => {
     receiver.listen({
-      onFixes: fixes => {
+      onFixes: async fixes => {
+        // The system may have started the app for these very fixes.
+        await restoring;
         // Android's quick settings switch location on with the app still in front.
         if (state.get().position.permission === 'denied') recheck();
         return deliver(fixes, false);
@@ -80,16 +100,11 @@ export const createTrip = (ports: TripPorts) => {
     /** Call once, with or without a screen. Resumes an open recording or navigation. */
     async open() {
       listen();
-      // Until these are known, a task left running must not be stopped.
-      const results = await Promise.allSettled([
-        checkAccess(),
-        recording.restore(),
-        navigation.restore(),
-      ]);
-      const failure = results.find(result => result.status === 'rejected');
+      restoring = restore();
+      const isKnown = await restoring;
+      // Until the trip is known, a task left running must not be stopped.
       const drive = driveReceiver(ports, state);
-      if (failure) onError(failure.reason);
-      if (!failure || state.get().isForeground) await drive();
+      if (isKnown || state.get().isForeground) await drive();
     },
 
     setForeground(isForeground: boolean) {

@@ -1,6 +1,7 @@
 import type {ElevationService} from '@/model/elevation/types';
 import type {LatLon} from '@/model/geo/types';
 import type {GuidanceEvent, GuideMemory} from '@/model/guidance/types';
+import type {FaultLog} from '@/model/log/faultLog';
 import type {Fix} from '@/model/recording/types';
 import type {RecordStore} from '@/model/records/RecordStore';
 import type {Track, TrackPoint} from '@/model/records/types';
@@ -93,8 +94,9 @@ export type TripPorts = {
   /** For a phone in a pocket, where no banner is seen. */
   announcer: {
     announce(events: GuidanceEvent[]): Promise<void>;
-    warnOfNoSignal(isNavigating: boolean): Promise<void>;
+    warnOfNoSignal(): Promise<void>;
   };
+  log: Pick<FaultLog, 'add' | 'addError'>;
   onNotice(notice: TripNotice): void;
   /** For failures of work that nobody awaits. */
   onError(error: unknown): void;

@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 
 import {Button} from '@/components/buttons/Button';
@@ -14,6 +15,7 @@ import {EmptyState} from '@/components/messages/EmptyState';
 import {Loading} from '@/components/messages/Loading';
 import {itemName} from '@/components/records/itemName';
 import {ImportButton} from '@/components/transfer/ImportButton';
+import {BackToStartButton} from '@/components/trip/BackToStartButton';
 import {useStartNavigation} from '@/components/trip/useStartNavigation';
 import {useItems} from '@/hooks/useRecords';
 import {useAppSelector} from '@/hooks/useStore';
@@ -27,6 +29,7 @@ import {describeError} from '@/translations/describeError';
 
 export const ChooseTargetScreen = () => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const units = useUnits();
   const {navigate, isStarting, dialog} = useStartNavigation();
   const {endNavigation} = useTripActions();
@@ -98,6 +101,7 @@ export const ChooseTargetScreen = () => {
     <Screen title={t('guidance.choose.title')}>
       <View style={styles.column}>
         <View style={styles.head}>
+          <BackToStartButton onStarted={navigation.goBack} />
           {isUnderWay && !isStarting && (
             <Button
               variant="outlined"

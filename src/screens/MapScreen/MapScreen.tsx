@@ -3,9 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {TerrainLockedNotice} from '@/components/account/TerrainLockedNotice';
 import {MapButton} from '@/components/buttons/MapButton';
-import {OfflineNotices} from '@/components/downloads/OfflineNotices';
 import {MapDock, useIsWide} from '@/components/layout/MapDock';
 import {AppMap} from '@/components/map/AppMap';
 import {MapCorner} from '@/components/map/overlays/MapCorner';
@@ -19,17 +17,19 @@ import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import type {Bounds} from '@/model/geo/types';
 import {FollowButton} from '@/screens/MapScreen/components/FollowButton';
 import {LayerSheet} from '@/screens/MapScreen/components/layers/LayerSheet';
+import {MapNotices} from '@/screens/MapScreen/components/MapNotices';
 import {
   MapSearch,
   SEARCH_ROOM,
 } from '@/screens/MapScreen/components/search/MapSearch';
 import {SpotCard} from '@/screens/MapScreen/components/search/SpotCard';
 import {Toolbar} from '@/screens/MapScreen/components/Toolbar';
-import {TripBanners} from '@/screens/MapScreen/components/trip/TripBanners';
 import {TripPanel} from '@/screens/MapScreen/components/trip/TripPanel';
+import {WhereAmISheet} from '@/screens/MapScreen/components/whereAmI/WhereAmISheet';
 import {useCameraRequests} from '@/screens/MapScreen/hooks/useCameraRequests';
 import {useChosenSpot} from '@/screens/MapScreen/hooks/useChosenSpot';
 import {useItemPresses} from '@/screens/MapScreen/hooks/useItemPresses';
+import {useWhereAmI} from '@/screens/MapScreen/hooks/useWhereAmI';
 import {changeMap} from '@/store/mapSlice';
 import {colors, spacing, TOUCH_TARGET} from '@/theme';
 
@@ -49,6 +49,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   const isWide = useIsWide();
   const chosen = useChosenSpot(map);
   const presses = useItemPresses(chosen.showTapped);
+  const whereAmI = useWhereAmI(presses);
   useCameraRequests(map, frame);
 
   return (
@@ -61,6 +62,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
             hasCentreCross={!isOnPosition}
             scene={chosen.scene}
             {...presses}
+            {...whereAmI.presses}
             onPan={() => dispatch(changeMap({isFollowing: false}))}
             onSettle={viewport => {
               const {lat, lon, zoom, bearing} = viewport;
@@ -69,14 +71,11 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
                 changeMap({camera: {lat, lon, zoom, bearing, pitch: 0}}),
               );
             }}>
-            <View style={styles.notices}>
+            <MapNotices camera={camera} onGoTo={to => map?.moveTo(to)}>
               <View style={isOnTrip ? styles.besideSearch : styles.underSearch}>
                 <CentreReadout place={camera} />
               </View>
-              <TripBanners />
-              <TerrainLockedNotice />
-              <OfflineNotices camera={camera} onGoTo={to => map?.moveTo(to)} />
-            </View>
+            </MapNotices>
             <View
               style={[
                 styles.legend,
@@ -100,7 +99,10 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
               />
               <NorthButton
                 bearing={camera.bearing}
-                onPress={() => map?.moveTo({bearing: 0}, 300)}
+                onPress={() => {
+                  dispatch(changeMap({turnsWithHeading: false}));
+                  map?.moveTo({bearing: 0}, 300);
+                }}
               />
             </MapCorner>
             {chosen.spot && (
@@ -117,7 +119,8 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
         )}
         <TripPanel />
       </MapDock>
-      <Toolbar />
+      <Toolbar onWhereAmI={whereAmI.open} />
+      <WhereAmISheet {...whereAmI.sheet} />
       <LayerSheet isOpen={showsLayers} onClose={() => setShowsLayers(false)} />
     </View>
   );
@@ -126,13 +129,6 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.surface},
   statusBar: {backgroundColor: colors.primaryDark},
-  notices: {
-    maxWidth: 420,
-    margin: spacing.sm,
-    marginRight: TOUCH_TARGET + 2 * spacing.sm,
-    gap: spacing.xs,
-    pointerEvents: 'box-none',
-  },
   underSearch: {marginTop: SEARCH_ROOM, pointerEvents: 'none'},
   besideSearch: {
     marginLeft: SEARCH_ROOM,

@@ -10,8 +10,10 @@ import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {PropertyList} from '@/components/transfer/PropertyList';
+import {NavigateButton} from '@/components/trip/NavigateButton';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
+import {hasLine} from '@/model/guidance/plan';
 import type {Shape} from '@/model/records/types';
 import type {Viewport} from '@/model/scene/types';
 import {StyleControls} from '@/screens/ShapeDetailScreen/components/StyleControls';
@@ -33,6 +35,7 @@ const ShapeDetail = ({shape}: {shape: Shape}) => {
             {shape.note}
           </Text>
         )}
+        {hasLine(shape) && <NavigateButton itemId={shape.id} />}
         <PropertyList properties={shape.properties} />
         {shape.geometry && (
           <>

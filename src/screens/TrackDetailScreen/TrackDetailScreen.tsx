@@ -13,6 +13,7 @@ import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
+import {useTrackGaps} from '@/hooks/useTrackGaps';
 import type {ProfileSample} from '@/model/recording/lineProfile';
 import type {Route, Track} from '@/model/records/types';
 import {dotScene} from '@/model/scene/featureScene';
@@ -21,6 +22,7 @@ import type {Viewport} from '@/model/scene/types';
 import {LineActions} from '@/screens/TrackDetailScreen/components/LineActions';
 import {LineFigures} from '@/screens/TrackDetailScreen/components/LineFigures';
 import {LineGraphs} from '@/screens/TrackDetailScreen/components/LineGraphs';
+import {TrackGaps} from '@/screens/TrackDetailScreen/components/TrackGaps';
 import {useLineProfile} from '@/screens/TrackDetailScreen/useLineProfile';
 import {colors} from '@/theme';
 import {describeError} from '@/translations/describeError';
@@ -33,15 +35,23 @@ const LineDetail = ({line}: {line: Track | Route}) => {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [cursor, setCursor] = useState<ProfileSample>();
   const drawn = useItemFeatures(viewport, line.id);
+  const gaps = useTrackGaps(line);
   const scene = useMemo(
     () =>
       composeScene([
         drawn,
         // Tells the way that Navigate will go.
         dotScene('start', line.points.slice(0, 1), colors.primary, DOT_RADIUS),
+        gaps &&
+          dotScene(
+            'gaps',
+            gaps.map(({from}) => from),
+            colors.warning,
+            DOT_RADIUS,
+          ),
         cursor && dotScene('cursor', [cursor], colors.navy, DOT_RADIUS),
       ]),
-    [drawn, line, cursor],
+    [drawn, line, gaps, cursor],
   );
   const track = line.kind === 'track' ? line : undefined;
   const isOpen = !!track && track.state !== 'done';
@@ -75,6 +85,7 @@ const LineDetail = ({line}: {line: Track | Route}) => {
               />
             </>
           )}
+          {gaps && <TrackGaps gaps={gaps} />}
           {hasPoints && <ReadyOffline itemId={line.id} />}
           {!!line.note && <Text selectable>{line.note}</Text>}
         </MapPanel>

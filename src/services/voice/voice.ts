@@ -54,11 +54,9 @@ const playAlarm = async () => {
   player.play();
 };
 
-export const vibrate = () => Vibration.vibrate(BUZZES_MS);
-
 /** Needs no speech engine, which a phone may lack. */
 export const soundAlarm = () => {
-  vibrate();
+  Vibration.vibrate(BUZZES_MS);
   const ended = new Promise<void>(resolve => {
     onAlarmEnd = resolve;
     wait(LONGEST_ALARM_MS).then(resolve, resolve);

@@ -9,7 +9,7 @@ import {ToolsSheet} from '@/screens/MapScreen/components/ToolsSheet';
 import {TripTools} from '@/screens/MapScreen/components/trip/TripTools';
 import {colors} from '@/theme';
 
-export const Toolbar = () => {
+export const Toolbar = ({onWhereAmI}: {onWhereAmI: () => void}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [showsTools, setShowsTools] = useState(false);
@@ -27,7 +27,11 @@ export const Toolbar = () => {
         onPress={() => setShowsTools(true)}
         testID="open-tools"
       />
-      <ToolsSheet isOpen={showsTools} onClose={() => setShowsTools(false)} />
+      <ToolsSheet
+        isOpen={showsTools}
+        onClose={() => setShowsTools(false)}
+        onWhereAmI={onWhereAmI}
+      />
     </View>
   );
 };

@@ -20,7 +20,10 @@ const LOCKABLE_TOOLS = [
   ['print', 'print', 'PRINT'],
 ] as const;
 
-export const ToolsSheet = (sheet: Closable) => {
+export const ToolsSheet = ({
+  onWhereAmI,
+  ...sheet
+}: Closable & {onWhereAmI: () => void}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const gate = useGate();
@@ -38,6 +41,7 @@ export const ToolsSheet = (sheet: Closable) => {
       icon: 'download',
       run: () => navigation.navigate('NEW_DOWNLOAD'),
     },
+    {name: 'where_am_i', icon: 'my-location', run: onWhereAmI},
     {
       name: 'send',
       icon: 'directions-car',

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
@@ -14,7 +14,6 @@ import {formatMoment} from '@/components/records/itemName';
 import {useGate} from '@/hooks/useEntitlement';
 import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useUnits} from '@/hooks/useUnits';
-import {contains} from '@/model/geo/bounds';
 import {
   elapsedUntil,
   photosAt,
@@ -23,7 +22,6 @@ import {
   timeAfter,
   type Timeline,
 } from '@/model/playback/timeline';
-import {viewportOf} from '@/model/scene/camera';
 import type {Viewport} from '@/model/scene/types';
 import {formatDuration, formatHeight} from '@/model/units/format';
 import {PhotoPopUps} from '@/screens/PlaybackScreen/components/PhotoPopUps';
@@ -31,16 +29,8 @@ import {PhotoStatus} from '@/screens/PlaybackScreen/components/PhotoStatus';
 import {SPEEDS, useClock} from '@/screens/PlaybackScreen/hooks/useClock';
 import {usePlaybackScene} from '@/screens/PlaybackScreen/hooks/usePlaybackScene';
 import {useTrackPhotos} from '@/screens/PlaybackScreen/hooks/useTrackPhotos';
+import {useWalkerInView} from '@/screens/PlaybackScreen/hooks/useWalkerInView';
 import {colors, radii} from '@/theme';
-
-const GLIDE_MS = 400;
-
-/** The map moves only once the walker leaves this part of it. */
-const middleOf = ({width, height, ...camera}: Viewport) =>
-  viewportOf(
-    {...camera, pitch: 0},
-    {width: width * 0.85, height: height * 0.85},
-  ).bounds;
 
 export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
   const {t} = useTranslation();
@@ -57,16 +47,7 @@ export const Player = ({id, timeline}: {id: string; timeline: Timeline}) => {
   const scene = usePlaybackScene(id, viewport, library.photos, {lat, lon});
   useKeepAwake(clock.isPlaying);
 
-  const followed = useRef<{time: number; leaving?: Viewport}>({time});
-  useEffect(() => {
-    const last = followed.current;
-    // While the walker stands still, the user is free to look around.
-    if (!viewport || last.time === time || last.leaving === viewport) return;
-    last.time = time;
-    if (contains(middleOf(viewport), {lat, lon})) return;
-    last.leaving = viewport;
-    map.current?.moveTo({lat, lon}, GLIDE_MS);
-  }, [viewport, time, lat, lon]);
+  useWalkerInView(map, viewport, {lat, lon});
 
   const changeSpeed = (step: number) => ({
     disabled: !SPEEDS[SPEEDS.indexOf(clock.speed) + step],

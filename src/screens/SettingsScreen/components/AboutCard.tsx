@@ -7,6 +7,7 @@ import {ListRow} from '@/components/lists/ListRow';
 import {SAMPLE_ISLAND} from '@/model/sample/island';
 import {showError} from '@/runtime/notices';
 import {installSample} from '@/runtime/sample';
+import {FaultLogRow} from '@/screens/SettingsScreen/components/FaultLogRow';
 
 export const AboutCard = () => {
   const {t} = useTranslation();
@@ -32,6 +33,7 @@ export const AboutCard = () => {
         title={t('account.credits.title')}
         onPress={() => navigation.navigate('CREDITS')}
       />
+      <FaultLogRow />
     </Card>
   );
 };

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '@/components/icons/Icon';
 import {useAppSelector} from '@/hooks/useStore';
 import type {Progress} from '@/model/guidance/types';
+import {isAstray} from '@/model/trip/state';
 import {colors, radii} from '@/theme';
 
 const SIZE = 44;
@@ -18,13 +19,12 @@ export const BearingArrow = ({progress}: {progress: Progress | null}) => {
   const phase = progress?.phase;
   const points = progress && phase !== 'arrived';
   const turnDeg = points ? Math.round(progress.bearingDeg - upDeg) : 0;
-  const isAstray = phase === 'offTrack' || phase === 'wrongWay';
   return (
     <View
       testID="bearing-arrow"
       style={[
         styles.disc,
-        isAstray && styles.astray,
+        isAstray(progress) && styles.astray,
         {transform: [{rotate: `${turnDeg}deg`}]},
       ]}>
       <Icon

@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {SwitchRow} from '@/components/inputs/SwitchRow';
@@ -15,11 +13,10 @@ import {useUnits} from '@/hooks/useUnits';
 import {sampleAt} from '@/model/recording/lineProfile';
 import type {Guidance} from '@/model/trip/state';
 import {formatHeight} from '@/model/units/format';
-import {
-  formatClock,
-  type Forecast,
-} from '@/screens/MapScreen/components/trip/useForecast';
+import {PlacesAhead} from '@/screens/MapScreen/components/trip/PlacesAhead';
+import type {Forecast} from '@/screens/MapScreen/components/trip/useForecast';
 import {changeSettings} from '@/store/settingsSlice';
+import {describeClock} from '@/translations/describeClock';
 
 const CHART_HEIGHT = 96;
 
@@ -29,7 +26,6 @@ const ForecastFigures = ({guidance, forecast}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const {now, arrival, sunset} = forecast;
-  const days = differenceInCalendarDays(arrival, now);
   const {ascentLeftM} = guidance;
   return (
     <FigureRow>
@@ -43,15 +39,11 @@ const ForecastFigures = ({guidance, forecast}: Props) => {
       />
       <Figure
         label={t('guidance.arrival')}
-        value={
-          days > 0
-            ? t('guidance.arrival_days', {time: formatClock(arrival), days})
-            : formatClock(arrival)
-        }
+        value={describeClock(arrival, now)}
       />
       <Figure
         label={t('guidance.sunset')}
-        value={sunset ? formatClock(sunset) : UNKNOWN_FIGURE}
+        value={sunset ? describeClock(sunset, now) : UNKNOWN_FIGURE}
       />
     </FigureRow>
   );
@@ -83,6 +75,7 @@ export const GuidanceDetails = ({guidance, forecast}: Props) => {
           onPress={() => endNavigation()}
         />
       </ButtonRow>
+      <PlacesAhead guidance={guidance} now={forecast.now} />
       {profile?.heights === 'missing' && (
         <Banner tone="info" message={t('common.elevation_offline')} />
       )}

@@ -1,4 +1,4 @@
-import {useContext, useState} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -6,81 +6,89 @@ import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {ReadyOffline} from '@/components/downloads/ReadyOffline';
 import {IsPanelBeside} from '@/components/layout/MapDock';
-import {useAppSelector} from '@/hooks/useStore';
 import {useTripActions} from '@/hooks/useTrip';
-import type {Guidance} from '@/model/trip/state';
+import {isAstray, isNavigating, type Guidance} from '@/model/trip/state';
 import {BearingArrow} from '@/screens/MapScreen/components/trip/BearingArrow';
 import {GuidanceDetails} from '@/screens/MapScreen/components/trip/GuidanceDetails';
 import {GuidanceSummary} from '@/screens/MapScreen/components/trip/GuidanceSummary';
 import {useForecast} from '@/screens/MapScreen/components/trip/useForecast';
-import {spacing} from '@/theme';
+import {colors, spacing} from '@/theme';
 
-/** The offline check makes way for the map once the walker has come this far. */
-const START_M = 100;
+type Props = {
+  guidance: Guidance;
+  banners: ReactNode;
+  /** Shown only with the details. */
+  figures: ReactNode;
+};
 
-export const GuidancePanel = ({guidance}: {guidance: Guidance}) => {
+/** Folded, it leaves the map two thirds of a small screen. */
+export const GuidancePanel = ({guidance, banners, figures}: Props) => {
   const {t} = useTranslation();
-  const {progress, remainingM, targetId} = guidance;
-  const {endNavigation} = useTripActions();
+  const {progress, targetId, goal, isSimulated} = guidance;
+  const {endNavigation, reverse} = useTripActions();
   const forecast = useForecast(guidance);
   const isBeside = useContext(IsPanelBeside);
   const [choice, setExpanded] = useState<boolean>();
   // Beside the map, the details cover none of it.
   const isExpanded = choice ?? isBeside;
-  const isOnline = useAppSelector(state => state.status.isOnline);
-  const [firstM, setFirstM] = useState<number>();
-  const [hasSetOff, setHasSetOff] = useState(false);
-  if (firstM === undefined && progress) setFirstM(remainingM);
-  if (!hasSetOff && Math.abs((firstM ?? remainingM) - remainingM) >= START_M) {
-    setHasSetOff(true);
-  }
   // A walker who has strayed needs the map, which the details half cover.
-  const isAstray =
-    progress?.phase === 'offTrack' || progress?.phase === 'wrongWay';
-  const [wasAstray, setWasAstray] = useState(isAstray);
-  if (isAstray !== wasAstray) {
-    setWasAstray(isAstray);
-    if (isAstray && !isBeside) setExpanded(false);
+  const hasStrayed = isAstray(progress);
+  const [hadStrayed, setHadStrayed] = useState(hasStrayed);
+  if (hasStrayed !== hadStrayed) {
+    setHadStrayed(hasStrayed);
+    if (hasStrayed && !isBeside) setExpanded(false);
   }
-  const checksOffline = isExpanded || (isOnline && !hasSetOff && !isAstray);
-  const hasArrived = progress?.phase === 'arrived';
+  const isUnderWay = isNavigating(guidance);
   return (
     <>
-      <View style={styles.head}>
+      <View style={[styles.head, hasStrayed && styles.astray]}>
         <BearingArrow progress={progress} />
         <GuidanceSummary guidance={guidance} forecast={forecast} />
-        {hasArrived ? (
-          <Button
-            variant="text"
-            label={t('common.done')}
-            onPress={() => endNavigation()}
+        {progress?.phase === 'wrongWay' && !isExpanded && (
+          <IconButton
+            icon="swap-vert"
+            label={t('guidance.reverse')}
+            onPress={() => reverse()}
           />
-        ) : (
+        )}
+        {isUnderWay ? (
           <IconButton
             icon={isExpanded ? 'expand-more' : 'expand-less'}
             label={t(isExpanded ? 'guidance.collapse' : 'guidance.expand')}
             onPress={() => setExpanded(!isExpanded)}
           />
+        ) : (
+          <Button
+            variant="text"
+            label={t('common.done')}
+            onPress={() => endNavigation()}
+          />
         )}
       </View>
-      {isExpanded && !hasArrived && (
-        <GuidanceDetails guidance={guidance} forecast={forecast} />
+      {banners}
+      {isExpanded && isUnderWay && (
+        <>
+          <GuidanceDetails guidance={guidance} forecast={forecast} />
+          {goal === 'record' && !isSimulated && (
+            <ReadyOffline itemId={targetId} isQuietWhenReady />
+          )}
+        </>
       )}
-      {checksOffline &&
-        !hasArrived &&
-        guidance.goal === 'record' &&
-        !guidance.isSimulated && (
-          <ReadyOffline itemId={targetId} isQuietWhenReady />
-        )}
+      {isExpanded && figures}
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  // It reaches over the panel's padding, so that its tint fills the panel.
   head: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginRight: -spacing.sm,
+    marginHorizontal: -spacing.md,
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
   },
+  astray: {backgroundColor: colors.errorFill},
 });

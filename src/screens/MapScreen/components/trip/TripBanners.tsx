@@ -1,19 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
-import {Icon} from '@/components/icons/Icon';
 import {Banner} from '@/components/messages/Banner';
 import {useLocationGate} from '@/components/trip/useLocationGate';
 import {useAppSelector} from '@/hooks/useStore';
 import {useTripActions} from '@/hooks/useTrip';
-import {useUnits} from '@/hooks/useUnits';
-import {formatDistance} from '@/model/units/format';
 import {openLocationSettings} from '@/runtime/trip';
 import type {AppState} from '@/store';
 import {selectNeedsFixes} from '@/store/tripSlices';
-import {colors, radii, spacing} from '@/theme';
-import {describeBearing} from '@/translations/describeGuidance';
 
 const troubleOf = (state: AppState) => {
   const {simulation, hasGps, permission, isPrecise, signal} = state.position;
@@ -57,49 +50,6 @@ const PositionBanner = () => {
   );
 };
 
-const CourseBanner = () => {
-  const {t} = useTranslation();
-  const units = useUnits();
-  const {reverse} = useTripActions();
-  const progress = useAppSelector(state => state.guidance.current?.progress);
-  if (progress?.phase === 'wrongWay') {
-    return (
-      <Banner
-        tone="warning"
-        title={t('guidance.phase.wrongWay')}
-        action={{
-          label: t('guidance.reverse'),
-          onPress: () => reverse(),
-        }}
-      />
-    );
-  }
-  if (progress?.phase === 'inGap') {
-    return (
-      <Banner
-        tone="info"
-        title={t('guidance.phase.inGap')}
-        message={t('guidance.in_gap', {
-          direction: describeBearing(progress.bearingDeg),
-        })}
-      />
-    );
-  }
-  if (progress?.phase !== 'offTrack' && progress?.phase !== 'approaching') {
-    return null;
-  }
-  return (
-    <Banner
-      tone={progress.phase === 'offTrack' ? 'error' : 'info'}
-      title={t(`guidance.phase.${progress.phase}`)}
-      message={t('guidance.way_back', {
-        distance: formatDistance(progress.offM, units),
-        direction: describeBearing(progress.bearingDeg),
-      })}
-    />
-  );
-};
-
 const SimulationBanner = () => {
   const {t} = useTranslation();
   const {setStraying} = useTripActions();
@@ -133,49 +83,11 @@ const SaveBanner = () => {
   );
 };
 
-const RecordingBadge = () => {
-  const {t} = useTranslation();
-  const state = useAppSelector(({recording}) => recording.current?.state);
-  return (
-    state && (
-      <View
-        testID="recording-badge"
-        style={[styles.badge, state === 'paused' && styles.paused]}>
-        <Icon
-          name={state === 'paused' ? 'pause' : 'fiber-manual-record'}
-          size={14}
-          color={colors.surface}
-        />
-        <Text variant="labelLarge" style={styles.badgeText}>
-          {t(`recording.state.${state}`)}
-        </Text>
-      </View>
-    )
-  );
-};
-
-/** Position off, no GPS, poor fixes, off track and the recording badge, over the top of the map. */
+/** Trouble with saving or with the position, and the simulation's controls. */
 export const TripBanners = () => (
   <>
     <SaveBanner />
     <PositionBanner />
     <SimulationBanner />
-    <CourseBanner />
-    <RecordingBadge />
   </>
 );
-
-const styles = StyleSheet.create({
-  badge: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.round,
-    backgroundColor: colors.error,
-  },
-  paused: {backgroundColor: colors.navy},
-  badgeText: {color: colors.surface},
-});

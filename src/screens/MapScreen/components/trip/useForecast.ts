@@ -1,14 +1,10 @@
 import {useMemo} from 'react';
 
-import {lightFormat} from 'date-fns/lightFormat';
-
 import {useNow} from '@/hooks/useNow';
 import {solarDayStart, sunsetTime} from '@/model/guidance/forecast';
 import type {Guidance} from '@/model/trip/state';
 
 const RENEW_MS = 5000;
-
-export const formatClock = (time: number) => lightFormat(time, 'HH:mm');
 
 /** The expected arrival beside today's sunset, once the walker's place is known. */
 export const useForecast = ({progress, timeLeftMs}: Guidance) => {
