@@ -13,6 +13,7 @@ import {
   markedPlace,
   numbersIn,
   openPlainMap,
+  pinAt,
   shareOf,
   SLOW,
 } from '@e2e/support/tools';
@@ -70,6 +71,31 @@ test.describe('on real ground', () => {
     expect(
       shareOf(pixels, (red, _, blue) => blue > red && blue < 140),
     ).toBeGreaterThan(0.1);
+  });
+
+  test('the visibility map says that a spot is inside a building, and marks close calls', async ({
+    page,
+  }) => {
+    const tower = {lat: 35.68127, lon: 139.76393, zoom: 14};
+    await openPlainMap(page, tower);
+    await openTool(page, 'Line of sight');
+    await choose(page, 'Visibility map');
+    await pressMap(page, tower);
+    await expect(
+      page.getByText(/A is inside a building, 1\d\d\.\d m under/),
+    ).toBeVisible(SLOW);
+    expect(await withMap(page, map => !!map.getLayer('tool-overlay'))).toBe(
+      false,
+    );
+
+    await pinAt(page, TAKAO, 'A');
+    await choose(page, '10 km');
+    await expect(page.getByText('Too close to call')).toBeVisible(SLOW);
+    const isOrange = (red: number, green: number, blue: number) =>
+      red > green + 50 && red > blue + 50;
+    await expect
+      .poll(async () => shareOf(await mapPixels(page), isOrange))
+      .toBeGreaterThan(0.002);
   });
 
   test('a profile past Tokyo Station shows its buildings', async ({page}) => {

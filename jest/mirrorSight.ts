@@ -102,11 +102,12 @@ export const exactViewshed = async (
   };
 };
 
-/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot. */
+/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot, and its quickest run. */
 export const gdalViewshed = async (
   ports: SightPorts,
   centre: LatLon,
   wanted: Reach,
+  runs = 1,
 ) => {
   const {z, radiusM, fromM, toM} = wanted;
   const cellM = cellSizeM(centre.lat, z);
@@ -142,13 +143,16 @@ export const gdalViewshed = async (
       ...['-te', -edge, -edge, edge, edge, '-ts', count, count],
       ...['-r', 'cubic', 'heights.vrt', 'true.tif'],
     );
-    const start = Date.now();
-    run(
-      'gdal_viewshed',
-      ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
-      ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
-    );
-    const tookMs = Date.now() - start;
+    const times = Array.from({length: runs}, () => {
+      const start = performance.now();
+      run(
+        'gdal_viewshed',
+        ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
+        ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
+      );
+      return performance.now() - start;
+    });
+    const tookMs = Math.min(...times);
     const seen = readFileSync(join(folder, 'seen.raw'));
     const sees = (place: LatLon) => {
       const cells = distanceM(centre, place) / cellM;

@@ -1,14 +1,16 @@
 import {createPacer, type Job} from '@/model/async/pacer';
-import {TILE_CELLS} from '@/model/geo/mercator';
+import {mercatorX, mercatorY, TILE_CELLS} from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
 import {
   BUILDING_ZOOM,
   buildingBasisOf,
   createBuildingReader,
+  prefetchBuildings,
   stretchesInside,
   type Building,
   type BuildingBasis,
   type BuildingTile,
+  type Corner,
 } from '@/model/landmarks/buildings';
 import type {RingHeights} from '@/model/sight/ringHeights';
 import {tilesAround} from '@/model/sight/tilesAround';
@@ -47,27 +49,45 @@ const noteRoof = (
   }
 };
 
-/** Turns a ring's ground into the surface of ground and roofs, in place. */
+const covers = (building: Building, {x, y}: Corner) =>
+  x > building.box.left &&
+  x < building.box.right &&
+  stretchesInside(building, {x, y}, {x: building.box.right, y})[0]?.[0] === 0;
+
+/**
+ * Turns a ring's ground into the surface of ground and roofs, in place. Also gives
+ * the height of the building that the centre is in, or 0.
+ */
 export const raiseBuildings = async (
   tiles: TileSource,
   centre: LatLon,
   heights: RingHeights,
   job: Job,
-): Promise<BuildingBasis> => {
+): Promise<{buildings: BuildingBasis; roofOverCentreM: number}> => {
   const pace = createPacer(job);
   const readBuildings = createBuildingReader(tiles, job.signal);
   const wanted = tilesAround(centre, BUILDING_RADIUS_M, BUILDING_ZOOM);
   const read: BuildingTile[] = [];
   // Kept apart until the end, so that no building stands on another.
   const roofs = new Map<number, number>();
+  const world = 2 ** BUILDING_ZOOM;
+  const spot = {
+    x: mercatorX(centre.lon) * world,
+    y: mercatorY(centre.lat) * world,
+  };
+  let roofOverCentreM = 0;
+  await prefetchBuildings(tiles, wanted, job.signal);
   for (const tile of wanted) {
     const held = await readBuildings(tile);
     read.push(held);
     for (const [at, building] of held.buildings.entries()) {
       if (at % 64 === 0) await pace(read.length / wanted.length);
       noteRoof(heights, building, roofs);
+      if (covers(building, spot))
+        roofOverCentreM = Math.max(roofOverCentreM, building.heightM);
     }
   }
   roofs.forEach((roofM, at) => (heights.metres[at] = roofM));
-  return {...buildingBasisOf(read), withinM: BUILDING_RADIUS_M};
+  const buildings = {...buildingBasisOf(read), withinM: BUILDING_RADIUS_M};
+  return {buildings, roofOverCentreM};
 };

@@ -22,7 +22,12 @@ import {
 } from '@/model/sight/visibilityPainter';
 import {createCpuDrawing} from '@scripts/lib/cpuDrawing';
 import {madeGround, tilesThatAre} from '@testing/madeGround';
-import {exactViewshed, gdalViewshed, mirrorSight} from '@testing/mirrorSight';
+import {
+  exactViewshed,
+  gdalViewshed,
+  mirrorLandmarks,
+  mirrorSight,
+} from '@testing/mirrorSight';
 import {describeShared} from '@testing/sharedData';
 
 const PAINTED_ZOOM = 13;
@@ -92,6 +97,37 @@ test('there is no map from a spot whose height is not stored', async () => {
       reach,
     ),
   ).rejects.toThrow('elevation_offline');
+});
+
+describeShared()('where a verdict would mislead', () => {
+  const ends = {fromM: 2, toM: 2};
+
+  test('Fuji’s summit, which the line from Takao just reaches, is too close to call', async () => {
+    const ports = {...(await mirrorSight()), tiles: tilesThatAre('absent')};
+    const takao = {lat: 35.6252, lon: 139.2436};
+    const summit = {lat: 35.3606, lon: 138.7274};
+    const line = await traceProfile(ports, [takao, summit]);
+    expect(judgeSight(line, ends).verdict).toBe('visible');
+    const map = await mapVisibility(ports, takao, {...ends, radiusM: 58_000});
+    const flanks = [58, 238].map(bearing => travel(summit, bearing, 1800));
+    expect(await paintedAt(map, [summit, ...flanks], PAINTED_ZOOM)).toEqual([
+      'borderline',
+      'visible',
+      'hidden',
+    ]);
+  }, 120_000);
+
+  test('a spot inside a tower says how far it is under the roof', async () => {
+    const city = madeGround(() => 4, mirrorLandmarks);
+    const tower = {lat: 35.68127, lon: 139.76393};
+    const underRoofM = async (spot: LatLon, fromM: number) =>
+      (await mapVisibility(city, spot, {fromM, toM: 2, radiusM: 300}))
+        .underRoofM;
+    expect(await underRoofM(tower, 2)).toBeCloseTo(182, -1);
+    expect(await underRoofM(tower, 200)).toBeUndefined();
+    const square = {lat: 35.6814, lon: 139.7652};
+    expect(await underRoofM(square, 2)).toBeUndefined();
+  }, 60_000);
 });
 
 describeShared('gdal_viewshed', 'gdalwarp')('on real ground', () => {

@@ -3,9 +3,9 @@ import {bearingDeg, distanceM, RADIANS} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {skslColour} from '@/model/pictures/skslColour';
 import type {TilePainter} from '@/model/pictures/types';
+import {VERDICTS_PER_PIXEL} from '@/model/sight/judgeRay';
 import {boundsAround} from '@/model/sight/tilesAround';
 import {
-  VERDICTS_PER_PIXEL,
   VISIBILITY_RAYS,
   VISIBILITY_RING_CELLS,
   type Visibility,
@@ -13,6 +13,7 @@ import {
 
 export const VISIBILITY_COLOURS = {
   visible: '#FFD60073',
+  borderline: '#F4511E80',
   hidden: '#10183A8C',
   unknown: '#B0209099',
 };
@@ -34,7 +35,8 @@ half4 colourAt(float ray, float step) {
   float code = mod(floor((held + 0.5) / exp2(2.0 * mod(slot, 4.0))), 4.0);
   return code < 0.5 ? ${skslColour(VISIBILITY_COLOURS.hidden)}
     : code < 1.5 ? ${skslColour(VISIBILITY_COLOURS.visible)}
-    : ${skslColour(VISIBILITY_COLOURS.unknown)};
+    : code < 2.5 ? ${skslColour(VISIBILITY_COLOURS.unknown)}
+    : ${skslColour(VISIBILITY_COLOURS.borderline)};
 }
 
 half4 main(float2 p) {

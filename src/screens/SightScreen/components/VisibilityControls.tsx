@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {Choice} from '@/components/inputs/Choice';
+import {Banner} from '@/components/messages/Banner';
 import {GapBanner} from '@/components/tools/GapBanner';
 import {Legend} from '@/components/tools/Legend';
 import {ResultArea} from '@/components/tools/ResultArea';
 import {useUnits} from '@/hooks/useUnits';
 import {VISIBILITY_COLOURS} from '@/model/sight/visibilityPainter';
-import {formatDistance} from '@/model/units/format';
+import {formatDistance, formatHeight} from '@/model/units/format';
+import {END_LETTERS} from '@/screens/SightScreen/components/SightResult';
 import type {useVisibility} from '@/screens/SightScreen/hooks/useVisibility';
 import {TOUCH_TARGET} from '@/theme';
 
@@ -18,8 +20,10 @@ export const VisibilityControls = ({
 }: ReturnType<typeof useVisibility>) => {
   const {t} = useTranslation();
   const units = useUnits();
+  const underRoofM = work.value?.underRoofM;
   const entries = [
     {color: VISIBILITY_COLOURS.visible, label: t('tools.sight.visible')},
+    {color: VISIBILITY_COLOURS.borderline, label: t('tools.sight.borderline')},
     {color: VISIBILITY_COLOURS.hidden, label: t('tools.sight.hidden')},
   ];
   if (work.value?.basis.hasGaps) {
@@ -41,7 +45,18 @@ export const VisibilityControls = ({
         }))}
       />
       <ResultArea work={work} height={TOUCH_TARGET}>
-        {work.value && <Legend entries={entries} />}
+        {underRoofM === undefined ? (
+          work.value && <Legend entries={entries} />
+        ) : (
+          <Banner
+            tone="warning"
+            title={t('tools.sight.blocked_by_roof', {
+              end: END_LETTERS.from,
+              excess: formatHeight(underRoofM, units, 1),
+            })}
+            message={t('tools.sight.leave_building')}
+          />
+        )}
         <GapBanner work={work} />
       </ResultArea>
     </>

@@ -35,7 +35,10 @@ export const useVisibility = (
     ),
   );
   const overlay = useMemo(
-    () => work.value && overlayScene(visibilityPainter(work.value)),
+    () =>
+      work.value && !work.value.underRoofM
+        ? overlayScene(visibilityPainter(work.value))
+        : undefined,
     [work.value],
   );
   const area = useMemo(
