@@ -9,6 +9,7 @@ import {
 } from '@/persistence/search/createNameIndex';
 import {onDownloadsSettled} from '@/runtime/downloads';
 import {records} from '@/runtime/records';
+import {sampleArchive} from '@/runtime/sampleArchive';
 import {tileSource, tileStore} from '@/runtime/tiles';
 import {openDatabase} from '@/services/database/openDatabase';
 import {openFileStore} from '@/services/files/openFileStore';
@@ -27,7 +28,7 @@ export const nameIndex = createNameIndex(
 
 export const indexer: ReturnType<typeof createIndexer> = createIndexer({
   index: nameIndex,
-  tiles: tileSource,
+  tiles: sampleArchive.serveWith(tileSource),
   heldTiles: async z =>
     (await tileStore.heldTiles(OPEN_FREE_MAP.id, z)).map(({key, storedAt}) => ({
       tile: tileOfKey(key),

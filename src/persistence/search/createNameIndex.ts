@@ -85,6 +85,8 @@ const LOOK_UP = `SELECT lat, lon, kind, name, en, ja, eleM,
     LIMIT ${TERMS_PER_SCOPE_LIST})
   GROUP BY places.id ORDER BY score DESC, places.id LIMIT ${MOST_FOUND}`;
 
+export type NameDatabase = Pick<Database, 'all' | 'run' | 'transaction'>;
+
 type TileRow = {key: string; storedAt: number; isDownloaded: number};
 
 type FoundRow = {
@@ -99,7 +101,7 @@ type FoundRow = {
 };
 
 /** The name index in SQLite. A statement takes a whole batch, as JSON. */
-export const createNameIndex = (database: Database): NameIndex => ({
+export const createNameIndex = (database: NameDatabase): NameIndex => ({
   add: (entries, zoom) => {
     const places = JSON.stringify(
       entries.map(({id, keys, prominence, place}) => {

@@ -9,7 +9,12 @@ import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {IconButton} from '@/components/buttons/IconButton';
 import {nameForNew} from '@/components/records/itemName';
-import {joinFacts, spotFacts, spotName} from '@/components/search/describeSpot';
+import {
+  isOnTrailMap,
+  joinFacts,
+  spotFacts,
+  spotName,
+} from '@/components/search/describeSpot';
 import {SpotIcon} from '@/components/search/SpotIcon';
 import {useBackButton} from '@/hooks/useBackButton';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
@@ -17,7 +22,9 @@ import {useGroundHeight, useSpotActions} from '@/hooks/useSpotActions';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
 import {bearingDeg, distanceM} from '@/model/geo/sphere';
-import type {Spot} from '@/model/search/types';
+import type {FeatureKind, Spot} from '@/model/search/types';
+import {isPlaceIcon} from '@/model/trails/icons';
+import {symbolOfIcon} from '@/model/trails/symbols';
 import {formatDistance, formatHeight} from '@/model/units/format';
 import {NavigateToSpot} from '@/screens/MapScreen/components/search/NavigateToSpot';
 import {colors, SIDE_PANEL_WIDTH, spacing} from '@/theme';
@@ -25,6 +32,9 @@ import {describeBearing} from '@/translations/describeGuidance';
 
 /** What a usual card covers, from the map's bottom left corner. */
 export const CARD_ROOM = {width: SIDE_PANEL_WIDTH + spacing.sm, height: 176};
+
+const symbolOfKind = (kind: FeatureKind) =>
+  isOnTrailMap(kind) && isPlaceIcon(kind) ? symbolOfIcon(kind) : undefined;
 
 const Facts = ({spot}: {spot: Spot}) => {
   const {t} = useTranslation();
@@ -77,7 +87,9 @@ export const SpotCard = ({spot, onChange}: Props) => {
   const point = {lat, lon, name: spotName(spot), ele: place?.eleM};
   const save = () => {
     setSaving(true);
-    savePoint(place ? point : {...point, name: nameForNew('point')})
+    const name = place ? point.name : nameForNew('point');
+    const symbol = place && symbolOfKind(place.kind);
+    savePoint({...point, name, symbol})
       .then(saved => onChange({lat, lon, type: 'own', item: saved}), showError)
       .finally(() => setSaving(false));
   };
