@@ -346,6 +346,16 @@ it('follows a GeoJSON line as it is, and guards a walker who sets off again from
   await phone.records.apply({
     items: [aShape('line', {type: 'LineString', coordinates})],
   });
+  await phone.records.apply({
+    items: [
+      aShape('area', {
+        type: 'Polygon',
+        coordinates: [[...coordinates, [139, 35], coordinates[0]]],
+      }),
+    ],
+  });
+  const offered = await phone.records.list({isFollowable: true});
+  expect(offered.map(({id}) => id).sort()).toEqual(['hut', 'line', 'plan']);
   await phone.trip.navigate('line');
   await phone.turn('background');
   await phone.walk(

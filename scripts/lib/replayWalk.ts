@@ -97,6 +97,7 @@ export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
     },
     records: createReplayRecords(plan ?? []),
     elevation: OFFLINE,
+    mapPlacesAlong: async () => [],
     heldPoints: {
       reserveRoom: ignore,
       hold: ignore,

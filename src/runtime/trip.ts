@@ -2,6 +2,7 @@ import {getInitialURL} from 'expo-linking';
 
 import {format} from 'date-fns/format';
 
+import {mapPlacesAlong} from '@/model/trip/mapPlacesAlong';
 import {needsFixes} from '@/model/trip/state';
 import {createTrip} from '@/model/trip/trip';
 import {heldPoints} from '@/persistence/heldPoints';
@@ -12,6 +13,7 @@ import {faultLog} from '@/runtime/faultLog';
 import {linkedCamera} from '@/runtime/firstView';
 import {showError, showNotice} from '@/runtime/notices';
 import {records} from '@/runtime/records';
+import {tileSource} from '@/runtime/tiles';
 import {newId} from '@/services/ids/newId';
 import {location} from '@/services/location/location';
 import {clock} from '@/services/timer/clock';
@@ -31,6 +33,11 @@ export const trip = createTrip({
   receiver: location,
   records,
   elevation,
+  mapPlacesAlong: async points =>
+    (await mapPlacesAlong(tileSource, points)).map(place => ({
+      ...place,
+      name: place.names[i18n.language === 'ja' ? 'ja' : 'en'],
+    })),
   heldPoints,
   savedNavigation: {
     load: () => loadState('navigation', {}),

@@ -56,6 +56,14 @@ const RULES: Record<string, Record<string, Schema>> = {
       lost: texts(),
     }).nullable(),
   },
+  faultLog: {
+    entries: array(
+      object({
+        kind: oneOf(['error', 'gap', 'restart']),
+        time: number().required(),
+      }).required(),
+    ).defined(),
+  },
   backup: {
     ledger: object({userId: text(), revision: number().required()}).required(),
   },

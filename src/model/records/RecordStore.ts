@@ -37,6 +37,8 @@ export type RecordQuery = {
   nameContains?: string;
   /** Only tracks that are recording or paused. */
   isOpen?: boolean;
+  /** Of shapes, only those that hold a line. */
+  isFollowable?: boolean;
   ids?: string[];
   limit?: number;
 };

@@ -1,7 +1,7 @@
 import {isCancellation} from '@/model/async/cancellation';
 import type {Job} from '@/model/async/pacer';
 import {bearingDeg, distanceM} from '@/model/geo/sphere';
-import type {LatLon} from '@/model/geo/types';
+import type {LatLon, TileId} from '@/model/geo/types';
 import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import {readTilePlaces, type TilePlace} from '@/model/search/tilePlaces';
 import type {FeatureKind, Place} from '@/model/search/types';
@@ -31,6 +31,22 @@ const LANDMARKS: FeatureKind[] = [
   'locality',
 ];
 
+/** None where the tile is not stored, or is damaged. */
+export const storedPlacesIn = async (
+  tiles: TileSource,
+  tile: TileId,
+  job?: Job,
+): Promise<TilePlace[]> => {
+  const stored = await tiles.get(OPEN_FREE_MAP, tile, {
+    signal: job?.signal,
+    storedOnly: true,
+  });
+  if (stored.status !== 'found') return [];
+  return readTilePlaces(stored.bytes, tile, job).catch(error =>
+    isCancellation(error) ? Promise.reject(error) : [],
+  );
+};
+
 /** The named features within a circle in the stored tiles of one zoom, nearest first. */
 export const storedPlacesAround = async (
   tiles: TileSource,
@@ -40,15 +56,7 @@ export const storedPlacesAround = async (
 ) => {
   const found: {place: TilePlace; awayM: number}[] = [];
   for (const tile of tilesAround(centre, radiusM, z)) {
-    const stored = await tiles.get(OPEN_FREE_MAP, tile, {
-      signal: job?.signal,
-      storedOnly: true,
-    });
-    if (stored.status !== 'found') continue;
-    const places = await readTilePlaces(stored.bytes, tile, job).catch(error =>
-      isCancellation(error) ? Promise.reject(error) : [],
-    );
-    for (const place of places) {
+    for (const place of await storedPlacesIn(tiles, tile, job)) {
       const awayM = distanceM(centre, place);
       if (awayM <= radiusM) found.push({place, awayM});
     }

@@ -64,7 +64,15 @@ export const createNavigation = (
       session = {...common, guide: createPointGuide(target)};
     } else {
       const points = await planPoints(target, !!request.isReversed);
-      const plan = await createPlan(points, await landmarks());
+      // A fault in the map's store must not cost the walker the guidance.
+      const mapped = await ports.mapPlacesAlong(points).catch(error => {
+        ports.log.addError(error);
+        return [];
+      });
+      const plan = await createPlan(points, [
+        ...(await landmarks()),
+        ...mapped,
+      ]);
       const it = {...common, plan, guide: createPlanGuide(plan, memory)};
       session = it;
       // Guidance does not wait for heights, which may have to be fetched.

@@ -79,6 +79,8 @@ export type TripPorts = {
     'list' | 'get' | 'apply' | 'extendTrack' | 'isChanging' | 'onChange'
   >;
   elevation: Pick<ElevationService, 'sample'>;
+  /** The map's own places near a line, from what is stored. */
+  mapPlacesAlong(points: readonly LatLon[]): Promise<NamedPlace[]>;
   heldPoints: HeldPoints;
   savedNavigation: {
     load(): Partial<SavedNavigation>;

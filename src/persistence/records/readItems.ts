@@ -31,6 +31,11 @@ export const listItems = async (sql: Sql, query: RecordQuery = {}) => {
   if (kinds) filters.push([`kind IN ${LIST}`, JSON.stringify(kinds)]);
   if (ids) filters.push([`id IN ${LIST}`, JSON.stringify(ids)]);
   if (isOpen) filters.push([IS_OPEN]);
+  if (query.isFollowable) {
+    filters.push([
+      `(kind <> 'shape' OR instr(json_extract(detail, '$.skeleton.geometry'), 'LineString'))`,
+    ]);
+  }
   if (nameContains) {
     filters.push(['instr(searchName, ?)', searchForm(nameContains)]);
   }

@@ -38,7 +38,8 @@ export const ChooseTargetScreen = () => {
   // Taken once, so that rows do not move under a finger.
   const [here] = useState(() => store.getState().position.fix);
   const {value, error, isLoading} = useItems({
-    kinds: ['track', 'route', 'point'],
+    kinds: ['track', 'route', 'point', 'shape'],
+    isFollowable: true,
     nameContains: search.trim() || undefined,
   });
   const targets = useMemo(() => rankTargets(value ?? [], here), [value, here]);
