@@ -1,4 +1,4 @@
-import {button, moveMap, TAKAO, withMap} from '@e2e/support/app';
+import {button, moveMap, onboard, TAKAO, withMap} from '@e2e/support/app';
 import {storedTiles} from '@e2e/support/downloads';
 import {
   openStandardMap,
@@ -31,6 +31,20 @@ test('no fault is stored or taken for no data, and the map heals by itself', asy
     path.startsWith('gsi-std/'),
   );
   expect(new Set(maps.map(([, digest]) => digest)).size).toBe(1);
+});
+
+test('a first launch that gets no tiles says why it shows the sample', async ({
+  page,
+  server,
+}) => {
+  server.fault = FAULTS.stalled;
+  await page.goto('/');
+  await onboard(page);
+  await expect(page.getByText('this is a made-up island')).toBeVisible();
+  server.fault = null;
+  await button(page, 'Open the real map').click();
+  await expect(page.getByTestId('centre-readout')).toContainText(/3,?7\d\d m/);
+  await expect(page.getByText('this is a made-up island')).toBeHidden();
 });
 
 test('layers are found, stacked and marked when they stop serving', async ({

@@ -32,6 +32,17 @@ test('a failed write leaves the old file and no part of the new', async () => {
   expect(await files.read('a/1.png')).toBeUndefined();
 });
 
+test('walking a store gives the path of each file', async () => {
+  const files = openFileStore('tiles');
+  const paths = ['map/1/0/0', 'map/1/0/1', 'other/2/3/1', 'top'];
+  const found: string[] = [];
+  const walk = () => files.walk(async some => void found.push(...some));
+  await walk();
+  for (const path of paths) await files.write(path, Uint8Array.of(1));
+  await walk();
+  expect(found.sort()).toEqual(paths);
+});
+
 test('a download waits for a signal, keeps the screen awake, and names the app', async () => {
   const agents = new Set<string>();
   const wasAwake = new Set<boolean>();

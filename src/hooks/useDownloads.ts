@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 
 import {useAsync} from '@/hooks/useAsync';
 import {useAppSelector} from '@/hooks/useStore';
-import {findGaps} from '@/model/downloads/findGaps';
+import {findGapsToFetch} from '@/model/downloads/findGaps';
 import {settledStates} from '@/model/downloads/jobList';
 import type {DownloadPlan} from '@/model/downloads/types';
 import {
@@ -51,12 +51,9 @@ export const useGaps = (plan: DownloadPlan, toFetch = plan) => {
   const version = useSettledStates();
   return useAsync(
     useCallback(
-      async job => {
+      job => {
         void version;
-        const gaps = await findGaps(tiles, plan, job);
-        if (toFetch === plan || gaps.blocks.length === 0) return gaps;
-        const {bytes} = await findGaps(tiles, toFetch, {signal: job.signal});
-        return {...gaps, bytes};
+        return findGapsToFetch(tiles, plan, toFetch, job);
       },
       [plan, toFetch, version],
     ),

@@ -58,7 +58,8 @@ export const withGapReports = (
   ...painter,
   paint: async (tile, options) => {
     const own = await painter.paint(tile, options);
-    const isGap = !own.picture && own.state !== 'complete';
+    const isGap =
+      !own.picture && own.state !== 'complete' && !own.isProvisional;
     report(set.id, tile, isGap && !hasSignal() && isStored(tile));
     return own;
   },

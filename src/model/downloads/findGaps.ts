@@ -1,10 +1,13 @@
 import type {Job} from '@/model/async/pacer';
-import {typicalBytes} from '@/model/downloads/estimate';
+import {estimate, typicalBytes} from '@/model/downloads/estimate';
 import {createNeedQueue} from '@/model/downloads/needQueue';
 import {skippedHeights} from '@/model/downloads/plan';
 import type {DownloadPlan} from '@/model/downloads/types';
 import type {TileId} from '@/model/geo/types';
 import type {Tiles} from '@/model/tiles/createTileSource';
+
+/** More gaps than this are sized by their shape, without a second look at the disk. */
+const BLOCKS_SIZED_BY_TILE = 200;
 
 export type Gaps = {
   blocks: TileId[];
@@ -44,4 +47,20 @@ export const findGaps = async (
     onProgress?.((index + 1) / plan.blocks.length);
   }
   return {blocks, setIds: [...setIds], bytes, hasLandmarks};
+};
+
+/** The gaps of `plan`, sized for filling them at the detail of `toFetch`. */
+export const findGapsToFetch = async (
+  tiles: Pick<Tiles, 'look'>,
+  plan: DownloadPlan,
+  toFetch: DownloadPlan,
+  job: Job,
+): Promise<Gaps> => {
+  const gaps = await findGaps(tiles, plan, job);
+  if (toFetch === plan || gaps.blocks.length === 0) return gaps;
+  const {bytes} =
+    gaps.blocks.length > BLOCKS_SIZED_BY_TILE
+      ? estimate(toFetch)
+      : await findGaps(tiles, toFetch, {signal: job.signal});
+  return {...gaps, bytes};
 };

@@ -47,9 +47,7 @@ export const withGaps = (
     doneBlocks,
     total,
     done: Math.floor((total * doneBlocks.length) / job.blocks.length),
-    bytesPerBlock: isAllThatIsLeft
-      ? gaps.bytes / gaps.blocks.length
-      : undefined,
+    bytesPerBlock: isAllThatIsLeft ? gaps.bytes / keys.size : undefined,
   };
 };
 

@@ -2,11 +2,14 @@ import type {DownloadJob, JobStore} from '@/model/downloads/types';
 
 export type JobChange = Partial<DownloadJob>;
 
-/** Text that changes when a download starts, stops or goes, but not as it runs. */
+/** Text that changes when a download starts, stalls, stops or goes, but not as it runs or retries. */
 export const settledStates = (jobs: DownloadJob[]) =>
   jobs
-    .filter(({state}) => state !== 'running')
-    .map(({id, state, doneBlocks}) => [id, state, doneBlocks.length])
+    .map(({id, state, problem}) => [
+      id,
+      state === 'running' ? 'queued' : state,
+      problem,
+    ])
     .join();
 
 /** The downloads in memory. Each change is published, and saved. */

@@ -87,7 +87,13 @@ export const layerPainter = (
       }
       if (role === 'base') return {picture: null, state: 'missing'};
       const {isProvisional} = result;
-      return {picture: null, state: 'complete', isProvisional};
+      // The terrain is painted again for a map that is not complete.
+      const isPending = isProvisional && role === 'inTerrain';
+      return {
+        picture: null,
+        state: isPending ? 'standIn' : 'complete',
+        isProvisional,
+      };
     },
   };
 };

@@ -43,8 +43,10 @@ export const trailTiles = (source: TileSource): VectorSource => ({
       ...finer.map(each => source.get(TRAIL_MAP, each, {signal, patienceMs})),
     ]);
     const [bytes, ...quarters] = results.map(bytesOf);
-    const isComplete = results.every(isSettled);
-    if (!isComplete || finer.length === 0) return {bytes, isComplete};
+    const hasAll = results.every(({status}) => status !== 'unreachable');
+    // The screen asks again about a 404 that may be an outage; a print cannot.
+    const isComplete = isPatient ? hasAll : results.every(isSettled);
+    if (!hasAll || finer.length === 0) return {bytes, isComplete};
     try {
       const pace = createPacer({signal});
       const merged = await withFinerLayers(bytes, quarters, FINER_LAYERS, pace);
