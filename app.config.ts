@@ -40,6 +40,7 @@ const app: ExpoConfig = {
     'expo-asset',
     'expo-build-properties',
     'expo-font',
+    './plugins/withFileTypes',
     './plugins/withTilesOutOfBackup',
     './plugins/withWear.ts',
     [

@@ -35,6 +35,20 @@ describe('prebuild', () => {
     expect(manifest).toContain('android:scheme="terrainmap"');
   });
 
+  test.each(['gpx', 'kml', 'kmz', 'geojson', 'gdb', 'mbtiles'])(
+    'offers to open a .%s file',
+    extension => {
+      expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+        `android:pathPattern=".*\\\\.${extension}"`,
+      );
+      expect(read('ios/OfflineTerrainMap/Info.plist')).toMatch(
+        new RegExp(
+          `filename-extension</key>\\s*<array>\\s*<string>${extension}<`,
+        ),
+      );
+    },
+  );
+
   test("keeps tiles out of the phone's own backup", () => {
     expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
       '@xml/data_extraction_rules',

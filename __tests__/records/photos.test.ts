@@ -3,6 +3,7 @@ import {Image} from 'react-native';
 import {attachPhotos} from '@/runtime/recordEdits';
 import {photoFiles, records} from '@/runtime/records';
 import {photoLibrary} from '@/services/photos/photoLibrary';
+import {describeError} from '@/translations/describeError';
 import {aPoint} from '@testing/items';
 
 const {fakeDisk} = require('expo-file-system');
@@ -60,8 +61,8 @@ describe("a point's photos", () => {
 
   it('leave out one that is damaged, and say so', async () => {
     fakeDisk.put(fakePicker.assets[0].uri, new Uint8Array());
-    await expect(attachPhotos('p', 'library')).rejects.toThrow(
-      'photo_damaged {"count":1}',
+    expect(await attachPhotos('p', 'library').catch(describeError)).toMatch(
+      /^1 photo is damaged/,
     );
     expect(await records.photos('p')).toHaveLength(1);
     expect(storedPhotos()).toHaveLength(1);

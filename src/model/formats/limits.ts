@@ -5,7 +5,9 @@ const limit =
   (key: string, most: number, unit = 1) =>
   (amount: number) => {
     if (amount > most * unit) {
-      throw new UserError(`transfer.errors.${key}`, {limit: most});
+      throw new UserError(`transfer.errors.${key}`, {
+        limit: most.toLocaleString('en'),
+      });
     }
   };
 
@@ -20,7 +22,7 @@ export const checkSizeInMemory = limit('too_large', MAX_IN_MEMORY_MB, 1e6);
 export const checkItemCount = limit('too_many', 100_000);
 /** One item is held in memory whole. */
 export const checkPointCount = limit('too_many_points', 2_000_000);
-export const checkItemSize = limit('item_too_large', 80, 1e6);
+export const checkItemSize = limit('item_too_large', MAX_IN_MEMORY_MB, 1e6);
 export const checkFolderDepth = limit('folders_too_deep', 64);
 /** XML elements, or JSON arrays and objects. */
 export const checkNesting = limit('too_deep', 100);

@@ -5,6 +5,7 @@ import {inBatches} from '@/model/formats/output';
 import type {Pace} from '@/model/formats/types';
 import {pathsOf} from '@/model/records/geometry';
 import type {
+  Item,
   Point,
   Route,
   Shape,
@@ -15,21 +16,25 @@ import type {
 export const placeOfPosition = ([lon, lat, ele]: Position) =>
   ele === undefined ? {lat, lon} : {lat, lon, ele};
 
-const splitShape = async (shape: Shape, pace: Pace) => {
-  const spots: Point[] = [];
+const pointsIn = (shape: Shape) =>
+  pathsOf(shape.geometry)
+    .filter(({role}) => role === 'points')
+    .flatMap(({positions}) => positions)
+    .map((at): Point => ({...shape, kind: 'point', ...placeOfPosition(at)}));
+
+/** One track with a segment for each line or outline, if there are any. */
+const tracksIn = async (shape: Shape, pace: Pace): Promise<Track[]> => {
   const points: TrackPoint[] = [];
-  let segment = 0;
-  for (const {role, positions} of pathsOf(shape.geometry)) {
+  const lines = pathsOf(shape.geometry).filter(({role}) => role !== 'points');
+  for (const [segment, {positions}] of lines.entries()) {
     await inBatches(positions, pace, batch => {
-      for (const place of batch.map(placeOfPosition)) {
-        if (role === 'points') spots.push({...shape, kind: 'point', ...place});
-        else points.push({...place, segment});
+      for (const at of batch) {
+        points.push({lat: at[1], lon: at[0], ele: at[2], segment});
       }
     });
-    if (role !== 'points') segment++;
   }
   const track: Track = {...shape, kind: 'track', state: 'done', points};
-  return points.length > 0 ? [...spots, track] : spots;
+  return points.length > 0 ? [track] : [];
 };
 
 type Kinds = {point: Point; route: Route; track: Track};
@@ -43,10 +48,12 @@ export const eachOfKind = <Kind extends keyof Kinds>(
 ) =>
   each(kind === 'route' ? [kind] : [kind, 'shape'], async entry => {
     const {item: whole, extras} = entry;
-    const items =
-      whole.kind === 'shape' ? await splitShape(whole, pace) : [whole];
+    let items: Item[] = [whole];
+    if (whole.kind === 'shape') {
+      items = kind === 'point' ? pointsIn(whole) : await tracksIn(whole, pace);
+    }
     for (const item of items) {
-      if (item.kind === kind) await take({item: item as Kinds[Kind], extras});
+      await take({item: item as Kinds[Kind], extras});
       await pace();
     }
   });

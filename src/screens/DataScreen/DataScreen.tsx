@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {FlashList} from '@shopify/flash-list';
 
+import {BackupWarning} from '@/components/account/BackupWarning';
 import {Button} from '@/components/buttons/Button';
 import {IconButton} from '@/components/buttons/IconButton';
 import {NameDialog} from '@/components/dialogs/NameDialog';
@@ -93,6 +94,7 @@ export const DataScreen = () => {
   const tree = (
     <View style={styles.column}>
       <View style={styles.head}>
+        <BackupWarning />
         {isReordering ? (
           <Banner
             tone="info"
@@ -206,5 +208,9 @@ export const DataScreen = () => {
 const styles = StyleSheet.create({
   column: {flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center'},
   selectAll: {alignItems: 'flex-end'},
-  head: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  head: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -2,7 +2,11 @@ import {parse} from '@humanwhocodes/momoa';
 
 import {UserError} from '@/model/errors/UserError';
 import {faultAt} from '@/model/formats/faults';
-import {checkItemSize, checkNesting} from '@/model/formats/limits';
+import {
+  checkItemSize,
+  checkNesting,
+  checkPointCount,
+} from '@/model/formats/limits';
 import type {NextText} from '@/model/formats/text';
 
 const PIECE_CHARACTERS = 16_384;
@@ -16,6 +20,14 @@ const FRAMES: Record<string, [string, string] | undefined> = {
   '[': [`[${STAND_IN_JSON}`, ']'],
   '{': [`{${STAND_IN_JSON}:0`, '}'],
 };
+
+const NOT_A_NUMBER = /"(?:[^"\\]|\\.)*"|-?(NaN|Infinity)/g;
+
+/** Python writes NaN for an empty cell, which JSON has no word for. */
+const withNulls = (json: string) =>
+  json.includes('NaN') || json.includes('Infinity')
+    ? json.replace(NOT_A_NUMBER, (whole, word) => (word ? 'null' : whole))
+    : json;
 
 /** `JSON.parse` names no position on Hermes. */
 const faultOffset = (json: string) => {
@@ -68,7 +80,8 @@ export const parseJson = async (next: NextText, divert?: Divert) => {
   /** What has been read and not yet parsed, and how much came before it. */
   let text = '';
   let offset = 0;
-  let heldFrom = 0;
+  /** Where the values that are held in memory began, and their arrays. */
+  let held = {from: 0, arrays: 0};
   let isAtEnd = false;
 
   const fill = async (length: number) => {
@@ -97,9 +110,10 @@ export const parseJson = async (next: NextText, divert?: Divert) => {
   };
 
   const takePiece = (length: number, before = '', after = '') => {
-    const json = before + text.slice(0, length) + after;
+    const json = withNulls(before + text.slice(0, length) + after);
     try {
       const piece = JSON.parse(json);
+      held.arrays += json.split('[').length - 1;
       drop(length);
       return piece;
     } catch {
@@ -113,7 +127,9 @@ export const parseJson = async (next: NextText, divert?: Divert) => {
       await fill(wanted);
       try {
         const end = endOfPiece(text, from, depth);
-        checkItemSize(offset + end - heldFrom);
+        checkItemSize(offset + end - held.from);
+        // Most arrays are positions. Each item's are counted exactly later.
+        checkPointCount(held.arrays / 2);
         if (end < text.length || isAtEnd) return end;
       } catch (error) {
         throw faultAt(error, {offset});
@@ -143,7 +159,6 @@ export const parseJson = async (next: NextText, divert?: Divert) => {
       if (!isFirst && isArray) piece.shift();
       delete piece[STAND_IN];
       if (isNested && isArray) {
-        if (take) heldFrom = offset;
         piece[piece.length - 1] = await parseValue(depth + 1);
       } else if (isNested) {
         const key = Object.keys(piece).find(name => piece[name] === STAND_IN)!;
@@ -155,7 +170,7 @@ export const parseJson = async (next: NextText, divert?: Divert) => {
       }
       if (take && isArray) {
         await take(piece);
-        heldFrom = offset;
+        held = {from: offset, arrays: 0};
       } else members.push(...(isArray ? piece : Object.entries(piece)));
       if (isLast) return isArray ? members : asObject(members);
     }

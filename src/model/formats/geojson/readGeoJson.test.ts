@@ -40,6 +40,17 @@ it('takes nulls, heights, a byte-order mark and degrees by any name', async () =
   ]);
 });
 
+it('takes Python’s NaN as no value, but not inside a text', async () => {
+  const text = `{"type":"Feature","properties":{"name":"\\"NaN","depth":NaN,"most":-Infinity},
+    "geometry":{"type":"Point","coordinates":[1,2,NaN]}}`;
+  const [point] = await read(text);
+  expect(point).toMatchObject({
+    name: '"NaN',
+    properties: {depth: null, most: null},
+  });
+  expect(point).not.toHaveProperty('ele');
+});
+
 it('closes an open ring', async () => {
   const ring = [
     [0, 0],

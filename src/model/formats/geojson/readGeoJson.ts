@@ -76,7 +76,7 @@ const readLines = async <Start>(
   for (const [segment, line] of lines.entries()) {
     await inBatches(line, pace, (batch, first) => {
       for (let at = 0; at < batch.length; at++) {
-        const point = {...start(segment), ...placeOfPosition(batch[at])};
+        const point = Object.assign(placeOfPosition(batch[at]), start(segment));
         for (const {field, read, values} of lists) {
           // A list is nested as the lines are, or runs on through them all.
           const value =
