@@ -46,7 +46,7 @@ export const trailTiles = (source: TileSource): VectorSource => ({
     const hasAll = results.every(({status}) => status !== 'unreachable');
     // The screen asks again about a 404 that may be an outage; a print cannot.
     const isComplete = isPatient ? hasAll : results.every(isSettled);
-    if (!hasAll || finer.length === 0) return {bytes, isComplete};
+    if (!isComplete || finer.length === 0) return {bytes, isComplete};
     try {
       const pace = createPacer({signal});
       const merged = await withFinerLayers(bytes, quarters, FINER_LAYERS, pace);
