@@ -23,11 +23,11 @@ const NORDKETTE = {lat: 47.305, lon: 11.383, zoom: 13};
 const drawn = (page: Page, id: string) =>
   withMap(
     page,
-    (map, layer): (string | undefined)[] =>
+    (map, layer): string[] =>
       map.getLayer(layer)
         ? map
             .queryRenderedFeatures({layers: [layer]})
-            .map(({properties}) => properties.name)
+            .map(({properties}) => properties.name ?? '')
         : [],
     id,
   );

@@ -49,7 +49,7 @@ export const GROUND_LAYERS: SceneLayer[] = [
       'fill-antialias': false,
       'fill-color': byZoom({
         12: 'rgba(110, 95, 90, 0.2)',
-        14: 'rgba(110, 95, 90, 0.06)',
+        14: 'rgba(110, 95, 90, 0.16)',
       }),
     },
   },
@@ -77,11 +77,11 @@ export const GROUND_LAYERS: SceneLayer[] = [
   {
     ...from('buildings', 'building'),
     type: 'fill',
-    minzoom: 13,
+    minzoom: 14,
     paint: {
       'fill-antialias': false,
       'fill-color': byZoom({
-        13: 'rgba(70, 62, 60, 0.3)',
+        14: 'rgba(70, 62, 60, 0.36)',
         15: 'rgba(70, 62, 60, 0.48)',
       }),
     },

@@ -216,7 +216,12 @@ export const labelLayers = (language: NameLanguage, units: Units) => {
     places(
       'signs',
       13,
-      all(['>=', ['zoom'], ['+', firstZoom, CROWDING_ZOOMS]], not(IS_LANDMARK)),
+      all(
+        // The cheap test first: a town's tile has thousands of shops.
+        ['>=', ['zoom'], ['+', 13, CROWDING_ZOOMS]],
+        ['>=', ['zoom'], ['+', firstZoom, CROWDING_ZOOMS]],
+        not(IS_LANDMARK),
+      ),
     ),
     label(
       'path-names',

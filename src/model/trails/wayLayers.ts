@@ -43,7 +43,11 @@ const ROAD_WIDTHS = {
   minor: 1.8,
   service: 1.1,
 };
-const IS_ROAD = tagIs('class', ...Object.keys(ROAD_WIDTHS));
+/** Driveways and car park aisles wait for a closer zoom. Mountain service roads do not. */
+const IS_ROAD = all(
+  tagIs('class', ...Object.keys(ROAD_WIDTHS)),
+  any(['>=', ['zoom'], 15], not(['has', 'service'])),
+);
 
 const roadWidth = (edge: number) => {
   const at = (scale: number, edgeShare = 1): Expression => [
