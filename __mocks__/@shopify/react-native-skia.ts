@@ -1,5 +1,7 @@
 import {TextDecoder} from 'node:util';
 
+import {AppState, Platform} from 'react-native';
+
 import type {Skia as RealSkia} from '@shopify/react-native-skia';
 
 import {loadCpuSkia} from '@scripts/lib/cpuDrawing';
@@ -27,6 +29,21 @@ export const whenSkiaIsReady = async () => {
 
   const skia = await loading;
   Object.assign(Skia, skia, {
+    Surface: {
+      Make: (width: number, height: number) => skia.Surface.Make(width, height),
+      // iOS drops a background app's Metal work without a word, and the surface
+      // reads back as if nothing had been drawn.
+      MakeOffscreen: (width: number, height: number) => {
+        const surface = skia.Surface.Make(width, height)!;
+        const canvas = surface.getCanvas();
+        const lost = {drawRect: () => canvas.clear(skia.Color('black'))};
+        const isDropped = () =>
+          Platform.OS === 'ios' && AppState.currentState === 'background';
+        return Object.assign(surface, {
+          getCanvas: () => (isDropped() ? lost : canvas),
+        });
+      },
+    },
     Data: {
       // The binding copies the whole buffer, whatever the view's range.
       fromBytes: (bytes: Uint8Array) =>

@@ -1,4 +1,4 @@
-import {AppState, Platform} from 'react-native';
+import {AppState} from 'react-native';
 
 import {Skia} from '@shopify/react-native-skia';
 
@@ -29,19 +29,56 @@ test('the drawing thread shades, encodes and decodes part of a buffer', async ()
   ).rejects.toThrow('damaged');
 });
 
-test('iOS shades without the GPU while the app is out of sight', async () => {
+describe('when the phone locks', () => {
   const rgba = Uint8Array.of(10, 20, 30, 255);
   const picture = inverted({kind: 'pixels', width: 1, height: 1, rgba});
-  await drawing.toPixels(picture);
-  const onGpu = jest.spyOn(Skia.Surface, 'MakeOffscreen');
-  const usesGpu = async (currentState: string) => {
+  const RIGHT = [245, 235, 225, 255];
+  const listeners = new Set<(state: string) => void>();
+  const turn = (currentState: string) => {
     Object.assign(AppState, {currentState});
-    Object.assign(globalThis, {renderers: undefined});
-    onGpu.mockClear();
-    const shaded = await drawing.toPixels(picture);
-    expect([...shaded.rgba]).toEqual([245, 235, 225, 255]);
-    return onGpu.mock.calls.length > 0;
+    listeners.forEach(listener => listener(currentState));
   };
-  expect(await usesGpu('active')).toBe(true);
-  expect(await usesGpu('background')).toBe(Platform.OS !== 'ios');
+
+  beforeEach(() => {
+    turn('active');
+    jest
+      .spyOn(AppState, 'addEventListener')
+      .mockImplementation((_, listener: any) => {
+        listeners.add(listener);
+        return {remove: () => void listeners.delete(listener)};
+      });
+  });
+
+  test('later work is still right', async () => {
+    turn('background');
+    expect([...(await drawing.toPixels(picture)).rgba]).toEqual(RIGHT);
+  });
+
+  test('work that was already queued is done again', async () => {
+    const [pixels, file] = [
+      drawing.toPixels(picture),
+      drawing.toFile(picture, 'png'),
+    ];
+    turn('background');
+    expect([...(await pixels).rgba]).toEqual(RIGHT);
+    const decoded = await drawing.toPixels({
+      kind: 'encoded',
+      bytes: await file,
+    });
+    expect([...decoded.rgba]).toEqual(RIGHT);
+    expect(listeners.size).toBe(0);
+  });
+
+  test('even if it is unlocked before the answer is heard', async () => {
+    await drawing.toPixels(picture);
+    const paints = Skia.Paint().constructor.prototype;
+    const unlocking = jest
+      .spyOn(paints, 'dispose')
+      .mockImplementationOnce(() => turn('active'));
+    const pixels = drawing.toPixels(picture);
+    turn('background');
+    expect([...(await pixels).rgba]).toEqual(RIGHT);
+    expect(AppState.currentState).toBe('active');
+    unlocking.mockRestore();
+  });
 });

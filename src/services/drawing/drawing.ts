@@ -39,10 +39,28 @@ const drawFile = (processor: Processor, steps: Step[], format: FileFormat) => {
   return rendererOn(processor).toFile(steps, format);
 };
 
-// iOS drops a background app's GPU work, and what is read back would pass for
-// heights. It turns inactive first, which lets work under way finish.
-const processorNow = (): Processor =>
-  Platform.OS === 'ios' && AppState.currentState !== 'active' ? 'cpu' : 'gpu';
+/**
+ * iOS drops a background app's GPU work without a word, and what is read back
+ * would pass for heights. Work that the app did not stay active for, from the
+ * queue to the answer, is therefore done again on the CPU.
+ */
+const onSafeProcessor = async <Drawn>(
+  draw: (on: Processor) => Promise<Drawn>,
+) => {
+  if (Platform.OS !== 'ios') return draw('gpu');
+  if (AppState.currentState !== 'active') return draw('cpu');
+  let hasLeft = false;
+  const watch = AppState.addEventListener('change', () => (hasLeft = true));
+  try {
+    const drawn = await draw('gpu');
+    if (!hasLeft) return drawn;
+  } catch (error) {
+    if (!hasLeft) throw error;
+  } finally {
+    watch.remove();
+  }
+  return draw('cpu');
+};
 
 let started: WorkletRuntime | undefined;
 const runtime = () => (started ??= createWorkletRuntime({name: 'drawing'}));
@@ -50,13 +68,11 @@ const runtime = () => (started ??= createWorkletRuntime({name: 'drawing'}));
 /** Decodes, draws and encodes on a thread of its own. */
 export const drawing: Drawing = {
   toPixels: picture =>
-    runOnRuntimeAsync(runtime(), drawPixels, processorNow(), stepsOf(picture)),
+    onSafeProcessor(on =>
+      runOnRuntimeAsync(runtime(), drawPixels, on, stepsOf(picture)),
+    ),
   toFile: (picture, format) =>
-    runOnRuntimeAsync(
-      runtime(),
-      drawFile,
-      processorNow(),
-      stepsOf(picture),
-      format,
+    onSafeProcessor(on =>
+      runOnRuntimeAsync(runtime(), drawFile, on, stepsOf(picture), format),
     ),
 };
