@@ -190,8 +190,11 @@ test.describe('on real ground', () => {
     await button(page, 'Layers').click();
     await button(page, 'New palette').click();
     await field(page, 'Height 7 (m)').fill('9.001');
+    await field(page, 'Name').focus();
     await button(page, 'Save').click();
-    await expect(page.getByText('Use steps of 0.01 m or more')).toBeVisible();
+    await expect(
+      page.getByText('Use steps of 0.01 m or more'),
+    ).toBeInViewport();
     await expect(page.getByText('Correct the fields')).toBeVisible();
     await button(page, 'Fit to this view').click();
     await expect(field(page, 'Height 7 (m)')).toHaveValue(
@@ -215,12 +218,16 @@ test.describe('on real ground', () => {
     await expect(field(page, 'Name')).toBeHidden();
 
     await page.reload();
-    await expect(page.getByTestId('palette-legend')).toContainText('399.99 m');
+    await expect(page.getByTestId('palette-legend')).toContainText(
+      '< 400.00 m',
+    );
     const isMagenta = (red: number, green: number) => red - green > 80;
     await expect.poll(() => shareOf(page, isMagenta)).toBeGreaterThan(0.2);
 
     await button(page, 'Layers').click();
     await expect(page.getByRole('radio', {name: 'Above 400'})).toBeChecked();
+    await page.getByRole('switch', {name: 'Refit as the map moves'}).click();
+    await expect(page.getByTestId('palette-legend')).toContainText(/< \d{3} m/);
     await button(page, 'Edit palette').click();
     await button(page, 'Delete').click();
     await page

@@ -6,6 +6,7 @@ import {
 
 import {CONTOUR_MIN_ZOOM, WALKING_ZOOM} from '@/model/contours/levels';
 import {catalogueLayer, TERRAIN_ID, TRAILS_ID} from '@/model/layers/catalogue';
+import {fitPalette, hasDrifted, type HeightRange} from '@/model/palette/stops';
 import {
   DEFAULT_LOOK,
   type Palette,
@@ -21,6 +22,9 @@ type TerrainState = {
   detail: number;
   /** A copy of the saved one, so that the map need not wait for the database. */
   palette: Palette | null;
+  refitsPalette: boolean;
+  /** The heights in view when the palette was last refitted. */
+  fittedRange: HeightRange | null;
   /** The user's choice. With neither, contours follow the map and its zoom. */
   showsContours: boolean;
   hidesContours: boolean;
@@ -31,6 +35,8 @@ const initialState: TerrainState = {
   style: 'standard',
   detail: DEFAULT_LOOK.detail,
   palette: null,
+  refitsPalette: false,
+  fittedRange: null,
   showsContours: false,
   hidesContours: false,
   showsMeshes: false,
@@ -45,6 +51,11 @@ export const terrainSlice = createSlice({
     changeTerrain: (state, {payload}: PayloadAction<Partial<TerrainState>>) => {
       Object.assign(state, payload);
     },
+    seeHeights: (state, {payload}: PayloadAction<HeightRange>) => {
+      if (!state.fittedRange || hasDrifted(state.fittedRange, payload)) {
+        state.fittedRange = payload;
+      }
+    },
     chooseContours: (state, {payload}: PayloadAction<boolean>) => {
       state.showsContours = payload;
       state.hidesContours = !payload;
@@ -52,7 +63,7 @@ export const terrainSlice = createSlice({
   },
 });
 
-export const {changeTerrain, chooseContours} = terrainSlice.actions;
+export const {changeTerrain, chooseContours, seeHeights} = terrainSlice.actions;
 
 /** Its switch is among the terrain map's controls, so it goes when they do. */
 export const selectShowsMeshes = ({terrain, layers}: AppState) =>
@@ -84,12 +95,29 @@ export const selectAreContoursInTerrain = ({layers}: AppState) =>
   layers.baseId === TERRAIN_ID &&
   layers.overlays.every(({id}) => id === TRAILS_ID);
 
+export const selectRefitsPalette = (state: AppState) => {
+  const {refitsPalette, palette, style} = state.terrain;
+  return (
+    refitsPalette &&
+    !!palette &&
+    style !== 'slope' &&
+    state.layers.baseId === TERRAIN_ID &&
+    !selectIsLocked(state, 'terrain')
+  );
+};
+
+const selectPalette = createSelector(
+  ({terrain}: AppState) => terrain.palette,
+  ({terrain}: AppState) => (terrain.refitsPalette ? terrain.fittedRange : null),
+  (palette, range) => (palette && range ? fitPalette(palette, range) : palette),
+);
+
 /** The user's choice, or the plain hillshade while the terrain map is locked. */
 export const selectTerrainLook = createSelector(
   (state: AppState) => selectIsLocked(state, 'terrain'),
   (state: AppState) => state.terrain.style,
   (state: AppState) => state.terrain.detail,
-  (state: AppState) => state.terrain.palette,
+  selectPalette,
   (state: AppState) =>
     selectAreContoursInTerrain(state) ? selectContourZoom(state) : Infinity,
   (isLocked, style, detail, palette, contoursFromZoom): TerrainLook => ({

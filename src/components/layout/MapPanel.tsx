@@ -1,14 +1,18 @@
-import {useContext, type PropsWithChildren} from 'react';
+import {useContext, type PropsWithChildren, type Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {IsPanelBeside} from '@/components/layout/MapDock';
 import {colors, SIDE_PANEL_WIDTH, spacing} from '@/theme';
 
 /** Controls docked to a map. It scrolls before it takes over the screen. */
-export const MapPanel = ({children}: PropsWithChildren) => {
+export const MapPanel = ({
+  children,
+  ref,
+}: PropsWithChildren<{ref?: Ref<ScrollView>}>) => {
   const isBeside = useContext(IsPanelBeside);
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       style={[styles.panel, isBeside ? styles.beside : styles.below]}
       contentContainerStyle={styles.content}>

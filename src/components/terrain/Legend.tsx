@@ -17,13 +17,16 @@ type Props = {
   testID?: string;
 };
 
-/** A bar of colours, with labels for as many as fit. */
+/** A bar of colours, with labels for both ends and as many between as fit. */
 export const Legend = ({title, entries, isBanded, testID}: Props) => {
   const id = `legend${useId().replace(/\W/g, '')}`;
   const count = entries.length;
   const every = Math.ceil(count / MOST_LABELS);
   const pitch = ROW_HEIGHT / every;
   const inset = (ROW_HEIGHT - pitch) / 2;
+  const labelled = entries
+    .map(({label}, n) => ({label, n}))
+    .filter(({n}) => n === count - 1 || (n % every === 0 && n + every < count));
   const stops = entries.flatMap(({color}, n) =>
     (isBanded ? [n, n + 1] : [n + 0.5]).map(at => ({color, at: at / count})),
   );
@@ -52,18 +55,19 @@ export const Legend = ({title, entries, isBanded, testID}: Props) => {
           />
         </Svg>
         <View>
-          {entries.map(
-            ({label}, n) =>
-              n % every === 0 && (
-                <Text
-                  key={n}
-                  variant="bodySmall"
-                  maxFontSizeMultiplier={1.2}
-                  style={[styles.text, styles.label]}>
-                  {label}
-                </Text>
-              ),
-          )}
+          {labelled.map(({label, n}, at) => (
+            <Text
+              key={n}
+              variant="bodySmall"
+              maxFontSizeMultiplier={1.2}
+              style={[
+                styles.text,
+                styles.label,
+                at > 0 && {marginTop: (n - labelled[at - 1].n - every) * pitch},
+              ]}>
+              {label}
+            </Text>
+          ))}
         </View>
       </View>
     </View>

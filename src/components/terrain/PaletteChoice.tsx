@@ -6,6 +6,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '@/components/buttons/Button';
 import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {Choice} from '@/components/inputs/Choice';
+import {SwitchRow} from '@/components/inputs/SwitchRow';
 import {useStored} from '@/hooks/useRecords';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import {records} from '@/runtime/records';
@@ -18,6 +19,7 @@ export const PaletteChoice = ({onLeave}: {onLeave?: () => void}) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const chosenId = useAppSelector(state => state.terrain.palette?.id);
+  const refitsPalette = useAppSelector(state => state.terrain.refitsPalette);
   const {value: saved = []} = useStored(readPalettes);
 
   const choose = (id?: string) => {
@@ -55,6 +57,15 @@ export const PaletteChoice = ({onLeave}: {onLeave?: () => void}) => {
           />
         )}
       </ButtonRow>
+      {chosenId && (
+        <SwitchRow
+          isFlush
+          title={t('terrain.palette.refit')}
+          description={t('terrain.palette.refit_hint')}
+          value={refitsPalette}
+          onChange={value => dispatch(changeTerrain({refitsPalette: value}))}
+        />
+      )}
     </View>
   );
 };

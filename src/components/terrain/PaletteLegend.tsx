@@ -1,16 +1,21 @@
 import {Legend} from '@/components/terrain/Legend';
+import {useUnits} from '@/hooks/useUnits';
 import type {Palette} from '@/model/relief/types';
 import {formatHeight} from '@/model/units/format';
 
-/** In metres whatever the units, as a palette's stops are typed. */
 export const PaletteLegend = ({palette}: {palette: Palette}) => {
+  const units = useUnits();
   const {stops, isBanded} = palette;
   const isWhole = (perMetre: number) =>
     stops.every(({eleM}) => Math.round(eleM * 100) % (100 / perMetre) === 0);
   const decimals = isWhole(1) ? 0 : isWhole(10) ? 1 : 2;
-  const entries = stops.map(({eleM, color}) => ({
+  const heights = stops.map(({eleM}) => formatHeight(eleM, units, decimals));
+  // The first band also holds all that lies below it.
+  const bandAt = (n: number) =>
+    n === 0 && stops.length > 1 ? `< ${heights[1]}` : `≥ ${heights[n]}`;
+  const entries = stops.map(({color}, n) => ({
     color,
-    label: (isBanded ? '≥ ' : '') + formatHeight(eleM, 'metric', decimals),
+    label: isBanded ? bandAt(n) : heights[n],
   }));
   return (
     <Legend

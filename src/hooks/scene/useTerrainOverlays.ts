@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
 
 import {useHeightWork} from '@/hooks/useHeightWork';
+import {usePaletteRefit} from '@/hooks/usePaletteRefit';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
 import type {Job} from '@/model/async/pacer';
@@ -17,8 +18,9 @@ import {
 
 const MESH_OPACITY = 0.35;
 
-/** Contours and mesh coverage. */
+/** Contours and mesh coverage, and a palette that follows the view. */
 export const useTerrainOverlays = (viewport: Viewport | null): Scene => {
+  usePaletteRefit(viewport);
   const units = useUnits();
   const fromZoom = useAppSelector(selectContourZoom);
   const areInTerrain = useAppSelector(selectAreContoursInTerrain);

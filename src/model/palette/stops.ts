@@ -1,8 +1,8 @@
-import {unpackHeights} from '@/model/elevation/heightGrid';
+import {centimetresOf, wordsOf} from '@/model/elevation/heightGrid';
 import {Mesh, type ElevationService} from '@/model/elevation/types';
 import {windowAround} from '@/model/elevation/windows';
 import {colorAlong} from '@/model/palette/colors';
-import type {PaletteStop} from '@/model/relief/types';
+import type {Palette, PaletteStop} from '@/model/relief/types';
 import {tileZoomOf} from '@/model/scene/rasterScene';
 import type {Viewport} from '@/model/scene/types';
 import type {TileRequest} from '@/model/tiles/types';
@@ -22,10 +22,12 @@ export const SPECTRUM = [
 const OUTLIER_SHARE = 0.005;
 /** Rounder heights may cost this much of the colours' spread. */
 const LOOSEST_FIT = 1.15;
-const MOST_CELLS_READ = 20_000;
+/** Each refit redraws the map, so a view's range may drift by this share first. */
+const REFIT_DRIFT = 0.12;
+const MOST_CELLS_READ = 10_000;
 const FINEST_ZOOM = 18;
 
-type HeightRange = {lowM: number; highM: number};
+export type HeightRange = {lowM: number; highM: number};
 export type View = Omit<Viewport, 'bounds' | 'bearing' | 'pitch'>;
 
 /** `count` stops that take their colours from along `colors`. */
@@ -62,6 +64,22 @@ export const fitStops = (
   return evenStops(colors, fromCm / 100, stepCm / 100, colors.length);
 };
 
+export const fitPalette = (palette: Palette, range: HeightRange): Palette => ({
+  ...palette,
+  stops: fitStops(
+    palette.stops.map(({color}) => color),
+    range,
+    palette.isBanded,
+  ),
+});
+
+export const hasDrifted = (fitted: HeightRange, seen: HeightRange) =>
+  Math.max(
+    Math.abs(seen.lowM - fitted.lowM),
+    Math.abs(seen.highM - fitted.highM),
+  ) >
+  REFIT_DRIFT * (seen.highM - seen.lowM);
+
 /** The heights of the land in a view; null where none is stored or all is sea. */
 export const heightRangeIn = async (
   elevation: ElevationService,
@@ -75,11 +93,11 @@ export const heightRangeIn = async (
     windowAround(view, z, view.width * scale, view.height * scale),
     request,
   );
-  const heights = unpackHeights(grid);
-  const stride = Math.ceil(heights.length / MOST_CELLS_READ);
+  const words = wordsOf(grid.packed);
+  const stride = Math.ceil(words.length / MOST_CELLS_READ);
   const land: number[] = [];
-  for (let i = 0; i < heights.length; i += stride) {
-    if (grid.meshes[i] > Mesh.sea) land.push(heights[i]);
+  for (let i = 0; i < words.length; i += stride) {
+    if (grid.meshes[i] > Mesh.sea) land.push(centimetresOf(words[i]) / 100);
   }
   if (land.length === 0) return null;
   const sorted = Float32Array.from(land).sort();

@@ -9,7 +9,6 @@ import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {LeaveGuard} from '@/components/dialogs/LeaveGuard';
 import {Choice} from '@/components/inputs/Choice';
 import {FormTextField} from '@/components/inputs/FormTextField';
-import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import type {View} from '@/model/palette/stops';
 import type {Palette} from '@/model/relief/types';
@@ -21,6 +20,10 @@ import {
   paletteSchema,
   type PaletteFields,
 } from '@/schemas/palette';
+import {
+  ErrorPanel,
+  FieldPlace,
+} from '@/screens/PaletteEditorScreen/components/ErrorPanel';
 import {PalettePreview} from '@/screens/PaletteEditorScreen/components/PalettePreview';
 import {SpreadButtons} from '@/screens/PaletteEditorScreen/components/SpreadButtons';
 import {StopList} from '@/screens/PaletteEditorScreen/components/StopList';
@@ -80,8 +83,8 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
         }
         onSettle={({lat, lon, zoom}) => setView({...view, lat, lon, zoom})}
       />
-      <MapPanel>
-        <FormikProvider value={form}>
+      <FormikProvider value={form}>
+        <ErrorPanel>
           <SpreadButtons view={view} />
           <Choice
             hidesLabel
@@ -93,10 +96,12 @@ export const PaletteForm = ({palette, isNew, firstView}: Props) => {
             value={form.values.isBanded}
             onChange={value => form.setFieldValue('isBanded', value)}
           />
-          <FormTextField name="name" label={t('common.name')} />
+          <FieldPlace name="name">
+            <FormTextField name="name" label={t('common.name')} />
+          </FieldPlace>
           <StopList />
-        </FormikProvider>
-      </MapPanel>
+        </ErrorPanel>
+      </FormikProvider>
       <ConfirmDialog
         isDangerous
         isOpen={isDeleting}

@@ -17,6 +17,7 @@ import {
   type StopFields,
 } from '@/schemas/palette';
 import {ColorDialog} from '@/screens/PaletteEditorScreen/components/ColorDialog';
+import {FieldPlace} from '@/screens/PaletteEditorScreen/components/ErrorPanel';
 import {Swatch} from '@/screens/PaletteEditorScreen/components/Swatch';
 import {spacing} from '@/theme';
 
@@ -29,7 +30,7 @@ export const StopList = () => {
   return (
     <>
       {stops.map(({color}, n) => (
-        <View key={n} style={styles.row}>
+        <FieldPlace key={n} name={`stops[${n}]`} style={styles.row}>
           <View style={styles.besideField}>
             <Swatch
               color={color}
@@ -52,7 +53,7 @@ export const StopList = () => {
               onPress={() => replace(stops.filter((_, other) => other !== n))}
             />
           </View>
-        </View>
+        </FieldPlace>
       ))}
       <Button
         variant="text"
