@@ -19,7 +19,7 @@ export const madeGround = (
   tiles = tilesThatAre('absent'),
 ): SightPorts => {
   const elevation: ElevationService = {
-    dataZoom: async ({z}) => Math.min(14, z),
+    dataZoom: async ({z}) => ({zoom: Math.min(14, z), isStandIn: false}),
     sample: async places =>
       places.map(({lat, lon}) => {
         const eleM = heightAt(lat, lon);
@@ -44,6 +44,7 @@ export const madeGround = (
         window,
         packed: pixelsOf(words, width),
         meshes,
+        hasHoles: meshes.some(mesh => mesh <= Mesh.sea),
         dataZoom: z,
         state,
       };

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
 import {useAppSelector} from '@/hooks/useStore';
 import {lightTurnDegFor} from '@/model/relief/recipes';
@@ -14,7 +14,11 @@ const withoutClasses = (look: TerrainLook): TerrainLook => ({
 /** The chosen look, lit for a map turned to this bearing. */
 export const useTerrainLook = (bearingDeg = 0, isPlain = false) => {
   const look = useAppSelector(selectTerrainLook);
-  const lightTurnDeg = lightTurnDegFor(bearingDeg);
+  const [presentDeg, setPresentDeg] = useState<number>();
+  // North up always has the same light, which stored tiles were drawn with.
+  const lightTurnDeg =
+    bearingDeg === 0 ? 0 : lightTurnDegFor(bearingDeg, presentDeg);
+  if (lightTurnDeg !== presentDeg) setPresentDeg(lightTurnDeg);
   return useMemo(
     () => ({...(isPlain ? withoutClasses(look) : look), lightTurnDeg}),
     [look, isPlain, lightTurnDeg],

@@ -1,7 +1,41 @@
+import Constants from 'expo-constants';
+
+import {heightSetOf} from '@/model/elevation/sources';
 import type {TilePainter} from '@/model/pictures/types';
 import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
+import {keepDrawnTiles, type KeepTile} from '@/model/relief/keepDrawnTiles';
 import type {TerrainLook} from '@/model/relief/types';
+import {tileOfKey} from '@/model/tiles/address';
+import {createDrawnTileStore} from '@/persistence/drawnTiles/createDrawnTileStore';
 import {elevation} from '@/runtime/elevation';
+import {tileSource, tileStore} from '@/runtime/tiles';
+import {sha256} from '@/services/digest/sha256';
+import {drawing} from '@/services/drawing/drawing';
+import {openFileStore} from '@/services/files/openFileStore';
+import {keyValue} from '@/services/keyValue/keyValue';
+import {store} from '@/store';
 
+export const drawnTiles = createDrawnTileStore({
+  files: openFileStore('tiles'),
+  keyValue,
+  sha256,
+});
+
+const keepDrawn = keepDrawnTiles({
+  store: drawnTiles,
+  heights: tileStore,
+  drawing,
+  isOnline: () => store.getState().status.isOnline,
+  renew: key => {
+    const set = heightSetOf(key.split('/')[0]);
+    if (set) void tileSource.get(set, tileOfKey(key));
+  },
+});
+
+// Another release may merge the same files into other heights.
+const keep: KeepTile = (name, paint) =>
+  keepDrawn(`${Constants.expoConfig?.version}/${name}`, paint);
+
+/** A palette's tiles are not kept: it changes with each edit, or with the view. */
 export const terrainPainter = (look: TerrainLook, map: TilePainter | null) =>
-  createTerrainPainter(elevation, look, map);
+  createTerrainPainter(elevation, look, map, look.palette ? undefined : keep);

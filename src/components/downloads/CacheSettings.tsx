@@ -11,6 +11,7 @@ import type {StoreUsage} from '@/model/tiles/TileStore';
 import {formatBytes} from '@/model/units/format';
 import {CACHE_CAP_BYTES} from '@/persistence/tiles/createTileStore';
 import {showError} from '@/runtime/notices';
+import {drawnTiles} from '@/runtime/terrainPainter';
 import {tileStore} from '@/runtime/tiles';
 
 export const CacheSettings = () => {
@@ -25,7 +26,9 @@ export const CacheSettings = () => {
 
   const clear = async () => {
     setStep('clearing');
-    await tileStore.clearCache().catch(showError);
+    await Promise.all([tileStore.clearCache(), drawnTiles.clear()]).catch(
+      showError,
+    );
     measure();
     setStep('idle');
   };

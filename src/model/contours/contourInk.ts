@@ -31,8 +31,8 @@ float contourInk(float cm, float2 slope, float2 bend, float2 range) {
   cm += 0.5;
   float count = floor(cm / intervalCm + 0.5);
   float level = count * intervalCm;
-  // A level that the cells come near but never cross has no line.
-  if (level <= range.x || level > range.y) return 0.0;
+  // A level that the cells come near but never cross has no line, and 0 m would fray the shore.
+  if (count == 0.0 || level <= range.x || level > range.y) return 0.0;
   float isIndex = step(mod(count + 0.5, INDEX_EVERY), 1.0);
 
   // The slope on the level's side: across a crest, the mean slope is nothing.

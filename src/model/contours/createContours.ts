@@ -34,8 +34,8 @@ export const createContours = (elevation: ElevationService) => {
   // A label needs no finer cells than the data's own, up to eight points wide.
   const labelGridOf = async (tile: TileId, signal?: AbortSignal) => {
     const cells = cellsOfTile(tile);
-    const dataZoom = await elevation.dataZoom(tile, {signal});
-    const z = Math.min(cells.z, Math.max(dataZoom, tile.z - 3));
+    const {zoom} = await elevation.dataZoom(tile, {signal});
+    const z = Math.min(cells.z, Math.max(zoom, tile.z - 3));
     return elevation.grid(growWindow(windowAtZoom(cells, z), 2), {signal});
   };
 

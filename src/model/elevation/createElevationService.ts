@@ -2,9 +2,9 @@ import {readDataZoom, readGrid} from '@/model/elevation/readGrid';
 import {startReading} from '@/model/elevation/reading';
 import {sampleHeights} from '@/model/elevation/sampleHeights';
 import {createSheetReader} from '@/model/elevation/sheets';
-import type {ElevationService} from '@/model/elevation/types';
+import type {ElevationService, HeightRequest} from '@/model/elevation/types';
 import type {Drawing} from '@/model/pictures/types';
-import type {TileRequest, TileSource} from '@/model/tiles/types';
+import type {TileSource} from '@/model/tiles/types';
 
 export const createElevationService = ({
   tileSource,
@@ -14,7 +14,7 @@ export const createElevationService = ({
   drawing: Drawing;
 }): ElevationService => {
   const sheets = createSheetReader(tileSource, drawing);
-  const open = (request: TileRequest = {}) =>
+  const open = (request: HeightRequest = {}) =>
     startReading(sheets, drawing, request);
   return {
     grid: async (window, request) =>

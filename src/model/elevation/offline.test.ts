@@ -24,9 +24,11 @@ describe('without a signal', () => {
     world.canReach = upTo(stored);
     const {left, top} = windowAt(z, 1024, 1024);
     const tile = {z, x: Math.floor(left / 256), y: Math.floor(top / 256)};
-    const zoom = await elevation.dataZoom(tile);
+    const {zoom, isStandIn} = await elevation.dataZoom(tile);
     const grid = await elevation.grid(windowAt(zoom, 1024, 1024));
-    expect(grid.state).toBe(state);
+    expect(
+      isStandIn && grid.state === 'complete' ? 'standIn' : grid.state,
+    ).toBe(state);
     expect(unpackHeights(grid)[0]).toBe(10);
   });
 

@@ -56,9 +56,8 @@ export const readGrid = async (reading: Reading, window: CellWindow) => {
   const ground = await reading.merged(sourcesOf(window))(window);
   const surface = ground ?? blankSurface(window, Mesh.sea);
   const meshes = meshesOf(surface);
-  for (const {start, end} of ground ? holeRuns(ground) : []) {
-    meshes.fill(Mesh.sea, start, end);
-  }
+  const holes = ground ? holeRuns(ground) : [];
+  for (const {start, end} of holes) meshes.fill(Mesh.sea, start, end);
   let state: HeightGrid['state'] = 'complete';
   if (reading.isDegraded()) {
     const missing = await Promise.all(
@@ -71,22 +70,25 @@ export const readGrid = async (reading: Reading, window: CellWindow) => {
     window,
     packed: pixelsOf(surface.words, window.width),
     meshes,
+    hasHoles: !ground || holes.length > 0,
     dataZoom: zooms.length > 0 ? Math.max(...zooms) : window.z,
     state,
   };
   return {grid, zooms: surface.zooms};
 };
 
-/** A zoom that could not be asked counts, so that a grid read there reports it. */
 export const readDataZoom = async (reading: Reading, tile: TileId) => {
   const sources = sourcesOf(windowOfTile(tile));
-  let finest = -1;
+  const fullZoom = sources.find(each => !each.isPartial)?.fullZoom ?? 0;
+  let [found, unasked] = [-1, -1];
   for (const source of sources) {
-    if (Math.min(source.maxZoom, tile.z) <= finest) break;
-    const {found, unreachable} = await reading.trace(source, tile);
-    finest = Math.max(finest, found?.zoom ?? -1, ...unreachable);
+    if (Math.min(source.maxZoom, tile.z) <= found) break;
+    const trace = await reading.trace(source, tile);
+    found = Math.max(found, trace.found?.zoom ?? -1);
+    unasked = Math.max(unasked, ...trace.unreachable);
   }
-  if (finest >= 0) return finest;
+  const finest = found >= fullZoom ? found : Math.max(found, unasked);
   // Open sea is read at the zoom of the coast beside it.
-  return Math.min(tile.z, sources.find(each => !each.isPartial)?.fullZoom ?? 0);
+  const zoom = finest >= 0 ? finest : Math.min(tile.z, fullZoom);
+  return {zoom, isStandIn: unasked > found};
 };

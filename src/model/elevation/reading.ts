@@ -4,6 +4,7 @@ import {fillHoles} from '@/model/elevation/blend';
 import {enlarge} from '@/model/elevation/enlarge';
 import {NO_DATA} from '@/model/elevation/heightGrid';
 import {
+  fileOf,
   sheetKey,
   type Sheet,
   type SheetAnswer,
@@ -15,7 +16,7 @@ import {
   type Surface,
   type SurfaceReader,
 } from '@/model/elevation/surface';
-import type {CellWindow} from '@/model/elevation/types';
+import type {CellWindow, HeightRequest} from '@/model/elevation/types';
 import {
   copyArea,
   offsetOf,
@@ -27,7 +28,6 @@ import {ancestorAt} from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
 import type {Drawing} from '@/model/pictures/types';
 import {storeKey} from '@/model/tiles/address';
-import type {TileRequest} from '@/model/tiles/types';
 
 /** What one source has for a tile, at that zoom or the nearest coarser one. */
 type Trace = {
@@ -61,6 +61,9 @@ const hasGroundIn = (sheet: Sheet, area: CellWindow) => {
   return false;
 };
 
+const sizeOf = (sheet: SheetAnswer) =>
+  typeof sheet === 'object' ? sheet.fileBytes : sheet === 'absent' ? 0 : null;
+
 type HeldPart = {area: CellWindow; sheet: Sheet};
 
 const mosaic = (
@@ -90,7 +93,7 @@ const mosaic = (
 export const startReading = (
   sheets: SheetReader,
   drawing: Drawing,
-  request: TileRequest,
+  request: HeightRequest,
 ) => {
   const answers = new Map<string, Promise<SheetAnswer>>();
   const traced = new Map<string, Promise<Trace>>();
@@ -112,6 +115,11 @@ export const startReading = (
       // Awaiting what is already known would be most of a tile's cost on Hermes.
       const sheet =
         sheets.recall(source, key) ?? (await ask(source, held, key));
+      request.onFile?.({
+        set: source.set,
+        tile: fileOf(source, held),
+        size: sizeOf(sheet),
+      });
       if (typeof sheet === 'object') {
         const area = windowAtZoom(windowOfTile(tile), zoom);
         return zoom === tile.z || hasGroundIn(sheet, area)

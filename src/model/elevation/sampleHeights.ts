@@ -69,7 +69,7 @@ const sampleTile = async (
   places: LatLon[],
   pace: () => Promise<void>,
 ) => {
-  const z = await readDataZoom(open(), tile);
+  const {zoom: z, isStandIn} = await readDataZoom(open(), tile);
   const world = TILE_CELLS * 2 ** z;
   const xs = places.map(({lon}) => mercatorX(wrapDegrees(lon)) * world);
   const ys = places.map(({lat}) => mercatorY(lat) * world);
@@ -85,7 +85,8 @@ const sampleTile = async (
   );
   const {grid, zooms} = await readGrid(open(), window);
   const words = wordsOf(grid.packed);
-  const standIn = grid.state === 'standIn' && {isStandIn: true};
+  const standIn = (grid.state === 'standIn' ||
+    (isStandIn && grid.state === 'complete')) && {isStandIn: true};
   const samples: HeightSample[] = [];
   for (let n = 0; n < places.length; n++) {
     const [x, y] = [xs[n] - window.left, ys[n] - window.top];

@@ -13,7 +13,12 @@ import type {Drawing, Pixels} from '@/model/pictures/types';
 import type {TileRequest, TileSource} from '@/model/tiles/types';
 
 /** One decoded file, in GSI's encoding whatever it came in. */
-export type Sheet = {size: number; words: Int32Array; hasHoles: boolean};
+export type Sheet = {
+  size: number;
+  words: Int32Array;
+  hasHoles: boolean;
+  fileBytes: number;
+};
 export type SheetAnswer = Sheet | 'absent' | 'unreachable';
 
 /** By `zoomShift`. A cache holds up to twice its size: 32 MB and 24 MB. */
@@ -87,7 +92,12 @@ export const createSheetReader = (tileSource: TileSource, drawing: Drawing) => {
     const words = wordsOf(
       source.encoding === 'gsi' ? pixels : await fromTerrarium(pixels, size),
     );
-    const sheet = {size, words, hasHoles: words.indexOf(NO_DATA) >= 0};
+    const sheet = {
+      size,
+      words,
+      hasHoles: words.indexOf(NO_DATA) >= 0,
+      fileBytes: bytes.length,
+    };
     caches[source.zoomShift].set(sheetKey(source, tile), sheet);
     return sheet;
   };

@@ -87,6 +87,9 @@ const IN_JAPAN: HeightSource[] = [
 ];
 const IN_SAMPLE = [wholeSurvey(SAMPLE_TILES, Mesh.generated)];
 
+export const heightSetOf = (id: string) =>
+  IN_JAPAN.find(({set}) => set.id === id)?.set;
+
 /** The sources of an area, finest first. */
 export const sourcesIn = (box: Bounds): HeightSource[] => {
   const isInSample =

@@ -1,7 +1,7 @@
 import type {Job} from '@/model/async/pacer';
 import type {LatLon, TileId} from '@/model/geo/types';
 import type {Pixels} from '@/model/pictures/types';
-import type {TileRequest} from '@/model/tiles/types';
+import type {TileNeed, TileRequest} from '@/model/tiles/types';
 
 /** Cells of zoom `z`, 256 to a tile, counted from the world's north-west. */
 export type CellWindow = {
@@ -35,6 +35,8 @@ export type HeightGrid = {
   packed: Pixels;
   /** One `MeshCode` a cell. */
   meshes: Uint8Array;
+  /** Whether any cell is sea or unknown. */
+  hasHoles: boolean;
   /** The zoom of the finest data here; cells of a finer zoom are interpolated. */
   dataZoom: number;
   /**
@@ -54,15 +56,24 @@ export type HeightSample = {
   isStandIn?: boolean;
 };
 
+/** A file that heights rest on. Its size is 0 if there is none, and null if that is unknown. */
+export type UsedFile = TileNeed & {size: number | null};
+
+export type HeightRequest = TileRequest & {onFile?: (file: UsedFile) => void};
+
 /** The one source of heights for every feature. */
 export interface ElevationService {
   /** Merged heights. The window may span tiles and the antimeridian. */
-  grid(window: CellWindow, request?: TileRequest): Promise<HeightGrid>;
+  grid(window: CellWindow, request?: HeightRequest): Promise<HeightGrid>;
   /**
-   * The finest zoom that has real data in this tile, at most the tile's own. A
-   * zoom that could not be asked counts, so that its grid reports the stand-in.
+   * The zoom to read a tile at: its finest with real data, at most its own.
+   * `isStandIn`: a finer one could not be asked. Where that may leave the heights
+   * missing, it counts as the finest, so that its grid says so.
    */
-  dataZoom(tile: TileId, request?: TileRequest): Promise<number>;
+  dataZoom(
+    tile: TileId,
+    request?: HeightRequest,
+  ): Promise<{zoom: number; isStandIn: boolean}>;
   /** From the finest mesh, or from none finer than `maxZoom`. */
   sample(
     places: readonly LatLon[],

@@ -1,9 +1,11 @@
 import {contourUniforms} from '@/model/contours/contourInk';
+import {contourIntervalM} from '@/model/contours/levels';
 import {
   Mesh,
   type CellWindow,
   type ElevationService,
   type HeightGrid,
+  type HeightRequest,
 } from '@/model/elevation/types';
 import {
   growWindow,
@@ -16,20 +18,28 @@ import {
   cellSizeM,
   TILE_CELLS,
   tileBounds,
+  tileKey,
 } from '@/model/geo/mercator';
 import type {TileId} from '@/model/geo/types';
-import type {PaintOptions, TilePainter} from '@/model/pictures/types';
+import type {
+  PaintedTile,
+  PaintOptions,
+  Picture,
+  TilePainter,
+} from '@/model/pictures/types';
 import {
   MARGIN_CELLS,
   PATCH_CELLS,
   type Ground,
   type ReliefView,
 } from '@/model/relief/ground';
+import type {KeepTile} from '@/model/relief/keepDrawnTiles';
 import {
   reliefPicture,
   withMap,
   type MapPart,
 } from '@/model/relief/reliefPicture';
+import {reliefVersion} from '@/model/relief/reliefVersion';
 import type {TerrainLook} from '@/model/relief/types';
 
 const MAX_ZOOM = 20;
@@ -49,8 +59,9 @@ const groundWindow = (tile: TileId, z: number): CellWindow => {
 const readHeights = async (
   elevation: ElevationService,
   tile: TileId,
-  {scale, signal}: PaintOptions,
-) => {
+  scale: PaintOptions['scale'],
+  request: HeightRequest,
+): Promise<HeightGrid> => {
   const {z, x, y} = tile;
   const parts =
     scale === 1
@@ -60,16 +71,19 @@ const readHeights = async (
           x: 2 * x + (i & 1),
           y: 2 * y + (i >> 1),
         }));
-  const zooms = await Promise.all(
-    parts.map(part => elevation.dataZoom(part, {signal})),
+  const depths = await Promise.all(
+    parts.map(part => elevation.dataZoom(part, request)),
   );
   const read = (zoom: number) =>
-    elevation.grid(groundWindow(tile, zoom), {signal});
-  const grid = await read(Math.max(...zooms));
-  // Shading a stand-in after it is enlarged would bring out its cells.
-  return grid.dataZoom < grid.window.z
-    ? {...(await read(grid.dataZoom)), state: grid.state}
-    : grid;
+    elevation.grid(groundWindow(tile, zoom), request);
+  const grid = await read(Math.max(...depths.map(({zoom}) => zoom)));
+  const isStandIn =
+    grid.state === 'complete' && depths.some(depth => depth.isStandIn);
+  return {
+    // Shading a stand-in after it is enlarged would bring out its cells.
+    ...(grid.dataZoom < grid.window.z ? await read(grid.dataZoom) : grid),
+    state: isStandIn ? 'standIn' : grid.state,
+  };
 };
 
 const groundOf = ({packed, window}: HeightGrid): Ground => {
@@ -102,7 +116,7 @@ const readMap = async (
   map: TilePainter | null,
   tile: TileId,
   options: PaintOptions,
-): Promise<{part?: MapPart; isComplete: boolean}> => {
+): Promise<{part?: MapPart; isComplete: boolean; isProvisional?: boolean}> => {
   if (
     !map ||
     tile.z < map.minZoom ||
@@ -111,7 +125,7 @@ const readMap = async (
     return {isComplete: true};
   }
   const source = ancestorAt(tile, Math.min(tile.z, map.maxZoom));
-  const {picture, state} = await map.paint(source, options);
+  const {picture, state, isProvisional} = await map.paint(source, options);
   const size = 2 ** (source.z - tile.z);
   const place = {
     left: tile.x * size - source.x,
@@ -121,64 +135,99 @@ const readMap = async (
   return {
     part: picture && state !== 'missing' ? {picture, ...place} : undefined,
     isComplete: state === 'complete',
+    isProvisional,
   };
 };
+
+const paintRelief = (
+  grid: HeightGrid,
+  tile: TileId,
+  look: TerrainLook,
+  options: PaintOptions,
+): PaintedTile => {
+  const {meshes, state} = grid;
+  const hasLand = hasLandIn(grid);
+  const hasUnknown = state === 'missing' && meshes.includes(Mesh.unknown);
+  if (!hasLand && hasUnknown) return {picture: null, state};
+  // Lines from an overview that stands in would mislead.
+  const hasContours =
+    tile.z >= (look.contoursFromZoom ?? Infinity) && state !== 'missing';
+  const view = viewOf(tile, grid.window, options);
+  const picture = reliefPicture(groundOf(grid), view, look, {
+    contours: hasContours ? contourUniforms(tile.z, options.scale) : undefined,
+    hasLand,
+    hasWater: grid.hasHoles,
+    isSeaKnown: !hasUnknown,
+  });
+  return {picture, state};
+};
+
+const PAPER: Picture = {
+  kind: 'pixels',
+  width: 1,
+  height: 1,
+  rgba: Uint8Array.of(230, 230, 232, 255),
+};
+
+const keepNothing: KeepTile = (_, paint) => paint();
 
 /** `map` is multiplied over the relief; where it has no tile the terrain draws alone. */
 export const createTerrainPainter = (
   elevation: ElevationService,
   look: TerrainLook,
   map: TilePainter | null,
-): TilePainter => ({
-  id: JSON.stringify([
-    'terrain',
-    look.style,
-    look.detail,
-    look.lightTurnDeg ?? 0,
-    look.contoursFromZoom,
-    look.palette?.stops,
-    look.palette?.isBanded,
-    map?.id,
-  ]),
-  minZoom: 0,
-  maxZoom: MAX_ZOOM,
-  isOpaque: true,
-  paint: async (tile, options) => {
-    const [grid, over] = await Promise.all([
-      readHeights(elevation, tile, options),
-      readMap(map, tile, options),
-    ]);
-    const hasLand = hasLandIn(grid);
-    const isSeaKnown =
-      grid.state !== 'missing' || !grid.meshes.includes(Mesh.unknown);
-    const hasContours =
-      tile.z >= (look.contoursFromZoom ?? Infinity) && grid.state !== 'missing';
-    const relief =
-      hasLand || isSeaKnown || over.part
-        ? reliefPicture(
-            groundOf(grid),
-            viewOf(tile, grid.window, options),
-            look,
-            {
-              contours: hasContours
-                ? contourUniforms(tile.z, options.scale)
-                : undefined,
-              hasLand,
-              hasWater:
-                grid.meshes.includes(Mesh.sea) ||
-                grid.meshes.includes(Mesh.unknown),
-              isSeaKnown,
-            },
-          )
-        : null;
-    const picture =
-      relief && over.part ? withMap(relief, over.part, relief.width) : relief;
+  keep = keepNothing,
+): TilePainter => {
+  const {style, detail, palette, lightTurnDeg = 0, contoursFromZoom} = look;
+  let version: string | undefined;
 
-    // A stored map is never hatched for want of the heights under it.
-    if (grid.state === 'missing' && !over.part) {
-      return {picture, state: 'missing'};
-    }
-    const isComplete = grid.state === 'complete' && over.isComplete;
-    return {picture, state: isComplete ? 'complete' : 'standIn'};
-  },
-});
+  const reliefOf = (tile: TileId, options: PaintOptions) => {
+    const {scale, signal} = options;
+    const lines =
+      tile.z >= (contoursFromZoom ?? Infinity) ? contourIntervalM(tile.z) : 0;
+    version ??= keep === keepNothing ? '' : reliefVersion(look);
+    return keep(
+      `${version}/${lines}/${scale}/${tileKey(tile)}`,
+      async onFile => {
+        const grid = await readHeights(elevation, tile, scale, {
+          signal,
+          onFile,
+        });
+        return paintRelief(grid, tile, look, options);
+      },
+    );
+  };
+
+  return {
+    id: JSON.stringify([
+      'terrain',
+      style,
+      detail,
+      lightTurnDeg,
+      contoursFromZoom,
+      palette?.stops,
+      palette?.isBanded,
+      map?.id,
+    ]),
+    minZoom: 0,
+    maxZoom: MAX_ZOOM,
+    isOpaque: true,
+    paint: async (tile, options) => {
+      const [relief, {part, isComplete, isProvisional}] = await Promise.all([
+        reliefOf(tile, options),
+        readMap(map, tile, options),
+      ]);
+      // A stored map is never hatched for want of the heights under it.
+      if (relief.state === 'missing' && !part) return relief;
+      const sidePx = TILE_CELLS * options.scale;
+      return {
+        picture: part
+          ? withMap(relief.picture ?? PAPER, part, sidePx)
+          : relief.picture,
+        state:
+          relief.state === 'complete' && isComplete ? 'complete' : 'standIn',
+        ...(isProvisional && {isProvisional}),
+      };
+    },
+  };
+};

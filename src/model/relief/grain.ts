@@ -63,9 +63,9 @@ const GRAIN_SKSL = `
 uniform shader blocks;
 ${SLOPES_SKSL}${ROUGHNESS_SKSL}
 // A line counts by half at this many times the energy of the roughness around it...
-const float HALF_LINE = 0.38;
+const float HALF_LINE = 0.25;
 // ...taken to be this much more than is measured.
-const float LINE_NOISE = 0.052;
+const float LINE_NOISE = 0.05;
 
 float3 weighed(float3 block) {
   float roughness = unpackRoughness(block.b);
@@ -79,26 +79,25 @@ half4 main(float2 at) {
   float roughness = (near.z / 3.0 + far) / ${NEAR.length / 3 + FAR.length};
   float noise = unpackRoughness(roughness) + LINE_NOISE;
   float2 line = near.xy / (HALF_LINE * noise * noise);
-  float odds = dot(line, line);
-  return half4(odds / (1.0 + odds), roughness, 0, 1);
+  line *= inversesqrt(1.0 + dot(line, line));
+  return half4(packSigned(float3(line, 0)).xy, roughness, 1);
 }`;
 
 /** Reads the picture that `grainPicture` gives. */
 export const GRAIN_READER_SKSL = `${ROUGHNESS_SKSL}
 struct Grain { float line; float roughness; };
-Grain grainOf(float3 pixel) { return Grain(pixel.r, unpackRoughness(pixel.g)); }`;
+Grain grainOf(float3 pixel) {
+  float2 line = unpackSigned(pixel).xy;
+  return Grain(dot(line, line), unpackRoughness(pixel.b));
+}`;
 
-const CALM_SKSL = `${HEIGHTS_SKSL}
+const CALM_SKSL = `${HEIGHTS_SKSL}${SLOPES_SKSL}${GRAIN_READER_SKSL}
 uniform shader grain;
 uniform float closeness;
-// How far a cell moves to the mean of its eight neighbours.
-const float CALMING = 0.95;
-// How much of that a clear line is spared.
-const float LINE_SPARED = 1.0;
 half4 main(float2 at) {
   float here = unpackCm(heights.eval(at));
   float4 rises = risesOf(${codesOf(turnsOf(1, 0))}, here) + risesOf(${codesOf(turnsOf(1, 1))}, here);
-  float share = CALMING * closeness * (1.0 - LINE_SPARED * grain.eval(at / ${BLOCK_CELLS}).r);
+  float share = closeness * (1.0 - grainOf(grain.eval(at / ${BLOCK_CELLS}).rgb).line);
   return packCm(here == NO_DATA ? here : here + floor(share * dot(rises, float4(0.125)) + 0.5));
 }`;
 
@@ -106,8 +105,8 @@ half4 main(float2 at) {
 export const calmed = (
   heights: Picture & {width: number; height: number},
   grain: Picture,
-  closeness: number,
-) => pass(CALM_SKSL, heights, {closeness}, exactly(heights), smoothly(grain));
+  uniforms: ShadedPicture['uniforms'],
+) => pass(CALM_SKSL, heights, uniforms, exactly(heights), smoothly(grain));
 
 /** For each block: how rough the ground around it is, and how surely a line crosses it. */
 export const grainPicture = (

@@ -101,5 +101,9 @@ const float MIDDLE_SLOPE = 0.4;
 float3 packSigned(float3 values) { return (values * 127.0 + 128.0) / 255.0; }
 float3 unpackSigned(float3 pixel) { return (pixel * 255.0 - 128.0) / 127.0; }
 float2 packSlope(float2 slope) { return slope / (length(slope) + MIDDLE_SLOPE); }
-float2 unpackSlope(float2 stored) { return stored * MIDDLE_SLOPE / max(1.0 - length(stored), 0.02); }
+// Gives the slope east and south, and its size.
+float3 unpackSlope(float2 stored) {
+  float size = length(stored);
+  return float3(stored, size) * (MIDDLE_SLOPE / max(1.0 - size, 0.02));
+}
 `;

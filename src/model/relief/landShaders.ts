@@ -28,15 +28,15 @@ uniform float spurGain;
 half4 main(float2 p) {
   float2 at = place.xy + p;
   Cell cell = cellAt(at);
-  float2 face = unpackSlope(unpackSigned(faces.eval(at / ${PATCH_CELLS}).rgb).xy);
-  float2 slope = cell.slope + spurGain * (mix(cell.broadSlope, cell.slope, 0.4) - face);
+  float2 face = unpackSlope(unpackSigned(faces.eval(at / ${PATCH_CELLS}).rgb).xy).xy;
+  float2 slope = cell.slope.xy + spurGain * (mix(cell.broadSlope.xy, cell.slope.xy, 0.4) - face);
   return half4(packSigned(float3(packSlope(slope), cell.fine)), 1);
 }`;
 
 /** What is known of the ground at a pixel, wherever it came from. */
 const SPOT_SKSL = `
 struct Spot {
-  float cm; float2 slope; float fine; float2 broadSlope; float valley;
+  float cm; float3 slope; float fine; float3 broadSlope; float valley;
   // For contours: the rise a pixel, its change, and the lowest and highest cell.
   float2 rise; float2 bend; float2 range;
 };

@@ -99,6 +99,11 @@ uniform float2 rows;
 const float VALLEY_BLOCKS = 2.6;
 // ...against the slope of its sides, or this much on level ground.
 uniform float gentleSlope;
+// Ground steeper than this shows its form by light, and needs only a share of
+// this cue. Close up it gets none, since pale ridges would blur its crests.
+const float HILLY_SLOPE = 0.025;
+const float HILL_SHARE = 0.45;
+uniform float nearness;
 
 half4 main(float2 at) {
   float here = unpackCm(heights.eval(at));
@@ -115,7 +120,10 @@ half4 main(float2 at) {
     codeOf(surroundings.eval(corner + float2(0, 1))), codeOf(surroundings.eval(corner + 1.0)));
   float depth = dot(sharesAround(patchAt), cmOf(around) - here) - dot(2.0 * sides + corners, float4(1.0 / 16.0));
   float steepness = sqrt(dot(sides, sides) / 2.0 + dot(corners, corners) / 4.0) * 0.7 * perBlock;
-  float valley = limited(depth * perBlock / VALLEY_BLOCKS / (steepness + gentleSlope));
+  float hollow = depth * perBlock / VALLEY_BLOCKS;
+  float levelness = 1.0 / (1.0 + (abs(hollow) + steepness) / HILLY_SLOPE);
+  float share = mix(HILL_SHARE * saturate(1.0 - 2.0 * nearness), 1.0, levelness);
+  float valley = share * limited(hollow / (steepness + gentleSlope));
   return half4(packSigned(float3(packSlope(slope), valley)), 1);
 }`;
 

@@ -59,8 +59,10 @@ uniform float overview;
 uniform float nearness;
 
 // A face goes no further than these, which leaves room for its fine relief.
-const float DARKEST_FACE = 0.85;
+const float DARKEST_FACE = 0.8;
 const float LIGHTEST_FACE = 0.7;
+// Fine relief aims at this much shadow, and stops at the floor of lightness.
+const float DARKEST_FINE = 1.45;
 // Light has a third of shadow's range, so a tone above 0 counts for more.
 const float LIGHT_GAIN = 2.4;
 // How much of the way to full light a bank or a tread goes.
@@ -68,32 +70,33 @@ const float BANK_SHARE = 0.6;
 // Close up, light turns to shadow within this share of its range, for solid forms.
 const float SHADOW_EDGE = 0.16;
 const float EDGE_SHARE = 0.3;
-// Close up, pale ridges and dark valleys would only blur a crest.
-const float NEAR_VALLEY = 0.25;
+// Close up, the swells of a plain get this much more light, most at this slope.
+const float SWELL_LIGHT = 1.4;
+const float SWELL_SLOPE = 0.02;
 // Overviews are shaded more strongly, and take their colour from height alone.
 const float OVERVIEW_CONTRAST = 0.45;
 const float OVERVIEW_WARMTH = 0.2;
 const float OVERVIEW_SUNLIGHT = 0.55;
 const float3 FOOTHILLS = ${skslRgb('#e2e8c6')};
 // Warmth for each unit of ridge, of light from the side, and of fine relief.
-const float RIDGE_WARMTH = 0.3;
-const float SIDE_WARMTH = 0.1;
-const float FINE_WARMTH = 0.25;
+const float RIDGE_WARMTH = 0.7;
+const float SIDE_WARMTH = 0.18;
+const float FINE_WARMTH = 0.42;
 // Rises turn to sand and hollows to green, at nearly the same lightness.
 const float3 WARM = float3(0.13, -0.02, -0.1);
 const float3 COOL = float3(-0.22, 0.03, 0.01);
-// With darkness limited, the deepest fine relief stands out by turning blue.
-const float3 DITCH_BLUE = float3(-0.1, 0.0, 0.1);
 
-float3 lit(float3 tint, float2 slope, float fine, float2 broadSlope, float valley) {
+// A slope's third part is its size.
+float3 lit(float3 tint, float3 slope, float fine, float3 broadSlope, float valley) {
   // The size of a slope is evened out, so that light turns quickly at a crest.
-  float size = length(slope);
+  float size = slope.z;
   float evening = 1.0 / (size + evenSlope);
-  float2 facing = slope * evening;
+  float2 facing = slope.xy * evening;
   float sun = dot(facing, light);
   sun = mix(sun, 0.7 * sun / (abs(sun) + SHADOW_EDGE), EDGE_SHARE * nearness * size * evening);
-  float broadSun = dot(broadSlope, light) / (length(broadSlope) + 2.0 * evenSlope);
-  valley *= mix(1.0, NEAR_VALLEY, nearness);
+  float swell = broadSlope.z + SWELL_SLOPE;
+  float broadSun = dot(broadSlope.xy, light) *
+    (1.0 / (broadSlope.z + 2.0 * evenSlope) + SWELL_LIGHT * SWELL_SLOPE * nearness / (swell * swell));
   float tone = shade.x * sun - size * (shade.y * evening + shade.z / (size + 1.0)) +
     broadShade.x * broadSun - broadShade.y * valley;
   tone *= 1.0 + OVERVIEW_CONTRAST * overview;
@@ -103,7 +106,7 @@ float3 lit(float3 tint, float2 slope, float fine, float2 broadSlope, float valle
   float limit = tone < 0.0 ? mix(DARKEST_FACE, 1.1, overview) : LIGHTEST_FACE / LIGHT_GAIN;
   float strength = tone * tone / (limit * limit);
   tone *= inversesqrt(sqrt(1.0 + strength * strength));
-  tone += fine * (fine < 0.0 ? min(1.0, 1.1 + tone) : BANK_SHARE * (1.0 / LIGHT_GAIN - min(tone, 0.1)));
+  tone += fine * (fine < 0.0 ? min(1.0, DARKEST_FINE + tone) : BANK_SHARE * (1.0 / LIGHT_GAIN - min(tone, 0.1)));
 
   tint += (tint - FOOTHILLS) * tintSpread * overview;
   float3 colour = tone < 0.0
@@ -112,7 +115,6 @@ float3 lit(float3 tint, float2 slope, float fine, float2 broadSlope, float valle
   float side = facing.x * light.y - facing.y * light.x;
   float warm = warmth * (FINE_WARMTH * fine + (SIDE_WARMTH * side - RIDGE_WARMTH * valley) * mix(1.0, OVERVIEW_WARMTH, overview));
   colour += abs(warm) * (warm > 0.0 ? WARM : COOL);
-  colour += warmth * min(fine, 0.0) * fine * DITCH_BLUE;
   return colour * max(1.0, darkest * inversesqrt(dot(colour * colour, float3(0.2126, 0.7152, 0.0722)) + 1e-6));
 }`;
 

@@ -41,10 +41,10 @@ export type Recipe = Mix & {
 };
 
 const STANDARD: Mix = {
-  shade: [0.52, 0.08, 0.36],
-  broadShade: [0.16, 0.13],
-  evenSlope: 0.3,
-  gentleSlope: 0.035,
+  shade: [0.46, 0.08, 0.36],
+  broadShade: [0.24, 0.28],
+  evenSlope: 0.32,
+  gentleSlope: 0.008,
   detail: 1,
   warmth: 1,
   tintSpread: 1.6,
@@ -67,7 +67,7 @@ const RECIPES: Record<TerrainLook['style'], Mix> = {
   plains: {
     ...STANDARD,
     evenSlope: 0.1,
-    gentleSlope: 0.02,
+    gentleSlope: 0.005,
     tintSpread: 0,
     detail: 0.8,
     warmth: 0.5,
@@ -75,8 +75,8 @@ const RECIPES: Record<TerrainLook['style'], Mix> = {
   mountains: {
     ...STANDARD,
     shade: [0.68, 0.06, 0.34],
-    evenSlope: 0.32,
-    gentleSlope: 0.15,
+    evenSlope: 0.4,
+    gentleSlope: 0.06,
     tintSpread: 0.6,
     detail: 0.8,
     warmth: 0.5,
@@ -88,7 +88,7 @@ const RECIPES: Record<TerrainLook['style'], Mix> = {
     ...COLOURLESS,
     shadow: [0.3, 0.3, 0.3, 0.44],
     shade: [0.42, 0.06, 0.1],
-    broadShade: [0.08, 0.08],
+    broadShade: [0.08, 0.14],
     detail: 0.6,
   },
   hillshade: {
@@ -102,10 +102,14 @@ const RECIPES: Record<TerrainLook['style'], Mix> = {
 
 /**
  * Hills look hollow when lit from the foot of the screen, so the light follows
- * a turned map. It does so by quarters, since each move redraws every tile.
+ * a turned map. Each move redraws every tile, so it goes by quarters, and stays
+ * where it is for as long as it comes from the top half of the screen.
  */
-export const lightTurnDegFor = (bearingDeg: number) =>
-  90 * (Math.round(bearingDeg / 90) & 3);
+export const lightTurnDegFor = (bearingDeg: number, presentDeg?: number) =>
+  presentDeg !== undefined &&
+  Math.cos((presentDeg - 45 - bearingDeg) * RADIANS) > 0
+    ? presentDeg
+    : 90 * (Math.round(bearingDeg / 90) & 3);
 
 export const recipeOf = ({
   style,

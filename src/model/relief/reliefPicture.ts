@@ -1,6 +1,7 @@
 import type {contourUniforms} from '@/model/contours/contourInk';
 import type {Picture, ShadedPicture} from '@/model/pictures/types';
 import {enlargeExactly, enlargeSmoothly} from '@/model/relief/enlarging';
+import {fineUniforms} from '@/model/relief/fineRecipes';
 import {calmed, grainPicture} from '@/model/relief/grain';
 import {
   BLOCK_CELLS,
@@ -27,18 +28,6 @@ import {slopePicture} from '@/model/relief/slopeClasses';
 import type {TerrainLook} from '@/model/relief/types';
 import {withWater} from '@/model/relief/water';
 
-/** Cells up to the first width are taken for a laser survey's, with its noise. */
-const CLOSE_CELL_M = 5;
-const WIDE_CELL_M = 7;
-/** Finer cells only enlarge a laser survey's noise. */
-const FINEST_SURVEY_M = 0.8;
-/** The share of the fine relief that an overview keeps. */
-const OVERVIEW_DETAIL = 0.35;
-/**
- * The share of it that outlasts each doubling past the data. A ditch in a laser
- * survey is still a ditch, while a wide mesh's fine relief turns into smears.
- */
-const KEPT_PER_DOUBLING = {close: 0.9, wide: 0.55};
 /** By this many doublings, spurs stand out twice as far from their face. */
 const SPUR_DOUBLINGS = 4;
 /** How far a spline reads beyond the view. */
@@ -61,18 +50,13 @@ const shadingUniforms = (
 ) => {
   const recipe = recipeOf(look);
   const scale = scaleUniforms(ground, view);
-  const cellM = cellMAt(ground, view.top);
-  const closeness = Math.min(
-    1,
-    Math.max(0, (WIDE_CELL_M - cellM) / (WIDE_CELL_M - CLOSE_CELL_M)),
+  const fine = fineUniforms(
+    cellMAt(ground, view.top),
+    view.cellsPerPx,
+    scale.overview,
+    recipe.detail,
   );
-  const {close, wide} = KEPT_PER_DOUBLING;
-  const detail =
-    recipe.detail *
-    Math.min(1, cellM / FINEST_SURVEY_M) *
-    (1 - (1 - OVERVIEW_DETAIL) * Math.sqrt(scale.overview)) *
-    (wide + (close - wide) * closeness) ** -Math.log2(view.cellsPerPx);
-  return {...recipe, ...scale, closeness, detail};
+  return {...recipe, ...scale, ...fine};
 };
 
 type Uniforms = ReturnType<typeof shadingUniforms>;
@@ -85,7 +69,7 @@ const cellsOf = (ground: Ground, uniforms: Uniforms) => {
   return uniforms.closeness > 0
     ? {
         blocks,
-        heights: calmed(ground.packed, grain, uniforms.closeness),
+        heights: calmed(ground.packed, grain, uniforms),
         grain: smoothly(grain),
       }
     : {blocks, heights: ground.packed, grain: exactly(grain)};

@@ -1,7 +1,8 @@
 import {mercatorX, mercatorY} from '@/model/geo/mercator';
 import type {LatLon, TileId} from '@/model/geo/types';
 
-const AT_ONCE = 2;
+/** Enough that one tile is drawn while others wait for the disk. */
+const AT_ONCE = 4;
 
 /** A tile that takes longer is waiting on the network, and holds up no other. */
 const PATIENCE_MS = 120;

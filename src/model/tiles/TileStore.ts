@@ -12,6 +12,9 @@ export type KnownTile = StoredTile & {storedAt: number; isHeld?: boolean};
 /** `storedAt` changes whenever the contents may have. */
 export type HeldTile = {key: string; storedAt: number};
 
+/** Its size is 0 where the service has no tile. */
+export type TileStamp = {size: number; digest: number; isDue: boolean};
+
 export type StoreUsage = {cacheBytes: number; downloadBytes: number};
 
 /**
@@ -25,6 +28,11 @@ export interface TileStore {
   lists(key: string): Promise<boolean>;
   /** Whether there is no tile, beyond doubt. Reads no file. */
   provesAbsent(key: string): Promise<boolean>;
+  /** Tells one copy of a tile from another, and counts as a use. Reads no file. */
+  stamp(
+    key: string,
+    options?: {awaitsWrites: boolean},
+  ): Promise<TileStamp | undefined>;
   /** Evicts the cache, and then rejects with `DiskFullError`, rather than use the room kept for recording. */
   write(key: string, tile: StoredTile): Promise<void>;
   drop(key: string): Promise<void>;

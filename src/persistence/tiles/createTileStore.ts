@@ -149,6 +149,15 @@ export const createTileStore = (
       const row = await index.find(key);
       return row?.size === 0 && !row.isDoubted;
     },
+    stamp: async (key, options) => {
+      if (options?.awaitsWrites) await writesEnd(key);
+      const row = await index.find(key);
+      if (!row) return undefined;
+      noteUse(row);
+      const {size, digest, checksum, expiresAt, holds} = row;
+      const isDue = expiresAt < Date.now() && !(size && holds);
+      return {size, digest: digest ?? checksum, isDue};
+    },
     write: (key, tile) => write({...tile, key}),
     drop: key => inTurn(() => erase([{key, size: 1}])),
     hold: (downloadId, key) => hold({downloadId, key}),
