@@ -41,6 +41,7 @@ test('draws a route, edits it, splits it and joins it again', async ({
   await expect(button(page, 'Undo')).toBeVisible();
   for (const place of [...places, near(6, -6)]) await pressMap(page, place);
   await expectHandles(page, 5);
+  await expect(page.getByText('The trails here are not stored.')).toBeVisible();
   await button(page, 'Undo').click();
   await expectHandles(page, 4);
   await button(page, 'Back').click();
@@ -63,6 +64,10 @@ test('draws a route, edits it, splits it and joins it again', async ({
   await act(page, 'Plan (2)', 'Edit on map');
   await button(page, 'Join').click();
   await inDialog(page, 'Plan').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'is removed when you save',
+  );
+  await inDialog(page, 'Join').click();
   await button(page, 'Save').click();
   await expectTree(page, ['Plan (2)']);
   await openTab(page, 'Map');
@@ -72,11 +77,19 @@ test('draws a route, edits it, splits it and joins it again', async ({
   await act(page, 'Plan (2)', 'Edit on map');
   await expectHandles(page, 4);
   await pressMap(page, places[2]);
+  // Delete disarms Move, or the next dot that is tapped would move.
+  await button(page, 'Move').click();
   await button(page, 'Delete').click();
   await expectHandles(page, 3);
   await pressMap(page, places[1]);
   await button(page, 'Move').click();
   await pressMap(page, near(1, -2));
+  await expect
+    .poll(
+      async () =>
+        (await featuresIn(page, 'draft')).at(-1)?.geometry.coordinates[0],
+    )
+    .toBeCloseTo(near(1, -2).lon, 3);
   await button(page, 'Save').click();
   await openTab(page, 'Map');
   const {lon, lat} = near(1, -2);

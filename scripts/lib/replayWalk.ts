@@ -98,6 +98,7 @@ export const replayWalk = async (fixes: readonly Fix[], plan?: Item[]) => {
     records: createReplayRecords(plan ?? []),
     elevation: OFFLINE,
     mapPlacesAlong: async () => [],
+    router: {findLeg: async () => ({kind: 'notStored'})},
     heldPoints: {
       reserveRoom: ignore,
       hold: ignore,

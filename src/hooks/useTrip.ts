@@ -45,3 +45,12 @@ export const useBackToStart = (onStarted: () => void) => {
   });
   return {goBack, isBusy};
 };
+
+export const useWayToPoint = () => {
+  const [isBusy, setBusy] = useState(false);
+  const choose = reported(async (isByTrail: boolean) => {
+    setBusy(true);
+    await trip.goByTrail(isByTrail).finally(() => setBusy(false));
+  });
+  return {choose, isBusy};
+};

@@ -13,6 +13,7 @@ import {faultLog} from '@/runtime/faultLog';
 import {linkedCamera} from '@/runtime/firstView';
 import {showError, showNotice} from '@/runtime/notices';
 import {records} from '@/runtime/records';
+import {router} from '@/runtime/router';
 import {tileSource} from '@/runtime/tiles';
 import {newId} from '@/services/ids/newId';
 import {location} from '@/services/location/location';
@@ -38,6 +39,8 @@ export const trip = createTrip({
       ...place,
       name: place.names[i18n.language === 'ja' ? 'ja' : 'en'],
     })),
+  // Wrapped, so that start-up does not load the router.
+  router: {findLeg: (from, to) => router.findLeg(from, to)},
   heldPoints,
   savedNavigation: {
     load: () => loadState('navigation', {}),

@@ -15,6 +15,7 @@ const RULES: Record<string, Record<string, Schema>> = {
     language: oneOf([...LANGUAGES, 'system']),
     units: oneOf(['metric', 'imperial']),
     offTrackThresholdM: number().required().positive(),
+    pace: number().required().positive(),
   },
   layers: {
     terrainMapId: text().nullable(),

@@ -8,6 +8,9 @@ export type Settings = {
   language: Language | 'system';
   units: Units;
   offTrackThresholdM: number;
+  /** Hiking times are the Alpine clubs' times this. */
+  pace: number;
+  knowsOfScrambles: boolean;
   isVoiceOn: boolean;
   keepsScreenAwake: boolean;
   isBackupOn: boolean;
@@ -18,6 +21,8 @@ const initialState: Settings = {
   language: 'system',
   units: 'metric',
   offTrackThresholdM: 50,
+  pace: 1,
+  knowsOfScrambles: false,
   isVoiceOn: true,
   keepsScreenAwake: false,
   isBackupOn: true,

@@ -13,7 +13,7 @@ const kindName = (kind: FeatureKind) =>
     ? i18n.t(`trails.kinds.${kind}`)
     : i18n.t(`search.kinds.${kind}`);
 
-const placeName = ({names}: Place) =>
+export const placeName = ({names}: Place) =>
   names[i18n.language === 'ja' ? 'ja' : 'en'];
 
 /** In the app's language where the data have it. Bare ground goes by its coordinates. */

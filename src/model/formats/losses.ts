@@ -12,7 +12,7 @@ import type {ExportChoice, Format, LinePoint} from '@/model/formats/types';
 import type {Item, Photo} from '@/model/records/types';
 
 const AT_RISK = {
-  gpx: ['shapes', 'properties', 'bend_heights', 'control_characters', 'photos'],
+  gpx: ['shapes', 'properties', 'control_characters', 'photos'],
   gdb: [
     'folders',
     'hidden',
@@ -85,9 +85,6 @@ export const findLosses = async (
     control_characters: item =>
       hasControls(item.name + item.note) ||
       (item.kind === 'route' && item.points.some(p => hasControls(p.name))),
-    bend_heights: item =>
-      item.kind === 'route' &&
-      item.points.some(point => point.isShape && point.ele !== undefined),
     segments: item =>
       item.kind === 'track' &&
       item.points[0]?.segment !== item.points[item.points.length - 1]?.segment,

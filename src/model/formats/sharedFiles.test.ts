@@ -89,7 +89,10 @@ describeShared('gpsbabel', 'ogr2ogr')('other programs', () => {
     );
     const pointsOf = (all: Item[]): RoutePoint[] => [
       ...ofKind(all, 'point'),
-      ...ofKind(all, 'route').flatMap(r => legsOf(r.points).map(leg => leg[0])),
+      ...ofKind(all, 'route').flatMap(({points}) =>
+        // GDB keeps a leg's bends where gpsbabel does not look.
+        format === 'gdb' ? legsOf(points).map(leg => leg[0]) : points,
+      ),
       ...ofKind(all, 'track').flatMap(track => track.points),
     ];
     const [sent, found] = [pointsOf(items), pointsOf(theirs)];

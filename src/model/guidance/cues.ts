@@ -6,7 +6,10 @@ import {gapM, vectorOf} from '@/model/guidance/space';
 
 export type Landmark = LatLon & {name: string};
 export type Waypoint = {alongM: number; name: string};
-export type Turn = {alongM: number; side: 'left' | 'right' | 'back'};
+export type Turn = {
+  alongM: number;
+  side: 'left' | 'right' | 'keepLeft' | 'keepRight' | 'back';
+};
 
 const TURN_DEG = 65;
 const HAIRPIN_DEG = 115;

@@ -11,15 +11,24 @@ const DOWN_M_PER_HOUR = 500;
 
 /**
  * The Alpine clubs' rule, without rests: of the time for the distance and the
- * time for the heights, the longer plus half the shorter.
+ * time for the heights, the longer plus half the shorter. It is given as the
+ * level walk that takes as long.
  */
-export const hikingTimeMs = (distanceM: number, climb?: Climb) => {
-  const level = distanceM / LEVEL_M_PER_HOUR;
-  const vertical = climb
-    ? climb.ascentM / UP_M_PER_HOUR + climb.descentM / DOWN_M_PER_HOUR
-    : 0;
-  return (Math.max(level, vertical) + Math.min(level, vertical) / 2) * HOUR_MS;
+export const levelEquivalentM = (
+  distanceM: number,
+  ascentM = 0,
+  descentM = 0,
+) => {
+  const verticalM =
+    LEVEL_M_PER_HOUR * (ascentM / UP_M_PER_HOUR + descentM / DOWN_M_PER_HOUR);
+  return distanceM > verticalM
+    ? distanceM + verticalM / 2
+    : verticalM + distanceM / 2;
 };
+
+export const hikingTimeMs = (distanceM: number, climb?: Climb) =>
+  (HOUR_MS * levelEquivalentM(distanceM, climb?.ascentM, climb?.descentM)) /
+  LEVEL_M_PER_HOUR;
 
 /** When the day that holds `time` began, by the sun at this longitude. */
 export const solarDayStart = (lon: number, time: number) => {

@@ -8,8 +8,10 @@ import {
   findPasses,
   findTurns,
   type Landmark,
+  type Turn,
   type Waypoint,
 } from '@/model/guidance/cues';
+import {turnAtFork} from '@/model/guidance/forks';
 import {withRealNames} from '@/model/guidance/placeNames';
 import {travelledPaths} from '@/model/recording/jumpFilter';
 import {createOdometer} from '@/model/recording/trackStats';
@@ -19,6 +21,7 @@ import type {Route, Shape, Track} from '@/model/records/types';
 
 export type PlanPoint = LinePoint & {
   name?: string;
+  branches?: number[];
   /** The way from the point before is not known. */
   followsGap?: boolean;
 };
@@ -61,7 +64,7 @@ export const planPoints = async (
   const points: PlanPoint[] = [];
   for (const path of isReversed ? paths.reverse() : paths) {
     await forEachPaced(isReversed ? [...path].reverse() : path, (point, at) => {
-      const {lat, lon, ele, speedMs, accuracyM, name} = point;
+      const {lat, lon, ele, speedMs, accuracyM, name, branches} = point;
       const before = at === 0 ? points.at(-1) : undefined;
       points.push({
         lat,
@@ -72,6 +75,7 @@ export const planPoints = async (
         speedMs,
         accuracyM,
         name,
+        branches,
         followsGap: before && distanceM(before, point) > MEETING_M,
       });
     });
@@ -109,11 +113,14 @@ export const createPlan = async (
   const course = await createCourse(corners);
   const named: Waypoint[] = [];
   const gaps: Gap[] = [];
+  const forks: (Turn | undefined)[] = [];
   /** The known stretches, between the gaps. */
   const paths: LatLon[][] = [[]];
   await forEachPaced(corners, (corner, index) => {
     const alongM = course.cornersM[index];
     if (corner.name) named.push({name: corner.name, alongM});
+    if (corner.branches)
+      forks.push(turnAtFork(course, alongM, corner.branches));
     if (corner.followsGap) {
       const [from, fromM] = [corners[index - 1], course.cornersM[index - 1]];
       gaps.push({from, fromM, to: corner, toM: alongM});
@@ -122,7 +129,14 @@ export const createPlan = async (
     paths[paths.length - 1].push(corner);
   });
   const passed = await findPasses(course, landmarks);
-  const turns = await findTurns(course);
+  const bends = await findTurns(course);
+  // Where the forks are known, a bend of the only path needs no word.
+  const turns =
+    forks.length === 0
+      ? bends
+      : [...forks, ...bends.filter(({side}) => side === 'back')]
+          .filter(turn => !!turn)
+          .sort((a, b) => a.alongM - b.alongM);
   return {
     paths,
     gaps,

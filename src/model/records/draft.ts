@@ -14,6 +14,7 @@ import {insertionOf} from '@/model/records/insertion';
 import type {newItemBase} from '@/model/records/newItem';
 import type {Line} from '@/model/records/splitJoin';
 import type {Folder, Item, TrackPoint} from '@/model/records/types';
+import {routePointsOf, waypointsOf, type Leg} from '@/model/records/waypoints';
 
 export type Drawable = Exclude<Item, Folder>;
 
@@ -26,6 +27,9 @@ export type Vertex = LatLon &
     rest?: number[];
     /** Put here by the user, so its height is yet to be looked up. */
     isPlaced?: boolean;
+    /** Of a route's waypoint. With no `leg`, it is reached in a straight line. */
+    name?: string;
+    leg?: Leg;
   };
 
 /** A ring does not repeat its first vertex. */
@@ -50,6 +54,9 @@ const pathsOfItem = (item: Drawable): DraftPath[] => {
   if (item.kind === 'point') {
     const {lat, lon, ele} = item;
     return [{role: 'points', vertices: [{lat, lon, ele}]}];
+  }
+  if (item.kind === 'route') {
+    return [{role: 'line', vertices: waypointsOf(item.points)}];
   }
   if (item.kind !== 'shape') {
     const paths = placesOf(item).map(({role, places}) => ({
@@ -122,7 +129,10 @@ const positionsOf = ({role, vertices}: DraftPath): Position[] =>
     ({lon, lat, rest = []}) => [lon, lat, ...rest],
   );
 
-export const itemOf = ({item, paths}: Draft): Drawable => {
+export const itemOf = ({
+  item,
+  paths,
+}: Pick<Draft, 'item' | 'paths'>): Drawable => {
   if (item.kind === 'shape') {
     if (!item.geometry) return item;
     const {bbox: _outOfDate, ...geometry} = item.geometry;
@@ -134,7 +144,7 @@ export const itemOf = ({item, paths}: Draft): Drawable => {
   }
   const vertices = paths.flatMap(path => path.vertices);
   if (item.kind === 'point') return {...item, ...vertices[0]};
-  if (item.kind === 'route') return {...item, points: vertices};
+  if (item.kind === 'route') return {...item, points: routePointsOf(vertices)};
   const points = vertices.map(vertex =>
     vertex.segment === undefined ? {...vertex, segment: 0} : vertex,
   );
@@ -175,20 +185,37 @@ export const nearestVertex = (
       const vertex = paths[path]?.vertices[index];
       return vertex ? {path, index, awayM: distanceM(vertex, place)} : [];
     })
-    .sort((a, b) => a.awayM - b.awayM)
+    // Where a route comes back to a waypoint, the later one is on top.
+    .sort((a, b) => a.awayM - b.awayM || b.index - a.index)
     .map(({path, index}) => ({path, index}))[0];
 
-export const moveVertex = (draft: Draft, {lat, lon}: LatLon): Draft => {
+/** A waypoint takes the `name` of the place that it is put on. */
+export const moveVertex = (
+  draft: Draft,
+  {lat, lon}: LatLon,
+  name?: string,
+): Draft => {
   const {selected} = draft;
   if (!selected) return draft;
   const vertex = draft.paths[selected.path].vertices[selected.index];
-  const moved = {...vertex, lat, lon, ele: undefined, isPlaced: true};
+  const moved = {
+    ...vertex,
+    lat,
+    lon,
+    ele: undefined,
+    isPlaced: true,
+    ...(name && {name}),
+  };
   return splice(draft, selected, 1, moved);
 };
 
 /** Beside the selected vertex, or after the last. */
-export const addVertex = (draft: Draft, {lat, lon}: LatLon): Draft => {
-  const place = {lat, lon};
+export const addVertex = (
+  draft: Draft,
+  {lat, lon}: LatLon,
+  name?: string,
+): Draft => {
+  const place = {lat, lon, ...(name && {name})};
   const from = draft.selected ?? lastVertex(draft.paths);
   if (!from) {
     return splice(draft, {path: 0, index: 0}, 0, {...place, isPlaced: true});

@@ -2,8 +2,9 @@ import type {Feature, Geometry, Position} from 'geojson';
 
 import {createPacer, type Job} from '@/model/async/pacer';
 import {RADIANS, wrapDegrees} from '@/model/geo/sphere';
-import type {Draft, DraftPath} from '@/model/records/draft';
+import type {Draft, DraftPath, Vertex} from '@/model/records/draft';
 import {isClosed, placesOf, positionOf} from '@/model/records/geometry';
+import {waypointsIn} from '@/model/records/waypoints';
 import type {Viewport} from '@/model/scene/types';
 
 /** In screen points. */
@@ -17,13 +18,30 @@ const CELLS_AROUND = [-1, 0, 1].flatMap(column =>
   [-1, 0, 1].map(row => column * CELLS_A_COLUMN + row),
 );
 
-export type DraftPart = 'line' | 'fill' | 'split' | 'handle' | 'selected';
+export type DraftPart =
+  'line' | 'straight' | 'steep' | 'fill' | 'split' | 'handle' | 'selected';
 
 const feature = (
   part: DraftPart,
   geometry: Geometry,
   properties?: object,
 ): Feature => ({type: 'Feature', geometry, properties: {part, ...properties}});
+
+/** A route's line, cut where it changes between following a trail and running straight. */
+const stretchesOf = (waypoints: Vertex[]) => {
+  const stretches: {part: DraftPart; vertices: Vertex[]}[] = [];
+  for (let at = 1; at < waypoints.length; at++) {
+    const {leg} = waypoints[at];
+    const part = leg?.kind === 'trail' ? 'line' : 'straight';
+    if (stretches.at(-1)?.part !== part) {
+      stretches.push({part, vertices: [waypoints[at - 1]]});
+    }
+    const {vertices} = stretches[stretches.length - 1];
+    leg?.bends.forEach(bend => vertices.push(bend));
+    vertices.push(waypoints[at]);
+  }
+  return stretches;
+};
 
 /** A draft's lines and handles, no denser than this view can show. */
 export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
@@ -58,7 +76,7 @@ export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
       const isInView = Math.abs(x) < reach && Math.abs(y) < reach;
       const spacing = isInView ? SPACING_IN_VIEW : SPACING_OUT_OF_VIEW;
       const isEnd = index === 0 || index === vertices.length - 1;
-      const isWanted = isEnd || isFew;
+      const isWanted = isEnd || (isFew && path !== undefined);
       if (!isWanted && Math.abs(x - keptX) + Math.abs(y - keptY) < spacing) {
         continue;
       }
@@ -86,9 +104,18 @@ export const draftFeatures = async (draft: Draft, view: Viewport, job: Job) => {
     if (coordinates.length < 2) continue;
     lines.push(feature('split', {type: 'LineString', coordinates}));
   }
+  const waypoints = waypointsIn(draft);
+  const hasLegs = waypoints.some(({leg}) => leg);
+  if (hasLegs) {
+    for (const {part, vertices} of stretchesOf(waypoints)) {
+      const coordinates = await trace({role: 'line', vertices});
+      lines.push(feature(part, {type: 'LineString', coordinates}));
+    }
+  }
   let rings: Position[][] = [];
   for (const [at, path] of draft.paths.entries()) {
     const coordinates = await trace(path, at);
+    if (hasLegs) continue;
     if (path.role === 'ring') rings = [];
     if (path.role === 'points' || coordinates.length < 2) continue;
     if (isClosed(path.role) && coordinates.length > 2) {

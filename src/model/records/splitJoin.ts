@@ -49,16 +49,17 @@ const connect = (before: LinePoint[], after: LinePoint[]) =>
     ),
   );
 
-const joinPoints = (a: LinePoint[], b: LinePoint[], isTrack: boolean) => {
-  if (a.length === 0 || b.length === 0) return a.concat(b);
-  if (continues(a, b)) return connect(a, b);
-  if (continues(b, a)) return connect(b, a);
+/** The two in the order that they join in, and the length of any line between them. */
+const orderOf = (a: LinePoint[], b: LinePoint[], isTrack: boolean) => {
+  if (a.length === 0 || b.length === 0) return {before: a, after: b};
+  if (continues(a, b)) return {before: a, after: b, bridgeM: 0};
+  if (continues(b, a)) return {before: b, after: a, bridgeM: 0};
 
   const [startA, startB] = [startOf(a), startOf(b)];
   if (isTrack && startA !== undefined && startB !== undefined) {
     // Nobody walked the gap between two recordings, so no line crosses it.
-    const [early, late] = startA <= startB ? [a, b] : [b, a];
-    return early.concat(fromSegment(late, (last(early).segment ?? 0) + 1));
+    const [before, late] = startA <= startB ? [a, b] : [b, a];
+    return {before, after: fromSegment(late, (last(before).segment ?? 0) + 1)};
   }
 
   const ways = isTrack && startB !== undefined ? [b] : [b, reversed(b)];
@@ -70,7 +71,26 @@ const joinPoints = (a: LinePoint[], b: LinePoint[], isTrack: boolean) => {
       [way, a],
     ])
     .reduce((best, next) => (gapOf(next) < gapOf(best) ? next : best));
-  return connect(before, after);
+  return {before, after, bridgeM: gapOf([before, after])};
+};
+
+const joinPoints = (a: LinePoint[], b: LinePoint[], isTrack: boolean) => {
+  const {before, after, bridgeM} = orderOf(a, b, isTrack);
+  return bridgeM === undefined ? before.concat(after) : connect(before, after);
+};
+
+/** The length of the straight line that joining these would add. */
+export const bridgeOf = (line: Line, other: Line) =>
+  orderOf(line.points, other.points, line.kind === 'track').bridgeM ?? 0;
+
+export const stemOfName = (name: string) => name.replace(/ \(\d+\)$/, '');
+
+/** "Plan (2)", or the first such name that is not `taken`. */
+export const nameForPart = (name: string, taken: readonly string[]) => {
+  const nameAt = (count: number) => `${stemOfName(name)} (${count})`;
+  let count = 2;
+  while (nameAt(count) === name || taken.includes(nameAt(count))) count++;
+  return nameAt(count);
 };
 
 /** Recordings join in the order of their times, and others at their nearest ends. */

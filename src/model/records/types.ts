@@ -65,6 +65,8 @@ export type RoutePoint = LatLon & {
   time?: number;
   /** Only bends the line, and is no waypoint. */
   isShape?: boolean;
+  /** At a fork, the bearings of the ways that the route does not take. */
+  branches?: number[];
 };
 
 export type Route = ItemBase & {

@@ -3,7 +3,7 @@ import {PbfReader} from 'pbf';
 
 import {createPacer, type Job} from '@/model/async/pacer';
 import {latOfMercator, lonOfMercator} from '@/model/geo/mercator';
-import {wrapDegrees} from '@/model/geo/sphere';
+import {distanceM, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon, TileId} from '@/model/geo/types';
 import type {FeatureKind, Place} from '@/model/search/types';
 import {placeKindOf, placeNameOf, type Tags} from '@/model/trails/places';
@@ -97,3 +97,18 @@ export const readTilePlaces = async (
   }
   return places;
 };
+
+type PressedFeature = {
+  sourceLayer?: string;
+  properties: Record<string, unknown>;
+  place?: LatLon;
+};
+
+/** The nearest of the trail map's signs under a finger. */
+export const signAt = (press: LatLon, features: PressedFeature[]) =>
+  features
+    .flatMap(({sourceLayer, properties, place = press}) =>
+      sourceLayer ? [placeOfFeature(sourceLayer, properties, place)] : [],
+    )
+    .sort((a, b) => distanceM(press, a) - distanceM(press, b))
+    .at(0);

@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 
 import {UserError} from '@/model/errors/UserError';
 import {centreOf} from '@/model/geo/bounds';
+import type {LatLon} from '@/model/geo/types';
 import {createPlan, planPoints} from '@/model/guidance/plan';
 import {createPlanGuide, reversedMemory} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
@@ -163,6 +164,22 @@ export const createNavigation = (
     start: (request: NavigationRequest) => queue.add(() => begin(request)),
 
     reverse,
+
+    /** Leads on to the same point along the trails from `from`, or else in a straight line. */
+    async chooseWay(from?: LatLon) {
+      const it = session;
+      if (!it) return;
+      if (from && it.target.kind === 'point') {
+        // Out of turn, since a search would hold up the fixes.
+        const {kind} = await ports.router.findLeg(from, it.target);
+        if (kind !== 'trail') throw new UserError(`planning.no_trail.${kind}`);
+      }
+      const trailFrom = from && {lat: from.lat, lon: from.lon};
+      await queue.add(async () => {
+        if (session?.request !== it.request) return;
+        await begin({...it.request, trailFrom, isReversed: false});
+      });
+    },
 
     stop: () => queue.add(end),
 

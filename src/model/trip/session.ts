@@ -44,6 +44,7 @@ export const guidanceOf = (session: Session): Guidance => {
     name: target.name,
     goal: goalOf(request),
     isLine: !!plan,
+    isByTrail: !!plan && !!request.trailFrom,
     isReversed: !!request.isReversed,
     isSimulated: !!request.isSimulated,
     remainingM,

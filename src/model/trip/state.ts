@@ -41,6 +41,8 @@ export type Guidance = {
   /** What `targetId` names: a record, nothing, or the track that is retraced. */
   goal: 'record' | 'place' | 'start';
   isLine: boolean;
+  /** The line was found along the trails, to a point. */
+  isByTrail: boolean;
   isReversed: boolean;
   isSimulated: boolean;
   remainingM: number;

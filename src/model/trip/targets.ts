@@ -17,8 +17,7 @@ const targetOf = (item: Item | undefined): Target | undefined =>
 export const goalOf = (request: NavigationRequest): Guidance['goal'] =>
   request.place ? 'place' : request.backFromCount ? 'start' : 'record';
 
-/** Gives a way to find what a request leads to, which is nothing once its record is gone. */
-export const createTargetFinder =
+const createGoalFinder =
   ({records, words}: TripPorts, recording: TripRecording) =>
   async (request: NavigationRequest): Promise<Target | undefined> => {
     const {targetId, place, backFromCount} = request;
@@ -36,3 +35,22 @@ export const createTargetFinder =
       points: await withoutDeadEnds(walked.slice(0, backFromCount)),
     };
   };
+
+/** Gives a way to find what a request leads to, which is nothing once its record is gone. */
+export const createTargetFinder = (
+  ports: TripPorts,
+  recording: TripRecording,
+) => {
+  const findGoal = createGoalFinder(ports, recording);
+  return async (request: NavigationRequest): Promise<Target | undefined> => {
+    const goal = await findGoal(request);
+    const from = request.trailFrom;
+    if (!from || goal?.kind !== 'point') return goal;
+    const {id, name, lat, lon} = goal;
+    const leg = await ports.router.findLeg(from, goal);
+    // After a restart the trails may be gone, and the straight line still guides.
+    if (leg.kind !== 'trail') return goal;
+    const points = [from, ...leg.bends, {lat, lon}];
+    return {...newItemBase(id, name, 0), kind: 'route', points};
+  };
+};

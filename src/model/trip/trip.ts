@@ -157,6 +157,11 @@ export const createTrip = (ports: TripPorts) => {
       if (!backFromCount) throw new UserError('safety.back.nothing_walked');
       await navigation.start({targetId, backFromCount, isReversed: true});
     },
+    /** While navigating to a point. Without a position, the line stays straight. */
+    goByTrail: (isByTrail: boolean) =>
+      navigation.chooseWay(
+        (isByTrail && state.get().position.fix) || undefined,
+      ),
     reverse: navigation.reverse,
     endNavigation: navigation.stop,
 

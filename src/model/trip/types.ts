@@ -5,6 +5,7 @@ import type {FaultLog} from '@/model/log/faultLog';
 import type {Fix} from '@/model/recording/types';
 import type {RecordStore} from '@/model/records/RecordStore';
 import type {Track, TrackPoint} from '@/model/records/types';
+import type {Router} from '@/model/routing/router';
 import type {Access} from '@/model/trip/state';
 
 export interface Clock {
@@ -61,6 +62,8 @@ export type NavigationRequest = {
   targetId: string;
   /** A goal that is no record; `targetId` then only tells one navigation from the next. */
   place?: NamedPlace;
+  /** A point is then reached along the trails from here. */
+  trailFrom?: LatLon;
   /** Leads back to the track's start from where it had this many points. */
   backFromCount?: number;
   isReversed?: boolean;
@@ -81,6 +84,7 @@ export type TripPorts = {
   elevation: Pick<ElevationService, 'sample'>;
   /** The map's own places near a line, from what is stored. */
   mapPlacesAlong(points: readonly LatLon[]): Promise<NamedPlace[]>;
+  router: Pick<Router, 'findLeg'>;
   heldPoints: HeldPoints;
   savedNavigation: {
     load(): Partial<SavedNavigation>;

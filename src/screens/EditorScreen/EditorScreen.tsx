@@ -1,91 +1,75 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {useNavigation} from '@react-navigation/native';
 
 import {IconButton} from '@/components/buttons/IconButton';
-import {ToolbarButton} from '@/components/buttons/ToolbarButton';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {AppMap} from '@/components/map/AppMap';
-import type {MapPress} from '@/components/map/types';
+import type {MapHandle} from '@/components/map/types';
 import {EmptyState} from '@/components/messages/EmptyState';
 import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
-import type {LatLon} from '@/model/geo/types';
 import {
-  addVertex,
-  canRemoveVertex,
   draftOf,
   drawingOf,
-  moveVertex,
-  nearestVertex,
-  removeVertex,
   startDrawing,
   type Drawable,
   type Drawing,
-  type VertexRef,
 } from '@/model/records/draft';
-import {
-  canSplit,
-  isLine,
-  joinDraft,
-  splitDraft,
-} from '@/model/records/splitJoinDraft';
 import type {Viewport} from '@/model/scene/types';
+import {TRAIL_PRESS_LAYERS} from '@/model/trails/trailScene';
 import {freshBase} from '@/runtime/recordEdits';
 import {DrawingChoice} from '@/screens/EditorScreen/components/DrawingChoice';
-import {JoinDialog} from '@/screens/EditorScreen/components/JoinDialog';
+import {EditorOverlays} from '@/screens/EditorScreen/components/EditorOverlays';
+import {EditorTools} from '@/screens/EditorScreen/components/EditorTools';
+import {RouteSummary} from '@/screens/EditorScreen/components/RouteSummary';
 import {SaveButton} from '@/screens/EditorScreen/components/SaveButton';
+import {SmallProfile} from '@/screens/EditorScreen/components/SmallProfile';
 import {useDraft} from '@/screens/EditorScreen/hooks/useDraft';
 import {
   HANDLE_LAYER_IDS,
   useDraftScene,
 } from '@/screens/EditorScreen/hooks/useDraftScene';
-import {newId} from '@/services/ids/newId';
-import {colors, spacing} from '@/theme';
+import {usePlacing} from '@/screens/EditorScreen/hooks/usePlacing';
+import {useRouteFigures} from '@/screens/EditorScreen/hooks/useRouteFigures';
+import {colors} from '@/theme';
+
+const PRESSABLE_LAYERS = [...HANDLE_LAYER_IDS, ...TRAIL_PRESS_LAYERS];
+const NO_TRAIL = ['notStored', 'noWay', 'tooFar'] as const;
 
 /** With no item, draws a new one. */
 const Editor = ({item}: {item?: Drawable}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showOnMap} = useItemNavigation();
-  const {draft, change, select, undo, canUndo, isChanged} = useDraft(() =>
-    item ? draftOf(item) : startDrawing('route', freshBase()),
-  );
+  const isNew = !item;
+  const [followsTrails, setFollowsTrails] = useState(true);
+  const [map, setMap] = useState<MapHandle | null>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const [isMoving, setIsMoving] = useState(false);
-  const [isJoining, setIsJoining] = useState(false);
   const [hasPanned, setHasPanned] = useState(false);
-  const scene = useDraftScene(draft, viewport);
+  const history = useDraft(
+    () => (item ? draftOf(item) : startDrawing('route', freshBase())),
+    followsTrails,
+  );
+  const {draft, change} = history;
+  const placing = usePlacing(history, {isNew, followsTrails, viewport});
+  const figures = useRouteFigures(draft);
+  const {profile, steep, legKinds} = figures;
+  const scene = useDraftScene(draft, viewport, steep);
   const drawing = drawingOf(draft);
-  const isPoint = drawing === 'point';
-  const willMove = isMoving && !!draft.selected;
-  // A stray tap must not alter a saved item.
-  const isArmed = !item || isPoint || !!draft.selected;
+  const isSearching = legKinds.has('pending');
+  const noTrail = NO_TRAIL.find(kind => legKinds.has(kind));
+  const hasProfile = profile && profile.heights !== 'missing';
 
-  const put = (place: LatLon) => {
-    change(old => (willMove ? moveVertex : addVertex)(old, place));
-    setIsMoving(false);
-  };
-  const press = ({features, ...place}: MapPress) => {
-    const handles = features.map(one => one.properties as VertexRef);
-    const handle = nearestVertex(draft, handles, place);
-    if (handle && !willMove && !isPoint) select(handle);
-    else if (isArmed) put(place);
-  };
   const redraw = (chosen: Drawing) => {
     const base = freshBase();
     change(old => startDrawing(chosen, base, old.paths[0].vertices));
-  };
-  const split = () => {
-    const name = `${itemName(draft.item)} (${draft.splitOff.length + 2})`;
-    const second = {id: newId(), name};
-    change(old => splitDraft(old, second));
   };
 
   // The main map is still where the drawing began, which may be far away.
@@ -93,34 +77,47 @@ const Editor = ({item}: {item?: Drawable}) => {
     hasPanned ? showOnMap(draft.item.id) : navigation.goBack();
 
   const hint = () => {
-    if (isPoint) return t('records.editor.hints.point');
-    if (willMove) return t('records.editor.hints.move');
+    if (drawing === 'point') return t('records.editor.hints.point');
+    if (placing.willMove) return t('records.editor.hints.move');
+    if (noTrail)
+      return t('planning.straight', {why: t(`planning.no_trail.${noTrail}`)});
+    if (steep.length > 0 && draft.selected) return t('planning.steep');
     if (draft.selected) return t('records.editor.hints.add');
-    if (isArmed) return t(`records.editor.hints.${drawing}`);
+    if (isNew) return t(`records.editor.hints.${drawing}`);
     return draft.splitOff.length > 0
       ? t('records.editor.hints.split')
       : t('records.editor.hints.select');
   };
 
-  const map = {
+  const mapProps = {
+    ref: setMap,
     scene,
     hasCentreCross: true,
-    pressableLayerIds: HANDLE_LAYER_IDS,
-    onPress: press,
+    pressableLayerIds: PRESSABLE_LAYERS,
+    onPress: placing.press,
     onSettle: setViewport,
+    children: (
+      <EditorOverlays
+        map={map}
+        viewport={viewport}
+        hasTrailLeg={history.isChanged && legKinds.has('trail')}
+        onLeap={() => setHasPanned(true)}
+      />
+    ),
   };
   const actions = (
     <>
       <IconButton
         icon="undo"
         label={t('records.editor.undo')}
-        disabled={!canUndo}
-        onPress={undo}
+        disabled={!history.canUndo}
+        onPress={history.undo}
       />
       <SaveButton
         draft={draft}
-        isNew={!item}
-        isChanged={isChanged}
+        isNew={isNew}
+        isChanged={history.isChanged}
+        isWaiting={isSearching}
         onSaved={leave}
       />
     </>
@@ -132,62 +129,31 @@ const Editor = ({item}: {item?: Drawable}) => {
       title={item ? itemName(item) : t('records.editor.draw')}
       actions={actions}>
       {item ? (
-        <FramedMap itemId={item.id} {...map} />
+        <FramedMap itemId={item.id} {...mapProps} />
       ) : (
-        <AppMap {...map} onPan={() => setHasPanned(true)} />
+        <AppMap {...mapProps} onPan={() => setHasPanned(true)} />
       )}
       <MapPanel>
-        {!item && <DrawingChoice value={drawing} onChange={redraw} />}
-        <Text aria-live="polite" style={styles.hint}>
+        {/* They share a row, so that the map keeps its size under a finger. */}
+        {hasProfile ? (
+          <SmallProfile profile={profile} />
+        ) : (
+          isNew && <DrawingChoice value={drawing} onChange={redraw} />
+        )}
+        {drawing === 'route' && (
+          <RouteSummary
+            figures={figures}
+            followsTrails={followsTrails}
+            onFollowsTrails={setFollowsTrails}
+          />
+        )}
+        <Text
+          aria-live="polite"
+          style={[styles.hint, noTrail && styles.warning]}>
           {hint()}
         </Text>
-        <View style={styles.tools}>
-          <ToolbarButton
-            icon="my-location"
-            label={t('records.editor.at_cross')}
-            disabled={!viewport || !isArmed}
-            onPress={() => viewport && put(viewport)}
-          />
-          {!isPoint && (
-            <>
-              <ToolbarButton
-                icon={willMove ? 'close' : 'open-with'}
-                label={t(willMove ? 'common.cancel' : 'records.editor.move')}
-                disabled={!draft.selected}
-                onPress={() => setIsMoving(!willMove)}
-              />
-              <ToolbarButton
-                icon="delete-outline"
-                label={t('common.delete')}
-                disabled={!canRemoveVertex(draft)}
-                onPress={() => change(removeVertex)}
-              />
-            </>
-          )}
-          {item && isLine(item) && (
-            <>
-              <ToolbarButton
-                icon="content-cut"
-                label={t('records.editor.split')}
-                disabled={!canSplit(draft)}
-                onPress={split}
-              />
-              <ToolbarButton
-                icon="link"
-                label={t('records.editor.join')}
-                onPress={() => setIsJoining(true)}
-              />
-            </>
-          )}
-        </View>
+        <EditorTools {...{history, placing, viewport, isNew, isSearching}} />
       </MapPanel>
-      {isJoining && (
-        <JoinDialog
-          draft={draft}
-          onClose={() => setIsJoining(false)}
-          onChoose={other => change(old => joinDraft(old, other))}
-        />
-      )}
     </Screen>
   );
 };
@@ -216,5 +182,5 @@ export const EditorScreen = ({id}: {id?: string}) => {
 const styles = StyleSheet.create({
   // Two lines high, so that the map keeps its size as the hint changes.
   hint: {minHeight: 40, color: colors.textSecondary},
-  tools: {flexDirection: 'row', marginHorizontal: -spacing.sm},
+  warning: {color: colors.warningText},
 });

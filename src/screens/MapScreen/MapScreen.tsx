@@ -4,24 +4,21 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MapButton} from '@/components/buttons/MapButton';
+import {LayerSheet} from '@/components/layers/LayerSheet';
 import {MapDock, useIsWide} from '@/components/layout/MapDock';
 import {AppMap} from '@/components/map/AppMap';
 import {MapCorner} from '@/components/map/overlays/MapCorner';
 import {NorthButton} from '@/components/map/overlays/NorthButton';
 import type {MapHandle} from '@/components/map/types';
 import {Loading} from '@/components/messages/Loading';
+import {MapSearch, SEARCH_ROOM} from '@/components/search/MapSearch';
 import {CentreReadout} from '@/components/terrain/CentreReadout';
 import {ContourToggle} from '@/components/terrain/ContourToggle';
 import {TerrainLegend} from '@/components/terrain/TerrainLegend';
 import {useAppDispatch, useAppSelector} from '@/hooks/useStore';
 import type {Bounds} from '@/model/geo/types';
 import {FollowButton} from '@/screens/MapScreen/components/FollowButton';
-import {LayerSheet} from '@/screens/MapScreen/components/layers/LayerSheet';
 import {MapNotices} from '@/screens/MapScreen/components/MapNotices';
-import {
-  MapSearch,
-  SEARCH_ROOM,
-} from '@/screens/MapScreen/components/search/MapSearch';
 import {SpotCard} from '@/screens/MapScreen/components/search/SpotCard';
 import {Toolbar} from '@/screens/MapScreen/components/Toolbar';
 import {TripPanel} from '@/screens/MapScreen/components/trip/TripPanel';

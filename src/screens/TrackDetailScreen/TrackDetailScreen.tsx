@@ -13,6 +13,7 @@ import {FramedMap} from '@/components/records/FramedMap';
 import {itemName} from '@/components/records/itemName';
 import {ItemScreen} from '@/components/records/ItemScreen';
 import {useItemFeatures} from '@/hooks/scene/useRecordFeatures';
+import {useLineProfile} from '@/hooks/useLineProfile';
 import {useTrackGaps} from '@/hooks/useTrackGaps';
 import type {ProfileSample} from '@/model/recording/lineProfile';
 import type {Route, Track} from '@/model/records/types';
@@ -23,7 +24,6 @@ import {LineActions} from '@/screens/TrackDetailScreen/components/LineActions';
 import {LineFigures} from '@/screens/TrackDetailScreen/components/LineFigures';
 import {LineGraphs} from '@/screens/TrackDetailScreen/components/LineGraphs';
 import {TrackGaps} from '@/screens/TrackDetailScreen/components/TrackGaps';
-import {useLineProfile} from '@/screens/TrackDetailScreen/useLineProfile';
 import {colors} from '@/theme';
 import {describeError} from '@/translations/describeError';
 

@@ -4,6 +4,7 @@ import downloads from '@/translations/en/downloads.json';
 import guidance from '@/translations/en/guidance.json';
 import layers from '@/translations/en/layers.json';
 import map from '@/translations/en/map.json';
+import planning from '@/translations/en/planning.json';
 import print from '@/translations/en/print.json';
 import recording from '@/translations/en/recording.json';
 import records from '@/translations/en/records.json';
@@ -27,6 +28,7 @@ export const en = {
   guidance,
   safety,
   records,
+  planning,
   transfer,
   tools,
   print,

@@ -4,6 +4,7 @@ import downloads from '@/translations/ja/downloads.json';
 import guidance from '@/translations/ja/guidance.json';
 import layers from '@/translations/ja/layers.json';
 import map from '@/translations/ja/map.json';
+import planning from '@/translations/ja/planning.json';
 import print from '@/translations/ja/print.json';
 import recording from '@/translations/ja/recording.json';
 import records from '@/translations/ja/records.json';
@@ -27,6 +28,7 @@ export const ja = {
   guidance,
   safety,
   records,
+  planning,
   transfer,
   tools,
   print,

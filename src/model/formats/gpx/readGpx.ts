@@ -159,6 +159,10 @@ const routeRule = (collector: Collector): XmlRule => {
     open: attributes =>
       checkPointCount(points.push({...readPlace(attributes), isShape: true})),
   };
+  const bend: XmlRule = {
+    open: () => (point.isShape = true),
+    text: text => (point.branches = text.match(/\d+/g)?.map(Number)),
+  };
   return {
     open: () => (points = []),
     children: {
@@ -168,6 +172,7 @@ const routeRule = (collector: Collector): XmlRule => {
           checkPointCount(points.push((point = readPlace(attributes)))),
         children: pointRules(() => point, {
           RoutePointExtension: {children: {rpt}},
+          terrainMapBend: bend,
         }),
       },
     },

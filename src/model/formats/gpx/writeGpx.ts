@@ -9,7 +9,6 @@ import {
   KASHMIR_SOLID,
   swapRedAndBlue,
 } from '@/model/formats/gpx/kashmir';
-import {legsOf} from '@/model/formats/legs';
 import {CONTROL_CHARACTERS, type Output} from '@/model/formats/output';
 import {
   fieldsInUse,
@@ -123,10 +122,15 @@ const linePoint = (
   return `<${tag} ${position(point)}>${body}</${tag}>\n`;
 };
 
-const routePoint = ([point, ...bends]: LinePoint[]) => {
-  const shape = bends.map(bend => `<gpxx:rpt ${position(bend)}/>`).join('\n');
-  return linePoint('rtept', point, wrap('gpxx:RoutePointExtension', shape));
-};
+/** A bend is a route point too, since few programs read any extension's shape. */
+const routePoint = (point: LinePoint) =>
+  linePoint(
+    'rtept',
+    point,
+    point.isShape
+      ? `<otm:terrainMapBend>${(point.branches ?? []).join(' ')}</otm:terrainMapBend>`
+      : '',
+  );
 
 /** Writes the readings that a track has, without asking each point for the rest. */
 const trackPointWriter = (fields: Set<string>) => {
@@ -162,7 +166,7 @@ export const writeGpx = async (contents: Contents, out: Output) => {
   });
   await eachOfKind(contents, 'route', pace, async route => {
     write(`<rte>${heading(route)}\n`);
-    await writeEach(legsOf(route.item.points), routePoint);
+    await writeEach(route.item.points, routePoint);
     write('</rte>\n');
     count++;
   });

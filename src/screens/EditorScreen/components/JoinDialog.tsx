@@ -4,18 +4,25 @@ import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {CancelButton} from '@/components/dialogs/CancelButton';
+import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {Dialog} from '@/components/dialogs/Dialog';
 import {TextField} from '@/components/inputs/TextField';
 import {ListRow} from '@/components/lists/ListRow';
 import {factsOf, itemName} from '@/components/records/itemName';
 import {useItems} from '@/hooks/useRecords';
 import {useUnits} from '@/hooks/useUnits';
-import type {Draft} from '@/model/records/draft';
+import {itemOf, type Draft} from '@/model/records/draft';
+import {bridgeOf} from '@/model/records/splitJoin';
+import {isLine} from '@/model/records/splitJoinDraft';
 import type {Item} from '@/model/records/types';
+import {formatDistance} from '@/model/units/format';
 import {showError} from '@/runtime/notices';
 import {records} from '@/runtime/records';
+import {joinSentences} from '@/translations/joinSentences';
 
 const MAX_LISTED = 50;
+/** Ends nearer than this meet, as far as anyone can see. */
+const MEETING_M = 10;
 
 type Props = {
   draft: Draft;
@@ -33,13 +40,39 @@ export const JoinDialog = ({draft, onClose, onChoose}: Props) => {
     limit: MAX_LISTED,
   });
   const taken = [draft.item.id, ...draft.joinedIds];
-  const others = found?.filter(
-    ({id, state = 'done'}) => state === 'done' && !taken.includes(id),
-  );
+  const others = found && [
+    ...draft.splitOff.filter(({name}) => name.includes(search.trim())),
+    ...found.filter(
+      ({id, state = 'done'}) => state === 'done' && !taken.includes(id),
+    ),
+  ];
+  const [chosen, setChosen] = useState<Item>();
   const choose = (id: string) => {
-    onClose();
-    records.get(id).then(other => other && onChoose(other), showError);
+    const part = draft.splitOff.find(one => one.id === id);
+    if (!part) return void records.get(id).then(setChosen, showError);
+    setChosen(part);
   };
+
+  if (chosen) {
+    const line = itemOf(draft);
+    const bridgeM = isLine(line) && isLine(chosen) ? bridgeOf(line, chosen) : 0;
+    const distance = formatDistance(bridgeM, units);
+    return (
+      <ConfirmDialog
+        isOpen
+        onClose={onClose}
+        title={t('planning.join.title', {name: itemName(chosen)})}
+        message={joinSentences([
+          t('planning.join.merged'),
+          ...(bridgeM > MEETING_M
+            ? [t('planning.join.bridged', {distance})]
+            : []),
+        ])}
+        confirmLabel={t('records.editor.join')}
+        onConfirm={() => onChoose(chosen)}
+      />
+    );
+  }
   return (
     <Dialog
       isOpen

@@ -14,11 +14,14 @@ type Props = {
   draft: Draft;
   isNew: boolean;
   isChanged: boolean;
+  /** Part of the draft is still being worked out. */
+  isWaiting: boolean;
   onSaved: () => void;
 };
 
 /** Saves and leaves, and asks before the screen is left any other way. */
-export const SaveButton = ({draft, isNew, isChanged, onSaved}: Props) => {
+export const SaveButton = (props: Props) => {
+  const {draft, isNew, isChanged, isWaiting, onSaved} = props;
   const {t} = useTranslation();
   const latestOnSaved = useLatest(onSaved);
   const [state, setState] = useState<'editing' | 'saving' | 'saved'>('editing');
@@ -45,7 +48,9 @@ export const SaveButton = ({draft, isNew, isChanged, onSaved}: Props) => {
       <IconButton
         icon="check"
         label={t('common.save')}
-        disabled={!isChanged || !isComplete(draft) || state !== 'editing'}
+        disabled={
+          !isChanged || isWaiting || !isComplete(draft) || state !== 'editing'
+        }
         onPress={() =>
           isNew
             ? setSuggestedName(nameForNew(drawingOf(draft)))

@@ -3,6 +3,8 @@ import {useCallback, useMemo} from 'react';
 import type {FilterSpecification} from '@maplibre/maplibre-gl-style-spec';
 
 import {useAsync} from '@/hooks/useAsync';
+import type {LatLon} from '@/model/geo/types';
+import {linesOf} from '@/model/recording/lineFeatures';
 import type {Draft} from '@/model/records/draft';
 import {draftFeatures, type DraftPart} from '@/model/records/draftFeatures';
 import {styleOf} from '@/model/records/itemStyle';
@@ -55,11 +57,21 @@ const layersIn = (color: string): SceneLayer[] => [
   line('draft-split', 'split', colors.navy, 3),
   line('draft-casing', 'line', colors.surface, 6),
   line('draft-line', 'line', color, 3),
+  line('draft-straight-casing', 'straight', colors.surface, 6),
+  {
+    ...line('draft-straight', 'straight', color, 3),
+    paint: {'line-color': color, 'line-width': 3, 'line-dasharray': [1, 2]},
+  },
+  line('draft-steep', 'steep', colors.error, 5),
   dot('handle', colors.surface, color, 4.5),
   dot('selected', colors.warning, colors.surface, 8),
 ];
 
-export const useDraftScene = (draft: Draft, viewport: Viewport | null) => {
+export const useDraftScene = (
+  draft: Draft,
+  viewport: Viewport | null,
+  steep: LatLon[][],
+) => {
   const {value: features} = useAsync(
     useCallback(
       async job => (viewport ? draftFeatures(draft, viewport, job) : []),
@@ -67,8 +79,15 @@ export const useDraftScene = (draft: Draft, viewport: Viewport | null) => {
     ),
   );
   const {color} = styleOf(draft.item);
-  return useMemo(
-    () => sceneOfFeatures(source, features ?? [], layersIn(color)),
-    [features, color],
-  );
+  return useMemo(() => {
+    const marks = linesOf(steep).features.map(mark => ({
+      ...mark,
+      properties: {part: 'steep'},
+    }));
+    return sceneOfFeatures(
+      source,
+      [...(features ?? []), ...marks],
+      layersIn(color),
+    );
+  }, [features, steep, color]);
 };

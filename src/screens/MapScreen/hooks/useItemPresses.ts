@@ -1,11 +1,10 @@
 import type {AppMapProps, MapPress} from '@/components/map/types';
 import {nameForNew} from '@/components/records/itemName';
 import {useItemNavigation} from '@/hooks/useItemNavigation';
-import {distanceM} from '@/model/geo/sphere';
 import {startDrawing} from '@/model/records/draft';
 import {PRESSABLE_RECORD_LAYERS} from '@/model/records/recordLayers';
 import type {Outline} from '@/model/records/types';
-import {placeOfFeature} from '@/model/search/tilePlaces';
+import {signAt} from '@/model/search/tilePlaces';
 import type {Spot} from '@/model/search/types';
 import {TRAIL_PRESS_LAYERS} from '@/model/trails/trailScene';
 import {showError} from '@/runtime/notices';
@@ -15,11 +14,7 @@ const PRESSABLE_LAYERS = [...PRESSABLE_RECORD_LAYERS, ...TRAIL_PRESS_LAYERS];
 
 /** The nearest of the map's signs under the finger, or else the ground. */
 const spotAt = (press: MapPress): Spot => {
-  const [place] = press.features
-    .flatMap(({sourceLayer, properties, place: at = press}) =>
-      sourceLayer ? [placeOfFeature(sourceLayer, properties, at)] : [],
-    )
-    .sort((a, b) => distanceM(press, a) - distanceM(press, b));
+  const place = signAt(press, press.features);
   const {lat, lon} = place ?? press;
   return place
     ? {lat, lon, type: 'feature', place}

@@ -8,6 +8,7 @@ import {formatHeight} from '@/model/units/format';
 import {changeSettings, type Settings} from '@/store/settingsSlice';
 
 const THRESHOLDS_M = [20, 30, 50, 75, 100, 200];
+const PACES = [0.6, 0.8, 1, 1.2, 1.5];
 
 export const PreferenceCards = () => {
   const {t} = useTranslation();
@@ -29,6 +30,14 @@ export const PreferenceCards = () => {
             label: formatHeight(value, settings.units),
           }))}
           {...bound('offTrackThresholdM')}
+        />
+        <Choice
+          label={t('planning.pace.label')}
+          options={PACES.map(value => ({
+            value,
+            label: t('planning.pace.percent', {percent: 100 * value}),
+          }))}
+          {...bound('pace')}
         />
         <SwitchRow
           isFlush

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Figure} from '@/components/layout/Figure';
 import {FigureRow, UNKNOWN_FIGURE} from '@/components/trip/FigureRow';
+import {useHikingTime} from '@/hooks/useHikingTime';
 import {useUnits} from '@/hooks/useUnits';
-import {hikingTimeMs} from '@/model/guidance/forecast';
 import type {LineProfile} from '@/model/recording/lineProfile';
 import {
   formatDistance,
@@ -16,6 +16,7 @@ import {
 export const LineFigures = ({profile}: {profile: LineProfile}) => {
   const {t} = useTranslation();
   const units = useUnits();
+  const hikingTime = useHikingTime(profile);
   const {stats} = profile;
   const hasHeights = profile.heights !== 'missing';
   const height = (metres: number) =>
@@ -39,14 +40,7 @@ export const LineFigures = ({profile}: {profile: LineProfile}) => {
         {stats.durationMs === 0 && (
           <Figure
             label={t('recording.figures.hiking_time')}
-            value={
-              hasHeights
-                ? formatDuration(hikingTimeMs(stats.distanceM, stats)).slice(
-                    0,
-                    -3,
-                  )
-                : UNKNOWN_FIGURE
-            }
+            value={hikingTime ?? UNKNOWN_FIGURE}
           />
         )}
       </FigureRow>

@@ -12,6 +12,7 @@ import {BearingArrow} from '@/screens/MapScreen/components/trip/BearingArrow';
 import {GuidanceDetails} from '@/screens/MapScreen/components/trip/GuidanceDetails';
 import {GuidanceSummary} from '@/screens/MapScreen/components/trip/GuidanceSummary';
 import {useForecast} from '@/screens/MapScreen/components/trip/useForecast';
+import {WayChoice} from '@/screens/MapScreen/components/trip/WayChoice';
 import {colors, spacing} from '@/theme';
 
 type Props = {
@@ -24,7 +25,7 @@ type Props = {
 /** Folded, it leaves the map two thirds of a small screen. */
 export const GuidancePanel = ({guidance, banners, figures}: Props) => {
   const {t} = useTranslation();
-  const {progress, targetId, goal, isSimulated} = guidance;
+  const {progress, targetId, goal, isLine, isByTrail, isSimulated} = guidance;
   const {endNavigation, reverse} = useTripActions();
   const forecast = useForecast(guidance);
   const isBeside = useContext(IsPanelBeside);
@@ -44,6 +45,9 @@ export const GuidancePanel = ({guidance, banners, figures}: Props) => {
       <View style={[styles.head, hasStrayed && styles.astray]}>
         <BearingArrow progress={progress} />
         <GuidanceSummary guidance={guidance} forecast={forecast} />
+        {progress && isUnderWay && (!isLine || (isByTrail && isExpanded)) && (
+          <WayChoice isByTrail={isByTrail} />
+        )}
         {progress?.phase === 'wrongWay' && !isExpanded && (
           <IconButton
             icon="swap-vert"

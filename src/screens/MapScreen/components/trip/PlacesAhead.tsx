@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
+import {usePace} from '@/hooks/useHikingTime';
 import {usePlan, usePlanProfile} from '@/hooks/useTrip';
 import {useUnits} from '@/hooks/useUnits';
 import {placesAhead} from '@/model/trip/placesAhead';
@@ -20,6 +21,7 @@ type Props = {guidance: Guidance; now: number};
 export const PlacesAhead = ({guidance: {progress, remainingM}, now}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
+  const pace = usePace();
   const plan = usePlan();
   const profile = usePlanProfile();
   const [count, setCount] = useState(FIRST_SHOWN);
@@ -41,7 +43,7 @@ export const PlacesAhead = ({guidance: {progress, remainingM}, now}: Props) => {
             {formatDistance(place.distanceM, units)}
           </Text>
           <Text style={styles.figure}>
-            {describeClock(now + place.timeMs, now)}
+            {describeClock(now + pace * place.timeMs, now)}
           </Text>
         </View>
       ))}

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {usePace} from '@/hooks/useHikingTime';
 import {useNow} from '@/hooks/useNow';
 import {solarDayStart, sunsetTime} from '@/model/guidance/forecast';
 import type {Guidance} from '@/model/trip/state';
@@ -8,6 +9,7 @@ const RENEW_MS = 5000;
 
 /** The expected arrival beside today's sunset, once the walker's place is known. */
 export const useForecast = ({progress, timeLeftMs}: Guidance) => {
+  const pace = usePace();
   const now = useNow(RENEW_MS);
   // A tenth of a degree moves the sunset by well under a minute.
   const lat = progress && Math.round(progress.aim.lat * 10) / 10;
@@ -18,7 +20,7 @@ export const useForecast = ({progress, timeLeftMs}: Guidance) => {
       lat === null || lon === null ? undefined : sunsetTime({lat, lon}, day),
     [lat, lon, day],
   );
-  const arrival = now + timeLeftMs;
+  const arrival = now + pace * timeLeftMs;
   return {now, arrival, sunset, isLate: arrival > (sunset ?? Infinity)};
 };
 

@@ -12,10 +12,13 @@ import type {Route, Track} from '@/model/records/types';
 import {elevation} from '@/runtime/elevation';
 
 /** The line's own figures come first; heights from the terrain may need the network. */
-export const useLineProfile = (line: Track | Route) => {
+export const useLineProfile = (line: Track | Route | undefined) => {
   const isOnline = useAppSelector(state => state.status.isOnline);
   const own = useAsync(
-    useCallback((job: Job) => measureLine(pointsToMeasure(line), job), [line]),
+    useCallback(
+      async (job: Job) => line && measureLine(pointsToMeasure(line), job),
+      [line],
+    ),
   );
   const full = useAsync(
     useCallback(

@@ -5,8 +5,11 @@ import {View} from 'react-native';
 import type {Closable} from '@/components/dialogs/Dialog';
 import {Sheet} from '@/components/dialogs/Sheet';
 import {Icon, type IconName} from '@/components/icons/Icon';
+import {LayerChooser, type Slot} from '@/components/layers/LayerChooser';
 import {layerName} from '@/components/layers/layerName';
 import {LegendButton} from '@/components/layers/LegendButton';
+import {OverlayList} from '@/components/layers/OverlayList';
+import {TrailsOrStandardMap} from '@/components/layers/TrailsOrStandardMap';
 import {useLayerMarks} from '@/components/layers/useLayerMarks';
 import {ListRow} from '@/components/lists/ListRow';
 import {Banner} from '@/components/messages/Banner';
@@ -15,12 +18,6 @@ import {useChosenLayers} from '@/hooks/useChosenLayers';
 import {useLayers} from '@/hooks/useLayers';
 import {useAppSelector} from '@/hooks/useStore';
 import type {MapLayer} from '@/model/layers/types';
-import {
-  LayerChooser,
-  type Slot,
-} from '@/screens/MapScreen/components/layers/LayerChooser';
-import {OverlayList} from '@/screens/MapScreen/components/layers/OverlayList';
-import {TrailsOrStandardMap} from '@/screens/MapScreen/components/layers/TrailsOrStandardMap';
 import {colors} from '@/theme';
 
 const OpenLayerSheet = ({onClose}: Pick<Closable, 'onClose'>) => {
