@@ -1,4 +1,5 @@
-import {execFileSync} from 'node:child_process';
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
 import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -102,7 +103,21 @@ export const exactViewshed = async (
   };
 };
 
-/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot, and its quickest run. */
+/** From the program's first word of progress to its last, which leaves out its start-up. */
+const timeProgress = async (
+  folder: string,
+  program: string,
+  words: (string | number)[],
+) => {
+  const child = spawn(program, words.map(String), {cwd: folder});
+  const heardAt: number[] = [];
+  child.stdout.on('data', () => heardAt.push(performance.now()));
+  const [status] = await once(child, 'close');
+  if (status !== 0) throw new Error(`${program} failed`);
+  return heardAt.at(-1)! - heardAt[0];
+};
+
+/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot, and its median time. */
 export const gdalViewshed = async (
   ports: SightPorts,
   centre: LatLon,
@@ -143,16 +158,16 @@ export const gdalViewshed = async (
       ...['-te', -edge, -edge, edge, edge, '-ts', count, count],
       ...['-r', 'cubic', 'heights.vrt', 'true.tif'],
     );
-    const times = Array.from({length: runs}, () => {
-      const start = performance.now();
-      run(
-        'gdal_viewshed',
-        ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
-        ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
+    const times: number[] = [];
+    while (times.length < runs) {
+      times.push(
+        await timeProgress(folder, 'gdal_viewshed', [
+          ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
+          ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
+        ]),
       );
-      return performance.now() - start;
-    });
-    const tookMs = Math.min(...times);
+    }
+    const tookMs = times.sort((a, b) => a - b)[runs >> 1];
     const seen = readFileSync(join(folder, 'seen.raw'));
     const sees = (place: LatLon) => {
       const cells = distanceM(centre, place) / cellM;

@@ -1,4 +1,4 @@
-import {useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppMap} from '@/components/map/AppMap';
@@ -15,7 +15,7 @@ import {markerScene, type Marker} from '@/model/pins/markerScene';
 import {SNAP_REACH} from '@/model/pins/snap';
 import {letterOfPin, type Pin} from '@/model/pins/types';
 import {composeScene} from '@/model/scene/style';
-import type {Viewport} from '@/model/scene/types';
+import type {Camera, Viewport} from '@/model/scene/types';
 import {formatHeight} from '@/model/units/format';
 import {colors} from '@/theme';
 
@@ -51,20 +51,23 @@ export const PinMap = (props: PinMapProps) => {
 
   // A result takes room from the map, and could cover the pins that it is about.
   // Once the user has moved the map, the view is theirs.
-  const placedIn = useRef<Viewport>(undefined);
-  const keepPinsInView = (settled: Viewport) => {
-    const before = placedIn.current;
-    placedIn.current = undefined;
-    if (!before || !looksAlike(before, settled)) return;
-    const camera = cameraKeepingPins(pins, before, settled);
-    placedIn.current = {...settled, ...camera};
-    if (camera) map.current?.moveTo(camera);
-  };
+  const lastTap = useRef<{view: Viewport; leftAt: Camera}>(undefined);
+  useEffect(() => {
+    const tap = lastTap.current;
+    if (!tap || !viewport) return;
+    if (!looksAlike(tap.leftAt, viewport)) {
+      lastTap.current = undefined;
+      return;
+    }
+    const camera = cameraKeepingPins(pins, tap.view, viewport);
+    if (!camera) return;
+    tap.leftAt = camera;
+    map.current?.moveTo(camera);
+  }, [pins, viewport]);
 
-  const taps = usePinTaps(pin => {
-    placedIn.current = viewport;
-    onChange?.(held => [...held.slice(0, mostPins - 1), pin]);
-  });
+  const taps = usePinTaps(pin =>
+    onChange?.(held => [...held.slice(0, mostPins - 1), pin]),
+  );
   const drop = async (pin: Pin, view: Viewport, place?: LatLon) => {
     if (place) {
       const moved = await snap(place, view, SNAP_REACH.drag);
@@ -102,16 +105,17 @@ export const PinMap = (props: PinMapProps) => {
       {...rest}
       ref={map}
       scene={scene}
-      onPress={({lat, lon}) =>
-        onChange && viewport && taps.tap({lat, lon}, viewport)
-      }
+      onPress={({lat, lon}) => {
+        if (!onChange || !viewport) return;
+        lastTap.current = {view: viewport, leftAt: viewport};
+        taps.tap({lat, lon}, viewport);
+      }}
       onMove={camera => {
         taps.noteMove(camera);
         props.onMove?.(camera);
       }}
       onSettle={settled => {
         setViewport(settled);
-        keepPinsInView(settled);
         props.onSettle?.(settled);
       }}>
       {onChange &&

@@ -18,8 +18,8 @@ const DOUBT = {ofClimb: 0.1, ofBend: 0.5, mostOfCell: 0.5};
 
 export type RaySteps = {
   awayM: number[];
-  /** The width of the cell at each step; 0 where it is as fine as a line's samples. */
-  coarseCellM: number[];
+  /** The first ring's cells are as fine as a line's samples, and in no doubt. */
+  fineSteps: number;
 };
 
 /**
@@ -28,7 +28,7 @@ export type RaySteps = {
  */
 export const judgeRay = (
   heights: Float32Array,
-  {awayM, coarseCellM}: RaySteps,
+  {awayM, fineSteps}: RaySteps,
   eyeM: number,
   targetM: number,
   row: Int32Array,
@@ -45,19 +45,22 @@ export const judgeRay = (
       const eleM = heights[step];
       // `riseTo`, written out: on Hermes a call costs as much as the rest of the loop.
       const rise = (eleM - eyeM) / distanceM - distanceM * dropPerM2;
-      const mostDoubtM = mostOfCell * coarseCellM[step];
-      if (rise + (targetM + mostDoubtM) / distanceM < lowCrest) continue;
-      if (rise !== rise) isKnown = false;
-
-      let doubt = 0;
-      if (mostDoubtM > 0) {
-        const before = eleM - heights[step - 1];
-        const after = step + 1 < count ? heights[step + 1] - eleM : before;
-        const doubtM =
-          (ofClimb * abs(before + after)) / 2 + ofBend * abs(after - before);
-        doubt = (doubtM < mostDoubtM ? doubtM : mostDoubtM) / distanceM;
-      }
       const target = rise + targetM / distanceM;
+      if (rise !== rise) isKnown = false;
+      if (step < fineSteps) {
+        if (!(target < lowCrest)) word |= (isKnown ? VISIBLE : UNKNOWN) << bit;
+        if (rise > lowCrest) lowCrest = highCrest = rise;
+        continue;
+      }
+
+      const mostDoubt = mostOfCell * (1 - awayM[step - 1] / distanceM);
+      if (target + mostDoubt < lowCrest) continue;
+      const before = eleM - heights[step - 1];
+      const after = step + 1 < count ? heights[step + 1] - eleM : before;
+      const doubtM =
+        (ofClimb * abs(before + after)) / 2 + ofBend * abs(after - before);
+      const doubt =
+        doubtM / distanceM < mostDoubt ? doubtM / distanceM : mostDoubt;
       if (!(target + doubt < lowCrest)) {
         const ifKnown = target - doubt < highCrest ? BORDERLINE : VISIBLE;
         word |= (isKnown ? ifKnown : UNKNOWN) << bit;

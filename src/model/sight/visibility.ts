@@ -54,18 +54,10 @@ export const mapVisibility = async (
   const width = Math.ceil(awayM.length / VERDICTS_PER_PIXEL);
   const words = new Int32Array(width * VISIBILITY_RAYS);
   const heights = new Float32Array(awayM.length);
-  const coarseCellM = rings.flatMap(({ring}, at) =>
-    Array<number>(ring.steps).fill(at === 0 ? 0 : ring.cellM),
-  );
+  const steps = {awayM, fineSteps: rings[0].ring.steps};
   for (let ray = 0; ray < VISIBILITY_RAYS; ray++) {
     readRay(around, (ray * 360) / VISIBILITY_RAYS, heights);
-    judgeRay(
-      heights,
-      {awayM, coarseCellM},
-      groundM + fromM,
-      toM,
-      words.subarray(ray * width),
-    );
+    judgeRay(heights, steps, groundM + fromM, toM, words.subarray(ray * width));
     await pace(ray / VISIBILITY_RAYS);
   }
   return {

@@ -5,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import {usePreventRemove} from '@react-navigation/native';
 
 import {IconButton} from '@/components/buttons/IconButton';
-import {MapButton} from '@/components/buttons/MapButton';
 import {MapPanel} from '@/components/layout/MapPanel';
 import {Screen} from '@/components/layout/Screen';
 import {BasisNote} from '@/components/tools/BasisNote';
@@ -68,6 +67,12 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
             label={t('tools.panorama.choose_spot')}
             onPress={onMove}
           />
+          <IconButton
+            icon="fullscreen"
+            label={t('tools.panorama.fill_screen')}
+            isOn={isFull}
+            onPress={() => setIsFull(!isFull)}
+          />
         </>
       }>
       {panorama ? (
@@ -75,14 +80,8 @@ const Lookout = ({spot, onMove, time, onTime}: Props) => {
           panorama={panorama}
           sky={sky}
           gaze={gaze}
-          isDraft={!work.value}>
-          <MapButton
-            icon="fullscreen"
-            label={t('tools.panorama.fill_screen')}
-            isOn={isFull}
-            onPress={() => setIsFull(!isFull)}
-          />
-        </Outlook>
+          isDraft={!work.value}
+        />
       ) : (
         <View style={styles.waiting}>
           <WorkStatus work={work} />

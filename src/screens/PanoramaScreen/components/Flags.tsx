@@ -11,7 +11,7 @@ import {formatDistance, formatHeight} from '@/model/units/format';
 import {RULER_HEIGHT} from '@/screens/PanoramaScreen/components/Ruler';
 import {formatAngle, formatTilt} from '@/screens/PanoramaScreen/formatAngle';
 import {useName} from '@/screens/PanoramaScreen/hooks/useName';
-import {colors, radii, spacing, TOUCH_TARGET} from '@/theme';
+import {colors, radii, spacing} from '@/theme';
 
 const WIDEST = 190;
 /** The name nearest the middle, within this many points, is described. */
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     bottom: RULER_HEIGHT + spacing.sm,
-    right: TOUCH_TARGET + spacing.md,
+    right: spacing.sm,
     alignItems: 'flex-start',
   },
   facts: {

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,7 +9,7 @@ import {ShaderView} from '@/components/tools/ShaderView';
 import type {Panorama} from '@/model/panorama/panorama';
 import {ridgesPicture} from '@/model/panorama/ridgesPicture';
 import {Flags} from '@/screens/PanoramaScreen/components/Flags';
-import {Ruler, RULER_HEIGHT} from '@/screens/PanoramaScreen/components/Ruler';
+import {Ruler} from '@/screens/PanoramaScreen/components/Ruler';
 import {SkyLayer} from '@/screens/PanoramaScreen/components/SkyLayer';
 import {formatAngle} from '@/screens/PanoramaScreen/formatAngle';
 import {useDrag} from '@/screens/PanoramaScreen/hooks/useDrag';
@@ -27,12 +27,10 @@ type Props = {
   gaze: Gaze;
   /** The far ridges and the names are still to come. */
   isDraft?: boolean;
-  /** A MapButton for the foot, clear of the names on the skyline. */
-  children?: ReactNode;
 };
 
 /** The sky, the ridges in front of it, and the names over both. */
-export const Outlook = ({panorama, sky, gaze, isDraft, children}: Props) => {
+export const Outlook = ({panorama, sky, gaze, isDraft}: Props) => {
   const {t} = useTranslation();
   const [size, setSize] = useState<{width: number; height: number}>();
   const [scale, setScale] = useState(FIRST_SCALE);
@@ -79,7 +77,6 @@ export const Outlook = ({panorama, sky, gaze, isDraft, children}: Props) => {
           onPress={() => zoom(-1)}
         />
       </MapCorner>
-      <View style={styles.foot}>{children}</View>
       <View style={styles.notice}>
         {isDraft && (
           <Banner
@@ -109,11 +106,6 @@ export const Outlook = ({panorama, sky, gaze, isDraft, children}: Props) => {
 const styles = StyleSheet.create({
   outlook: {flex: 1},
   scene: {flex: 1, overflow: 'hidden', userSelect: 'none'},
-  foot: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: RULER_HEIGHT + spacing.sm,
-  },
   notice: {
     position: 'absolute',
     top: spacing.sm,

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: TOUCH_TARGET,
+    paddingVertical: spacing.xs,
   },
   words: {flexShrink: 1},
   angles: {fontVariant: ['tabular-nums'], lineHeight: 16},
