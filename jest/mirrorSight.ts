@@ -1,5 +1,4 @@
-import {execFileSync, spawn} from 'node:child_process';
-import {once} from 'node:events';
+import {execFileSync, spawnSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -103,21 +102,19 @@ export const exactViewshed = async (
   };
 };
 
-/** From the program's first word of progress to its last, which leaves out its start-up. */
-const timeProgress = async (
-  folder: string,
-  program: string,
-  words: (string | number)[],
-) => {
-  const child = spawn(program, words.map(String), {cwd: folder});
-  const heardAt: number[] = [];
-  child.stdout.on('data', () => heardAt.push(performance.now()));
-  const [status] = await once(child, 'close');
-  if (status !== 0) throw new Error(`${program} failed`);
-  return heardAt.at(-1)! - heardAt[0];
+/** Processor time, which other work on the machine disturbs less than the clock's. */
+const processorMs = (folder: string, words: (string | number)[]) => {
+  const {status, stderr} = spawnSync(
+    'bash',
+    ['-c', 'TIMEFORMAT="%3U %3S"; time "$@"', 'bash', ...words.map(String)],
+    {cwd: folder, encoding: 'utf8', env: {...process.env, LC_ALL: 'C'}},
+  );
+  if (status !== 0) throw new Error(stderr);
+  const [user, system] = stderr.trim().split(/\s/).slice(-2).map(Number);
+  return 1000 * (user + system);
 };
 
-/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot, and its median time. */
+/** GDAL's verdicts on the heights of zoom `z`, warped to true distances from the spot, and its least processor time. */
 export const gdalViewshed = async (
   ports: SightPorts,
   centre: LatLon,
@@ -158,16 +155,14 @@ export const gdalViewshed = async (
       ...['-te', -edge, -edge, edge, edge, '-ts', count, count],
       ...['-r', 'cubic', 'heights.vrt', 'true.tif'],
     );
-    const times: number[] = [];
-    while (times.length < runs) {
-      times.push(
-        await timeProgress(folder, 'gdal_viewshed', [
-          ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
-          ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
-        ]),
-      );
-    }
-    const tookMs = times.sort((a, b) => a - b)[runs >> 1];
+    const times = Array.from({length: runs}, () =>
+      processorMs(folder, [
+        ...['gdal_viewshed', '-q'],
+        ...['-ox', 0, '-oy', 0, '-oz', fromM, '-tz', toM, '-cc', 0.87],
+        ...['-f', 'ENVI', 'true.tif', 'seen.raw'],
+      ]),
+    );
+    const tookMs = Math.min(...times);
     const seen = readFileSync(join(folder, 'seen.raw'));
     const sees = (place: LatLon) => {
       const cells = distanceM(centre, place) / cellM;
