@@ -5,7 +5,7 @@ import {entryOf} from '@/model/search/entries';
 import type {IndexedTile, NameEntry, NameIndex} from '@/model/search/NameIndex';
 import type {TilePlace} from '@/model/search/tilePlaces';
 
-const ENTRIES_PER_WRITE = 250;
+const ENTRIES_PER_WRITE = 200;
 const ENTRIES_PER_PAUSE = 8;
 
 /** Adds a tile's names in short steps, so that searches and frames pass between. */

@@ -1,11 +1,12 @@
-import {VectorTile, type VectorTileFeature} from '@mapbox/vector-tile';
-import {PbfReader} from 'pbf';
+import type {VectorTileFeature} from '@mapbox/vector-tile';
 
 import {createPacer, type Job} from '@/model/async/pacer';
 import {latOfMercator, lonOfMercator} from '@/model/geo/mercator';
 import {distanceM, wrapDegrees} from '@/model/geo/sphere';
 import type {LatLon, TileId} from '@/model/geo/types';
+import {openLayer} from '@/model/search/openLayer';
 import type {FeatureKind, Place} from '@/model/search/types';
+import {layersOf} from '@/model/trails/mergeLayers';
 import {placeKindOf, placeNameOf, type Tags} from '@/model/trails/places';
 
 /** The layers with names, and what a feature is when no rule of the map fits. */
@@ -79,12 +80,15 @@ export const readTilePlaces = async (
   job?: Job,
 ) => {
   const pace = createPacer(job);
-  const {layers} = new VectorTile(new PbfReader(bytes));
+  const layers = layersOf(bytes);
   const places: TilePlace[] = [];
   for (const layer of Object.keys(NAMED_LAYERS)) {
-    for (let at = 0; at < (layers[layer]?.length ?? 0); at++) {
+    const encoded = layers.get(layer);
+    if (!encoded) continue;
+    const features = await openLayer(encoded, pace);
+    for (let at = 0; at < features.length; at++) {
       if (at % FEATURES_PER_PAUSE === 0) await pace();
-      const feature = layers[layer].feature(at);
+      const feature = features.feature(at);
       // An area's name is also on a point inside it.
       if (feature.type === POLYGON) continue;
       for (const tags of namedTagsOf(feature.properties)) {

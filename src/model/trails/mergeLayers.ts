@@ -2,9 +2,16 @@ import {PbfReader, PbfWriter} from 'pbf';
 
 // Field numbers of the Mapbox Vector Tile format.
 const TILE_LAYER = 3;
-const LAYER = {name: 1, feature: 2, key: 3, value: 4, extent: 5, version: 15};
+export const LAYER = {
+  name: 1,
+  feature: 2,
+  key: 3,
+  value: 4,
+  extent: 5,
+  version: 15,
+};
 const FEATURE = {tags: 2, type: 3, geometry: 4};
-const DEFAULT_EXTENT = 4096;
+export const DEFAULT_EXTENT = 4096;
 const FEATURES_AT_ONCE = 64;
 
 type Pace = () => Promise<void>;
@@ -25,7 +32,8 @@ const nameOf = (layer: Uint8Array) => {
   return '';
 };
 
-const layersOf = (tile: Uint8Array) =>
+/** A tile's layers by name, still encoded. */
+export const layersOf = (tile: Uint8Array) =>
   new PbfReader(tile).readFields((field, layers, reader) => {
     if (field !== TILE_LAYER) return;
     const layer = reader.readBytes();
