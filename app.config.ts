@@ -19,13 +19,15 @@ const app: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: {LSApplicationQueriesSchemes: ['navicon']},
+    infoPlist: {
+      LSApplicationQueriesSchemes: ['navicon'],
+      // For guidance's voice on a locked phone.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: {foregroundImage: ICON},
-    // Tracks go to the user's chosen backup alone, and tiles to none.
-    allowBackup: false,
     permissions: [
       'RECEIVE_BOOT_COMPLETED',
       'POST_NOTIFICATIONS',
@@ -41,7 +43,7 @@ const app: ExpoConfig = {
     'expo-build-properties',
     'expo-font',
     './plugins/withFileTypes',
-    './plugins/withTilesOutOfBackup',
+    './plugins/withBackupRules',
     './plugins/withWear.ts',
     [
       'expo-secure-store',
@@ -65,7 +67,8 @@ const app: ExpoConfig = {
       {
         microphonePermission: false,
         recordAudioAndroid: false,
-        enableBackgroundPlayback: true,
+        // It would add a media service, which nothing here uses.
+        enableBackgroundPlayback: false,
       },
     ],
     [

@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 
 import type {AudioMode} from 'expo-audio';
 
@@ -7,6 +7,8 @@ export const speaker = {
   mode: {} as Partial<AudioMode>,
   isActive: true,
   alarms: 0,
+  /** Android ducks music only while one plays; opening the session does not. */
+  playing: new Set<object>(),
   /** As by a call: the alarm starts and never reports its end. */
   cutsAlarmShort: false,
 };
@@ -17,6 +19,11 @@ export const isAudible = () =>
   (AppState.currentState !== 'background' ||
     (!!speaker.mode.shouldPlayInBackground &&
       speaker.mode.interruptionMode !== 'doNotMix'));
+
+export const isMusicDucked = () =>
+  speaker.isActive &&
+  speaker.mode.interruptionMode === 'duckOthers' &&
+  (Platform.OS !== 'android' || speaker.playing.size > 0);
 
 export const setAudioModeAsync = async (mode: Partial<AudioMode>) =>
   void (speaker.mode = mode);
@@ -31,16 +38,23 @@ export const createAudioPlayer = (
   let isAtEnd = false;
   let onStatus = (_: {didJustFinish: boolean}) => {};
   return {
+    loop: false,
+    pause() {
+      speaker.playing.delete(this);
+    },
     addListener: (_: string, listener: typeof onStatus) =>
       void (onStatus = listener),
     seekTo: async () => void (isAtEnd = false),
     // A player that has finished stays at its end, and plays nothing.
     play() {
       if (isAtEnd || !isAudible()) return;
+      speaker.playing.add(this);
+      if (this.loop) return;
       speaker.alarms++;
       if (speaker.cutsAlarmShort) return;
       isAtEnd = true;
       void Promise.resolve().then(() => {
+        speaker.playing.delete(this);
         if (!keepAudioSessionActive) speaker.isActive = false;
         onStatus({didJustFinish: true});
       });

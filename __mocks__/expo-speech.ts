@@ -3,6 +3,8 @@ import {Platform} from 'react-native';
 import type {SpeechOptions} from 'expo-speech';
 
 export const heard: {text: string; language?: string}[] = [];
+/** The phrases that had to compete with the walker's music. */
+export const drowned: string[] = [];
 
 export const speak = (text: string, {language, onDone}: SpeechOptions = {}) => {
   const isAndroid = Platform.OS === 'android';
@@ -10,6 +12,7 @@ export const speak = (text: string, {language, onDone}: SpeechOptions = {}) => {
   const voice = isAndroid && language?.includes('-') ? undefined : language;
   if (isAndroid || require('expo-audio').isAudible()) {
     heard.push({text, language: voice});
+    if (!require('expo-audio').isMusicDucked()) drowned.push(text);
   }
   void Promise.resolve().then(() => (onDone as () => void)?.());
 };

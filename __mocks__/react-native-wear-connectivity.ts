@@ -1,3 +1,5 @@
+import {BUILD} from '@testing/androidSystem';
+
 type Listener = (message: Record<string, unknown>) => void;
 
 /** The Data Layer's limit on one message. */
@@ -12,6 +14,11 @@ export const otherDevice = {
     const json = JSON.stringify({...message, event: 'message'});
     for (const listener of listeners) listener(JSON.parse(json));
   },
+};
+
+/** As when the phone app is swiped away. */
+export const destroyActivity = () => {
+  if (BUILD.dropsWatchWithActivity) listeners.clear();
 };
 
 export const sendMessage = (

@@ -2,14 +2,16 @@ import {readdirSync, readFileSync} from 'node:fs';
 
 const project = JSON.parse(readFileSync('package.json', 'utf8'));
 
-/** What a library's patch does on a phone, which is nothing unless Gradle builds it from source. */
-const builtPatch = (library: string) => {
+const patchOf = (library: string) => {
   const name = readdirSync('patches').find(it => it.startsWith(`${library}+`));
-  return name &&
-    project.expo.autolinking.android.buildFromSource.includes(library)
-    ? readFileSync(`patches/${name}`, 'utf8')
-    : '';
+  return name ? readFileSync(`patches/${name}`, 'utf8') : '';
 };
+
+/** What an Expo module's patch does on a phone, which is nothing unless Gradle builds it from source. */
+const builtPatch = (library: string) =>
+  project.expo.autolinking.android.buildFromSource.includes(library)
+    ? patchOf(library)
+    : '';
 
 const location = builtPatch('expo-location');
 const removed = (code: RegExp) =>
@@ -25,6 +27,10 @@ export const BUILD = {
   wakeLockMs: Number(
     /^\+.*WAKE_LOCK_MS = ([\d_]+)L/m.exec(location)?.[1].replaceAll('_', '') ??
       0,
+  ),
+  // WearConnectivityMessageClient.java, which is always built from source.
+  dropsWatchWithActivity: !/^-.*Removing listener on host destroy/m.test(
+    patchOf('react-native-wear-connectivity'),
   ),
   // TaskService.java
   destroysIdleJavaScript:

@@ -17,6 +17,7 @@ const ES_MODULES = [
   'quick-lru',
   'react-redux',
   'smp-noto-glyphs',
+  'tinyqueue',
 ];
 
 module.exports = platform => ({

@@ -23,17 +23,18 @@ const geoidRows = () => {
   );
 };
 
-/** Mono, 16 bits. */
-const alarmWav = () => {
-  const samples = Int16Array.from(
-    BEEPS_HZ.flatMap(hertz =>
-      times(BEEP_SAMPLES, at => {
-        const fade = Math.min(at, BEEP_SAMPLES - at, FADE_SAMPLES);
-        const wave = Math.sin((2 * Math.PI * hertz * at) / SAMPLE_RATE);
-        return (30_000 * wave * fade) / FADE_SAMPLES;
-      }),
-    ),
+const alarmSamples = () =>
+  BEEPS_HZ.flatMap(hertz =>
+    times(BEEP_SAMPLES, at => {
+      const fade = Math.min(at, BEEP_SAMPLES - at, FADE_SAMPLES);
+      const wave = Math.sin((2 * Math.PI * hertz * at) / SAMPLE_RATE);
+      return (30_000 * wave * fade) / FADE_SAMPLES;
+    }),
   );
+
+/** Mono, 16 bits. */
+const wavOf = (levels: number[]) => {
+  const samples = Int16Array.from(levels);
   const head = Buffer.alloc(44);
   head.write('RIFF....WAVEfmt ');
   head.writeUInt32LE(36 + samples.byteLength, 4);
@@ -53,4 +54,8 @@ writeFileSync(
   'src/model/geo/geoidRows.json',
   `${JSON.stringify(geoidRows(), null, 2)}\n`,
 );
-writeFileSync('src/services/voice/alarm.wav', alarmWav());
+writeFileSync('src/services/voice/alarm.wav', wavOf(alarmSamples()));
+writeFileSync(
+  'src/services/voice/silence.wav',
+  wavOf(times(SAMPLE_RATE / 2, () => 0)),
+);

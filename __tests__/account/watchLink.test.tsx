@@ -22,7 +22,10 @@ import {changeStatus} from '@/store/statusSlice';
 import {reportOf} from '@testing/pocketPhone';
 import {WatchApp} from '@watch/WatchApp';
 
-const {otherDevice} = require('react-native-wear-connectivity');
+const {
+  destroyActivity,
+  otherDevice,
+} = require('react-native-wear-connectivity');
 
 const onAndroid = Platform.OS === 'android' ? describe : () => {};
 
@@ -119,6 +122,13 @@ onAndroid('the phone', () => {
     );
     expect(ofKind('face')[1]).toMatchObject({title: 'REC', text: '0 m'});
     expect(toFile).toHaveBeenCalledTimes(4);
+  });
+
+  test('answers after its app is swiped away', async () => {
+    startWatch(openWatchLink());
+    destroyActivity();
+    say({kind: 'command', command: 'pause'});
+    await waitFor(() => expect(ofKind('status')).not.toEqual([]));
   });
 
   test('starts no recording that would get no fixes', async () => {

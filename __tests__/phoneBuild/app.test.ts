@@ -32,6 +32,8 @@ describe('prebuild', () => {
       ]),
     );
     expect(asked).not.toContain('RECORD_AUDIO');
+    expect(asked).not.toContain('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+    expect(manifest).not.toContain('mediaPlayback');
     expect(manifest).toContain('android:scheme="terrainmap"');
   });
 
@@ -49,10 +51,49 @@ describe('prebuild', () => {
     },
   );
 
-  test("keeps tiles out of the phone's own backup", () => {
-    expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
-      '@xml/data_extraction_rules',
+  test("moves all but the maps to a new Android phone, and nothing to Google's cloud", () => {
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    expect(manifest).toContain('android:allowBackup="true"');
+    expect(manifest).toContain('"@xml/data_extraction_rules"');
+    expect(manifest).toContain('"@xml/full_backup_content"');
+
+    const rules = (name: string) =>
+      read(`android/app/src/main/res/${name}.xml`);
+    const [cloud, transfer] = rules('xml/data_extraction_rules').split(
+      '<device-transfer>',
     );
+    const android9 = rules('xml-v28/full_backup_content');
+    // With no include, all that is not excluded goes.
+    const goes = (xml: string, file: string) => {
+      const covers = (rule: string) =>
+        [
+          ...xml.matchAll(
+            new RegExp(`<${rule} domain="file" path="(.*?)"`, 'g'),
+          ),
+        ].some(([, path]) => path === '.' || file.startsWith(`${path}/`));
+      return (
+        !covers('exclude') && (covers('include') || !xml.includes('<include'))
+      );
+    };
+    const files = [
+      'SQLite/records.db',
+      'photos/a.jpeg',
+      'mmkv/default',
+      'tiles/tiles.db',
+    ];
+    const moved = (xml: string) => files.filter(file => goes(xml, file));
+    expect([transfer, android9].map(moved)).toEqual([
+      files.slice(0, 3),
+      files.slice(0, 3),
+    ]);
+    expect([cloud, rules('xml/full_backup_content')].map(moved)).toEqual([
+      [],
+      [],
+    ]);
+    expect(android9).not.toMatch(/<include(?![^>]*"deviceToDeviceTransfer")/);
+  });
+
+  test('keeps tiles out of iCloud', () => {
     expect(read('ios/OfflineTerrainMap/AppDelegate.swift')).toContain(
       'isExcludedFromBackup',
     );

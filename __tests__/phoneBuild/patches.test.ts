@@ -33,6 +33,7 @@ test('an install leaves the Wear library starting a task, and no service', () =>
   );
   expect(client).toContain('new HeadlessJsTaskConfig("WatchLink"');
   expect(client).not.toMatch(/startForegroundService|acquireWakeLock/);
+  expect(client).not.toMatch(/onHostDestroy\(\) \{[^}]*removeListener/);
 });
 
 test('an install leaves the speech engine outliving the activity', () => {

@@ -1,6 +1,7 @@
 import {Linking} from 'react-native';
 
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {format} from 'date-fns/format';
 
 import {photoFiles, records} from '@/runtime/records';
 import {store} from '@/store';
@@ -8,6 +9,7 @@ import {changeStatus} from '@/store/statusSlice';
 import {aFolder, aPoint, aTrack, WALK_START, walkOf} from '@testing/items';
 import {layOut, renderApp} from '@testing/renderApp';
 
+const {fakePicker} = require('expo-image-picker');
 const {fakeLibrary} = require('expo-media-library');
 
 const press = async (name: string | RegExp) =>
@@ -43,12 +45,25 @@ test("playback shows the points' and the library's photos at their times, once a
   await press('Ridge');
   await press('Playback');
   await screen.findByText(/^Allow access to photos/);
+  // Refused, it still takes what the user picks.
+  fakePicker.assets = [
+    {
+      uri: 'file:///picked.jpg',
+      exif: {
+        DateTimeOriginal: format(WALK_START + 100_000, 'yyyy:MM:dd HH:mm:ss'),
+      },
+    },
+  ];
+  fireEvent.press(screen.getByText('Choose photos'));
+  await screen.findByText('3 photos were taken on this track.');
   fireEvent.press(screen.getAllByText('Settings').at(-1)!);
   fakeLibrary.answer = 'all';
   for (const isForeground of [false, true]) {
     await act(async () => store.dispatch(changeStatus({isForeground})));
   }
-  await screen.findByText('2 photos were taken on this track.');
+  await waitFor(() => expect(screen.queryByText('Choose photos')).toBeNull());
+  // The library's copy of an attached photo counts once.
+  screen.getByText('3 photos were taken on this track.');
   await screen.findByText('0:00:00 / 0:10:00');
   await layOut();
 

@@ -8,7 +8,6 @@ import {
 import type {PhotoLibrary} from '@/services/photos/types';
 
 export const photoLibrary: PhotoLibrary = {
-  needsPicking: false,
   read: async ({from, to}) => {
     const permission = await requestPermissionsAsync(false, ['photo']);
     if (!permission.granted) return {access: 'none', photos: []};

@@ -1,7 +1,3 @@
-import {pickPhotos} from '@/services/photos/pickPhotos';
 import type {PhotoLibrary} from '@/services/photos/types';
 
-export const photoLibrary: PhotoLibrary = {
-  needsPicking: true,
-  read: async () => ({access: 'all', photos: await pickPhotos('library')}),
-};
+export const photoLibrary: PhotoLibrary = {read: async () => undefined};

@@ -15,8 +15,6 @@ export type LibraryPhotos = {
 };
 
 export interface PhotoLibrary {
-  /** Whether the user has to pick the photos, so that `read` needs a press. */
-  needsPicking: boolean;
-  /** At least those taken between the two times. */
-  read(span: {from: number; to: number}): Promise<LibraryPhotos>;
+  /** At least those taken between the two times. Nothing in a browser, which has no library. */
+  read(span: {from: number; to: number}): Promise<LibraryPhotos | undefined>;
 }

@@ -10,6 +10,7 @@ import * as Speech from 'expo-speech';
 
 import {wait} from '@/services/timer/wait';
 import alarmSound from '@/services/voice/alarm.wav';
+import {holdAudioFocus} from '@/services/voice/holdAudioFocus';
 
 const BUZZES_MS = [0, 400, 200, 400];
 /** An alarm that a call cuts short never reports its end. */
@@ -31,10 +32,14 @@ const withSpeaker = async (sound: () => Promise<void>) => {
       interruptionMode: 'duckOthers',
     });
     await setIsAudioActiveAsync(true);
+    holdAudioFocus(true);
     await sound();
   } finally {
     // iOS refuses while the last syllable drains, and the next sound asks again.
-    if (--holders === 0) setIsAudioActiveAsync(false).catch(() => {});
+    if (--holders === 0) {
+      holdAudioFocus(false);
+      setIsAudioActiveAsync(false).catch(() => {});
+    }
   }
 };
 

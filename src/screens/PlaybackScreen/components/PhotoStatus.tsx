@@ -4,7 +4,6 @@ import {Text} from 'react-native-paper';
 
 import {Button} from '@/components/buttons/Button';
 import type {useTrackPhotos} from '@/screens/PlaybackScreen/hooks/useTrackPhotos';
-import {photoLibrary} from '@/services/photos/photoLibrary';
 import {colors, spacing} from '@/theme';
 
 type Props = ReturnType<typeof useTrackPhotos>;
@@ -13,13 +12,14 @@ export const PhotoStatus = ({
   access,
   photos,
   inPauses,
-  read,
+  pick,
+  hasPicked,
   openSettings,
 }: Props) => {
   const {t} = useTranslation();
   const count = photos.length;
   const messages = {
-    unread: photoLibrary.needsPicking ? t('records.playback.pick_hint') : '',
+    unread: t('records.playback.pick_hint'),
     none: t('records.playback.no_access'),
     limited: t('records.playback.matched_limited', {count}),
     all:
@@ -30,13 +30,13 @@ export const PhotoStatus = ({
   return (
     <View style={styles.row}>
       <Text style={styles.message}>
-        {`${messages[access ?? 'unread']} ${paused}`.trim()}
+        {`${messages[hasPicked ? 'all' : (access ?? 'unread')]} ${paused}`.trim()}
       </Text>
-      {photoLibrary.needsPicking && (
+      {access !== 'all' && (
         <Button
           variant="text"
           label={t('records.playback.pick')}
-          onPress={read}
+          onPress={pick}
         />
       )}
       {(access === 'none' || access === 'limited') && (
@@ -51,6 +51,11 @@ export const PhotoStatus = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  message: {flex: 1, color: colors.textSecondary},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  message: {flexGrow: 1, flexBasis: 150, color: colors.textSecondary},
 });

@@ -8,11 +8,13 @@ import {
   matchPhotos,
   spanOf,
   withoutCopies,
+  type TimedPhoto,
   type Timeline,
 } from '@/model/playback/timeline';
 import {showError} from '@/runtime/notices';
 import {photoFiles, records} from '@/runtime/records';
 import {photoLibrary} from '@/services/photos/photoLibrary';
+import {pickPhotos} from '@/services/photos/pickPhotos';
 import type {LibraryPhotos} from '@/services/photos/types';
 
 /** A photo taken with the app's camera is in no library. */
@@ -29,9 +31,10 @@ const readAttached = async (from: number, to: number) => {
   return found.flatMap(each => (each.status === 'fulfilled' ? each.value : []));
 };
 
-/** The photos that belong to a track, from the library and from points. */
+/** The photos that belong to a track, from the library, the picker and points. */
 export const useTrackPhotos = (timeline: Timeline) => {
   const [library, setLibrary] = useState<LibraryPhotos>();
+  const [picked, setPicked] = useState<TimedPhoto[]>();
   const {from, to} = spanOf(timeline);
   const {value: attached} = useStored(
     useCallback(() => readAttached(from, to), [from, to]),
@@ -41,7 +44,7 @@ export const useTrackPhotos = (timeline: Timeline) => {
     [from, to],
   );
   useEffect(() => {
-    if (timeline.isTimed && !photoLibrary.needsPicking) read();
+    if (timeline.isTimed) read();
   }, [timeline.isTimed, read]);
 
   // Not on every return: Android's own permission dialog counts as one.
@@ -54,18 +57,28 @@ export const useTrackPhotos = (timeline: Timeline) => {
   }, [isForeground, read]);
 
   return {
-    read,
+    /** The system's picker needs no permission. */
+    pick: () =>
+      void pickPhotos('library').then(
+        more =>
+          more.length > 0 && setPicked(old => withoutCopies(more, old ?? [])),
+        showError,
+      ),
+    hasPicked: !!picked,
     openSettings: () => {
       isInSettings.current = true;
       Linking.openSettings().catch(showError);
     },
     access: library?.access,
     ...useMemo(() => {
-      const all = withoutCopies(library?.photos ?? [], attached ?? []);
+      const all = withoutCopies(
+        withoutCopies(library?.photos ?? [], picked ?? []),
+        attached ?? [],
+      );
       return {
         photos: matchPhotos(timeline, all),
         inPauses: countInPauses(timeline, all),
       };
-    }, [timeline, library, attached]),
+    }, [timeline, library, picked, attached]),
   };
 };

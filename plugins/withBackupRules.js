@@ -1,5 +1,5 @@
 const {mkdirSync, writeFileSync} = require('node:fs');
-const {join} = require('node:path');
+const {dirname, join} = require('node:path');
 const {
   AndroidConfig,
   withAndroidManifest,
@@ -7,21 +7,34 @@ const {
   withDangerousMod,
 } = require('expo/config-plugins');
 
-// Android backs up only what is included. This also does what expo-secure-store's
-// own rules would, since an app has only one set.
-const RULES = `
-    <include domain="sharedpref" path="."/>
-    <exclude domain="sharedpref" path="SecureStore.xml"/>
-`;
-const ANDROID_FILES = {
-  fullBackupContent: `<full-backup-content>${RULES}</full-backup-content>`,
-  dataExtractionRules: `<data-extraction-rules>
-  <cloud-backup>${RULES}  </cloud-backup>
-  <device-transfer>${RULES}  </device-transfer>
-</data-extraction-rules>`,
+const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const NOTHING = DOMAINS.map(domain => `<exclude domain="${domain}" path="."/>`);
+// Only what is included moves, so the keystore's unreadable secrets stay behind too.
+const allButMaps = (condition = '') => [
+  `<include domain="file" path="."${condition}/>`,
+  '<exclude domain="file" path="tiles"/>',
+  '<exclude domain="file" path=".mapbox"/>',
+];
+const element = (name, children) =>
+  `<${name}>\n${children.join('\n')}\n</${name}>`;
+
+const ATTRIBUTES = {
+  fullBackupContent: '@xml/full_backup_content',
+  dataExtractionRules: '@xml/data_extraction_rules',
 };
-const resourceName = attribute =>
-  attribute.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+const ANDROID_FILES = {
+  // Before Android 9 a rule cannot tell a transfer from the cloud.
+  'xml/full_backup_content.xml': element('full-backup-content', NOTHING),
+  'xml-v28/full_backup_content.xml': element(
+    'full-backup-content',
+    allButMaps(' requireFlags="deviceToDeviceTransfer"'),
+  ),
+  // Android 12 and later.
+  'xml/data_extraction_rules.xml': element('data-extraction-rules', [
+    element('cloud-backup', NOTHING),
+    element('device-transfer', allButMaps()),
+  ]),
+};
 
 // The flag covers all that is in the folder. expo-file-system cannot set it.
 const SWIFT = `
@@ -51,8 +64,8 @@ const withAndroidAttributes = config =>
     const {$} = AndroidConfig.Manifest.getMainApplicationOrThrow(
       mod.modResults,
     );
-    for (const attribute of Object.keys(ANDROID_FILES)) {
-      $[`android:${attribute}`] = `@xml/${resourceName(attribute)}`;
+    for (const [attribute, resource] of Object.entries(ATTRIBUTES)) {
+      $[`android:${attribute}`] = resource;
     }
     return mod;
   });
@@ -62,15 +75,15 @@ const withAndroidRules = config =>
     'android',
     mod => {
       const root = mod.modRequest.platformProjectRoot;
-      const folder = join(root, 'app/src/main/res/xml');
-      mkdirSync(folder, {recursive: true});
-      for (const [attribute, xml] of Object.entries(ANDROID_FILES)) {
-        writeFileSync(join(folder, `${resourceName(attribute)}.xml`), xml);
+      for (const [name, xml] of Object.entries(ANDROID_FILES)) {
+        const path = join(root, 'app/src/main/res', name);
+        mkdirSync(dirname(path), {recursive: true});
+        writeFileSync(path, xml);
       }
       return mod;
     },
   ]);
 
-/** Keeps the tiles and their index out of iCloud and Google backups. */
+/** Only maps stay behind on a move to a new phone, and nothing goes to Google's cloud. */
 module.exports = config =>
   withIosFlag(withAndroidAttributes(withAndroidRules(config)));

@@ -1,0 +1,2 @@
+/** An active audio session is enough here. */
+export const holdAudioFocus = (_isHeld: boolean) => {};
