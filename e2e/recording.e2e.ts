@@ -10,6 +10,7 @@ import {
   isShownAt,
   listenTo,
   metresIn,
+  stepsAlong,
   stopRecording,
 } from '@e2e/support/walking';
 
@@ -36,6 +37,37 @@ test('with location denied, the banner shows and Record offers the settings @acc
   await createWalker(page, TAKAO);
   await expect(page.getByText('Position off')).toBeHidden();
   await isShownAt(page, TAKAO);
+});
+
+test('a 200 m walk through a receiver’s noise is saved within 5%, with its graph @acceptance-04', async ({
+  page,
+}) => {
+  // A slow drift of about 2 m, and a jitter of up to 1 m on each fix.
+  const chance = fc.sample(fc.noBias(fc.integer({min: -1000, max: 1000})), {
+    seed: 4,
+    numRuns: 500,
+  });
+  const next = () => chance.pop()! / 1000;
+  let drift = [0, 0, 0];
+  const stands = stepsAlong([TAKAO, north(200)], 4).map(place => {
+    drift = drift.map(metres => 0.95 * metres + next());
+    const [eastM, northM, upM] = drift.map(metres => metres + next());
+    return {...travel(travel(place, 90, eastM), 0, northM), ele: 640 + 2 * upM};
+  });
+  const walker = await createWalker(
+    page,
+    {...TAKAO, ele: 640},
+    {keepsWalkingTime: true},
+  );
+  await openApp(page, TAKAO);
+  await button(page, 'Record').click();
+  await expect(page.getByTestId('recording-badge')).toBeVisible();
+  await expect(page.getByText('Waiting for GPS')).toBeHidden();
+  await walker.walk(stands);
+  await stopRecording(page);
+  const distanceM = await metresIn(page, 'track-distance');
+  expect(Math.abs(distanceM - 200)).toBeLessThanOrEqual(10);
+  await expect(page.getByTestId('elevation-graph')).toBeVisible();
 });
 
 test('reloading at 20 seeded moments loses no kept fix', async ({page}) => {
@@ -119,6 +151,14 @@ test('a pause draws no line, a stray Stop or an error in a screen stops nothing,
   await expect(page.getByText('GPS is too weak')).toBeVisible();
   await stopRecording(page);
   expect(await metresIn(page, 'track-distance')).toBe(188);
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await button(page, 'Fault log').click();
+  const {bytes} = await downloadedBy(page, () =>
+    button(page, 'Share the log').click(),
+  );
+  expect(bytes.toString()).toMatch(/Error: A fault\nat /);
 });
 
 test('a simulated walk needs no permission, speaks, and is labelled', async ({

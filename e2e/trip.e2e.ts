@@ -26,12 +26,12 @@ needsSharedData();
 const spot = (eastM: number, northM: number) =>
   travel(travel(TAKAO, 90, eastM), 0, northM);
 
-test('a whole trip at Takao, with the signal lost @acceptance-01 @acceptance-04 @acceptance-05', async ({
+test('a whole trip at Takao, with the signal lost @acceptance-01 @acceptance-05', async ({
   page,
   network,
 }) => {
   const heard = await listenTo(page);
-  const walker = await createWalker(page, TAKAO);
+  const walker = await createWalker(page, TAKAO, {keepsWalkingTime: true});
 
   const showsTerrain = async () => {
     await mapIsDrawn(page);

@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
+import {distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import {button, mapOf, withMap} from '@e2e/support/app';
 
@@ -21,20 +22,70 @@ export const isShownAt = async (page: Page, {lat, lon}: LatLon) => {
     .toEqual([lon, lat]);
 };
 
-/** Allows location, and gives the means to move the browser's receiver. */
-export const createWalker = async (page: Page, start: Stand) => {
+const WALKING_M_PER_S = 1.3;
+/** Well within the silence that the app reports as a lost signal. */
+const REPEAT_MS = 5000;
+
+/** Places this far apart through the corners, from after the first. */
+export const stepsAlong = (corners: LatLon[], stepM: number) =>
+  corners.slice(1).flatMap((to, leg) => {
+    const from = corners[leg];
+    const length = Math.round(distanceM(from, to) / stepM);
+    return Array.from({length}, (_, step) => ({
+      lat: from.lat + ((to.lat - from.lat) * (step + 1)) / length,
+      lon: from.lon + ((to.lon - from.lon) * (step + 1)) / length,
+    }));
+  });
+
+/**
+ * Allows location, and gives the means to move the browser's receiver. With
+ * `keepsWalkingTime`, set before the page opens, each step moves the page's date
+ * on as far as it takes to walk, and a walker who stands still is reported again.
+ */
+export const createWalker = async (
+  page: Page,
+  start: Stand,
+  {keepsWalkingTime = false} = {},
+) => {
   await page.context().grantPermissions(['geolocation']);
   const devTools = await page.context().newCDPSession(page);
-  const send = ({lat, lon, ele, accuracyM = 5}: Stand) =>
-    devTools.send('Emulation.setGeolocationOverride', {
+  let last = start;
+  let repeat: ReturnType<typeof setTimeout> | undefined;
+  const send = async (stand: Stand) => {
+    const {lat, lon, ele, accuracyM = 5} = stand;
+    last = stand;
+    clearTimeout(repeat);
+    if (keepsWalkingTime) {
+      repeat = setTimeout(
+        () => !page.isClosed() && send(stand).catch(() => {}),
+        REPEAT_MS,
+      ).unref();
+    }
+    await devTools.send('Emulation.setGeolocationOverride', {
       latitude: lat,
       longitude: lon,
       altitude: ele,
       accuracy: accuracyM,
     });
+  };
+  if (keepsWalkingTime) {
+    await page.addInitScript(`{
+      const {now} = Date;
+      Date.now = () => now() + Number(sessionStorage.walkedMs ?? 0);
+      Object.defineProperty(GeolocationPosition.prototype, 'timestamp', {get: Date.now});
+    }`);
+  }
   await send(start);
+  let walkedMs = 0;
   const walk = async (stands: Stand[]) => {
     for (const stand of stands) {
+      if (keepsWalkingTime) {
+        clearTimeout(repeat);
+        walkedMs += Math.round(
+          (1000 * distanceM(last, stand)) / WALKING_M_PER_S,
+        );
+        await page.evaluate(`sessionStorage.walkedMs = ${walkedMs}`);
+      }
       await send(stand);
       await isShownAt(page, stand);
     }
@@ -45,10 +96,10 @@ export const createWalker = async (page: Page, start: Stand) => {
 /** Call before the page opens. Headless browsers have no voices and no speaker. */
 export const listenTo = async (page: Page) => {
   const heard = {phrases: [] as string[], alarms: 0};
-  await page.exposeFunction('hearPhrase', (text: string) => {
-    // On a slow machine the fixes of a test come far enough apart for this.
-    if (text !== 'GPS signal lost.') heard.phrases.push(text);
-  });
+  await page.exposeFunction(
+    'hearPhrase',
+    (text: string) => void heard.phrases.push(text),
+  );
   await page.exposeFunction('hearAlarm', () => void heard.alarms++);
   await page.addInitScript(`
     speechSynthesis.speak = phrase => {

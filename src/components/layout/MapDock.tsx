@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 /** True in landscape, where controls under a map would leave it a strip. */
 export const useIsWide = () => {
   const {width, height} = useWindowDimensions();
-  return width > height && width >= 600;
+  return width > height && width >= 560;
 };
 
 export const IsPanelBeside = createContext(false);

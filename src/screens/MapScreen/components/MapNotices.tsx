@@ -28,9 +28,11 @@ export const MapNotices = ({
       <View style={[styles.stack, isOnTrip && styles.clipped]}>
         {children}
         {!isPanelBeside && <TripBanners />}
-        <TripChips />
-        <TerrainLockedNotice />
-        <OfflineNotices {...offline} />
+        <View style={[styles.stack, isOnTrip && styles.whatFits]}>
+          <TripChips />
+          <TerrainLockedNotice />
+          <OfflineNotices {...offline} />
+        </View>
       </View>
     </View>
   );
@@ -46,5 +48,12 @@ const styles = StyleSheet.create({
   upperHalf: {maxHeight: '50%', paddingBottom: spacing.md},
   leftHalf: {width: '50%', paddingRight: spacing.lg},
   stack: {maxWidth: 420, gap: spacing.xs, pointerEvents: 'box-none'},
+  // What does not fit wraps to a column out of sight, and is not cut in half.
+  whatFits: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    columnGap: 420,
+  },
   clipped: {flexShrink: 1, overflow: 'hidden'},
 });

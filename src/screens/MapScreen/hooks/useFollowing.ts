@@ -4,6 +4,7 @@ import type {MapHandle} from '@/components/map/types';
 import {useLatest} from '@/hooks/useLatest';
 import {useAppSelector} from '@/hooks/useStore';
 import {contains} from '@/model/geo/bounds';
+import {wrapDegrees} from '@/model/geo/sphere';
 import {viewportOf} from '@/model/scene/camera';
 import type {AppState} from '@/store';
 
@@ -11,6 +12,7 @@ const GLIDE_MS = 300;
 const WALKING_ZOOM = 15;
 /** Any closer, level ground fills the view and shows no relief. */
 const ARRIVAL_ZOOM = 13;
+const NORTH_WITHIN_DEG = 0.5;
 const NEAR = {width: 600, height: 600};
 
 const isFollowing = ({map, status}: AppState) =>
@@ -43,7 +45,8 @@ export const useFollowing = (map: MapHandle | null) => {
   useEffect(() => {
     const camera = latestCamera.current;
     if (!fix || !camera || !map) return;
-    returnsNorth.current = turns || (returnsNorth.current && !!camera.bearing);
+    const isTurned = Math.abs(wrapDegrees(camera.bearing)) > NORTH_WITHIN_DEG;
+    returnsNorth.current = turns || (returnsNorth.current && isTurned);
     const north = !turns && returnsNorth.current ? 0 : undefined;
     const to = {lat: fix.lat, lon: fix.lon, bearing: headingDeg ?? north};
     const isSettingOff = !!trip && trip !== zoomedFor.current;
