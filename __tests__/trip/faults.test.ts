@@ -71,6 +71,17 @@ describe('a failing or busy database', () => {
     expectWhole(await stopAndListNorths(), 101);
   });
 
+  it('loses nothing of the walk when damage takes its row', async () => {
+    const file = await require('expo-sqlite').openDatabaseAsync('records.db');
+    await file.execAsync('DELETE FROM items');
+    jest
+      .spyOn(file, 'prepareAsync')
+      .mockRejectedValueOnce(new Error('database disk image is malformed'));
+    await walkNorth(50, 100);
+    expectWhole(await stopAndListNorths(), 101);
+    expect(phone.store.getState().warnings.damage).toMatchObject({kept: 0});
+  });
+
   it('builds no backlog while it is slow', async () => {
     const write = jest.spyOn(phone.records, 'extendTrack');
     const fixes = fixesAlong(

@@ -3,6 +3,8 @@ import {createHttpServer} from '@/model/backup/httpServer';
 import {createLocalBilling, NO_STORE} from '@/model/entitlement/billing';
 import {startBackup} from '@/runtime/backup';
 import {startEntitlement} from '@/runtime/entitlement';
+import {showError} from '@/runtime/notices';
+import {watchForEmptiedRecords} from '@/runtime/records';
 import {startTransfer} from '@/runtime/transfer';
 import {startWatch} from '@/runtime/watch';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
@@ -10,6 +12,7 @@ import {openWatchLink} from '@/services/watchLink/openWatchLink';
 /** Chooses billing and the backup server, and starts the trial clock, backup and the watch link. */
 export const startServices = () => {
   startEntitlement(config.hasLocalBilling ? createLocalBilling() : NO_STORE);
+  watchForEmptiedRecords().catch(showError);
   if (config.backupUrl) startBackup(createHttpServer(config.backupUrl));
   startTransfer();
   startWatch(openWatchLink());

@@ -8,6 +8,7 @@ import {PAGE_BYTES} from '@/services/database/pageBytes';
 import type {Salvage} from '@/services/database/types';
 import {openFileStore} from '@/services/files/openFileStore';
 import {store} from '@/store';
+import {changeStatus} from '@/store/statusSlice';
 import {changeWarnings} from '@/store/warningsSlice';
 import {i18n} from '@/translations/i18n';
 
@@ -16,13 +17,18 @@ let salvaging: Promise<unknown> = Promise.resolve();
 export const salvageEnded = () => salvaging;
 
 const salvage: Salvage = async files => {
-  showNotice(i18n.t('account.damage.salvaging'));
+  const notice = i18n.t('account.damage.salvaging');
+  showNotice(notice);
   const work = salvageRecords(files, {
     nameOfUnknown: () => i18n.t('account.damage.recovered_name'),
     onProgress: () => records.announceChange(),
+    freeBytes: () => photoFiles.freeBytes(),
   });
   salvaging = work.catch(showError);
   store.dispatch(changeWarnings({damage: await work}));
+  if (store.getState().status.notice === notice) {
+    store.dispatch(changeStatus({notice: null}));
+  }
 };
 
 const database = openDatabase('records.db', RECORD_MIGRATIONS, {
@@ -38,3 +44,14 @@ export const photoFiles = openFileStore('photos');
 records.onChange(
   () => void removeDiscardedFiles(database, photoFiles).catch(showError),
 );
+
+/** To SQLite, a file that was cut to nothing or removed is simply a new one. */
+export const watchForEmptiedRecords = async () => {
+  const noteUse = () => store.dispatch(changeWarnings({hasHadRecords: true}));
+  const {hasHadRecords} = store.getState().warnings;
+  records.onChange(noteUse);
+  if ((await records.revision()) > 0) return void noteUse();
+  if (!hasHadRecords) return;
+  const damage = {kept: 0, partlyKept: [], lost: [], mayHaveLostMore: true};
+  store.dispatch(changeWarnings({damage, hasHadRecords: false}));
+};

@@ -10,9 +10,14 @@ type Warnings = {
   /** Until the user has read it. */
   damage: Damage | null;
   backupFailingSince: number | null;
+  hasHadRecords: boolean;
 };
 
-const initialState: Warnings = {damage: null, backupFailingSince: null};
+const initialState: Warnings = {
+  damage: null,
+  backupFailingSince: null,
+  hasHadRecords: false,
+};
 
 export const warningsSlice = createSlice({
   name: 'warnings',

@@ -9,7 +9,7 @@ import {joinBytes} from '@/model/formats/output';
 
 const PACKED_SLICE_BYTES = 2048;
 /** fflate compresses once 8 kB wait, so small slices keep each step near that. */
-const PLAIN_SLICE_BYTES = 4096;
+const PLAIN_SLICE_BYTES = 2048;
 const GZIP_TRAILER_BYTES = 8;
 
 /** Gzip, made in small steps. */

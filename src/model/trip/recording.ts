@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 
+import type {UserError} from '@/model/errors/UserError';
 import {
   createLiveLine,
   type LinePiece,
@@ -57,11 +58,35 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
 
   const show = () => shared.change({recording: open ? shownOf(open) : null});
 
+  const newTrack = (id: string, isSimulated: boolean): Track => {
+    const now = clock.now();
+    return {
+      ...newItemBase(id, words.trackName(now, isSimulated), now),
+      ...(isSimulated && {isSimulated}),
+      kind: 'track',
+      state: 'recording',
+      points: [],
+    };
+  };
+
+  /** Damage to the database can cost the track its row, but its points are all here. */
+  const storeAgainIfGone = async (
+    it: OpenTrack,
+    state: Track['state'],
+    error: unknown,
+  ) => {
+    if ((error as UserError).key !== 'common.errors.gone') throw error;
+    const track = newTrack(it.trackId, it.isSimulated);
+    await records.apply({items: [{...track, state, points: it.points}]});
+  };
+
   const save = async (it: OpenTrack, state: Track['state']) => {
     const {distanceM} = it.recorder.stats();
     // Finishing is a second write, and its failure must not store these twice.
     const next = state === 'done' ? it.state : state;
-    await records.extendTrack(it.trackId, it.unsaved, {state: next, distanceM});
+    await records
+      .extendTrack(it.trackId, it.unsaved, {state: next, distanceM})
+      .catch(error => storeAgainIfGone(it, next, error));
     it.unsaved = [];
     heldPoints.release();
     it.state = next;
@@ -173,14 +198,7 @@ export const createRecording = (ports: TripPorts, shared: SharedState) => {
     start: (isSimulated: boolean) =>
       inTurn(async () => {
         if (open) return;
-        const now = clock.now();
-        const track: Track = {
-          ...newItemBase(ports.newId(), words.trackName(now, isSimulated), now),
-          ...(isSimulated && {isSimulated}),
-          kind: 'track',
-          state: 'recording',
-          points: [],
-        };
+        const track = newTrack(ports.newId(), isSimulated);
         await records.apply({items: [track]});
         await take(track);
         show();

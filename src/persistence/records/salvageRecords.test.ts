@@ -41,9 +41,13 @@ beforeAll(async () => {
 });
 afterAll(() => jest.useRealTimers());
 
-const launch = (bytes: Uint8Array) => {
+const launch = (bytes: Uint8Array, freeBytes = async () => Infinity) => {
   const told: Damage[] = [];
-  const ports = {nameOfUnknown: () => 'Recovered', onProgress: () => {}};
+  const ports = {
+    nameOfUnknown: () => 'Recovered',
+    onProgress: () => {},
+    freeBytes,
+  };
   const {database, salvaged} = openRecoverable(
     bytes,
     RECORD_MIGRATIONS,
@@ -147,4 +151,12 @@ it('items whose rows are lost are rebuilt from their drafts', async () => {
   const phone = launch(zeroed(page => page.includes('walk 3walk 3')));
   expect((await readAll(phone)).items).toEqual(before.items);
   expect(phone.told).toMatchObject([{kept: 10, mayHaveLostMore: true}]);
+});
+
+it('stops before it fills the disk, and leaves room to record', async () => {
+  const phone = launch(file.slice(0, -4096), async () => 1e6);
+  phone.allow(false);
+  await expect(phone.salvaged()).rejects.toThrow('no_room');
+  await phone.records.apply({items: [aTrack('now', {state: 'recording'})]});
+  expect(await phone.names()).toEqual(['now', 'trips']);
 });

@@ -1,10 +1,12 @@
 import {fillIn, type ItemEntry} from '@/model/backup/entries';
 import type {Damage} from '@/model/backup/types';
+import {UserError} from '@/model/errors/UserError';
 import {batchesOf} from '@/model/records/batches';
 import type {Item, Photo, TrackPoint} from '@/model/records/types';
 import type {Palette} from '@/model/relief/types';
 import {applyChange} from '@/persistence/records/applyChange';
 import {CHUNK_VERTICES} from '@/persistence/records/itemRows';
+import {listItems} from '@/persistence/records/readItems';
 import {withoutNulls, type Row} from '@/persistence/records/sql';
 import {
   findSurvivingItems,
@@ -16,13 +18,18 @@ import type {Database, Salvage, Sql} from '@/services/database/types';
 
 const VERTICES_A_CHANGE = 5000;
 const ITEM_WEIGHT = 50;
+/** The copy is as large as the file, and must not fill the disk under a recording. */
+const SPARED_BYTES = 50_000_000;
 
 type Ports = {
   /** For a track or route of which only the points were found. */
   nameOfUnknown(): string;
   /** Called as items return, which for a large file takes minutes. */
   onProgress(): void;
+  freeBytes(): Promise<number>;
 };
+
+const weigh = ({vertexCount}: ItemEntry) => vertexCount + ITEM_WEIGHT;
 
 const isOpen = ({item}: ItemEntry) =>
   item.kind === 'track' && item.state !== 'done';
@@ -86,7 +93,7 @@ const copyPhotosAndPalettes = async (damaged: Sql, fresh: Database) => {
  */
 export const salvageRecords = async (
   {damaged, fresh, letOthersIn}: Parameters<Salvage>[0],
-  {nameOfUnknown, onProgress}: Ports,
+  {nameOfUnknown, onProgress, freeBytes}: Ports,
 ): Promise<Damage> => {
   const survivors = await findSurvivingItems(damaged);
   const damage: Damage = {
@@ -95,31 +102,30 @@ export const salvageRecords = async (
     lost: [],
     mayHaveLostMore: !survivors.isComplete,
   };
-  const held = await idsIn(fresh, 'items');
 
-  const copy = async (entries: ItemEntry[], weight = ITEM_WEIGHT) => {
-    const weigh = ({vertexCount}: ItemEntry) => weight && vertexCount + weight;
-    for (const batch of batchesOf(entries, VERTICES_A_CHANGE, weigh)) {
-      const items: Item[] = [];
-      for (const entry of batch) {
-        const {item, isWhole} = held.has(entry.item.id)
-          ? {item: undefined, isWhole: true}
-          : await rebuild(entry, survivors.readChunk);
-        if (isWhole) damage.kept++;
-        else damage[item ? 'partlyKept' : 'lost'].push(entry.item.name);
-        if (item) items.push(item);
-      }
-      // A folder may have been lost, or removed since others were let in.
-      const folders = await fresh.all<{id: string}>(
-        "SELECT id FROM items WHERE kind = 'folder'",
-      );
-      const ids = new Set([...folders, ...items].map(({id}) => id));
-      for (const item of items) {
-        if (item.folderId && !ids.has(item.folderId)) item.folderId = null;
-      }
-      await applyChange(fresh, {items});
-      onProgress();
+  const copy = async (batch: ItemEntry[]) => {
+    // An earlier try, or the recording itself, may have stored some.
+    const ids = batch.map(({item}) => item.id);
+    const held = new Set((await listItems(fresh, {ids})).map(({id}) => id));
+    const items: Item[] = [];
+    for (const entry of batch) {
+      const {item, isWhole} = held.has(entry.item.id)
+        ? {item: undefined, isWhole: true}
+        : await rebuild(entry, survivors.readChunk);
+      if (isWhole) damage.kept++;
+      else damage[item ? 'partlyKept' : 'lost'].push(entry.item.name);
+      if (item) items.push(item);
     }
+    // A folder may have been lost, or removed since others were let in.
+    const folders = await fresh.all<{id: string}>(
+      "SELECT id FROM items WHERE kind = 'folder'",
+    );
+    const known = new Set([...folders, ...items].map(({id}) => id));
+    for (const item of items) {
+      if (item.folderId && !known.has(item.folderId)) item.folderId = null;
+    }
+    await applyChange(fresh, {items});
+    onProgress();
   };
 
   const entries = survivors.entries.sort(
@@ -127,7 +133,7 @@ export const salvageRecords = async (
   );
   const isFolder = ({item}: ItemEntry) => item.kind === 'folder';
   // In one change, since they come in no order.
-  await copy(entries.filter(isFolder), 0);
+  await copy(entries.filter(isFolder));
   await copy(entries.filter(isOpen));
   // A recording can now start or go on.
   letOthersIn();
@@ -135,7 +141,13 @@ export const salvageRecords = async (
   for (const entry of await survivors.withoutRows(nameOfUnknown)) {
     entries.push(entry);
   }
-  await copy(entries.filter(entry => !isFolder(entry) && !isOpen(entry)));
+  const rest = entries.filter(entry => !isFolder(entry) && !isOpen(entry));
+  for (const batch of batchesOf(rest, VERTICES_A_CHANGE, weigh)) {
+    if ((await freeBytes()) < SPARED_BYTES) {
+      throw new UserError('account.damage.no_room');
+    }
+    await copy(batch);
+  }
   if (!(await copyPhotosAndPalettes(damaged, fresh))) {
     damage.mayHaveLostMore = true;
   }

@@ -104,11 +104,20 @@ export const findSurvivingItems = async (damaged: Sql) => {
     await readSurvivors<{draft: string}>(
       damaged,
       {table: 'backup_entries', columns: 'draft', rowsAQuery: ROWS_A_QUERY},
-      rows => {
+      async rows => {
         for (const {draft} of rows) {
           const entry = parsed<ItemEntry>(draft);
           const id = entry?.item?.id;
-          if (entry && id && !entries.has(id)) entries.set(id, entry);
+          if (!entry || !id || entries.has(id)) continue;
+          // A recording goes on after its last draft.
+          const [{last = 0} = {}] = await damaged
+            .all<{last: number}>(
+              'SELECT first + 1 AS last FROM chunks WHERE itemId = ? ORDER BY first DESC LIMIT 1',
+              [id],
+            )
+            .catch(() => []);
+          const vertexCount = Math.max(entry.vertexCount, last);
+          entries.set(id, {...entry, vertexCount});
         }
       },
     );
