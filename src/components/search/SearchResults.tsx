@@ -69,12 +69,13 @@ export const SearchResults = ({typed, near, isSubmitted, onPick}: Props) => {
           onPress={() => onPick(spot)}
         />
       ))}
-      {first || isLooking ? (
+      {!first && !error && isForTyped && (
+        <WhereLooked {...{typed, isLooking, isViewWhole}} />
+      )}
+      {(first || isLooking) && (
         <Text variant="bodySmall" style={styles.foot}>
           {t(isLooking ? 'search.looking' : 'search.from_centre')}
         </Text>
-      ) : (
-        !error && <WhereLooked typed={typed} isViewWhole={isViewWhole} />
       )}
     </ScrollView>
   );

@@ -10,22 +10,27 @@ import {colors, spacing} from '@/theme';
 
 const LIKE_COORDINATES = /\d\D+\d|^geo:/i;
 
-type Props = {typed: string; isViewWhole: boolean};
+type Props = {typed: string; isLooking: boolean; isViewWhole: boolean};
 
 /** For a search that found nothing: where it looked, and what to try. */
-export const WhereLooked = ({typed, isViewWhole}: Props) => {
+export const WhereLooked = ({typed, isLooking, isViewWhole}: Props) => {
   const {t} = useTranslation();
   const distance = formatDistance(VIEW_REACH_M, useUnits()).replace(/\.\d/, '');
   const count = useAppSelector(state => state.downloads.jobs?.length ?? 0);
   const places = [
     t('search.looked.own'),
     count > 0 && t('search.looked.downloads', {count}),
-    t(`search.looked.${isViewWhole ? 'around' : 'around_stored'}`, {distance}),
+    t(
+      `search.looked.${isViewWhole || isLooking ? 'around' : 'around_stored'}`,
+      {distance},
+    ),
   ];
   return (
     <View role="status" testID="nothing-found" style={styles.box}>
       <Text variant="titleSmall" numberOfLines={2}>
-        {t('search.nothing', {text: typed.trim()})}
+        {t(isLooking ? 'search.nothing_yet' : 'search.nothing', {
+          text: typed.trim(),
+        })}
       </Text>
       {LIKE_COORDINATES.test(typed) && <Text>{t('search.examples')}</Text>}
       <Text style={styles.quiet}>

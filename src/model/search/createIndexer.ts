@@ -113,7 +113,9 @@ export const createIndexer = ({index, tiles, heldTiles}: Ports) => {
     lookAround: async (centre: LatLon, signal?: AbortSignal) => {
       const indexed = await inTurn(PRIORITY.view, async all => all);
       let isWhole = true;
-      for (const {z, radiusM, storedOnly} of RINGS) {
+      for (const {z, radiusM, storedOnly: isFree} of RINGS) {
+        // A network that has failed once is not waited for again.
+        const storedOnly: boolean = isFree || !isWhole;
         const ring = tilesAround(centre, radiusM, z)
           .slice(0, MOST_TILES_A_RING)
           .filter(tile => !indexed.has(tileKey(tile)));
