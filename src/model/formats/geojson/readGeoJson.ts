@@ -3,7 +3,7 @@ import type {Geometry, Position} from 'geojson';
 import {UserError} from '@/model/errors/UserError';
 import type {Collector, Draft} from '@/model/formats/collector';
 import {readFolderExtras, readItemExtras} from '@/model/formats/extras';
-import {badValue, faultAt} from '@/model/formats/faults';
+import {faultAt} from '@/model/formats/faults';
 import {
   checkCrs,
   isObject,
@@ -11,6 +11,7 @@ import {
   type Members,
 } from '@/model/formats/geojson/geometry';
 import {parseJson} from '@/model/formats/geojson/parseJson';
+import {POINT_LISTS} from '@/model/formats/geojson/pointLists';
 import {
   EXTRAS_KEY,
   FOLDER_KEY,
@@ -20,26 +21,12 @@ import {
   readMeaning,
 } from '@/model/formats/geojson/properties';
 import {inBatches} from '@/model/formats/output';
-import {READINGS} from '@/model/formats/readings';
 import {openingOf, readText} from '@/model/formats/text';
 import type {FileStream, LinePoint, Pace} from '@/model/formats/types';
-import {parseMeasure, parseTime} from '@/model/formats/values';
+import {parseTime} from '@/model/formats/values';
 import {placeOfPosition} from '@/model/formats/withoutShapes';
 
 const COLLECTION = 'FeatureCollection';
-
-const asNumber = (value: unknown) =>
-  typeof value === 'number' ? value : parseMeasure(String(value).trim());
-
-/** As seconds this is in the year 5138, and as milliseconds in 1973. */
-const LEAST_EPOCH_MS = 1e11;
-
-const asTime = (value: unknown) => {
-  if (typeof value !== 'number') return parseTime(String(value).trim());
-  if (value < 0 || value > Date.UTC(9999))
-    throw badValue('transfer.errors.time', value);
-  return Math.round(value < LEAST_EPOCH_MS ? value * 1000 : value);
-};
 
 /** The lines of a geometry that can be a track or a route. */
 const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
@@ -49,18 +36,6 @@ const linesOf = (geometry: Geometry | null): Position[][] | undefined => {
   return undefined;
 };
 
-/** The lists of `coordinateProperties`, with the field that each one fills. */
-const LISTS: Record<string, [keyof LinePoint, (value: unknown) => unknown]> = {
-  times: ['time', asTime],
-  elevations: ['ele', asNumber],
-  ...Object.fromEntries(READINGS.map(({list, key}) => [list, [key, asNumber]])),
-  names: ['name', String],
-  notes: ['note', String],
-  symbols: ['symbol', String],
-  icons: ['icon', String],
-  bends: ['isShape', Boolean],
-};
-
 /** `start` gives a point what it needs to know of its line. */
 const readLines = async <Start>(
   lines: Position[][],
@@ -68,7 +43,7 @@ const readLines = async <Start>(
   start: (segment: number) => Start,
   pace: Pace,
 ) => {
-  const lists = Object.entries(LISTS).flatMap(([name, [field, read]]) => {
+  const lists = Object.entries(POINT_LISTS).flatMap(([name, [field, read]]) => {
     const values = given[name];
     return Array.isArray(values) ? {field, read, values} : [];
   });
@@ -143,7 +118,7 @@ const readFeature = async (feature: Members, pace: Pace) => {
     delete properties[POINTS_KEY];
     delete properties.coordTimes;
     const others = Object.entries(perPoint).filter(
-      ([name]) => !(name in LISTS),
+      ([name]) => !(name in POINT_LISTS),
     );
     if (others.length > 0)
       properties[OTHER_LISTS_KEY] = Object.fromEntries(others);

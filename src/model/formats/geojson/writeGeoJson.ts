@@ -2,6 +2,7 @@ import type {Geometry} from 'geojson';
 
 import type {Contents, Entry} from '@/model/formats/arrange';
 import type {ItemExtras} from '@/model/formats/extras';
+import {POINT_LISTS} from '@/model/formats/geojson/pointLists';
 import {
   EXTRAS_KEY,
   FOLDER_KEY,
@@ -11,7 +12,7 @@ import {
 } from '@/model/formats/geojson/properties';
 import {checkItemSize} from '@/model/formats/limits';
 import type {Output} from '@/model/formats/output';
-import {fieldsInUse, READINGS} from '@/model/formats/readings';
+import {fieldsInUse} from '@/model/formats/readings';
 import type {LinePoint} from '@/model/formats/types';
 import {formatTime} from '@/model/formats/values';
 import {segmentsOf} from '@/model/records/geometry';
@@ -74,6 +75,9 @@ const writeAlong = async (
   if (lines.length > 1) write(']');
 };
 
+const timeOf = ({time}: LinePoint) =>
+  time === undefined ? time : formatTime(time);
+
 /** Ends a feature whose last property has been written. */
 const writeLine = async (
   out: Output,
@@ -83,23 +87,11 @@ const writeLine = async (
   // Readers take a height that is missing from one position as 0 m.
   const hasHeights = lines.every(line => line.every(p => p.ele !== undefined));
   const fields = await fieldsInUse(points, out.pace);
-  const readings = READINGS.filter(({key}) => fields.has(key));
-  const possible = Object.entries<(point: LinePoint) => unknown>({
-    times: ({time}) => (time === undefined ? time : formatTime(time)),
-    elevations: point => (hasHeights ? undefined : point.ele),
-    ...Object.fromEntries(
-      readings.map(({list, key}) => [list, (point: LinePoint) => point[key]]),
-    ),
-    names: point => point.name,
-    notes: point => point.note,
-    symbols: point => point.symbol,
-    icons: point => point.icon,
-    bends: point => point.isShape,
-  });
-  const lists: typeof possible = [];
-  for (const [name, value] of possible) {
-    if (lines.some(line => line.some(point => value(point) !== undefined))) {
-      lists.push([name, value]);
+  const lists: [string, (point: LinePoint) => unknown][] = [];
+  for (const [name, [field]] of Object.entries(POINT_LISTS)) {
+    if (!fields.has(field) || (field === 'ele' && hasHeights)) continue;
+    if (points.some(point => point[field] !== undefined)) {
+      lists.push([name, field === 'time' ? timeOf : point => point[field]]);
     }
     await out.pace();
   }

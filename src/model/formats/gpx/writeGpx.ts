@@ -136,6 +136,7 @@ const routePoint = (point: LinePoint) =>
 const trackPointWriter = (fields: Set<string>) => {
   const writerOf = (readings: readonly Reading[], prefix = '') => {
     const used = readings.filter(({key}) => fields.has(key));
+    if (used.length === 0) return () => '';
     return (point: LinePoint) =>
       used.reduce(
         (all, {key, tag}) => all + number(prefix + tag, point[key]),
