@@ -81,6 +81,11 @@ test('an interrupted download ends the same as an uninterrupted one', async ({
     async () => {
       await button(page, 'Pause').click();
       await button(page, 'Resume').click();
+      await expect(button(page, 'Pause')).toBeVisible();
+      // A reload must not overtake the save, which the store's next answer follows.
+      await openTab(page, 'Settings');
+      await expect(page.getByTestId('cache-size')).toContainText('of 2.0 GB');
+      await openTab(page, 'Downloads');
     },
     async () => {
       const faults = [FAULTS.loginPage, FAULTS.truncated, FAULTS.serverError];
