@@ -3,13 +3,15 @@ import Constants from 'expo-constants';
 import {heightSetOf} from '@/model/elevation/sources';
 import type {TilePainter} from '@/model/pictures/types';
 import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
-import {keepDrawnTiles, type KeepTile} from '@/model/relief/keepDrawnTiles';
+import {keepDrawnTiles} from '@/model/relief/keepDrawnTiles';
+import {specimensOf} from '@/model/relief/specimens';
 import type {TerrainLook} from '@/model/relief/types';
 import {tileOfKey} from '@/model/tiles/address';
 import {createDrawnTileStore} from '@/persistence/drawnTiles/createDrawnTileStore';
 import {elevation} from '@/runtime/elevation';
 import {tileSource, tileStore} from '@/runtime/tiles';
 import {sha256} from '@/services/digest/sha256';
+import {compileWhenIdle} from '@/services/drawing/compileWhenIdle';
 import {drawing} from '@/services/drawing/drawing';
 import {openFileStore} from '@/services/files/openFileStore';
 import {keyValue} from '@/services/keyValue/keyValue';
@@ -32,10 +34,19 @@ const keepDrawn = keepDrawnTiles({
   },
 });
 
-// Another release may merge the same files into other heights.
-const keep: KeepTile = (name, paint) =>
-  keepDrawn(`${Constants.expoConfig?.version}/${name}`, paint);
+/** Another release may merge the same files into other heights. */
+const RELEASE = Constants.expoConfig?.version;
 
 /** A palette's tiles are not kept: it changes with each edit, or with the view. */
 export const terrainPainter = (look: TerrainLook, map: TilePainter | null) =>
-  createTerrainPainter(elevation, look, map, look.palette ? undefined : keep);
+  createTerrainPainter(
+    elevation,
+    look,
+    map,
+    look.palette
+      ? undefined
+      : (name, paint) =>
+          keepDrawn(`${RELEASE}/${name}`, paint).finally(() =>
+            compileWhenIdle(() => specimensOf(look)),
+          ),
+  );

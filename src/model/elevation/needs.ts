@@ -25,7 +25,7 @@ const fetchedSources = (window: CellWindow) =>
  * The files of every source at the window's zoom. Any of them may fill another's
  * holes, and a parent's absence proves nothing, so none can be left out.
  */
-const heightNeeds = (window: CellWindow): TileNeed[] =>
+export const heightNeeds = (window: CellWindow): TileNeed[] =>
   fetchedSources(window)
     .filter(({maxZoom}) => window.z <= maxZoom)
     .flatMap(source => {

@@ -39,7 +39,7 @@ import {
   withMap,
   type MapPart,
 } from '@/model/relief/reliefPicture';
-import {reliefVersion} from '@/model/relief/reliefVersion';
+import {reliefVersion} from '@/model/relief/specimens';
 import type {TerrainLook} from '@/model/relief/types';
 
 const MAX_ZOOM = 20;

@@ -32,13 +32,13 @@ const CLOSE: FineMix = {
 
 /** For a mesh made from contours or by satellite, whose ripples are no features. */
 const WIDE: FineMix = {
-  halfClear: 3.6,
+  halfClear: 4.2,
   lineOdds: 0,
-  hollowTone: 0.5,
-  steeperTone: 0.34,
-  edgeTone: 1.5,
-  ditchTone: 1.5,
-  bulkySlope: 0.19,
+  hollowTone: 0.65,
+  steeperTone: 0.42,
+  edgeTone: 2.5,
+  ditchTone: 2.6,
+  bulkySlope: 0.24,
   gullyTone: 1.1,
   crestTone: 0.5,
 };
@@ -55,7 +55,7 @@ const OVERVIEW_DETAIL = 0.35;
  * The share of it that outlasts each doubling past the data. A ditch in a laser
  * survey is still a ditch, while a wide mesh's fine relief turns into smears.
  */
-const KEPT_PER_DOUBLING = {close: 0.9, wide: 0.6};
+const KEPT_PER_DOUBLING = {close: 0.9, wide: 0.42};
 
 /** The uniforms of `CELL_SKSL`. `strength` is 1 for the standard look. */
 export const fineUniforms = (

@@ -27,7 +27,7 @@ const float LEAST_CLEAR = 0.03;
 // Ground smoother than this adds so much to a feature's odds, and to its strength.
 const float CLEAN_ROUGHNESS = 0.011;
 const float CLEAN_ODDS = 4.0;
-const float CLEAN_GAIN = 2.3;
+const float CLEAN_GAIN = 1.8;
 // Ground gentler than this counts as level.
 const float LEVEL_SLOPE = 0.06;
 // A gully is drawn by half at this many times the noise.
@@ -59,7 +59,8 @@ Cell cellAt(float2 at) {
   float land = step(NO_DATA + 1.0, here);
   float perCm = gradeAt(at.y) * land;
   float4 sides = risesOf(${codesOf(SIDES)}, here);
-  float4 ring = risesOf(${codesOf(RING[0])}, here) + risesOf(${codesOf(RING[1])}, here);
+  float4 ringCodes = ${codesOf(RING[0])};
+  float4 ring = risesOf(ringCodes, here) + risesOf(${codesOf(RING[1])}, here);
   float coreRise = dot(sides, float4(1)) * 0.25 * perCm;
   float ringRise = dot(ring, float4(1)) * 0.125 * perCm;
   float2 slope = (sides.xy - sides.zw) * (0.5 * perCm);
@@ -83,6 +84,8 @@ Cell cellAt(float2 at) {
 
   float fold = ringRise + GULLY_CORE * coreRise;
   float gully = fold * fold * (fold > 0.0 ? gullyTone : -crestTone) / (abs(fold) + GULLY_NOISE * noise);
-  float fine = -limited(detail * land * (help * dark + gully));
+  // Beside level water, every shore would pass for a hollow.
+  float inland = land * squared(dot(landIn(ringCodes), float4(0.25)));
+  float fine = -limited(detail * inland * (help * dark + gully));
   return Cell(here * land, sides * land, float3(slope, size), fine, around, broad.z);
 }`;

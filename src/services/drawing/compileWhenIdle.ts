@@ -1,0 +1,4 @@
+import type {Picture} from '@/model/pictures/types';
+
+/** Phones compile on the drawing thread, where it holds up nothing else. */
+export const compileWhenIdle: (pictures: () => Picture[]) => void = () => {};
