@@ -1,5 +1,3 @@
-import {Platform} from 'react-native';
-
 import type {Fix} from '@/model/recording/types';
 import type {Track} from '@/model/records/types';
 import {findTrackGaps} from '@/model/trip/gaps';
@@ -14,8 +12,6 @@ const DAY_S = 10 * HOUR_S;
 const FIX_EVERY_S = 5;
 const PLAN = aRoute('plan', {points: [at([0, 0]), at([0, DAY_S + 500])]});
 const ROLLOVER_MS = 1024 * 7 * 86_400_000;
-
-const onAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 let phone: Phone;
 let phrases: string[];
@@ -50,7 +46,7 @@ const stop = async () =>
 
 afterEach(() => jest.useRealTimers());
 
-onAndroid('a locked phone', () => {
+describe('a locked phone', () => {
   it('keeps every fix and announces every stray for ten hours, through a restart and two tunnels', async () => {
     await lockPhone({navigates: true});
     const tunnelsS = [2 * HOUR_S, 7 * HOUR_S];
