@@ -143,6 +143,17 @@ describe('MBTiles', () => {
     });
   });
 
+  it('takes every tile of a plain table, a page at a time', async () => {
+    const sqlite = new (await initSqlJs()).Database();
+    sqlite.run(
+      'CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data)',
+    );
+    for (let x = 0; x < 120; x++)
+      sqlite.run('INSERT INTO tiles VALUES (8, ?, 0, ?)', [x, png]);
+    await maps.add('map', mbtiles(sqlite.export()));
+    expect(await database.all('SELECT 1 FROM tiles')).toHaveLength(120);
+  });
+
   it('keeps nothing of a file whose last tile is no picture', async () => {
     const tiles = Array.from(
       {length: 150},

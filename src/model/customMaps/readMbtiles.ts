@@ -60,7 +60,11 @@ export const readMbtiles =
       );
       const y =
         scheme === 'xyz' ? 'tile_row' : '(1 << zoom_level) - 1 - tile_row';
-      const tiles = `(SELECT zoom_level AS z, tile_column AS x, ${y} AS y,
+      const [plainTable] = await ask(
+        `SELECT 1 FROM sqlite_master
+         WHERE name = 'tiles' AND type = 'table' AND sql NOT LIKE '%WITHOUT%'`,
+      );
+      const tiles = `(SELECT ${plainTable ? 'rowid AS id,' : ''} zoom_level AS z, tile_column AS x, ${y} AS y,
         tile_data AS bytes FROM tiles
         WHERE length(tile_data) > 0 AND zoom_level <= ${MAX_MAP_ZOOM})`;
       const extents = await ask<Extent>(
@@ -88,11 +92,26 @@ export const readMbtiles =
         await pace(++done / total);
         isReading = true;
       };
-      await sqlite
-        .each(`SELECT z, x, y, hex(bytes) AS hex FROM ${tiles}`, take)
-        .catch(error => {
-          throw isReading ? new UserError('transfer.errors.mbtiles') : error;
-        });
+      const columns = 'z, x, y, hex(bytes) AS hex';
+      // Each query crosses threads, so rows come in pages where they have ids.
+      const readPages = async () => {
+        for (let after = ''; done < total;) {
+          const rows = await sqlite.all<TileId & HexRow & {id: string}>(
+            `SELECT CAST(t.id AS TEXT) AS id, ${columns} FROM ${tiles} AS t
+             ${after} ORDER BY t.id LIMIT ${TILES_PER_STEP}`,
+          );
+          if (rows.length === 0) return;
+          after = `WHERE t.id > ${rows[rows.length - 1].id}`;
+          for (const row of rows) await take(row);
+        }
+      };
+      await (
+        plainTable
+          ? readPages()
+          : sqlite.each(`SELECT ${columns} FROM ${tiles}`, take)
+      ).catch(error => {
+        throw isReading ? new UserError('transfer.errors.mbtiles') : error;
+      });
       if (batch.length > 0) await keep(batch);
 
       return {
