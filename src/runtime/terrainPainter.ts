@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import {heightSetOf} from '@/model/elevation/sources';
 import type {TilePainter} from '@/model/pictures/types';
 import {createTerrainPainter} from '@/model/relief/createTerrainPainter';
-import {keepDrawnTiles} from '@/model/relief/keepDrawnTiles';
+import {keepDrawnTiles, type KeepTile} from '@/model/relief/keepDrawnTiles';
 import {specimensOf} from '@/model/relief/specimens';
 import type {TerrainLook} from '@/model/relief/types';
 import {tileOfKey} from '@/model/tiles/address';
@@ -38,15 +38,15 @@ const keepDrawn = keepDrawnTiles({
 const RELEASE = Constants.expoConfig?.version;
 
 /** A palette's tiles are not kept: it changes with each edit, or with the view. */
-export const terrainPainter = (look: TerrainLook, map: TilePainter | null) =>
-  createTerrainPainter(
+export const terrainPainter = (look: TerrainLook, map: TilePainter | null) => {
+  const keep: KeepTile = (name, paint) =>
+    compileWhenIdle(keepDrawn(`${RELEASE}/${name}`, paint), () =>
+      specimensOf(look),
+    );
+  return createTerrainPainter(
     elevation,
     look,
     map,
-    look.palette
-      ? undefined
-      : (name, paint) =>
-          keepDrawn(`${RELEASE}/${name}`, paint).finally(() =>
-            compileWhenIdle(() => specimensOf(look)),
-          ),
+    look.palette ? undefined : keep,
   );
+};

@@ -69,19 +69,20 @@ test('past the data, tiles meet with no seam and show no blocks', async () => {
   const lower = await drawn(await painter.paint({...tile, y: tile.y + 1}, ONE));
   const at = (x: number, y: number) =>
     y < 256 ? upper(x, y) : lower(x, y - 256);
-  let [widestStep, range] = [0, 0];
-  for (let y = 0; y < 511; y++) {
-    for (let x = 0; x < 255; x += 5) {
-      widestStep = Math.max(
-        widestStep,
-        gap(at(x, y), at(x, y + 1)),
-        gap(at(x, y), at(x + 1, y)),
-      );
-      range = Math.max(range, gap(at(x, y), at(0, 0)));
-    }
-  }
-  expect(range).toBeGreaterThan(35);
-  expect(widestStep).toBeLessThanOrEqual(3);
+  const columns = Array.from({length: 256}, (_, x) => x);
+  const stepsBelow = (y: number) =>
+    columns.map(x => gap(at(x, y), at(x, y + 1)));
+  const [above, seam, below] = [254, 255, 256].map(stepsBelow);
+  expect(
+    seam.filter((step, x) => step > Math.max(above[x], below[x]) + 2),
+  ).toEqual([]);
+
+  // A cell is eight pixels wide, and no row of it may take more than its share.
+  const byRow = new Array(8).fill(0);
+  for (let y = 0; y < 504; y++)
+    byRow[y % 8] += stepsBelow(y).reduce((a, b) => a + b);
+  expect(Math.min(...byRow)).toBeGreaterThan(2000);
+  expect(Math.max(...byRow)).toBeLessThan(1.2 * Math.min(...byRow));
 });
 
 test('a dense screen gets the heights of the next zoom', async () => {

@@ -32,12 +32,12 @@ const CLOSE: FineMix = {
 
 /** For a mesh made from contours or by satellite, whose ripples are no features. */
 const WIDE: FineMix = {
-  halfClear: 4.2,
+  halfClear: 4.0,
   lineOdds: 0,
-  hollowTone: 0.65,
+  hollowTone: 0.6,
   steeperTone: 0.42,
-  edgeTone: 2.5,
-  ditchTone: 2.6,
+  edgeTone: 1.2,
+  ditchTone: 1.2,
   bulkySlope: 0.24,
   gullyTone: 1.1,
   crestTone: 0.5,

@@ -25,9 +25,9 @@ const float STEP_WEIGHT = 3.0;
 // What is still drawn of ground that does not stand clear of its noise.
 const float LEAST_CLEAR = 0.03;
 // Ground smoother than this adds so much to a feature's odds, and to its strength.
-const float CLEAN_ROUGHNESS = 0.011;
-const float CLEAN_ODDS = 4.0;
-const float CLEAN_GAIN = 1.8;
+const float CLEAN_ROUGHNESS = 0.008;
+const float CLEAN_ODDS = 6.0;
+const float CLEAN_GAIN = 3.2;
 // Ground gentler than this counts as level.
 const float LEVEL_SLOPE = 0.06;
 // A gully is drawn by half at this many times the noise.
