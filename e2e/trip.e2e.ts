@@ -70,7 +70,11 @@ test('a whole trip at Takao, with the signal lost @acceptance-01 @acceptance-05'
     await expect(page.getByText('Waiting for GPS')).toBeHidden();
     await walker.walk([spot(10, 0), spot(20, 0)]);
     expect(await metresIn(page, 'distance-left')).toBe(580);
-    expect(heard).toEqual({phrases: [], alarms: 0});
+    // The plan has no names, so this one comes from the download.
+    await expect
+      .poll(() => heard)
+      .toEqual({phrases: ['Mount Takao in 10 metres.'], alarms: 0});
+    heard.phrases.length = 0;
   });
 
   await test.step('80 m off, voice and alarm come within 2 fixes', async () => {
