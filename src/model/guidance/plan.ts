@@ -8,10 +8,9 @@ import {
   findPasses,
   findTurns,
   type Landmark,
-  type Turn,
   type Waypoint,
 } from '@/model/guidance/cues';
-import {turnAtFork} from '@/model/guidance/forks';
+import {turnsAtForks} from '@/model/guidance/forks';
 import {withRealNames} from '@/model/guidance/placeNames';
 import {travelledPaths} from '@/model/recording/jumpFilter';
 import {createOdometer} from '@/model/recording/trackStats';
@@ -21,6 +20,7 @@ import type {Route, Shape, Track} from '@/model/records/types';
 
 export type PlanPoint = LinePoint & {
   name?: string;
+  isShape?: boolean;
   branches?: number[];
   /** The way from the point before is not known. */
   followsGap?: boolean;
@@ -64,7 +64,8 @@ export const planPoints = async (
   const points: PlanPoint[] = [];
   for (const path of isReversed ? paths.reverse() : paths) {
     await forEachPaced(isReversed ? [...path].reverse() : path, (point, at) => {
-      const {lat, lon, ele, speedMs, accuracyM, name, branches} = point;
+      const {lat, lon, ele, speedMs, accuracyM, name, isShape, branches} =
+        point;
       const before = at === 0 ? points.at(-1) : undefined;
       points.push({
         lat,
@@ -75,6 +76,7 @@ export const planPoints = async (
         speedMs,
         accuracyM,
         name,
+        isShape,
         branches,
         followsGap: before && distanceM(before, point) > MEETING_M,
       });
@@ -113,14 +115,11 @@ export const createPlan = async (
   const course = await createCourse(corners);
   const named: Waypoint[] = [];
   const gaps: Gap[] = [];
-  const forks: (Turn | undefined)[] = [];
   /** The known stretches, between the gaps. */
   const paths: LatLon[][] = [[]];
   await forEachPaced(corners, (corner, index) => {
     const alongM = course.cornersM[index];
     if (corner.name) named.push({name: corner.name, alongM});
-    if (corner.branches)
-      forks.push(turnAtFork(course, alongM, corner.branches));
     if (corner.followsGap) {
       const [from, fromM] = [corners[index - 1], course.cornersM[index - 1]];
       gaps.push({from, fromM, to: corner, toM: alongM});
@@ -130,13 +129,9 @@ export const createPlan = async (
   });
   const passed = await findPasses(course, landmarks);
   const bends = await findTurns(course);
-  // Where the forks are known, a bend of the only path needs no word.
-  const turns =
-    forks.length === 0
-      ? bends
-      : [...forks, ...bends.filter(({side}) => side === 'back')]
-          .filter(turn => !!turn)
-          .sort((a, b) => a.alongM - b.alongM);
+  const turns = corners.some(({branches}) => branches)
+    ? await turnsAtForks(course, corners, bends)
+    : bends;
   return {
     paths,
     gaps,

@@ -48,6 +48,8 @@ export type Draft = {
   joinedIds: string[];
 };
 
+/** Moved further, a waypoint is no longer at the place that it is named for. */
+const SAME_PLACE_M = 50;
 const MIN_VERTICES = {points: 1, line: 2, ring: 3, hole: 3};
 
 const pathsOfItem = (item: Drawable): DraftPath[] => {
@@ -189,7 +191,7 @@ export const nearestVertex = (
     .sort((a, b) => a.awayM - b.awayM || b.index - a.index)
     .map(({path, index}) => ({path, index}))[0];
 
-/** A waypoint takes the `name` of the place that it is put on. */
+/** A waypoint takes the `name` of the place that it is put on, and leaves its old one behind. */
 export const moveVertex = (
   draft: Draft,
   {lat, lon}: LatLon,
@@ -198,13 +200,16 @@ export const moveVertex = (
   const {selected} = draft;
   if (!selected) return draft;
   const vertex = draft.paths[selected.path].vertices[selected.index];
+  const {name: oldName, ...unnamed} = vertex;
+  const isNudged = distanceM(vertex, {lat, lon}) < SAME_PLACE_M;
+  const newName = name || (isNudged && oldName);
   const moved = {
-    ...vertex,
+    ...unnamed,
     lat,
     lon,
     ele: undefined,
     isPlaced: true,
-    ...(name && {name}),
+    ...(newName && {name: newName}),
   };
   return splice(draft, selected, 1, moved);
 };

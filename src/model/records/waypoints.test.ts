@@ -134,3 +134,25 @@ it('gives each part a name of its own', () => {
   expect(nameForPart('Plan', ['Plan (2)'])).toBe('Plan (3)');
   expect(nameForPart('Plan (2)', ['Plan', 'Plan (3)'])).toBe('Plan (4)');
 });
+
+it('leaves a name behind when its waypoint moves to another place', () => {
+  const draft = addVertex(drawn(0), place(1), 'Summit');
+  const nameAfter = (lon: number, name?: string) =>
+    waypointsIn(moveVertex(draft, place(lon), name))[1].name;
+  expect(nameAfter(1.0002)).toBe('Summit');
+  expect(nameAfter(1.002)).toBeUndefined();
+  expect(nameAfter(1.002, 'Hut')).toBe('Hut');
+});
+
+it('keeps a leg that is straight on purpose through a split', () => {
+  const draft = [4, 6].reduce(
+    (old, lon) => renewLegs(addVertex(old, place(lon)), false),
+    drawn(0, 2),
+  );
+  const split = splitDraft(select(draft, 2), {id: 'part', name: 'Plan (2)'});
+  expect(kindsOf(renewLegs(split, true))).toEqual([
+    undefined,
+    'trail',
+    'straight',
+  ]);
+});

@@ -27,7 +27,9 @@ const legBetween = (
 });
 
 /** A route's waypoints, each with the shape that leads to it. Both ends are waypoints. */
-export const waypointsOf = (points: RoutePoint[]): Vertex[] => {
+export const waypointsOf = (
+  points: (RoutePoint & Pick<Vertex, 'isPlaced'>)[],
+): Vertex[] => {
   const waypoints: Vertex[] = [];
   let bends: RoutePoint[] = [];
   points.forEach((point, at) => {
@@ -35,10 +37,12 @@ export const waypointsOf = (points: RoutePoint[]): Vertex[] => {
       return void bends.push(point);
     }
     const before = waypoints[waypoints.length - 1];
+    const kind = bends.length > 0 ? 'trail' : 'straight';
+    // Without its leg, a straight one drawn before a split or join would be searched.
+    const hasLeg =
+      before && (kind === 'trail' || point.isPlaced || before.isPlaced);
     waypoints.push(
-      bends.length > 0
-        ? {...point, leg: legBetween(before, point, 'trail', bends)}
-        : point,
+      hasLeg ? {...point, leg: legBetween(before, point, kind, bends)} : point,
     );
     bends = [];
   });

@@ -1,7 +1,12 @@
 import {distanceM, RADIANS} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import type {RoutePoint} from '@/model/records/types';
-import {createArea, placeOfWorld, worldPointOf} from '@/model/routing/area';
+import {
+  createArea,
+  placeOfWorld,
+  worldPointOf,
+  type Foot,
+} from '@/model/routing/area';
 import {
   createNetworkTiles,
   type RoutingPorts,
@@ -20,9 +25,12 @@ const PATIENCE_MS = {snap: 1000, leg: 10_000};
 const LONGEST_LEG_M = 30_000;
 /** A hut or a summit may stand this far from the path that serves it. */
 const OFF_TRAIL_M = 200;
+/** Far zoomed out, a finger covers whole valleys. */
+const MOST_SNAP_M = 500;
 /** A second way is tried if it is no more than this further off than the nearest. */
 const OTHER_WAY_M = 60;
 const SAME_PLACE_M = 1;
+const ON_FORK_M = 2.5;
 /** A branch's direction is taken this far along it. One that ends sooner is no branch. */
 const BRANCH_M = 12;
 
@@ -40,12 +48,27 @@ const bearingOfBranch = (fork: Node, first: Node, unitM: number) => {
   return [Math.round(degrees + 360) % 360];
 };
 
-const branchesAt = ({node, tile}: Visit, walked: Set<Node>) =>
+const branchesAt = (
+  {node, tile}: Pick<Visit, 'node' | 'tile'>,
+  walked: Set<Node>,
+) =>
   node.links.length < 3
     ? []
     : [...new Set(node.links.map(({to}) => to))]
         .filter(to => !walked.has(to))
         .flatMap(to => bearingOfBranch(node, to, tile.unitM));
+
+/** A leg that starts or ends on a fork, as at a guidepost, does not pass its node. */
+const branchesAtEnd = (foot: Foot, passed: Set<Node>) => {
+  const {x, y, tile, from, to} = foot;
+  const node = [from, to].find(
+    end =>
+      !passed.has(end) &&
+      Math.hypot(tile.left + end.x - x, tile.top + end.y - y) * tile.unitM <
+        ON_FORK_M,
+  );
+  return node ? branchesAt({node, tile}, new Set([from, to])) : [];
+};
 
 /** Finds ways along the trails, from the tiles that a leg passes and no others. */
 export const createRouter = (ports: RoutingPorts) => {
@@ -55,7 +78,7 @@ export const createRouter = (ports: RoutingPorts) => {
     /** The nearest place on a way, if one is within reach. */
     async snap(place: LatLon, reachM: number) {
       const area = createArea(source, false, {patienceMs: PATIENCE_MS.snap});
-      const reach = Math.min(reachM, OFF_TRAIL_M);
+      const reach = Math.min(reachM, MOST_SNAP_M);
       const [foot] = await area.feetNear(worldPointOf(place), reach);
       return foot ? placeOfWorld(foot) : undefined;
     },
@@ -83,11 +106,15 @@ export const createRouter = (ports: RoutingPorts) => {
       if (!way) return {kind: area.lacksTiles() ? 'notStored' : 'noWay'};
 
       const {start, visits, goal} = way;
-      const walked = new Set(visits.map(({node}) => node));
+      const passed = new Set(visits.map(({node}) => node));
+      const walked = new Set(passed);
       for (const foot of [start, goal]) walked.add(foot.from).add(foot.to);
       const bends: RoutePoint[] = [];
       for (const stop of [start, ...visits, goal]) {
-        const branches = 'node' in stop ? branchesAt(stop, walked) : [];
+        const branches =
+          'node' in stop
+            ? branchesAt(stop, walked)
+            : branchesAtEnd(stop, passed);
         const bend: RoutePoint = placeOfWorld(stop);
         bend.isShape = true;
         if (branches.length > 0) bend.branches = branches;

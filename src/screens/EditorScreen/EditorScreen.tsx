@@ -63,7 +63,7 @@ const Editor = ({item}: {item?: Drawable}) => {
   const {profile, steep, legKinds} = figures;
   const scene = useDraftScene(draft, viewport, steep);
   const drawing = drawingOf(draft);
-  const isSearching = legKinds.has('pending');
+  const isSearching = history.isBehind || legKinds.has('pending');
   const noTrail = NO_TRAIL.find(kind => legKinds.has(kind));
   const hasProfile = profile && profile.heights !== 'missing';
 

@@ -19,12 +19,13 @@ export const RouteSummary = (props: Props) => {
   const {figures, followsTrails, onFollowsTrails} = props;
   const {t} = useTranslation();
   const units = useUnits();
-  const {profile, legKinds} = figures;
+  const {profile, isStale, legKinds} = figures;
   const time = useHikingTime(profile);
   const distance = formatDistance(profile?.stats.distanceM ?? 0, units);
 
   const detail = () => {
     if (legKinds.has('pending')) return t('planning.searching');
+    if (isStale) return t('planning.measuring');
     if (!profile) return ' ';
     if (!time) return t('planning.no_heights');
     return t('planning.climb', {

@@ -55,6 +55,8 @@ const layersIn = (color: string): SceneLayer[] => [
   },
   line('draft-split-casing', 'split', colors.surface, 6),
   line('draft-split', 'split', colors.navy, 3),
+  // Underneath, so that a steep straight leg still shows its dashes.
+  line('draft-steep', 'steep', colors.error, 11),
   line('draft-casing', 'line', colors.surface, 6),
   line('draft-line', 'line', color, 3),
   line('draft-straight-casing', 'straight', colors.surface, 6),
@@ -62,7 +64,6 @@ const layersIn = (color: string): SceneLayer[] => [
     ...line('draft-straight', 'straight', color, 3),
     paint: {'line-color': color, 'line-width': 3, 'line-dasharray': [1, 2]},
   },
-  line('draft-steep', 'steep', colors.error, 5),
   dot('handle', colors.surface, color, 4.5),
   dot('selected', colors.warning, colors.surface, 8),
 ];

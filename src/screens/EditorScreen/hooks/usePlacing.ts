@@ -1,7 +1,5 @@
 import {useState} from 'react';
 
-import PQueue from 'p-queue';
-
 import type {MapPress} from '@/components/map/types';
 import {placeName} from '@/components/search/describeSpot';
 import {useTrailSnap} from '@/hooks/useRouting';
@@ -30,12 +28,10 @@ type Options = {
 
 /** What a tap on the editor's map does: select a dot, add one, or move one. */
 export const usePlacing = (
-  {draft, change, select}: ReturnType<typeof useDraft>,
+  {draft, changeWhenReady, select}: ReturnType<typeof useDraft>,
   {isNew, followsTrails, viewport}: Options,
 ) => {
   const snap = useTrailSnap();
-  // Quick taps keep their order while their tiles are read.
-  const [queue] = useState(() => new PQueue({concurrency: 1}));
   // Any other edit or selection makes a new one, and so disarms Move.
   const [moving, setMoving] = useState<Draft['selected']>();
   const {selected, item} = draft;
@@ -50,9 +46,9 @@ export const usePlacing = (
       item.kind === 'route' && followsTrails && viewport && !name
         ? TRAIL_REACH * cellSizeM(lat, viewport.zoom + 1)
         : 0;
-    void queue.add(async () => {
+    changeWhenReady(async () => {
       const place = reachM ? await snap({lat, lon}, reachM) : {lat, lon};
-      change(old => edit(old, place, name));
+      return old => edit(old, place, name);
     });
   };
 

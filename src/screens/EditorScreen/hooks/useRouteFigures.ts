@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
 import {useLineProfile} from '@/hooks/useLineProfile';
 import {itemOf, type Draft} from '@/model/records/draft';
@@ -14,12 +14,18 @@ export const useRouteFigures = (draft: Draft) => {
       ? drawn
       : undefined;
   }, [item, paths]);
-  const {profile} = useLineProfile(route);
-  const shown = route && profile;
+  const legKinds = new Set(waypointsIn(draft).map(({leg}) => leg?.kind));
+  const {profile, isLoading} = useLineProfile(route);
+  // The last figures stand until the next are whole, so that nothing flickers.
+  const isStale = !!route && (isLoading || legKinds.has('pending'));
+  const [held, setHeld] = useState(profile);
+  const shown = isStale ? held : route && profile;
+  if (shown !== held) setHeld(shown);
   return {
     profile: shown,
+    isStale,
     steep: useMemo(() => (shown ? steepStretches(shown) : []), [shown]),
-    legKinds: new Set(waypointsIn(draft).map(({leg}) => leg?.kind)),
+    legKinds,
   };
 };
 
