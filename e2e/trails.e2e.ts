@@ -31,7 +31,9 @@ const TRIPS = [
     typed: 'Hafelekarspitze',
     summit: {name: 'Hafelekarspitze', lat: 47.3129, lon: 11.3863},
     facts: 'Peak · 2,334 m',
-    bearing: /^9\d\d m from you · 3\d° north-east$/,
+    // 734 m north and 550 m east of the walker.
+    away: {metres: 917, degrees: 37},
+    bearing: /^(\d+) m from you · (\d+)° north-east$/,
     // Only the finest tiles name it, so only the download can have given it.
     minor: {typed: 'goetheweg', name: /Goethe-?[Ww]eg/},
   },
@@ -42,7 +44,9 @@ const TRIPS = [
     typed: 'たかお',
     summit: {name: '高尾山', lat: 35.6252, lon: 139.2436},
     facts: /599 m$/,
-    bearing: /^現在地から8\d\d m · 南西 22\d°$/,
+    // 645 m south and 578 m west of the walker.
+    away: {metres: 866, degrees: 222},
+    bearing: /^現在地から(\d+) m · 南西 (\d+)°$/,
     minor: {typed: 'ﾔｸｵｳｲﾝ', name: '高尾山薬王院'},
   },
 ];
@@ -121,9 +125,16 @@ for (const {language, words, walker, summit, ...trip} of TRIPS) {
     await pressMap(page, {lat: centre.lat, lon: centre.lng});
     await expect(card).toHaveAccessibleName(summit.name);
     await expect(page.getByTestId('spot-facts')).toHaveText(trip.facts);
-    await expect(page.getByTestId('spot-bearing')).toHaveText(trip.bearing);
+    const bearing = page.getByTestId('spot-bearing');
+    await expect(bearing).toHaveText(trip.bearing);
+    const [, metres, degrees] = trip.bearing.exec(await bearing.innerText())!;
+    // The summits above are rounded to about 10 m.
+    expect(Math.abs(+metres - trip.away.metres)).toBeLessThan(20);
+    expect(Math.abs(+degrees - trip.away.degrees)).toBeLessThan(2);
     await card.getByRole('button', {name: words.guidance.navigate}).click();
-    await expect(page.getByTestId('distance-left')).toHaveText(/[89]\d\d m/);
+    await expect(page.getByTestId('distance-left')).toContainText(
+      `${metres} m`,
+    );
     await expect(card).toBeHidden();
     await expect(field).toBeHidden();
   });

@@ -2,8 +2,6 @@ import {areaName, highestIn} from '@/model/downloads/areaName';
 import {createDownloader} from '@/model/downloads/createDownloader';
 import {settledStates} from '@/model/downloads/jobList';
 import type {DownloadPlan} from '@/model/downloads/types';
-import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
-import {tileOfKey} from '@/model/tiles/address';
 import {createJobStore} from '@/persistence/tiles/createJobStore';
 import {showError, showNotice} from '@/runtime/notices';
 import {tileDatabase, tiles, tileStore} from '@/runtime/tiles';
@@ -56,13 +54,6 @@ export const downloadArea = async (plan: DownloadPlan) => {
     await downloader.rename(id, name);
   };
   nameByPeak().catch(showError);
-};
-
-/** The finest trail tiles that downloads hold. Read them through `tileSource`. */
-export const storedTrailTiles = async () => {
-  const {id, maxZoom} = OPEN_FREE_MAP;
-  const held = await tileStore.heldTiles(id, maxZoom);
-  return held.map(({key, storedAt}) => ({tile: tileOfKey(key), storedAt}));
 };
 
 /** Called when a download has stopped, for any reason, or has been deleted or rebuilt. */

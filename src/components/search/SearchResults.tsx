@@ -5,18 +5,20 @@ import {Text} from 'react-native-paper';
 
 import {ListRow} from '@/components/lists/ListRow';
 import {Banner} from '@/components/messages/Banner';
-import {joinFacts, spotFacts, spotName} from '@/components/search/describeSpot';
+import {
+  joinFacts,
+  spotFacts,
+  spotName,
+  wayFromCentre,
+} from '@/components/search/describeSpot';
 import {SpotIcon} from '@/components/search/SpotIcon';
 import {WhereLooked} from '@/components/search/WhereLooked';
 import {useSpotSearch} from '@/hooks/useSpotSearch';
 import {useUnits} from '@/hooks/useUnits';
-import {bearingDeg, distanceM} from '@/model/geo/sphere';
 import type {LatLon} from '@/model/geo/types';
 import type {Spot} from '@/model/search/types';
-import {formatDistance} from '@/model/units/format';
 import {colors, radii, spacing} from '@/theme';
 import {describeError} from '@/translations/describeError';
-import {describeBearing} from '@/translations/describeGuidance';
 
 type Props = {
   typed: string;
@@ -47,10 +49,7 @@ export const SearchResults = ({typed, near, isSubmitted, onPick}: Props) => {
     joinFacts([
       spot.type === 'ground' && t('search.coordinates'),
       ...spotFacts(spot, units),
-      t('search.away', {
-        distance: formatDistance(distanceM(near, spot), units),
-        direction: describeBearing(bearingDeg(near, spot)),
-      }),
+      wayFromCentre(near, spot, units),
     ]);
 
   return (

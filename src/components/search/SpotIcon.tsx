@@ -1,8 +1,7 @@
 import {Icon} from '@/components/icons/Icon';
 import {PlaceIcon} from '@/components/icons/PlaceIcon';
 import {ITEM_ICONS} from '@/components/records/itemIcons';
-import {isOnTrailMap} from '@/components/search/describeSpot';
-import type {Spot} from '@/model/search/types';
+import {isPlaceKind, type Spot} from '@/model/search/types';
 import {colors} from '@/theme';
 
 const UNDRAWN_ICONS = {
@@ -17,7 +16,8 @@ export const SpotIcon = ({spot}: {spot: Spot}) => {
     return <Icon name={ITEM_ICONS[spot.item.kind]} color={colors.secondary} />;
   }
   const {kind} = spot.place;
-  return isOnTrailMap(kind) ? (
+  if (kind === 'cableway') return <PlaceIcon kind="lift" />;
+  return isPlaceKind(kind) ? (
     <PlaceIcon kind={kind} />
   ) : (
     <Icon name={UNDRAWN_ICONS[kind]} />

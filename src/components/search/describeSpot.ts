@@ -1,15 +1,19 @@
 import {factsOf, itemName} from '@/components/records/itemName';
 import {formatLatLon} from '@/model/geo/coordinates';
-import type {FeatureKind, Place, Spot} from '@/model/search/types';
-import type {PlaceKind} from '@/model/trails/places';
-import {formatHeight, type Units} from '@/model/units/format';
+import {bearingDeg, distanceM} from '@/model/geo/sphere';
+import type {LatLon} from '@/model/geo/types';
+import {
+  isPlaceKind,
+  type FeatureKind,
+  type Place,
+  type Spot,
+} from '@/model/search/types';
+import {formatDistance, formatHeight, type Units} from '@/model/units/format';
+import {describeBearing} from '@/translations/describeGuidance';
 import {i18n} from '@/translations/i18n';
 
-export const isOnTrailMap = (kind: FeatureKind): kind is PlaceKind =>
-  kind !== 'road' && kind !== 'park' && kind !== 'other';
-
 const kindName = (kind: FeatureKind) =>
-  isOnTrailMap(kind)
+  isPlaceKind(kind)
     ? i18n.t(`trails.kinds.${kind}`)
     : i18n.t(`search.kinds.${kind}`);
 
@@ -36,6 +40,29 @@ export const spotFacts = (spot: Spot, units: Units) => {
     name && kindName(kind),
     eleM === undefined ? '' : formatHeight(eleM, units),
   ];
+};
+
+/** Closer than this, a direction is only noise. */
+const SAME_PLACE_M = 5;
+
+const wayTo = (from: LatLon, to: LatLon, units: Units) => {
+  const [awayM, bearing] = [distanceM(from, to), bearingDeg(from, to)];
+  if (awayM < SAME_PLACE_M) return undefined;
+  return {
+    distance: formatDistance(awayM, units),
+    degrees: Math.round(bearing) % 360,
+    direction: describeBearing(bearing),
+  };
+};
+
+export const wayFromCentre = (centre: LatLon, spot: LatLon, units: Units) => {
+  const way = wayTo(centre, spot, units);
+  return way ? i18n.t('search.away', way) : i18n.t('search.at_centre');
+};
+
+export const wayFromWalker = (fix: LatLon, spot: LatLon, units: Units) => {
+  const way = wayTo(fix, spot, units);
+  return way ? i18n.t('search.from_you', way) : i18n.t('search.at_you');
 };
 
 export const joinFacts = (facts: (string | false | undefined)[]) =>

@@ -36,6 +36,7 @@ const PROMINENCE: Partial<Record<FeatureKind, number>> = {
   park: 3,
   river: 3,
   ridge: 3,
+  cableway: 3,
   path: 2.5,
   viewpoint: 2.5,
   shelter: 2.5,

@@ -101,6 +101,16 @@ describe('spellings', () => {
   );
 });
 
+test('a lift is listed apart from its station, and after it', async () => {
+  const tags = {class: 'aerialway', name: 'Seegrube'};
+  const index = await indexOf([
+    feature('transportation_name', tags),
+    feature('poi', tags),
+  ]);
+  const found = await findPlaces(index, 'seegrube', HOME);
+  expect(found.map(({kind}) => kind)).toEqual(['lift', 'cableway']);
+});
+
 test('the nearer and the more prominent come first', async () => {
   const index = await indexOf([
     shop('Rotwand Sport', east(1)),

@@ -28,7 +28,7 @@ const SAME_FEATURE_M: Partial<Record<FeatureKind, number>> = {
   road: 3_000,
   ridge: 3_000,
   lake: 3_000,
-  lift: 1_000,
+  cableway: 3_000,
 };
 const SAME_POINT_M = 400;
 

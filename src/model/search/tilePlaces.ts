@@ -43,7 +43,7 @@ const anchorOf = (feature: VectorTileFeature, {z, x, y}: TileId) => {
 
 const kindOf = (layer: string, tags: Tags) =>
   placeKindOf(layer, tags) ??
-  (tags.class === 'aerialway' ? 'lift' : (NAMED_LAYERS[layer] ?? 'other'));
+  (tags.class === 'aerialway' ? 'cableway' : (NAMED_LAYERS[layer] ?? 'other'));
 
 /** Its names are empty where it has none, as a spring often has not. */
 export const placeOfFeature = (

@@ -2,8 +2,13 @@ import type {LatLon} from '@/model/geo/types';
 import type {ItemSummary} from '@/model/records/types';
 import type {NameLanguage, PlaceKind} from '@/model/trails/places';
 
-/** The map's own kinds, and what it leaves undrawn but can still be found. */
-export type FeatureKind = PlaceKind | 'road' | 'park' | 'other';
+/** What has no sign or label of its own on the map, but can still be found. */
+const UNSIGNED_KINDS = ['road', 'cableway', 'park', 'other'] as const;
+
+export type FeatureKind = PlaceKind | (typeof UNSIGNED_KINDS)[number];
+
+export const isPlaceKind = (kind: FeatureKind): kind is PlaceKind =>
+  !UNSIGNED_KINDS.some(each => each === kind);
 
 /** A named feature of the map. A line or an area is one point on it. */
 export type Place = LatLon & {

@@ -10,10 +10,10 @@ import {ButtonRow} from '@/components/buttons/ButtonRow';
 import {IconButton} from '@/components/buttons/IconButton';
 import {nameForNew} from '@/components/records/itemName';
 import {
-  isOnTrailMap,
   joinFacts,
   spotFacts,
   spotName,
+  wayFromWalker,
 } from '@/components/search/describeSpot';
 import {SpotIcon} from '@/components/search/SpotIcon';
 import {useBackButton} from '@/hooks/useBackButton';
@@ -21,20 +21,18 @@ import {useItemNavigation} from '@/hooks/useItemNavigation';
 import {useGroundHeight, useSpotActions} from '@/hooks/useSpotActions';
 import {useAppSelector} from '@/hooks/useStore';
 import {useUnits} from '@/hooks/useUnits';
-import {bearingDeg, distanceM} from '@/model/geo/sphere';
-import type {FeatureKind, Spot} from '@/model/search/types';
+import {isPlaceKind, type FeatureKind, type Spot} from '@/model/search/types';
 import {isPlaceIcon} from '@/model/trails/icons';
 import {symbolOfIcon} from '@/model/trails/symbols';
-import {formatDistance, formatHeight} from '@/model/units/format';
+import {formatHeight} from '@/model/units/format';
 import {NavigateToSpot} from '@/screens/MapScreen/components/search/NavigateToSpot';
 import {colors, SIDE_PANEL_WIDTH, spacing} from '@/theme';
-import {describeBearing} from '@/translations/describeGuidance';
 
 /** What a usual card covers, from the map's bottom left corner. */
 export const CARD_ROOM = {width: SIDE_PANEL_WIDTH + spacing.sm, height: 176};
 
 const symbolOfKind = (kind: FeatureKind) =>
-  isOnTrailMap(kind) && isPlaceIcon(kind) ? symbolOfIcon(kind) : undefined;
+  isPlaceKind(kind) && isPlaceIcon(kind) ? symbolOfIcon(kind) : undefined;
 
 const Facts = ({spot}: {spot: Spot}) => {
   const {t} = useTranslation();
@@ -59,11 +57,7 @@ const Facts = ({spot}: {spot: Spot}) => {
       </Text>
       {isPoint && fix && (
         <Text testID="spot-bearing" style={styles.quiet}>
-          {t('search.from_you', {
-            distance: formatDistance(distanceM(fix, spot), units),
-            degrees: Math.round(bearingDeg(fix, spot)) % 360,
-            direction: describeBearing(bearingDeg(fix, spot)),
-          })}
+          {wayFromWalker(fix, spot, units)}
         </Text>
       )}
     </>
