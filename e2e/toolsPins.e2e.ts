@@ -64,3 +64,53 @@ test('a tap snaps to a saved point, a pin can be dragged, and a double tap only 
   await button(page, 'Remove the last point').click();
   await expect(pin).toBeHidden();
 });
+
+test.describe('on a touch screen', () => {
+  test.use({hasTouch: true});
+
+  test('a double tap only zooms, and a single tap leaves a pin', async ({
+    page,
+  }) => {
+    await openPlainMap(page, TAKAO);
+    await openTool(page, 'Profile');
+    await moveMap(page, TAKAO);
+    // Sent in one go. A busy page gets the first touch's click last of all.
+    const doubleTap = (order: number[]) =>
+      withMap(
+        page,
+        (map, turns: number[]) => {
+          const target = map.getCanvas();
+          const at = {
+            clientX: 80,
+            clientY: 380,
+            bubbles: true,
+            cancelable: true,
+          };
+          const finger = [new Touch({...at, identifier: 0, target})];
+          const touch = () => [
+            new TouchEvent('touchstart', {
+              ...at,
+              touches: finger,
+              changedTouches: finger,
+            }),
+            new TouchEvent('touchend', {...at, changedTouches: finger}),
+          ];
+          const events = [...touch(), new MouseEvent('click', at), ...touch()];
+          for (const turn of turns) target.dispatchEvent(events[turn]);
+        },
+        order,
+      );
+    await doubleTap([0, 1, 2, 3, 4]);
+    await expect.poll(() => withMap(page, map => map.getZoom())).toBe(14);
+    await moveMap(page, TAKAO);
+    await doubleTap([0, 1, 3, 4, 2]);
+    await moveMap(page, TAKAO);
+
+    await mapOf(page).tap();
+    await expect(page.getByRole('img', {name: 'Pin A:'})).toBeVisible();
+    await expect
+      .poll(async () => (await markedPlace(page, 'A'))?.[0])
+      .toBeCloseTo(TAKAO.lon, 2);
+    await expect(pinsOf(page)).toHaveCount(1);
+  });
+});

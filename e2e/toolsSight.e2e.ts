@@ -56,6 +56,9 @@ test.describe('on real ground', () => {
       .toBeCloseTo(TAKAO.lat, 3);
     await mapIsDrawn(page);
 
+    await page.getByLabel('Eye height (m)').fill('-5');
+    await expect(page.getByText('Enter both heights')).toBeVisible();
+    await expect(verdict).toBeHidden();
     await page.getByLabel('Eye height (m)').fill('300');
     await page.getByLabel('Target height (m)').fill('300');
     await expect(verdict).toContainText('Visible');

@@ -77,6 +77,10 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
     [ground, common, props.scene, position],
   );
 
+  const moreCredits = [...new Set(scene.credits)]
+    .filter(text => !credits.some(credit => credit.text === text))
+    .map(text => ({text}));
+
   useEffect(() => {
     latest.current.onSettle?.(viewport);
   }, [latest, viewport]);
@@ -109,6 +113,7 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
         pressableLayerIds={props.pressableLayerIds}
         onPress={props.onPress}
         onLongPress={props.onLongPress}
+        onDoubleTouch={props.onDoubleTouch}
         onPan={props.onPan}
         onMove={to => props.onMove?.(to)}
         onRest={to => setCamera(from => (isSameCamera(from, to) ? from : to))}
@@ -118,9 +123,7 @@ const SizedMap = (props: AppMapProps & {size: Size}) => {
       {isLoadingBuildings && <BuildingsLoading />}
       <View style={styles.foot}>
         {!is3d && <ScaleBar camera={camera} />}
-        <MapCredits
-          credits={[...credits, ...(scene.credits ?? []).map(text => ({text}))]}
-        />
+        <MapCredits credits={[...credits, ...moreCredits]} />
       </View>
       <View style={styles.controls}>{props.children}</View>
     </>

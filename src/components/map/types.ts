@@ -50,6 +50,8 @@ export type AppMapProps = {
   pressableLayerIds?: string[];
   onPress?: (press: MapPress) => void;
   onLongPress?: (place: LatLon) => void;
+  /** In a browser, where the first touch of the two may have come as a press. */
+  onDoubleTouch?: () => void;
   /** Once the map has loaded, and after each move. */
   onSettle?: (viewport: Viewport) => void;
   /** Throughout each move. */
@@ -65,7 +67,7 @@ export type CameraHandle = Pick<MapHandle, 'moveTo'>;
 /** What the phone's and the browser's engines both offer. */
 export type MapViewProps = Pick<
   AppMapProps,
-  'pressableLayerIds' | 'onPress' | 'onLongPress' | 'onPan'
+  'pressableLayerIds' | 'onPress' | 'onLongPress' | 'onDoubleTouch' | 'onPan'
 > & {
   ref: Ref<CameraHandle>;
   scene: Scene;

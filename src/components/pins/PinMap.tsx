@@ -110,6 +110,7 @@ export const PinMap = (props: PinMapProps) => {
         lastTap.current = {view: viewport, leftAt: viewport};
         taps.tap({lat, lon}, viewport);
       }}
+      onDoubleTouch={taps.noteDoubleTouch}
       onMove={camera => {
         taps.noteMove(camera);
         props.onMove?.(camera);

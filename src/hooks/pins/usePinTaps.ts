@@ -67,7 +67,8 @@ export const usePinTaps = (onPin: (pin: Pin) => void) => {
       setTimeout(() => note({isSingle: true}), DOUBLE_TAP_MS);
       void snap(place, camera, SNAP_REACH.tap).then(pin => note({pin}));
     },
-    /** On a touch screen the second tap is not reported, but the map zooms in. */
+    noteDoubleTouch: () => void dropUnsure(tap => tap === queue.current.at(-1)),
+    /** A second touch that is held and dragged zooms too. */
     noteMove: ({zoom}: Camera) =>
       void dropUnsure(tap => zoom > tap.zoom + 1e-6),
   };

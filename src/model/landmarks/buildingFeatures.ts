@@ -8,10 +8,10 @@ import {
   mercatorY,
 } from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
+import {createBuildingReader} from '@/model/landmarks/buildingReader';
 import {
   BUILDING_ZOOM,
   buildingBasisOf,
-  createBuildingReader,
   type Building,
   type BuildingTile,
 } from '@/model/landmarks/buildings';

@@ -1,10 +1,8 @@
 import {tileAt} from '@/model/geo/mercator';
 import {travel} from '@/model/geo/sphere';
 import {buildingsAround} from '@/model/landmarks/buildingFeatures';
-import {
-  createBuildingReader,
-  stretchesInside,
-} from '@/model/landmarks/buildings';
+import {createBuildingReader} from '@/model/landmarks/buildingReader';
+import {stretchesInside} from '@/model/landmarks/buildings';
 import {loadPeaks} from '@/model/landmarks/peaks';
 import {OPEN_FREE_MAP, PLATEAU_TOKYO} from '@/model/landmarks/sources';
 import {createBasisLog} from '@/model/sight/basis';
@@ -57,7 +55,7 @@ test('a damaged tile is dropped from the cache, and its buildings are unknown', 
     discard,
   };
   const read = await createBuildingReader(tiles)(tileAt(INNSBRUCK, 16));
-  expect(read).toEqual({buildings: [], isUnknown: true});
+  expect(read).toEqual({buildings: [], credits: [], isUnknown: true});
   expect(discard).toHaveBeenCalledWith(OPEN_FREE_MAP, tileAt(INNSBRUCK, 14));
 });
 

@@ -1,10 +1,12 @@
 import {createPacer, type Job} from '@/model/async/pacer';
 import {mercatorX, mercatorY, wrapColumn} from '@/model/geo/mercator';
 import {
-  BUILDING_ZOOM,
-  buildingBasisOf,
   createBuildingReader,
   prefetchBuildings,
+} from '@/model/landmarks/buildingReader';
+import {
+  BUILDING_ZOOM,
+  buildingBasisOf,
   stretchesInside,
   type BuildingBasis,
   type BuildingTile,

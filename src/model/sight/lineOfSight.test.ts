@@ -33,6 +33,20 @@ test('two 100 m towers over the sea see each other at 75 km, not at 78', async (
   });
 });
 
+test('a hut on a hill is the obstacle only once the line clears the hill', async () => {
+  const hill = madeGround(lat => (between(lat, 400, 600) ? 150 : 10));
+  const profile = {
+    ...(await traceProfile(hill, [START, north(1000)])),
+    roofs: [{fromM: 490, toM: 500, topM: 155}],
+  };
+  expect(judgeSight(profile, EYES)).toMatchObject({
+    obstacle: {kind: 'ground', eleM: 150},
+  });
+  expect(judgeSight(profile, {fromM: 142, toM: 142})).toMatchObject({
+    obstacle: {kind: 'building', excessM: expect.closeTo(3, 1)},
+  });
+});
+
 test('a ridge is marked at its crest, with how far it intrudes', async () => {
   const ridge = (lat: number) =>
     Math.max(10, 60 - distanceM(north(600), {...START, lat}) / 2);

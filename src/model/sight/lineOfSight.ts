@@ -1,6 +1,6 @@
 import {hasEveryBuilding} from '@/model/landmarks/buildings';
 import {bulgeM} from '@/model/sight/curvature';
-import {readProfileAt, type Profile} from '@/model/sight/profile';
+import {groundAlong, readProfileAt, type Profile} from '@/model/sight/profile';
 import {METRES_PER_FOOT} from '@/model/units/format';
 
 /** Heights are held in whole centimetres, so less than this blocks nothing. */
@@ -67,8 +67,12 @@ export const judgeSight = (profile: Profile, ends: EndHeights): Sight => {
     consider('ground', profile.alongM[at], eleM),
   );
   for (const {fromM, toM, topM} of profile.roofs) {
-    consider('building', fromM, topM);
-    consider('building', toM, topM);
+    for (const wallM of [fromM, toM]) {
+      // A hut on a hill that blocks the line is not the reason.
+      const footM = groundAlong(profile.alongM, profile.groundM, wallM);
+      if (footM - lineM(wallM) > GRAZE_M) consider('ground', wallM, footM);
+      else consider('building', wallM, topM);
+    }
   }
   if (obstacle) return {verdict: 'blocked', obstacle};
   if (profile.basis.hasGaps) return {verdict: 'unknown'};

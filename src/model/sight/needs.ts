@@ -3,10 +3,8 @@ import {centreOf} from '@/model/geo/bounds';
 import {tileBounds} from '@/model/geo/mercator';
 import {distanceM} from '@/model/geo/sphere';
 import type {TileId} from '@/model/geo/types';
-import {
-  BUILDING_ZOOM,
-  downloadableBuildingSets,
-} from '@/model/landmarks/buildings';
+import {downloadableBuildingSets} from '@/model/landmarks/buildingReader';
+import {BUILDING_ZOOM} from '@/model/landmarks/buildings';
 import {peakTiles} from '@/model/landmarks/peaks';
 import {OPEN_FREE_MAP} from '@/model/landmarks/sources';
 import {PANORAMA_REACH} from '@/model/panorama/horizon';

@@ -42,7 +42,11 @@ export const sampleAt = (alongM: readonly number[], distanceM: number) => {
 };
 
 /** Runs straight from one sample to the next, as the chart draws it. */
-const groundAlong = (alongM: number[], groundM: number[], atM: number) => {
+export const groundAlong = (
+  alongM: number[],
+  groundM: number[],
+  atM: number,
+) => {
   const after = sampleAt(alongM, atM);
   if (after === 0 || atM >= alongM[after]) return groundM[after];
   const share = (alongM[after] - atM) / (alongM[after] - alongM[after - 1]);

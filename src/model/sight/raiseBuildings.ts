@@ -2,10 +2,12 @@ import {createPacer, type Job} from '@/model/async/pacer';
 import {mercatorX, mercatorY, TILE_CELLS} from '@/model/geo/mercator';
 import type {LatLon} from '@/model/geo/types';
 import {
-  BUILDING_ZOOM,
-  buildingBasisOf,
   createBuildingReader,
   prefetchBuildings,
+} from '@/model/landmarks/buildingReader';
+import {
+  BUILDING_ZOOM,
+  buildingBasisOf,
   stretchesInside,
   type Building,
   type BuildingBasis,

@@ -84,6 +84,9 @@ export const SightScreen = () => {
           />
         ) : isLine ? (
           <ResultArea work={line} height={172}>
+            {profile && !ends && (
+              <Banner tone="info" message={t('tools.sight.needs_heights')} />
+            )}
             {profile && ends && sight && (
               <SightResult
                 profile={profile}

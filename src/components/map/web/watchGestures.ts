@@ -18,6 +18,7 @@ export const watchGestures = (engine: Engine, props: () => MapViewProps) => {
   let held: {at: LngLat; since: number} | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let wasLongPress = false;
+  let doubleTouchAt = -Infinity;
   const letGo = () => {
     clearTimeout(timer);
     held = undefined;
@@ -56,8 +57,15 @@ export const watchGestures = (engine: Engine, props: () => MapViewProps) => {
     letGo();
     props().onPan?.();
   });
-  engine.on('click', ({lngLat, point: {x, y}}) => {
-    if (wasLongPress) return;
+  // The engine has no event for a double tap, but cancels the touch that ends one.
+  engine.getContainer().addEventListener('touchend', event => {
+    if (!event.defaultPrevented) return;
+    doubleTouchAt = event.timeStamp;
+    props().onDoubleTouch?.();
+  });
+  engine.on('click', ({lngLat, point: {x, y}, originalEvent}) => {
+    // A busy page gets the first touch's click after the second touch.
+    if (wasLongPress || originalEvent.timeStamp <= doubleTouchAt) return;
     const layers = props().pressableLayerIds?.filter(id => engine.getLayer(id));
     const found = engine.queryRenderedFeatures(
       [

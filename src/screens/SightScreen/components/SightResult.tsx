@@ -73,7 +73,7 @@ export const SightResult = ({profile, ends, sight, onRetry}: Props) => {
         title={t(`tools.sight.${sight.verdict}`)}
         message={explain()}
         action={
-          sight.verdict === 'unknown'
+          !obstacle && (profile.basis.hasGaps || profile.buildings.hasGaps)
             ? {label: t('common.retry'), onPress: onRetry}
             : undefined
         }
