@@ -43,6 +43,7 @@ export const launchDevice = (
   } = kept;
   const state: Partial<BackupState> = {};
   const recalled: number[] = [];
+  const onCodeReplaced = jest.fn();
   const backup = createBackup({
     server,
     records,
@@ -64,6 +65,7 @@ export const launchDevice = (
     newId: randomUUID,
     nameCopy: name => `${name} copy`,
     onState: changes => Object.assign(state, changes),
+    onCodeReplaced,
   });
   backup.allow(true);
   const names = async () => (await records.list()).map(({name}) => name).sort();
@@ -75,6 +77,7 @@ export const launchDevice = (
     files,
     state,
     recalled,
+    onCodeReplaced,
     names,
   };
 };

@@ -4,6 +4,7 @@ import {createMemoryServer} from '@/model/backup/memoryServer';
 import {getBackup, startBackup} from '@/runtime/backup';
 import {records, watchForEmptiedRecords} from '@/runtime/records';
 import {store} from '@/store';
+import {changeBackup} from '@/store/backupSlice';
 import {changeSettings} from '@/store/settingsSlice';
 import {changeStatus} from '@/store/statusSlice';
 import {changeWarnings} from '@/store/warningsSlice';
@@ -17,6 +18,15 @@ test('records that have vanished are reported, once', async () => {
   fireEvent.press(screen.getByText('Close'));
   await watchForEmptiedRecords();
   expect(store.getState().warnings.damage).toBeNull();
+});
+
+test('a recovery code that has replaced the saved one is shown, once', async () => {
+  store.dispatch(changeBackup({userId: 'the-new-code'}));
+  store.dispatch(changeWarnings({isRecoveryCodeNew: true}));
+  await renderApp();
+  expect(await screen.findByText('the-new-code')).toBeTruthy();
+  fireEvent.press(screen.getByText('Close'));
+  expect(store.getState().warnings.isRecoveryCodeNew).toBe(false);
 });
 
 test("a day of failures shows until a backup through the phone's cipher succeeds", async () => {

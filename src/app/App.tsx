@@ -9,6 +9,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 
 import {startServices} from '@/app/startServices';
 import {DamageDialog} from '@/components/account/DamageDialog';
+import {NewCodeDialog} from '@/components/account/NewCodeDialog';
 import {UnlockSheet} from '@/components/account/UnlockSheet';
 import {Icon, type IconName} from '@/components/icons/Icon';
 import {ErrorBoundary} from '@/components/messages/ErrorBoundary';
@@ -63,6 +64,7 @@ export const App = () => {
                 <UnlockSheet />
                 <ImportDialog />
                 <DamageDialog />
+                <NewCodeDialog />
                 <NoticeBar />
               </PaperProvider>
             </ErrorBoundary>

@@ -26,7 +26,10 @@ export const getBackup = () => {
 
 // Onboarding is where the user learns that tracks leave the device.
 const selectMayUpload = ({settings, status}: AppState) =>
-  settings.isOnboarded && settings.isBackupOn && status.isOnline;
+  settings.isOnboarded &&
+  settings.isBackupOn &&
+  status.isOnline &&
+  !status.isImporting;
 
 const onState = (changes: Partial<BackupState>) => {
   store.dispatch(changeBackup(changes));
@@ -52,6 +55,8 @@ export const startBackup = (server: BackupServer) => {
     newId,
     nameCopy: name => i18n.t('account.backup.copy_name', {name}),
     onState,
+    onCodeReplaced: () =>
+      store.dispatch(changeWarnings({isRecoveryCodeNew: true})),
   });
   started = backup;
 

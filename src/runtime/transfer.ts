@@ -27,6 +27,8 @@ import type {PickedDocument} from '@/services/documents/types';
 import {drawing} from '@/services/drawing/drawing';
 import {newId} from '@/services/ids/newId';
 import {sharing} from '@/services/sharing/sharing';
+import {store} from '@/store';
+import {changeStatus} from '@/store/statusSlice';
 import {i18n} from '@/translations/i18n';
 
 export type ImportRequest = {
@@ -122,8 +124,13 @@ export const importDocument = async (
   {document, folderId}: ImportRequest,
   job: Job,
 ): Promise<Imported> => {
-  const saveItems = (part: Job) =>
-    saveImport(records, document, {folderId, newId, now: Date.now()}, part);
+  const saveItems = (part: Job) => {
+    const destination = {folderId, newId, now: Date.now()};
+    store.dispatch(changeStatus({isImporting: true}));
+    return saveImport(records, document, destination, part).finally(() =>
+      store.dispatch(changeStatus({isImporting: false})),
+    );
+  };
   try {
     checkFileSize(document.size);
     const kind = await kindOfFile(streamOf(document));

@@ -35,6 +35,10 @@ const RULES: Record<string, Record<string, Schema>> = {
   terrain: {
     style: oneOf(TERRAIN_STYLES),
     detail: between(0, 1),
+    fittedRange: object({
+      lowM: number().required(),
+      highM: number().required(),
+    }).nullable(),
     palette: object({
       id: text(),
       name: text(),

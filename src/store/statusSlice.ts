@@ -6,6 +6,8 @@ type Status = {
   /** Large transfers wait for the user's word while this is set. */
   isMetered: boolean;
   isForeground: boolean;
+  /** The records may hold part of a file, which is yet to be kept or dropped. */
+  isImporting: boolean;
   /** The snackbar's text. */
   notice: string | null;
   /** How far down the window the map in front ends; the snackbar stays above. */
@@ -16,6 +18,7 @@ const initialState: Status = {
   isOnline: false,
   isMetered: false,
   isForeground: true,
+  isImporting: false,
   notice: null,
   noticeFloor: null,
 };

@@ -11,12 +11,15 @@ type Warnings = {
   damage: Damage | null;
   backupFailingSince: number | null;
   hasHadRecords: boolean;
+  /** The code that the user saved was lost here, and they have not seen the new one. */
+  isRecoveryCodeNew: boolean;
 };
 
 const initialState: Warnings = {
   damage: null,
   backupFailingSince: null,
   hasHadRecords: false,
+  isRecoveryCodeNew: false,
 };
 
 export const warningsSlice = createSlice({

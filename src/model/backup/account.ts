@@ -34,7 +34,11 @@ export const createAccount = (ports: BackupPorts) => {
   const ownRemote = async () => {
     if (known) return known;
     const code = await secureStore.get(CODE_KEY);
-    return code ? (known = await openRemote(ports, code)) : takeNewCode();
+    if (code) return (known = await openRemote(ports, code));
+    // Android's transfer to a new phone brings the records without their code.
+    const ledger = (await store.ledger()) ?? ports.plainLedger();
+    if (ledger?.version) ports.onCodeReplaced();
+    return takeNewCode();
   };
 
   /** Those settings can outlive the records, and would then vouch for an empty app. */
@@ -60,6 +64,7 @@ export const createAccount = (ports: BackupPorts) => {
       if (ledger?.address !== remote.address) {
         ledger = {
           ...freshLedger(remote.address),
+          formerStamp: ledger?.stamp || ledger?.formerStamp,
           ...(!ledger && (await inherited(remote))),
         };
         await store.startLedger(ledger);

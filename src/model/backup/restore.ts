@@ -111,10 +111,18 @@ const merge = async (
     const {baseOf, adopt} = relate(
       ledger.address === remote.address ? ledger : undefined,
     );
+    // These records grew out of that very archive, so all that differs is newer.
+    const isFormer =
+      !!ledger.formerStamp && ledger.formerStamp === source.stamp;
     await store.noteNewVertices();
     await draftChanges(ports, job.signal);
     const staging = partOf(job, 0, STAGING_SHARE);
-    const found = await stageRecords(ports, source, baseOf, staging);
+    const found = await stageRecords(
+      ports,
+      source,
+      isFormer ? (_, theirs) => theirs : baseOf,
+      staging,
+    );
     const {change, stagedItemIds, missingItems, missingPhotos} = found;
     const restoration = {
       change,

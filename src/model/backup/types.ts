@@ -99,6 +99,8 @@ export type Ledger = Pick<Archive, 'stamp' | 'sequence' | 'pages'> & {
   address: string;
   /** The archive that this install last wrote or restored. */
   version: Version;
+  /** Of the archive that these records last wrote or restored under their previous code. */
+  formerStamp?: string;
   /** Of uploads that the server may have stored without its answer arriving. */
   unansweredStamps: string[];
   /** The server's archive is this install's own, but not the one that `pages` describes. */
@@ -149,6 +151,8 @@ export type BackupPorts = {
   /** The name for a backup's version of something that the device also has. */
   nameCopy(name: string): string;
   onState(changes: Partial<BackupState>): void;
+  /** The records were backed up under a code that this device does not have. */
+  onCodeReplaced(): void;
 };
 
 /** What the salvage of damaged records came to. */

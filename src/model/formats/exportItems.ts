@@ -50,9 +50,9 @@ export const exportItems = async (
   sink: Sink,
   job?: Job,
 ) => {
-  const {folders, entries} = arrange(heads);
-  const begun = new Set<string>();
   const pacer = createPacer(job);
+  const {folders, entries} = await arrange(heads, pacer);
+  const begun = new Set<string>();
   const pace = () => pacer(begun.size / (entries.length + 1));
   let count = folders.length;
 

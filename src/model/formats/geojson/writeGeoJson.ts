@@ -84,6 +84,7 @@ const writeLine = async (
   points: LinePoint[],
   lines: LinePoint[][],
 ) => {
+  await out.pace();
   // Readers take a height that is missing from one position as 0 m.
   const hasHeights = lines.every(line => line.every(p => p.ele !== undefined));
   const fields = await fieldsInUse(points, out.pace);

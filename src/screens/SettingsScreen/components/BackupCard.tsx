@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {BackupSwitch} from '@/components/account/BackupSwitch';
+import {RecoveryCodeDialog} from '@/components/account/RecoveryCodeDialog';
 import {RestoreDialog} from '@/components/account/RestoreDialog';
 import {ConfirmDialog} from '@/components/dialogs/ConfirmDialog';
 import {Card} from '@/components/layout/Card';
@@ -12,7 +13,6 @@ import {useAppSelector} from '@/hooks/useStore';
 import {getBackup} from '@/runtime/backup';
 import {showError} from '@/runtime/notices';
 import {BackupStatus} from '@/screens/SettingsScreen/components/BackupStatus';
-import {RecoveryCodeDialog} from '@/screens/SettingsScreen/components/RecoveryCodeDialog';
 
 const BackupControls = () => {
   const {t} = useTranslation();

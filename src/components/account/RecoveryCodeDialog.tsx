@@ -9,9 +9,9 @@ import {Dialog} from '@/components/dialogs/Dialog';
 import {showError, showNotice} from '@/runtime/notices';
 import {colors, radii, spacing} from '@/theme';
 
-type Props = {code: string; onClose: () => void};
+type Props = {code: string; isNew?: boolean; onClose: () => void};
 
-export const RecoveryCodeDialog = ({code, onClose}: Props) => {
+export const RecoveryCodeDialog = ({code, isNew, onClose}: Props) => {
   const {t} = useTranslation();
   const copy = async () => {
     if (!(await setStringAsync(code).catch(showError))) return;
@@ -21,7 +21,8 @@ export const RecoveryCodeDialog = ({code, onClose}: Props) => {
   return (
     <Dialog
       isOpen
-      title={t('account.backup.code')}
+      isSticky={isNew}
+      title={t(isNew ? 'account.backup.new_code' : 'account.backup.code')}
       onClose={onClose}
       actions={
         <>
@@ -36,7 +37,9 @@ export const RecoveryCodeDialog = ({code, onClose}: Props) => {
         style={styles.code}>
         {code}
       </Text>
-      <Text>{t('account.backup.code_help')}</Text>
+      <Text>
+        {t(isNew ? 'account.backup.new_code_help' : 'account.backup.code_help')}
+      </Text>
     </Dialog>
   );
 };
