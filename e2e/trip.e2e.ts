@@ -30,6 +30,8 @@ test('a whole trip at Takao, with the signal lost @acceptance-01 @acceptance-05'
   page,
   network,
 }) => {
+  // It draws and downloads real terrain on a software GPU.
+  test.slow();
   const heard = await listenTo(page);
   const walker = await createWalker(page, TAKAO, {keepsWalkingTime: true});
 

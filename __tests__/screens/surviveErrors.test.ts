@@ -14,3 +14,18 @@ test('an uncaught error is shown, and reaches the system as not fatal', () => {
     {failure: expect.stringMatching(/a bad press\nat .*surviveErrors/)},
   ]);
 });
+
+test('a release build logs a rejection that nothing handles', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  jest.replaceProperty(globalThis as any, '__DEV__', false);
+  Object.assign(globalThis, {HermesInternal: {enablePromiseRejectionTracker}});
+  surviveErrors();
+  const [[tracker]] = enablePromiseRejectionTracker.mock.calls;
+  expect(tracker.allRejections).toBe(true);
+  tracker.onUnhandled(0, new Error('a lost promise'));
+  expect(faultLog.entries()).toContainEqual(
+    expect.objectContaining({
+      failure: expect.stringContaining('a lost promise'),
+    }),
+  );
+});

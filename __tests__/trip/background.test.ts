@@ -290,7 +290,9 @@ it('leads back to the start past a dead end, through a restart, and goes on reco
     [0, 200],
     [0, 400],
   ]);
-  await phone.walk(out, 20);
+  await phone.walk(out.slice(0, 10));
+  await expect(phone.trip.goBackToStart()).rejects.toThrow('at_start');
+  await phone.walk(out.slice(10), 20);
   await phone.trip.goBackToStart();
   expect(phone.trip.state().guidance?.remainingM).toBeCloseTo(400, -1.5);
 

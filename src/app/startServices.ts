@@ -4,7 +4,7 @@ import {createLocalBilling, NO_STORE} from '@/model/entitlement/billing';
 import {startBackup} from '@/runtime/backup';
 import {startEntitlement} from '@/runtime/entitlement';
 import {showError} from '@/runtime/notices';
-import {watchForEmptiedRecords} from '@/runtime/records';
+import {records, watchForEmptiedRecords} from '@/runtime/records';
 import {startTransfer} from '@/runtime/transfer';
 import {startWatch} from '@/runtime/watch';
 import {openWatchLink} from '@/services/watchLink/openWatchLink';
@@ -13,6 +13,7 @@ import {openWatchLink} from '@/services/watchLink/openWatchLink';
 export const startServices = () => {
   startEntitlement(config.hasLocalBilling ? createLocalBilling() : NO_STORE);
   watchForEmptiedRecords().catch(showError);
+  records.remeasureOldTracks().catch(showError);
   if (config.backupUrl) startBackup(createHttpServer(config.backupUrl));
   startTransfer();
   startWatch(openWatchLink());

@@ -7,7 +7,7 @@ import {ARRIVAL_M, type GuideMemory} from '@/model/guidance/types';
 const PARTS = 30;
 const LOOP_GAP_M = 100;
 /** A plan that ends this share of its length from its start comes back to it. */
-const RETURN_SHARE = 0.1;
+const RETURN_SHARE = 0.2;
 /** Joined this far before its end, a one-way plan is walked by reaching the end. */
 const LAST_STRETCH_M = 100;
 /** Joined this far from both ends, so is a round trip. */

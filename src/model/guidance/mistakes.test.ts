@@ -30,6 +30,11 @@ describe('arrival', () => {
       LOOP,
       through(400, 100, 400, 0, 0, 0, 0, 100),
     ],
+    [
+      'a stroll to the far end of a horseshoe',
+      through(0, 0, 0, 500, 150, 500, 150, 0),
+      through(0, 0, 150, 0, 0, 0, 0, 100),
+    ],
     ['a return to the car', OUT_AND_BACK, through(0, 0, 0, 300, 0, 0, 0, 100)],
   ])(
     'is not announced for %s, and the plan starts afresh',
@@ -194,4 +199,16 @@ it('raises no alarm for fixes at 0,0', async () => {
     ...(second > 0 && {lat: 0, lon: 0}),
   }));
   expect(walk(createPlanGuide(await planOf(STRAIGHT)), fixes).said).toEqual([]);
+});
+
+it('sounds no wrong-way alarm for a walker who is next seen on the way back', async () => {
+  const fixes = fixesAlong(OUT_AND_BACK).filter(
+    (_, second) => second < 400 || second > 1650,
+  );
+  const {said, progress} = walk(
+    createPlanGuide(await planOf(OUT_AND_BACK)),
+    fixes.slice(0, -100),
+  );
+  expect(said).toEqual([]);
+  expect(lastOf(progress).remainingM).toBeCloseTo(100, -1);
 });

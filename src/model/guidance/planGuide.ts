@@ -27,6 +27,8 @@ const AIM_AHEAD_M = 30;
 /** More than this beyond the walker's own move, and the match has changed to another part of the plan. */
 const REMATCH_M = 40;
 const SPEED_MEMORY_S = 5;
+/** In this long with no fix, the walker may have gone out and be on the way back. */
+const UNSEEN_S = 300;
 /** A gap reaches this far into the known path. */
 const GAP_MOUTH_M = 25;
 /** The way across a gap may be twice the straight line, and this much more. */
@@ -133,6 +135,7 @@ export const createPlanGuide = (plan: Plan, memory = FRESH): Guide => {
     }
     const stepS = Math.abs(fix.time - lastTime) / 1000 || 0;
     lastTime = fix.time;
+    if (stepS > UNSEEN_S) isWrongWay = createDirectionWatch();
     const motion = sense(fix, stepS);
     speedMs +=
       ((fix.speedMs || motion.stepM / (stepS || Infinity)) - speedMs) *

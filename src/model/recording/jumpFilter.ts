@@ -16,6 +16,11 @@ const LONGEST_WALK_S = 3600;
 const SPEED_UP = 3;
 const COAST_S = 600;
 const PACE_MEMORY = 0.9;
+/** A tracker that reports this seldom may be carried at a vehicle's speed unseen. */
+const TRACKER_STEP_S = 300;
+const VEHICLE_M_PER_S = 40;
+/** In usual steps: the longest straight of a drawn line with made-up times. */
+const LONGEST_LEG = 30;
 const SILENCE_S = 7200;
 /** Even a tracker that reports daily does not wait this long. */
 const WRONG_DATE_S = 30 * 86_400;
@@ -91,6 +96,12 @@ export const createJumpFilter = <Point extends LinePoint>(
     SPEED_UP * doubtedSpeed() >= speedBetween(from, doubted[0]) &&
     distanceM(from, doubted[2]) > 2 * distanceM(from, doubted[0]);
 
+  /** Where the points are far apart anyway, a long step is no sign of a fault. */
+  const suitsSparseLine = (jumpM: number, stepS: number) =>
+    paceS >= TRACKER_STEP_S
+      ? jumpM <= VEHICLE_M_PER_S * Math.min(stepS, SPEED_UP * paceS)
+      : paceM > WALK_M_PER_S * paceS && jumpM <= LONGEST_LEG * paceM;
+
   const believeDoubted = (from: Point) => {
     const [first, ...rest] = doubted;
     const jumpM = distanceM(from, first);
@@ -100,6 +111,7 @@ export const createJumpFilter = <Point extends LinePoint>(
     const nextS = rest.length > 0 ? secondsBetween(first, rest[0]) : stepS;
     const joins = isTimeKnown
       ? jumpM <= CORRECTION_M ||
+        suitsSparseLine(jumpM, stepS) ||
         jumpM <=
           SPEED_UP * speed * Math.min(stepS, Math.max(COAST_S, 2 * nextS))
       : jumpM <= reachM(stepS > WRONG_DATE_S ? paceS : stepS);

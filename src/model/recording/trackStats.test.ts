@@ -163,3 +163,17 @@ it('draws no line to a wild fix, live or saved', async () => {
     points.filter(({lon}) => lon === walk[0].lon),
   ]);
 });
+
+it.each([
+  ['a drawn line with a made-up second a point', 1, [40, 15, 60, 20, 600]],
+  ['a tracker on a bus for one report', 600, [600, 600, 600, 600, 9000]],
+  ['an hourly tracker on a bicycle', 3600, [5, 5, 5, 5, 21_000]],
+])('keeps all the ground of %s', async (_, stepS, legsM) => {
+  let northM = 0;
+  const points = [0, ...legsM, ...legsM, ...legsM].map((legM, index) => ({
+    ...at([0, (northM += legM)]),
+    time: index * stepS * 1000,
+  }));
+  expect((await trackStats(points)).distanceM).toBeCloseTo(northM, -1);
+  expect(await travelledPaths(points)).toEqual([points]);
+});

@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import {UserError} from '@/model/errors/UserError';
 import {centreOf} from '@/model/geo/bounds';
 import type {LatLon} from '@/model/geo/types';
+import {createLeapFilter} from '@/model/guidance/leapFilter';
 import {createPlan, planPoints} from '@/model/guidance/plan';
 import {createPlanGuide, reversedMemory} from '@/model/guidance/planGuide';
 import {createPointGuide} from '@/model/guidance/pointGuide';
@@ -60,7 +61,12 @@ export const createNavigation = (
   const begin = async (request: NavigationRequest, memory?: GuideMemory) => {
     const target = await findTarget(request);
     if (!target) throw new UserError('common.errors.gone');
-    const common = {request, target, gate: createFixGate()};
+    const common = {
+      request,
+      target,
+      gate: createFixGate(),
+      isBelieved: createLeapFilter(),
+    };
     if (target.kind === 'point') {
       session = {...common, guide: createPointGuide(target)};
     } else {
@@ -98,7 +104,7 @@ export const createNavigation = (
   const follow = (it: Session, fixes: readonly Fix[], receivedAt: number) => {
     const thresholdM = ports.offTrackThresholdM();
     let news: {time: number; events: GuidanceEvent[]}[] = [];
-    for (const fix of it.gate(fixes, receivedAt)) {
+    for (const fix of it.gate(fixes, receivedAt).filter(it.isBelieved)) {
       const result = it.guide.step(fix, thresholdM);
       it.eleM = fix.ele ?? it.eleM;
       it.progress = result?.progress ?? it.progress;

@@ -3,6 +3,7 @@ import type {Plan} from '@/model/guidance/plan';
 import type {Guide, Progress} from '@/model/guidance/types';
 import type {createFixGate} from '@/model/recording/fixGate';
 import type {LineProfile} from '@/model/recording/lineProfile';
+import type {Fix} from '@/model/recording/types';
 import {climbBetween} from '@/model/trip/placesAhead';
 import type {Guidance} from '@/model/trip/state';
 import {goalOf, type Target} from '@/model/trip/targets';
@@ -14,6 +15,7 @@ export type Session = {
   target: Target;
   guide: Guide;
   gate: ReturnType<typeof createFixGate>;
+  isBelieved: (fix: Fix) => boolean;
   plan?: Plan;
   profile?: LineProfile;
   progress?: Progress;

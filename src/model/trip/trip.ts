@@ -1,4 +1,6 @@
 import {UserError} from '@/model/errors/UserError';
+import {distanceM} from '@/model/geo/sphere';
+import {ARRIVAL_M} from '@/model/guidance/types';
 import type {Fix} from '@/model/recording/types';
 import {createNavigation} from '@/model/trip/navigation';
 import {driveReceiver} from '@/model/trip/receiverDriver';
@@ -153,8 +155,14 @@ export const createTrip = (ports: TripPorts) => {
     /** Along the open track, without its dead ends. The recording goes on. */
     async goBackToStart() {
       const targetId = state.get().recording?.trackId ?? '';
-      const backFromCount = (await recording.pointsOf(targetId))?.length;
+      const walked = (await recording.pointsOf(targetId)) ?? [];
+      const backFromCount = walked.length;
       if (!backFromCount) throw new UserError('safety.back.nothing_walked');
+      // While paused, the walker may be far from the track's end.
+      const here = state.get().position.fix ?? walked[backFromCount - 1];
+      if (distanceM(here, walked[0]) <= ARRIVAL_M) {
+        throw new UserError('safety.back.at_start');
+      }
       await navigation.start({targetId, backFromCount, isReversed: true});
     },
     /** While navigating to a point. Without a position, the line stays straight. */

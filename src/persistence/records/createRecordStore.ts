@@ -15,6 +15,7 @@ import {
   readTrees,
 } from '@/persistence/records/readItems';
 import {readOutlines} from '@/persistence/records/readOutlines';
+import {remeasureTracks} from '@/persistence/records/remeasureTracks';
 import {withoutNulls, withTree, type Row} from '@/persistence/records/sql';
 import type {Database} from '@/services/database/types';
 
@@ -78,6 +79,9 @@ export const createRecordStore = (database: Database) => {
   return {
     ...records,
     announceChange,
+    async remeasureOldTracks() {
+      if (await remeasureTracks(database)) announceChange();
+    },
     forBackup: createBackupStore(database, apply),
   };
 };

@@ -68,4 +68,7 @@ export const RECORD_MIGRATIONS = [
   INSERT INTO revision VALUES (0)
   `,
   BACKUP_TABLES,
+  // Their stored lengths and lines still count what nobody could have walked.
+  `CREATE TABLE tracks_to_remeasure AS
+   SELECT id FROM items WHERE kind = 'track' AND state = 'done'`,
 ];
