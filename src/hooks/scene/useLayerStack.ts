@@ -39,6 +39,6 @@ export const useLayerStack = (
       ? creditsFor(viewport.bounds, [...new Set([...maps, TRAIL_MAP])], true)
       : creditsFor(viewport.bounds, maps, !base || is3d);
   }, [viewport, maps, base, is3d, hasFallenBack]);
-  const trails = useTrails(hasFallenBack ? 100 : stack.trailOpacity);
+  const trails = useTrails(hasFallenBack ? 100 : stack.trailOpacity, is3d);
   return {scene, trails, credits};
 };

@@ -1,3 +1,4 @@
+import {VectorTileLayer} from '@mapbox/vector-tile';
 import {PbfReader, PbfWriter} from 'pbf';
 
 // Field numbers of the Mapbox Vector Tile format.
@@ -12,6 +13,7 @@ export const LAYER = {
 };
 const FEATURE = {tags: 2, type: 3, geometry: 4};
 export const DEFAULT_EXTENT = 4096;
+const CLOSE_PATH = 7;
 const FEATURES_AT_ONCE = 64;
 
 type Pace = () => Promise<void>;
@@ -57,8 +59,34 @@ const append = (writer: PbfWriter, bytes: Uint8Array) => {
   writer.pos += bytes.length;
 };
 
-/** What a quarter's features must add to their positions and table indexes. */
-type Shift = {x: number; y: number; key: number; value: number};
+/** One tile's layer, and its square among the cells of the merged tile. */
+type Piece = {
+  layer: Uint8Array | undefined;
+  column: number;
+  row: number;
+  cellsAcross: number;
+  /** Which features to take, by their `class`. All, without it. */
+  takes?: (featureClass: unknown) => boolean;
+};
+
+/** What a piece's features must add to their positions and table indexes. */
+type Shift = {x: number; y: number; key: number; value: number; scale: number};
+
+const writeEnlarged = (
+  reader: PbfReader,
+  end: number,
+  scale: number,
+  writer: PbfWriter,
+) => {
+  while (reader.pos < end) {
+    const command = reader.readVarint();
+    writer.writeVarint(command);
+    if ((command & 7) === CLOSE_PATH) continue;
+    for (let left = 2 * (command >> 3); left > 0; left--) {
+      writer.writeSVarint(reader.readSVarint() * scale);
+    }
+  }
+};
 
 const writeFeature = (
   [feature, shift]: [Uint8Array, Shift],
@@ -77,10 +105,12 @@ const writeFeature = (
       writer.writePackedVarint(field, tags);
     } else if (field === FEATURE.geometry) {
       const end = reader.readPackedEnd();
-      // Each position is a step from the last, so only the first one moves.
       writer.writeMessage(
         field,
         () => {
+          if (shift.scale > 1)
+            return writeEnlarged(reader, end, shift.scale, writer);
+          // Each position is a step from the last, so only the first one moves.
           writer.writeVarint(reader.readVarint());
           writer.writeSVarint(reader.readSVarint() + shift.x);
           writer.writeSVarint(reader.readSVarint() + shift.y);
@@ -95,20 +125,24 @@ const writeFeature = (
 
 const mergedLayer = async (
   name: string,
-  quarters: (Uint8Array | undefined)[],
+  pieces: Piece[],
+  cellsAcross: number,
   pace: Pace,
 ) => {
   const writer = new PbfWriter();
   writer.writeVarintField(LAYER.version, 2);
   writer.writeStringField(LAYER.name, name);
   let [key, value, side] = [0, 0, DEFAULT_EXTENT];
-  for (const [quarter, layer] of quarters.entries()) {
+  for (const {layer, column, row, cellsAcross: scale, takes} of pieces) {
+    if (!layer) continue;
     const {features, keys, values, extent} = partsOf(layer);
-    if (layer) side = extent;
-    const [x, y] = [(quarter & 1) * side, (quarter >> 1) * side];
-    const shift = {x, y, key, value};
+    const decoded =
+      takes && new VectorTileLayer(new PbfReader(layer), layer.length);
+    side = extent;
+    const shift = {x: column * side, y: row * side, key, value, scale};
     for (let at = 0; at < features.length; at++) {
       if (at % FEATURES_AT_ONCE === 0) await pace();
+      if (decoded && !takes(decoded.feature(at).properties.class)) continue;
       writer.writeMessage(LAYER.feature, writeFeature, [features[at], shift]);
     }
     for (const bytes of keys) writer.writeBytesField(LAYER.key, bytes);
@@ -118,13 +152,32 @@ const mergedLayer = async (
     value += values.length;
     await pace();
   }
-  writer.writeVarintField(LAYER.extent, 2 * side);
+  writer.writeVarintField(LAYER.extent, cellsAcross * side);
+  return writer.finish();
+};
+
+/** One layer of a square of finer tiles, which run by rows from the north-west. */
+const piecesOf = (finer: Uint8Array[], name: string): Piece[] => {
+  const across = Math.sqrt(finer.length);
+  return finer.map((tile, at) => ({
+    layer: layersOf(tile).get(name),
+    column: at % across,
+    row: Math.floor(at / across),
+    cellsAcross: 1,
+  }));
+};
+
+const tileOf = (layers: Map<string, Uint8Array>) => {
+  const writer = new PbfWriter();
+  for (const layer of layers.values()) {
+    writer.writeBytesField(TILE_LAYER, layer);
+  }
   return writer.finish();
 };
 
 /**
- * A tile whose named layers are those of its four quarters, which run by rows
- * from the north-west. Nothing is decoded but each feature's first position.
+ * A tile whose named layers are those of its four quarters. Nothing is decoded
+ * but each feature's first position.
  */
 export const withFinerLayers = async (
   tile: Uint8Array,
@@ -133,16 +186,47 @@ export const withFinerLayers = async (
   pace: Pace,
 ) => {
   const layers = layersOf(tile);
-  const finer = quarters.map(layersOf);
   for (const name of names) {
-    const parts = finer.map(each => each.get(name));
-    if (parts.some(Boolean)) {
-      layers.set(name, await mergedLayer(name, parts, pace));
+    const pieces = piecesOf(quarters, name);
+    if (pieces.some(({layer}) => layer)) {
+      layers.set(name, await mergedLayer(name, pieces, 2, pace));
     }
   }
-  const writer = new PbfWriter();
-  for (const layer of layers.values()) {
-    writer.writeBytesField(TILE_LAYER, layer);
-  }
-  return writer.finish();
+  return tileOf(layers);
+};
+
+type FinerClasses = {
+  layer: string;
+  classes: unknown[];
+  /** The finer tiles are all there, so the tile's own of these classes can go. */
+  isWhole: boolean;
+};
+
+/** A tile with some classes of one layer added from a square of finer tiles. */
+export const withFinerClasses = async (
+  tile: Uint8Array,
+  finer: Uint8Array[],
+  {layer: name, classes, isWhole}: FinerClasses,
+  pace: Pace,
+) => {
+  const isFiner = (featureClass: unknown) => classes.includes(featureClass);
+  const pieces = piecesOf(finer, name).map(piece => ({
+    ...piece,
+    takes: isFiner,
+  }));
+  if (!pieces.some(({layer}) => layer)) return tile;
+  const layers = layersOf(tile);
+  const cellsAcross = Math.sqrt(finer.length);
+  const own: Piece = {
+    layer: layers.get(name),
+    column: 0,
+    row: 0,
+    cellsAcross,
+    takes: isWhole ? featureClass => !isFiner(featureClass) : undefined,
+  };
+  layers.set(
+    name,
+    await mergedLayer(name, [own, ...pieces], cellsAcross, pace),
+  );
+  return tileOf(layers);
 };

@@ -3,7 +3,7 @@ import type {TileId} from '@/model/geo/types';
 import {TRAIL_MAP} from '@/model/layers/catalogue';
 import type {VectorSource} from '@/model/scene/types';
 import type {TileResult, TileSource} from '@/model/tiles/types';
-import {withFinerLayers} from '@/model/trails/mergeLayers';
+import {withFinerClasses, withFinerLayers} from '@/model/trails/mergeLayers';
 
 /**
  * The service leaves half of the paths and all huts out of the zoom before its
@@ -11,7 +11,12 @@ import {withFinerLayers} from '@/model/trails/mergeLayers';
  */
 const PLANNING_ZOOM = TRAIL_MAP.maxZoom - 1;
 export const FINER_LAYERS = ['transportation', 'poi'];
-/** The plain tile is shown when its quarters are slow, and mended once they come. */
+/** A whole day's walk fits the screen one zoom further out, where only its ways are taken. */
+const DAY_ZOOM = PLANNING_ZOOM - 1;
+const WALKED_CLASSES = ['path', 'track', 'service', 'aerialway'];
+/** A tile of that zoom this large is a city, whose sixteen finer ones weigh megabytes. */
+const CITY_TILE_BYTES = 200_000;
+/** The plain tile is shown when the finer ones are slow, and mended once they come. */
 const PATIENCE_MS = 1_500;
 
 const bytesOf = (result: TileResult) =>
@@ -22,34 +27,57 @@ const isSettled = (result: TileResult) =>
     ? !result.isProvisional
     : result.status === 'found';
 
-const quartersOf = ({z, x, y}: TileId) =>
-  [0, 1, 2, 3].map(quarter => ({
-    z: z + 1,
-    x: 2 * x + (quarter & 1),
-    y: 2 * y + (quarter >> 1),
+/** The tiles of the last zoom inside one, by rows from the north-west. */
+const finestIn = ({z, x, y}: TileId) => {
+  const across = 2 ** (TRAIL_MAP.maxZoom - z);
+  return Array.from({length: across ** 2}, (_, at) => ({
+    z: TRAIL_MAP.maxZoom,
+    x: across * x + (at % across),
+    y: across * y + Math.floor(at / across),
   }));
+};
 
-/** The trail map's tiles. One that cannot be had is empty, and hides no ground. */
-export const trailTiles = (source: TileSource): VectorSource => ({
+/**
+ * The trail map's tiles. One that cannot be had is empty, and hides no ground.
+ * In 3D the coarser tiles are distant ground, which is not worth finer ways.
+ */
+export const trailTiles = (source: TileSource, is3d = false): VectorSource => ({
   type: 'vector',
   id: TRAIL_MAP.id,
   minZoom: TRAIL_MAP.minZoom,
   maxZoom: TRAIL_MAP.maxZoom,
   read: async (tile, {signal, isPatient} = {}) => {
-    const finer = tile.z === PLANNING_ZOOM ? quartersOf(tile) : [];
     const patienceMs = isPatient ? undefined : PATIENCE_MS;
+    const own = source.get(TRAIL_MAP, tile, {signal});
+    const isCountry = (result: TileResult) =>
+      result.status === 'found' && result.bytes.length < CITY_TILE_BYTES;
+    const takesFiner =
+      tile.z === PLANNING_ZOOM ||
+      (tile.z === DAY_ZOOM && !is3d && isCountry(await own));
     const results = await Promise.all([
-      source.get(TRAIL_MAP, tile, {signal}),
-      ...finer.map(each => source.get(TRAIL_MAP, each, {signal, patienceMs})),
+      own,
+      ...(takesFiner ? finestIn(tile) : []).map(each =>
+        source.get(TRAIL_MAP, each, {signal, patienceMs}),
+      ),
     ]);
-    const [bytes, ...quarters] = results.map(bytesOf);
+    const [bytes, ...finer] = results.map(bytesOf);
     const hasAll = results.every(({status}) => status !== 'unreachable');
     // The screen asks again about a 404 that may be an outage; a print cannot.
     const isComplete = isPatient ? hasAll : results.every(isSettled);
-    if (!isComplete || finer.length === 0) return {bytes, isComplete};
+    // A download holds whole tiles of the planning zoom, but only parts of a coarser one.
+    if (!takesFiner || (tile.z === PLANNING_ZOOM && !isComplete)) {
+      return {bytes, isComplete};
+    }
     try {
       const pace = createPacer({signal});
-      const merged = await withFinerLayers(bytes, quarters, FINER_LAYERS, pace);
+      const ways = {
+        layer: 'transportation',
+        classes: WALKED_CLASSES,
+        isWhole: isComplete,
+      };
+      const merged = await (tile.z === PLANNING_ZOOM
+        ? withFinerLayers(bytes, finer, FINER_LAYERS, pace)
+        : withFinerClasses(bytes, finer, ways, pace));
       return {bytes: merged, isComplete};
     } catch (error) {
       if (signal?.aborted) throw error;

@@ -288,4 +288,59 @@ describe('a tile at the planning zoom', () => {
       expect(await read(quarters)).toEqual({bytes: COARSE, isComplete: false});
     },
   );
+
+  describe('and at the zoom before', () => {
+    const way = (kind, ...line) => ({
+      type: 2,
+      geometry: [line],
+      tags: {class: kind},
+    });
+    const ROAD = way('primary', [0, 4000], [2000, -10]);
+    const ROUGH_PATH = way('path', [100, 100], [200, 200]);
+    const FINE_PATH = way('path', [8, 16], [40, 4]);
+    const readDay = async (own, others, is3d = false) => {
+      const get = async (_, tile) =>
+        ({
+          '12/5/10': found(own),
+          '14/23/41': found([FINE_PATH, way('minor', [0, 0], [8, 8])]),
+        })[tileKey(tile)] ?? others;
+      const {bytes, isComplete} = await trailTiles({get} as any, is3d).read({
+        z: 12,
+        x: 5,
+        y: 10,
+      });
+      const ways = decode(bytes, 'transportation').map(
+        ([lines, tags]: any) => `${tags.class} ${lines.flat().join(' ')}`,
+      );
+      return {ways, isComplete};
+    };
+    // In 8,192ths of the tile. The fine path is in the fourth column and second row.
+    const [road, rough, fine] = [
+      'primary 0,8000 4000,-20',
+      'path 200,200 400,400',
+      'path 6148,2056 6164,2050',
+    ];
+
+    test('keeps its roads, and takes the paths of its sixteen', async () =>
+      expect(await readDay([ROAD, ROUGH_PATH], {status: 'absent'})).toEqual({
+        ways: [road, fine],
+        isComplete: true,
+      }));
+
+    test('shows the paths of a download that holds a part of it', async () =>
+      expect(
+        await readDay([ROAD, ROUGH_PATH], {status: 'unreachable'}),
+      ).toEqual({
+        ways: [road, rough, fine],
+        isComplete: false,
+      }));
+
+    test('asks for no finer tiles in a city or in 3D', async () => {
+      const gap = {status: 'unreachable'};
+      const large = {...ROAD, tags: {...ROAD.tags, name: 'x'.repeat(200_000)}};
+      const plain = {ways: [road], isComplete: true};
+      expect(await readDay([large], gap)).toEqual(plain);
+      expect(await readDay([ROAD], gap, true)).toEqual(plain);
+    });
+  });
 });

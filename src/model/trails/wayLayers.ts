@@ -35,11 +35,11 @@ const way = (id: string, minzoom: number, ...tests: Expression[]) => ({
 
 /** A road's width in screen points at zoom 14. */
 const ROAD_WIDTHS = {
-  motorway: 4,
-  trunk: 3.6,
-  primary: 3.2,
-  secondary: 2.8,
-  tertiary: 2.4,
+  motorway: 3,
+  trunk: 2.9,
+  primary: 2.8,
+  secondary: 2.5,
+  tertiary: 2.2,
   minor: 1.8,
   service: 1.1,
 };
@@ -121,9 +121,9 @@ export const WAY_LAYERS: SceneLayer[] = [
       'line-color': lookUp(
         ['get', 'class'],
         {
-          motorway: '#EFAE7C',
-          trunk: '#F3C19A',
-          primary: '#F6D3B0',
+          motorway: '#EBCDB2',
+          trunk: '#F1D8C0',
+          primary: '#F5E0C8',
           secondary: '#FBEBCB',
         },
         '#FFFFFF',
@@ -173,7 +173,7 @@ export const WAY_LAYERS: SceneLayer[] = [
     ...way('footways', 12, IS_PATH, IS_URBAN, not(IS_TUNNEL)),
     paint: {
       'line-color': '#2E2924',
-      'line-width': byZoom({13: 0.9, 15: 1.4, 18: 2.2}),
+      'line-width': byZoom({12: 0.7, 13: 0.9, 15: 1.4, 18: 2.2}),
       'line-dasharray': [2.5, 1.2],
       'line-opacity': OPEN_OR_FAINT,
     },
@@ -197,10 +197,10 @@ export const WAY_LAYERS: SceneLayer[] = [
     },
   },
   {
-    ...way('steps', 13, IS_STEPS, not(IS_TUNNEL)),
+    ...way('steps', 12, IS_STEPS, not(IS_TUNNEL)),
     paint: {
       'line-color': PATH_INK,
-      'line-width': byZoom({13: 1.8, 15: 3.4, 18: 6}),
+      'line-width': byZoom({12: 1.2, 13: 1.8, 15: 3.4, 18: 6}),
       'line-dasharray': [0.35, 0.35],
       'line-opacity': OPEN_OR_FAINT,
     },

@@ -13,6 +13,8 @@ import type {Credit} from '@/hooks/scene/useLayerStack';
 import {showError} from '@/runtime/notices';
 import {colors, radii, spacing, TOUCH_TARGET} from '@/theme';
 
+const keepSignWithName = (text: string) => text.replace(/© /g, '©\u00a0');
+
 /** The credits along the map's edge; a press lists them with their links. */
 export const MapCredits = ({credits}: {credits: Credit[]}) => {
   const {t} = useTranslation();
@@ -27,7 +29,7 @@ export const MapCredits = ({credits}: {credits: Credit[]}) => {
         onPress={() => setIsOpen(true)}
         style={styles.target}>
         <Text numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.line}>
-          {credits.map(({text}) => text).join(' · ')}
+          {credits.map(({text}) => keepSignWithName(text)).join(' · ')}
         </Text>
       </Pressable>
       <Dialog
