@@ -52,14 +52,13 @@ half4 main(float2 xy) {
   float indexCm = intervalCm * INDEX_EVERY;
   float baseCm = indexCm * floor(cells[1].y / indexCm);
   cells -= baseCm;
-  range -= baseCm;
   float4 across = cells * weights(t.y);
   float cm = dot(weights(t.x), across);
   float2 slope = cellsPerPx * float2(
     dot(rates(t.x), across), dot(weights(t.x), cells * rates(t.y)));
   float2 bend = cellsPerPx * cellsPerPx * float2(
     dot(bends(t.x), across), dot(weights(t.x), cells * bends(t.y)));
-  return half4(CONTOUR_RGB, 1) * contourInk(cm, slope, bend, range);
+  return half4(CONTOUR_RGB, 1) * contourInk(baseCm + cm, slope, bend, range);
 }`;
 
 /** `grid` holds the tile with two cells to spare, at its zoom or a coarser one. */

@@ -1,5 +1,6 @@
 import {findGaps} from '@/model/downloads/findGaps';
 import {mapsOf, visitBlock} from '@/model/downloads/plan';
+import type {DownloadPlan} from '@/model/downloads/types';
 import {catalogueLayer} from '@/model/layers/catalogue';
 import type {NeedHandler} from '@/model/tiles/types';
 import {RESERVE_BYTES} from '@/persistence/tiles/diskRoom';
@@ -48,15 +49,16 @@ test('a block brings its map at every zoom, each tile asked for once', async () 
 
 test('deleting one of two overlapping downloads keeps what the other needs', async () => {
   const app = await openApp();
-  await download(app);
+  const one: DownloadPlan = {...PLAN, heights: 'full'};
+  const both = {...one, blocks: [BLOCK, NEXT_BLOCK]};
+  await download(app, 'a', one);
   const filesOfOne = new Map(app.disk.files);
-  await download(app, 'b', {...PLAN, blocks: [BLOCK, NEXT_BLOCK]});
+  await download(app, 'b', both);
   expectNoRepeats(app);
 
   await app.downloader.remove('b');
   await app.store.clearCache();
   expect(app.disk.files).toEqual(filesOfOne);
-  const both = {...PLAN, blocks: [BLOCK, NEXT_BLOCK]};
   expect(await gapsOf(app, both)).toEqual([NEXT_BLOCK]);
 
   await app.downloader.remove('a');
