@@ -86,8 +86,7 @@ test.describe('measured with poppler', () => {
     test(`A4 at 1:25,000 has 40 mm to the km at ${Math.floor(view.lat)}° N @acceptance-10`, async ({
       page,
     }) => {
-      // One sheet of terrain is enough; the other has contours alone.
-      await (view === TAKAO ? openApp : openPlainMap)(page, view);
+      await openApp(page, view);
       await page.getByRole('switch', {name: 'MGRS grid'}).click();
       await page.getByRole('switch', {name: 'Contours'}).check();
       await openTab(page, 'Data');
