@@ -6,7 +6,11 @@ type Worklet = ((...args: any[]) => unknown) & {
 // A runtime has timers of its own, which go on when a test stops the app's.
 const threadTimeout = setTimeout;
 const runtimeTimeout = (run: () => void, ms: number) =>
-  threadTimeout(() => require('@testing/androidSystem').whenAwake(run), ms);
+  threadTimeout(() => {
+    // Otherwise it would throw in the middle of the worker's next test file.
+    if ((globalThis as any).hasTestFileEnded) return;
+    require('@testing/androidSystem').whenAwake(run);
+  }, ms);
 
 /**
  * What another runtime gets. Data is copied, and a worklet is rebuilt from its

@@ -207,6 +207,8 @@ test('while navigating the map keeps its room, and no banner covers the walker',
   await expect(page.getByTestId('places-ahead')).toContainText(
     /Ridge hut880 m\d\d:\d\d/,
   );
+  // The map is now so short that its buttons wrap toward the readout.
+  await expect(page.getByTestId('centre-readout')).toHaveText(/^[\d.]+ m$/);
 
   await walker.walk([spot(20, 80), spot(25, 80)]);
   await walker.walk([1, 2, 3].map(m => ({...spot(m, 80), accuracyM: 60})));

@@ -30,3 +30,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(56),
   };
 });
+
+// Ends the timers of the fake worklet runtimes.
+globalThis.afterAll(() => void (globalThis.hasTestFileEnded = true));

@@ -30,14 +30,16 @@ const detailsOf = ({mesh, spacingM, slopeDeg}: SpotHeight, t: TFunction) => {
   return `${slope} · ${source}`;
 };
 
+type Props = {place: LatLon; isHeightOnly?: boolean};
+
 /** The height, slope and mesh under the centre cross. */
-export const CentreReadout = ({place: {lat, lon}}: {place: LatLon}) => {
+export const CentreReadout = ({place: {lat, lon}, isHeightOnly}: Props) => {
   const {t} = useTranslation();
   const units = useUnits();
   const {value, isStale} = useHeightWork(
     useCallback((job: Job) => readSpot(elevation, {lat, lon}, job), [lat, lon]),
   );
-  if (!value) return null;
+  if (!value || (isHeightOnly && value.mesh === Mesh.unknown)) return null;
   const decimals =
     value.mesh > Mesh.sea && value.spacingM <= TENTHS_WITHIN_M ? 1 : 0;
   return (
@@ -48,10 +50,10 @@ export const CentreReadout = ({place: {lat, lon}}: {place: LatLon}) => {
         {value.mesh !== Mesh.unknown && (
           <Text variant="titleSmall" style={isStale && styles.stale}>
             {formatHeight(value.eleM, units, decimals)}
-            {'  '}
+            {!isHeightOnly && '  '}
           </Text>
         )}
-        {detailsOf(value, t)}
+        {!isHeightOnly && detailsOf(value, t)}
       </Text>
     </View>
   );

@@ -12,6 +12,9 @@ import {
 export const MEETING_M = 50;
 /** A piece shorter than this, and than the way to it, is a stray. */
 const STRAY_M = 100;
+/** A recording's short piece is no stray if there was time to walk to it. */
+const WALK_M_PER_S = 2;
+const LONGEST_WALK_S = 3600;
 /** Places sampled along a piece, for its length and for what it runs beside. */
 const MOST_SAMPLES = 200;
 
@@ -147,8 +150,15 @@ export const chainPaths = async <Point extends LatLon & {time?: number}>(
     (path, at) =>
       at === 0 || (path[0].time ?? NaN) > (paths[at - 1].at(-1)?.time ?? NaN),
   );
+  const wasWalkedTo = (at: number) => {
+    const [from, to] = [paths[at - 1]?.at(-1), paths[at]?.[0]];
+    const gapS = ((to?.time ?? NaN) - (from?.time ?? NaN)) / 1000;
+    return gapS <= LONGEST_WALK_S && gapBefore(at) <= WALK_M_PER_S * gapS;
+  };
   const inFileOrder = pieces.filter(
-    (piece, at) => !isStray(piece, Math.min(gapBefore(at), gapBefore(at + 1))),
+    (piece, at) =>
+      !isStray(piece, Math.min(gapBefore(at), gapBefore(at + 1))) ||
+      (isRecording && (wasWalkedTo(at) || wasWalkedTo(at + 1))),
   );
   let chain = inFileOrder;
   if (!isRecording || chain.length === 0) {

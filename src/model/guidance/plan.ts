@@ -16,7 +16,7 @@ import {travelledPaths} from '@/model/recording/jumpFilter';
 import {createOdometer} from '@/model/recording/trackStats';
 import type {LinePoint} from '@/model/recording/types';
 import {pathsOf} from '@/model/records/geometry';
-import type {Route, Shape, Track} from '@/model/records/types';
+import type {Route, Shape, Track, TrackPoint} from '@/model/records/types';
 
 export type PlanPoint = LinePoint & {
   name?: string;
@@ -39,10 +39,27 @@ const linesOfShape = ({geometry}: Shape) =>
 
 export const hasLine = (shape: Shape) => linesOfShape(shape).length > 0;
 
+/** Where the recorder had no fixes, the straight line is not the way that was walked. */
+const splitAtGaps = (path: TrackPoint[]) => {
+  const starts = [0];
+  path.forEach((point, at) => {
+    if (
+      at > 0 &&
+      point.gapCause &&
+      distanceM(path[at - 1], point) > MEETING_M
+    ) {
+      starts.push(at);
+    }
+  });
+  return starts.map((start, index) => path.slice(start, starts[index + 1]));
+};
+
 const pathsToFollow = async (
   item: Track | Route | Shape,
 ): Promise<PlanPoint[][]> => {
-  if (item.kind === 'track') return travelledPaths(item.points);
+  if (item.kind === 'track') {
+    return (await travelledPaths(item.points)).flatMap(splitAtGaps);
+  }
   if (item.kind === 'route') return item.points.length ? [item.points] : [];
   const paths: PlanPoint[][] = [];
   for (const {positions} of linesOfShape(item)) {

@@ -24,6 +24,9 @@ import type {NavigationRequest, TripPorts} from '@/model/trip/types';
 /** Of a late batch, news this much older than the newest is no longer true. */
 const NEWS_LASTS_MS = 3000;
 
+/** The start is the goal, by whatever way the walker gets there. */
+const GOING_BACK: GuideMemory = {alongM: 0, hasJoined: false, hasSetOff: true};
+
 const isWayHome = (event: GuidanceEvent) =>
   event.type === 'setOffAgain' && event.isBackward;
 
@@ -167,7 +170,10 @@ export const createNavigation = (
       }),
 
     /** Replaces any navigation under way. */
-    start: (request: NavigationRequest) => queue.add(() => begin(request)),
+    start: (request: NavigationRequest) =>
+      queue.add(() =>
+        begin(request, request.backFromCount ? GOING_BACK : undefined),
+      ),
 
     reverse,
 

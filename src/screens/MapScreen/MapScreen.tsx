@@ -43,6 +43,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
   const isOnTrip = isGuiding || isRecording;
   const [map, setMap] = useState<MapHandle | null>(null);
   const [showsLayers, setShowsLayers] = useState(false);
+  const [areButtonsWrapped, setButtonsWrapped] = useState(false);
   const isWide = useIsWide();
   const chosen = useChosenSpot(map);
   const presses = useItemPresses(chosen.showTapped);
@@ -70,7 +71,10 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
             }}>
             <MapNotices camera={camera} onGoTo={to => map?.moveTo(to)}>
               <View style={isOnTrip ? styles.besideSearch : styles.underSearch}>
-                <CentreReadout place={camera} />
+                <CentreReadout
+                  place={camera}
+                  isHeightOnly={isOnTrip && areButtonsWrapped}
+                />
               </View>
             </MapNotices>
             <View
@@ -80,7 +84,7 @@ export const MapScreen = ({frame}: {frame?: Bounds}) => {
               ]}>
               <TerrainLegend />
             </View>
-            <MapCorner>
+            <MapCorner onWrap={setButtonsWrapped}>
               <MapButton
                 icon="layers"
                 label={t('map.layers')}
