@@ -5,6 +5,7 @@ import {
 import {salvageCustomMaps} from '@/persistence/customMaps/salvageCustomMaps';
 import {showNotice} from '@/runtime/notices';
 import {openDatabase} from '@/services/database/openDatabase';
+import {PAGE_BYTES} from '@/services/database/pageBytes';
 import {i18n} from '@/translations/i18n';
 
 export type {CustomMap} from '@/model/customMaps/types';
@@ -16,5 +17,8 @@ const salvage = salvageCustomMaps(({kept, isWhole}) => {
 });
 
 export const customMaps = createCustomMapStore(
-  openDatabase('customMaps.db', CUSTOM_MAP_MIGRATIONS, {salvage}),
+  openDatabase('customMaps.db', CUSTOM_MAP_MIGRATIONS, {
+    pragmas: `PRAGMA page_size = ${PAGE_BYTES};`,
+    salvage,
+  }),
 );
