@@ -15,7 +15,7 @@ import {
 import {clearCache, downloadAreaInView} from '@e2e/support/downloads';
 import {featuresIn, submit} from '@e2e/support/records';
 import {expect, needsSharedData, test} from '@e2e/support/test';
-import {createWalker, listenTo} from '@e2e/support/walking';
+import {createWalker, isReceived, listenTo} from '@e2e/support/walking';
 import {mirrorTrails} from '@testing/trails';
 
 needsSharedData();
@@ -34,6 +34,7 @@ test('plans Takao and back offline, and walks it with no alarm', async ({
   network,
 }) => {
   const heard = await listenTo(page);
+  const walker = await createWalker(page, STATION, {keepsWalkingTime: true});
   await openApp(page, VIEW);
   await downloadAreaInView(page);
   network.isCut = true;
@@ -63,7 +64,6 @@ test('plans Takao and back offline, and walks it with no alarm', async ({
   await button(page, 'Save').click();
   await submit(page, 'Name', 'Takao');
 
-  const walker = await createWalker(page, STATION);
   await openTab(page, 'Data');
   await button(page, /^Takao/).click();
   await expect(page.getByTestId('track-distance')).toContainText(
@@ -80,7 +80,7 @@ test('plans Takao and back offline, and walks it with no alarm', async ({
   for (let alongM = 0; alongM < course.lengthM + STEP_M; alongM += STEP_M) {
     // The walker keeps to the mapped path, whatever the plan does.
     const onPath = await trails.snap(course.placeAt(alongM), 200);
-    await walker.send(onPath);
+    await walker.walk([onPath], isReceived);
   }
   await expect
     .poll(() => heard.phrases.join(' '))
@@ -91,7 +91,7 @@ test('plans Takao and back offline, and walks it with no alarm', async ({
   // Back at the station, the summit as a point: 2.5 km off, or more by trail.
   await openTab(page, 'Map');
   await button(page, 'Done').click();
-  await button(page, /Follow/).click();
+  await page.getByRole('switch', {name: /^Follow my position/}).click();
   await moveMap(page, VIEW);
   await pressMap(page, TAKAO);
   await page

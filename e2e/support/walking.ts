@@ -22,6 +22,21 @@ export const isShownAt = async (page: Page, {lat, lon}: LatLon) => {
     .toEqual([lon, lat]);
 };
 
+/** Waits until the page has the fix. A busy page is given only the newest of several. */
+export const isReceived = (page: Page, {lat, lon}: LatLon) =>
+  page.waitForFunction(
+    ([latitude, longitude]) => {
+      const seen = window as {coords?: GeolocationCoordinates; watch?: number};
+      seen.watch ??= navigator.geolocation.watchPosition(
+        ({coords}) => (seen.coords = coords),
+      );
+      const {coords} = seen;
+      return coords?.latitude === latitude && coords.longitude === longitude;
+    },
+    [lat, lon],
+    {polling: 10},
+  );
+
 const WALKING_M_PER_S = 1.3;
 /** Well within the silence that the app reports as a lost signal. */
 const REPEAT_MS = 5000;
@@ -77,7 +92,10 @@ export const createWalker = async (
   }
   await send(start);
   let walkedMs = 0;
-  const walk = async (stands: Stand[]) => {
+  const walk = async (
+    stands: Stand[],
+    hasArrived: (page: Page, stand: Stand) => Promise<unknown> = isShownAt,
+  ) => {
     for (const stand of stands) {
       if (keepsWalkingTime) {
         clearTimeout(repeat);
@@ -87,7 +105,7 @@ export const createWalker = async (
         await page.evaluate(`sessionStorage.walkedMs = ${walkedMs}`);
       }
       await send(stand);
-      await isShownAt(page, stand);
+      await hasArrived(page, stand);
     }
   };
   return {send, walk};
