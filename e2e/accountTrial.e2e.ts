@@ -61,7 +61,9 @@ test('is open in hour 1 and locked at hour 73, until the unlock @acceptance-01 @
   await createWalker(page, ISLAND);
   await page.goto(linkTo(ISLAND));
   await expect(page.getByText('Trial: 3 days left')).toBeVisible();
-  await expect(page.getByText('photos are backed up')).toBeVisible();
+  await expect(
+    page.getByText('photos go to our server, encrypted'),
+  ).toBeVisible();
   await onboard(page);
   await setClockAhead(page, 1);
   await putAwayAndTakeOut(page);

@@ -22,7 +22,7 @@ export const openPlainMap = async (page: Page, view: typeof TAKAO) => {
         isFollowing: false,
       });
     },
-    {...view, bearing: 0, pitch: 0},
+    {lat: view.lat, lon: view.lon, zoom: view.zoom, bearing: 0, pitch: 0},
   );
   await openApp(page);
 };
