@@ -89,7 +89,8 @@ test('is open in hour 1 and locked at hour 73, until the unlock @acceptance-01 @
   await expect(lockedNotice(page)).toBeHidden();
 
   await reopenAt(500);
-  await openTab(page, 'Settings');
+  // Its name now also warns that the backup is overdue.
+  await page.getByRole('tab', {name: /^Settings/}).click();
   await expect(page.getByText('Everything is unlocked')).toBeVisible();
   await openTab(page, 'Map');
   await expectGround(page, 'terrain');

@@ -6,6 +6,7 @@ import {
   createAvailability,
   type UnavailableSets,
 } from '@/model/tiles/availability';
+import {createFailingHosts} from '@/model/tiles/failingHosts';
 import {
   createFetcher,
   UNCONFIRMED_404_LIFE_MS,
@@ -64,6 +65,7 @@ const isDue = ({bytes, expiresAt, isHeld}: KnownTile) =>
 export const createTileSource = (ports: Ports) => {
   const {store, services, arrivals, unavailable, isOnline} = ports;
   const availability = createAvailability(services, store, unavailable);
+  const failingHosts = createFailingHosts();
   const fetcher = createFetcher({
     store,
     services,
@@ -118,7 +120,12 @@ export const createTileSource = (ports: Ports) => {
       return resultOf(known);
     }
 
+    if (!isMap && failingHosts.isResting(set)) {
+      arrivals.noteMiss();
+      return UNREACHABLE;
+    }
     const coming = fetcher.fetch({set, tile}, {signal, isUrgent: true});
+    void coming.then(got => signal?.aborted || failingHosts.note(set, !!got));
     const deadline = Date.now() + patienceMs;
     const fetched = await waitFor(
       coming,
