@@ -2,7 +2,7 @@ import {PACKING_SKSL, pixelsOf, wordsOf} from '@/model/elevation/heightGrid';
 import type {Surface, SurfaceReader} from '@/model/elevation/surface';
 import type {CellWindow} from '@/model/elevation/types';
 import {growWindow, windowAtZoom} from '@/model/elevation/windows';
-import type {Drawing} from '@/model/pictures/types';
+import type {Drawing, Picture, Pixels} from '@/model/pictures/types';
 
 // Doubling by cubics, again and again, tends to a surface with continuous
 // curvature (Dyn, Floater and Hormann, 2005). A B-spline rounds the coast.
@@ -40,6 +40,20 @@ half4 main(float2 xy) {
   return half4(packCm(mean + floor(rise + 0.5)));
 }`;
 
+/** `origin` is where the picture starts, in half cells of `coarse`. */
+export const doubledHeights = (
+  coarse: Pixels,
+  {width, height}: {width: number; height: number},
+  origin: [left: number, top: number],
+): Picture => ({
+  kind: 'shaded',
+  width,
+  height,
+  sksl: DOUBLE_SKSL,
+  uniforms: {origin},
+  inputs: [{picture: coarse, filter: 'nearest'}],
+});
+
 const doubleMeshes = (coarse: Surface, window: CellWindow) => {
   const {meshes} = coarse;
   if (typeof meshes === 'number') return meshes;
@@ -70,14 +84,12 @@ export const enlarge = async (
   const coarse = await read(growWindow(windowAtZoom(window, window.z - 1), 2));
   if (!coarse) return null;
   const {left, top, width} = coarse.window;
-  const pixels = await drawing.toPixels({
-    kind: 'shaded',
-    width: window.width,
-    height: window.height,
-    sksl: DOUBLE_SKSL,
-    uniforms: {origin: [window.left - 2 * left, window.top - 2 * top]},
-    inputs: [{picture: pixelsOf(coarse.words, width), filter: 'nearest'}],
-  });
+  const pixels = await drawing.toPixels(
+    doubledHeights(pixelsOf(coarse.words, width), window, [
+      window.left - 2 * left,
+      window.top - 2 * top,
+    ]),
+  );
   const meshes = doubleMeshes(coarse, window);
   return {...coarse, window, words: wordsOf(pixels), meshes};
 };

@@ -37,7 +37,10 @@ const createDevice = (capBytes?: number) => {
     }
   };
 
-  const launch = (look: Partial<TerrainLook> = {}) => {
+  const launch = (
+    look: Partial<TerrainLook> = {},
+    jpegOnceShown?: () => Promise<Uint8Array>,
+  ) => {
     const {tiles, store: heights} = rig.restart();
     const store = createDrawnTileStore(
       {
@@ -58,6 +61,7 @@ const createDevice = (capBytes?: number) => {
         store,
         heights,
         drawing,
+        jpegOnceShown,
         isOnline: () => rig.net.isOnline,
         renew: () => {},
       }),
@@ -160,4 +164,21 @@ test('nothing is kept on a disk that is nearly full', async () => {
   disk.freeBytes = 1e8;
   expect((await launch().paint()).picture).not.toBeNull();
   expect(disk.files.size).toBe(0);
+});
+
+test('a tile is shown before its file is made, and is kept afterwards', async () => {
+  const {launch, counts} = createDevice();
+  const jpeg = new Uint8Array(JPEG_BYTES).fill(7);
+  let finish!: (jpeg: Uint8Array) => void;
+  const {paint} = launch({}, () => new Promise(made => (finish = made)));
+
+  expect((await paint()).picture?.kind).toBe('shaded');
+  finish(jpeg);
+  for (let turn = 0; turn < 4; turn++) await settle();
+
+  expect((await launch().paint()).picture).toEqual({
+    kind: 'encoded',
+    bytes: jpeg,
+  });
+  expect(counts.drawn).toBe(0);
 });

@@ -1,5 +1,5 @@
 import type {UsedFile} from '@/model/elevation/types';
-import type {Drawing, PaintedTile} from '@/model/pictures/types';
+import type {Drawing, PaintedTile, Picture} from '@/model/pictures/types';
 import {mayHold, storeKey} from '@/model/tiles/address';
 import type {TileStore} from '@/model/tiles/TileStore';
 
@@ -24,6 +24,8 @@ type Ports = {
   store: DrawnTileStore;
   heights: Pick<TileStore, 'stamp'>;
   drawing: Drawing;
+  /** Where the screen takes the picture itself, its file can be made afterwards. */
+  jpegOnceShown?: (picture: Picture) => Promise<Uint8Array>;
   isOnline: () => boolean;
   /** Asks the service again for a file that is past its date, as reading it would. */
   renew: (key: string) => void;
@@ -43,7 +45,7 @@ const paintedOf = ({jpeg, state}: Pick<DrawnTile, 'jpeg' | 'state'>) =>
  * it came from. It is good for as long as the index lists just those files.
  */
 export const keepDrawnTiles = (ports: Ports): KeepTile => {
-  const {store, heights, drawing, isOnline, renew} = ports;
+  const {store, heights, drawing, jpegOnceShown, isOnline, renew} = ports;
 
   const isCurrent = async ({sources}: DrawnTile) => {
     const files = await Promise.all(sources.map(([key]) => heights.stamp(key)));
@@ -60,12 +62,15 @@ export const keepDrawnTiles = (ports: Ports): KeepTile => {
   };
 
   const save = async (
-    tile: Omit<DrawnTile, 'sources'>,
+    tile: Pick<DrawnTile, 'name' | 'state'>,
+    encoding: Promise<Uint8Array>,
     sizes: Map<string, number | null>,
   ) => {
-    const files = await Promise.all(
-      [...sizes.keys()].map(key => heights.stamp(key, {awaitsWrites: true})),
-    );
+    // The index is read at once, since the heights may change before the file is made.
+    const [jpeg, ...files] = await Promise.all([
+      encoding,
+      ...[...sizes.keys()].map(key => heights.stamp(key, {awaitsWrites: true})),
+    ]);
     const sources: Source[] = [];
     for (const [key, size] of sizes) {
       const file = files[sources.length];
@@ -73,7 +78,7 @@ export const keepDrawnTiles = (ports: Ports): KeepTile => {
       if ((file?.size ?? null) !== size) return;
       sources.push([key, size, file?.digest ?? null]);
     }
-    await store.write({...tile, sources});
+    await store.write({...tile, jpeg, sources});
   };
 
   // The map goes on without this store, so its failures are let pass.
@@ -95,8 +100,9 @@ export const keepDrawnTiles = (ports: Ports): KeepTile => {
       kept.sources.every(([key, size]) => sizes.get(key) === size);
     if (isUnchanged) return paintedOf(kept);
 
-    const tile = {name, state, jpeg: await drawing.toFile(picture, 'jpeg')};
-    save(tile, sizes).catch(() => {});
-    return paintedOf(tile);
+    const encoding =
+      jpegOnceShown?.(picture) ?? drawing.toFile(picture, 'jpeg');
+    save({name, state}, encoding, sizes).catch(() => {});
+    return jpegOnceShown ? painted : paintedOf({state, jpeg: await encoding});
   };
 };

@@ -2,6 +2,7 @@ import {bstr as crc32} from 'crc-32';
 import QuickLRU from 'quick-lru';
 
 import {contourUniforms} from '@/model/contours/contourInk';
+import {doubledHeights} from '@/model/elevation/enlarge';
 import {pixelsOf} from '@/model/elevation/heightGrid';
 import {stepsOf} from '@/model/pictures/steps';
 import {MARGIN_CELLS, PATCH_CELLS} from '@/model/relief/ground';
@@ -13,7 +14,7 @@ const SIDE_CELLS = 2 * MARGIN_CELLS + PATCH_CELLS;
 /** Small pictures that between them use every pass of a look. */
 export const specimensOf = (look: TerrainLook) => {
   const packed = pixelsOf(new Int32Array(SIDE_CELLS ** 2), SIDE_CELLS);
-  return [
+  const reliefs = [
     {cellM: 0.5, cellsPerPx: 1 / 4},
     {cellM: 40, cellsPerPx: 1},
   ].map(({cellM, cellsPerPx}) => {
@@ -31,6 +32,7 @@ export const specimensOf = (look: TerrainLook) => {
       {contours: contourUniforms(0, 1)},
     );
   });
+  return [doubledHeights(packed, packed, [0, 0]), ...reliefs];
 };
 
 const checksums = new QuickLRU<string, number>({maxSize: 64});

@@ -1,7 +1,8 @@
+import type {IdleQueue} from '@/model/async/idleQueue';
 import type {Picture} from '@/model/pictures/types';
 
 /** Phones compile on the drawing thread, where it holds up nothing else. */
-export const compileWhenIdle: <Result>(
-  work: Promise<Result>,
+export const compileWhenIdle: (
+  idle: IdleQueue,
   pictures: () => Picture[],
-) => Promise<Result> = work => work;
+) => void = () => {};

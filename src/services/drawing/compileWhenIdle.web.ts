@@ -1,12 +1,9 @@
+import type {IdleQueue} from '@/model/async/idleQueue';
 import {stepsOf, type Step} from '@/model/pictures/steps';
 import type {Picture} from '@/model/pictures/types';
 import {onLiveGpu} from '@/services/drawing/webGpu';
 
-const IDLE_AFTER_MS = 400;
-
-let timer: ReturnType<typeof setTimeout> | undefined;
-let underWay = 0;
-let waiting: Step[][] | undefined;
+let hasStarted = false;
 
 /** For each shader, the steps up to its first use. */
 const firstUses = (pictures: Picture[]) => {
@@ -20,26 +17,20 @@ const firstUses = (pictures: Picture[]) => {
   return [...uses.values()];
 };
 
-const compileNext = (pictures: () => Picture[]) => {
-  const steps = (waiting ??= firstUses(pictures())).shift();
-  if (!steps) return;
-  // After a failure, the shader is compiled when it is needed.
-  onLiveGpu(gpu => gpu.toPixels(steps)).catch(() => {});
-  timer = setTimeout(compileNext, 0, pictures);
-};
-
 /**
- * A shader's first use stalls the page. While no `work` is under way, this
- * compiles those of `pictures` one at a time, so that no zoom has to.
+ * A shader's first use stalls the page. This compiles those of `pictures` in
+ * pauses, one at a time and once a launch, so that no zoom has to.
  */
-export const compileWhenIdle = <Result>(
-  work: Promise<Result>,
-  pictures: () => Picture[],
-) => {
-  clearTimeout(timer);
-  underWay++;
-  return work.finally(() => {
-    if (--underWay === 0)
-      timer = setTimeout(compileNext, IDLE_AFTER_MS, pictures);
+export const compileWhenIdle = (idle: IdleQueue, pictures: () => Picture[]) => {
+  if (hasStarted) return;
+  hasStarted = true;
+  void idle.turn().then(() => {
+    for (const steps of firstUses(pictures())) {
+      idle
+        .turn()
+        .then(() => onLiveGpu(gpu => gpu.toPixels(steps)))
+        // The shader is then compiled when it is needed.
+        .catch(() => {});
+    }
   });
 };

@@ -37,6 +37,9 @@ const SMALLEST_SURFACE_PX = 512;
 export type Renderer = {
   /** The image lasts until `read` returns. */
   draw<Read>(steps: Step[], read: (image: SkImage) => Read | null): Read;
+  /** Within `read`, makes the image last until the caller disposes of it. */
+  retain(image: SkImage): SkImage;
+  fileOf(image: SkImage, format: FileFormat): Uint8Array;
   toPixels(steps: Step[]): Pixels;
   toFile(steps: Step[], format: FileFormat): Uint8Array;
 };
@@ -165,8 +168,22 @@ export const createRenderer = (
     }
   };
 
+  const fileOf = (image: SkImage, format: FileFormat) => {
+    const raster = need(image.makeNonTextureImage(), 'no pixels');
+    try {
+      return raster.encodeToBytes(FORMATS[format], JPEG_QUALITY);
+    } finally {
+      raster.dispose();
+    }
+  };
+
   return {
     draw,
+    retain: image => {
+      owned = owned.filter(value => value !== image);
+      return image;
+    },
+    fileOf,
     toPixels: steps =>
       draw(steps, image => {
         const [width, height] = [image.width(), image.height()];
@@ -175,12 +192,6 @@ export const createRenderer = (
           rgba && {kind: 'pixels', width, height, rgba: rgba as Uint8Array}
         );
       }),
-    toFile: (steps, format) =>
-      draw(steps, image =>
-        own(need(image.makeNonTextureImage(), 'no pixels')).encodeToBytes(
-          FORMATS[format],
-          JPEG_QUALITY,
-        ),
-      ),
+    toFile: (steps, format) => draw(steps, image => fileOf(image, format)),
   };
 };

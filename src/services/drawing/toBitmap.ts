@@ -1,16 +1,32 @@
+import type {SkImage} from '@shopify/react-native-skia';
 import {buf as crc32} from 'crc-32';
 
 import {stepsOf} from '@/model/pictures/steps';
 import type {Picture} from '@/model/pictures/types';
 import {checkedFile} from '@/services/drawing/checkedFile';
-import {onLiveGpu} from '@/services/drawing/webGpu';
+import {onLiveGpu, type Gpu} from '@/services/drawing/webGpu';
 
 const AS_IT_IS = {colorSpaceConversion: 'none'} as const;
+
+type Shown = {gpu: Gpu; image: SkImage};
+const takers = new WeakMap<Picture, (shown: Shown) => void>();
+
+/** The image that `toBitmap` next draws of a shaded picture. The caller disposes of it. */
+export const onceShown = (picture: Picture) =>
+  new Promise<Shown>(take => takers.set(picture, take));
 
 /** Browser only. What the GPU draws stays there, so the page never waits for it. */
 export const toBitmap = async (picture: Picture): Promise<ImageBitmap> => {
   if (picture.kind === 'shaded') {
-    return onLiveGpu(gpu => gpu.draw(stepsOf(picture), gpu.bitmapOf));
+    const take = takers.get(picture);
+    takers.delete(picture);
+    return onLiveGpu(gpu =>
+      gpu.draw(stepsOf(picture), image => {
+        const bitmap = gpu.bitmapOf(image);
+        take?.({gpu, image: gpu.retain(image)});
+        return bitmap;
+      }),
+    );
   }
   if (picture.kind === 'encoded') {
     // The browser decodes on another thread, but it too draws a damaged file.

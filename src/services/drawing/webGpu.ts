@@ -42,7 +42,7 @@ const openGpu = () => {
   return {...renderer, bitmapOf, isLost};
 };
 
-type Gpu = ReturnType<typeof openGpu>;
+export type Gpu = ReturnType<typeof openGpu>;
 let gpu: Gpu | undefined;
 
 /** A lost context reads back stale memory, which would pass for heights. */

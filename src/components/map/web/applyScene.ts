@@ -1,3 +1,4 @@
+import type {FeatureCollection} from 'geojson';
 import type {
   AddLayerObject,
   Map as Engine,
@@ -17,6 +18,10 @@ const isEqual = (a: unknown, b: unknown) =>
 const fixedPartOf = (source?: SceneSource) =>
   source && [source.type, source.type !== 'geojson' && tileRangeOf(source)];
 
+/** New data costs a trip to the worker and a frame, even if there is none. */
+const isSameData = (a: FeatureCollection, b: FeatureCollection) =>
+  a === b || a.features.length + b.features.length === 0;
+
 const applySource = (
   engine: Engine,
   tiles: ServedTiles,
@@ -28,7 +33,7 @@ const applySource = (
     const url = source.type === 'geojson' ? '' : tiles.serve(id, source);
     engine.addSource(id, specificationOf(source, url) as SourceSpecification);
   } else if (source.type === 'geojson') {
-    if (old.type === 'geojson' && old.data === source.data) return;
+    if (old.type === 'geojson' && isSameData(old.data, source.data)) return;
     void engine.getSource<GeoJSONSource>(id)?.setData(source.data);
   } else if (old.type === 'geojson' || makerOf(old).id !== makerOf(source).id) {
     // Each old tile stays on screen until its successor is drawn.
