@@ -33,6 +33,21 @@ const choose = (page: Page, name: string) =>
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', {name, exact: true});
 
+const countKeptTiles = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise<number>(resolve => {
+        const opening = indexedDB.open('files.tiles');
+        opening.onsuccess = () => {
+          const counting = opening.result
+            .transaction('files')
+            .objectStore('files')
+            .count(IDBKeyRange.bound('drawn/', 'drawn0'));
+          counting.onsuccess = () => resolve(counting.result);
+        };
+      }),
+  );
+
 /** The share of the map's pixels that `matches` accepts. */
 const shareOf = async (
   page: Page,
@@ -155,6 +170,30 @@ test.describe('on real ground', () => {
     const isLand = (_: number, green: number, blue: number) =>
       green - blue > 10;
     expect(await shareOf(page, isLand)).toBeGreaterThan(0.5);
+  });
+
+  test('tiles are kept once shown, and look the same at the next launch', async ({
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      localStorage['state.1.layers'] = JSON.stringify({terrainMapId: null});
+    });
+    const launch = async () => {
+      // Two tiles by three, none of whose heights are stored at first.
+      await openApp(page, {...TAKAO, zoom: 11});
+      await mapIsDrawn(page);
+      return (await mapPixels(page)).data;
+    };
+    const drawn = await launch();
+    await expect.poll(() => countKeptTiles(page)).toBeGreaterThanOrEqual(6);
+
+    const kept = await launch();
+    const gap = kept.reduce(
+      (sum, level, at) => sum + Math.abs(level - drawn[at]),
+      0,
+    );
+    // JPEG moves a level or two; a blank or upturned tile would move tens.
+    expect(gap / kept.length).toBeLessThan(4);
   });
 
   test('contours and slope classes draw with no signal', async ({

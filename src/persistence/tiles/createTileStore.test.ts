@@ -28,6 +28,17 @@ test('the cache evicts what was used longest ago, and never a download', async (
   });
 });
 
+test('a look-up that awaits writes sees one begun after an earlier look-up', async () => {
+  const {store} = createTileRig();
+  await store.indexFiles();
+  const [, , stamp] = await Promise.all([
+    store.stamp('a', {awaitsWrites: true}),
+    store.write('b', TILE),
+    store.stamp('b', {awaitsWrites: true}),
+  ]);
+  expect(stamp?.size).toBe(4000);
+});
+
 test('the room kept for recording is never used', async () => {
   const {store, disk} = createTileRig();
   disk.freeBytes = RESERVE_BYTES + 5000;

@@ -103,7 +103,11 @@ export const createTileStore = (
       await indexFile(key);
   };
 
-  const writesEnd = createBatcher(changes, async (_: string[]) => {});
+  let lastWrite = Promise.resolve();
+  const turnComes = createBatcher(changes, async (_: string[]) => {});
+  // A batch that is still open may stand in the queue ahead of the latest write.
+  const writesEnd = (key: string) =>
+    Promise.all([turnComes(key), lastWrite.catch(() => {})]);
   const hold = createBatcher(changes, index.hold);
   const touch = createBatcher(changes, index.touch);
 
@@ -158,7 +162,7 @@ export const createTileStore = (
       const isDue = expiresAt < Date.now() && !(size && holds);
       return {size, digest: digest ?? checksum, isDue};
     },
-    write: (key, tile) => write({...tile, key}),
+    write: (key, tile) => (lastWrite = write({...tile, key})),
     drop: key => inTurn(() => erase([{key, size: 1}])),
     hold: (downloadId, key) => hold({downloadId, key}),
     release: downloadId =>
