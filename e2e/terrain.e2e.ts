@@ -182,6 +182,8 @@ test.describe('on real ground', () => {
       // Two tiles by three, none of whose heights are stored at first.
       await openApp(page, {...TAKAO, zoom: 11});
       await mapIsDrawn(page);
+      // It lies over the map, and comes last.
+      await expect(readout(page)).toContainText('10 m mesh');
       return (await mapPixels(page)).data;
     };
     const drawn = await launch();
@@ -192,7 +194,7 @@ test.describe('on real ground', () => {
       (sum, level, at) => sum + Math.abs(level - drawn[at]),
       0,
     );
-    // JPEG moves a level or two; a blank or upturned tile would move tens.
+    // JPEG moves a few levels; a blank or upturned tile would move tens.
     expect(gap / kept.length).toBeLessThan(4);
   });
 
