@@ -9,8 +9,13 @@ export const forEachPaced = async <Value>(
   job?: Job,
 ) => {
   const pace = createPacer(job);
-  for (let index = 0; index < values.length; index++) {
-    visit(values[index], index);
-    if (index % VALUES_PER_PAUSE === VALUES_PER_PAUSE - 1) await pace();
+  // A loop in an async function runs as a generator's, which Hermes is slower at.
+  const visitFrom = (first: number) => {
+    const end = Math.min(first + VALUES_PER_PAUSE, values.length);
+    for (let index = first; index < end; index++) visit(values[index], index);
+  };
+  for (let first = 0; first < values.length; first += VALUES_PER_PAUSE) {
+    visitFrom(first);
+    if (first + VALUES_PER_PAUSE <= values.length) await pace();
   }
 };

@@ -9,6 +9,9 @@ const LONG_STRETCH_M = 100;
 /** In swerves: points this near a corner are taken for the same place. */
 const CORNER_REACH = 0.2;
 
+/** In accuracies. */
+const LEAST_SWERVE = 0.6;
+
 const {sqrt} = Math;
 
 /**
@@ -17,7 +20,10 @@ const {sqrt} = Math;
  */
 const swerveM = (accuracyM: number) => {
   const share = accuracyM / 9;
-  return accuracyM * (share < 0.6 ? 0.6 : share > 1.7 ? 1.7 : share);
+  return (
+    accuracyM *
+    (share < LEAST_SWERVE ? LEAST_SWERVE : share > 1.7 ? 1.7 : share)
+  );
 };
 
 type Mark = {place: LatLon; x: number; y: number};
@@ -120,10 +126,10 @@ export const createStraightener = (onCorner?: (corner: LatLon) => void) => {
       const count = pending.push(mark);
       if (kind === 'leap') return finish();
       if (count < 3) return;
-      const limitM = swerveM(accuracyM);
       // The line has swung by no more than its last end now lies off it.
       boundM += sqrt(squaredOff(pending[count - 2], pending[0], mark));
-      if (boundM > limitM) {
+      if (boundM > LEAST_SWERVE * accuracyM && boundM > swerveM(accuracyM)) {
+        const limitM = swerveM(accuracyM);
         const {index, offM} = furthestOf(pending);
         boundM = offM;
         if (offM > limitM) {
