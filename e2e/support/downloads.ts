@@ -69,18 +69,27 @@ export const downloadAreaInView = async (page: Page) => {
   await openTab(page, 'Map');
 };
 
-const openTileFiles = (page: Page) =>
+const openFiles = (page: Page, area = 'tiles') =>
   page.evaluateHandle(
-    () =>
+    name =>
       new Promise<IDBDatabase>(resolve => {
-        const opening = indexedDB.open('files.tiles');
+        const opening = indexedDB.open(name);
         opening.onsuccess = () => resolve(opening.result);
       }),
+    `files.${area}`,
   );
+
+/** Of the only download, from the copy that is written after its row. */
+export const savedState = async (page: Page) =>
+  (await openFiles(page, 'downloads')).evaluate(async database => {
+    const copies = database.transaction('files').objectStore('files').getAll();
+    await new Promise(done => (copies.onsuccess = done));
+    return JSON.parse(new TextDecoder().decode(copies.result[0])).state;
+  });
 
 /** The digest of each tile file, by its path. */
 export const storedTiles = async (page: Page) =>
-  (await openTileFiles(page)).evaluate(async database => {
+  (await openFiles(page)).evaluate(async database => {
     const files = database.transaction('files').objectStore('files');
     const [paths, contents] = [files.getAllKeys(), files.getAll()];
     await new Promise(done => (contents.onsuccess = done));
@@ -94,7 +103,7 @@ export const storedTiles = async (page: Page) =>
 
 /** Changes one byte in the middle of a tile's file. */
 export const damageTile = async (page: Page, path: string) =>
-  (await openTileFiles(page)).evaluate(async (database, key) => {
+  (await openFiles(page)).evaluate(async (database, key) => {
     const change = database.transaction('files', 'readwrite');
     const reading = change.objectStore('files').get(key);
     reading.onsuccess = () => {
